@@ -1,0 +1,45 @@
+/** The colour tokens of the app, the map, the documents, the emails and the customer page. */
+export const LIGHT_PALETTE = {
+  background: '#FFFFFF',
+  surface: '#F5F7F7',
+  border: '#DFE3E3',
+  textPrimary: '#11181C',
+  textSecondary: '#5A6168',
+  primary: '#00655D',
+  primaryContainer: '#E3FAF7',
+  gradientStart: '#00857A',
+  gradientEnd: '#00655D',
+  onGradient: '#FFFFFF',
+  /** For routes and progress, never for text. */
+  accent: '#09B8A9',
+  success: '#11702B',
+  successContainer: '#E7F7EA',
+  warning: '#875300',
+  warningContainer: '#FFF3DC',
+  danger: '#B80909',
+  dangerContainer: '#FFEDED',
+  info: '#1530CD',
+  infoContainer: '#EEF0FF',
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+
+export const DARK_PALETTE: Palette = {
+  ...LIGHT_PALETTE,
+  background: '#0E1514',
+  surface: '#18211F',
+  border: '#2B3735',
+  textPrimary: '#F2F6F5',
+  textSecondary: '#A3AFAD',
+  primary: '#3FE9DB',
+  primaryContainer: '#12332F',
+  accent: '#26DDCE',
+  success: '#7BDC94',
+  successContainer: '#14301B',
+  warning: '#F5C169',
+  warningContainer: '#382A0E',
+  danger: '#FF9C94',
+  dangerContainer: '#3D1715',
+  info: '#A9B6FF',
+  infoContainer: '#1C2347',
+};

@@ -1,0 +1,2 @@
+export * from './extractIdentifier';
+export * from './validateIdentifier';

@@ -1,0 +1,6 @@
+export * from './design';
+export * from './identifiers';
+export * from './model';
+export * from './moves';
+export * from './routes';
+export * from './sync';

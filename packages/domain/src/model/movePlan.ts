@@ -1,0 +1,102 @@
+import { z } from 'zod';
+
+import {
+  dateSchema,
+  defaultToNull,
+  describeIssue,
+  emailSchema,
+  idSchema,
+  nameSchema,
+  shortTextSchema,
+  textSchema,
+} from './fields';
+import { MAX_STOP_COUNT, MAX_VEHICLE_COUNT } from './limits';
+import { type StopPlan, stopPlanSchema } from './stop';
+import { type VehiclePlan, vehiclePlanSchema } from './vehicle';
+
+export const moveDetailsSchema = z.object({
+  id: idSchema,
+  customerName: nameSchema,
+  customerPhone: defaultToNull(shortTextSchema),
+  customerEmail: defaultToNull(emailSchema),
+  externalReference: defaultToNull(shortTextSchema),
+  plannedDate: defaultToNull(dateSchema),
+  notes: defaultToNull(textSchema),
+  driverId: defaultToNull(idSchema),
+});
+
+interface PlanIssue {
+  path: (string | number)[];
+  reason: string;
+  message: string;
+}
+
+function listDuplicateIssues<Row>(collection: string, rows: Row[], field: keyof Row & string) {
+  const values = rows.map((row) => row[field]);
+
+  return values.flatMap((value, index): PlanIssue[] => {
+    if (values.indexOf(value) === index) return [];
+
+    const message = `${String(value)} occurs more than once`;
+    return [{ path: [collection, index, field], reason: 'duplicate', message }];
+  });
+}
+
+function listWindowIssues({ windowStart, windowEnd }: StopPlan, index: number): PlanIssue[] {
+  if (!windowStart || !windowEnd || windowStart <= windowEnd) return [];
+
+  const message = `${windowEnd} is before windowStart ${windowStart}`;
+  return [{ path: ['stops', index, 'windowEnd'], reason: 'window_order', message }];
+}
+
+function listVehicleStopIssues(
+  vehicle: VehiclePlan,
+  index: number,
+  stops: StopPlan[],
+): PlanIssue[] {
+  const pickupStop = stops.find((stop) => stop.id === vehicle.pickupStopId);
+  const dropoffStop = stops.find((stop) => stop.id === vehicle.dropoffStopId);
+  const pickupPath = ['vehicles', index, 'pickupStopId'];
+  const dropoffPath = ['vehicles', index, 'dropoffStopId'];
+
+  if (pickupStop?.kind !== 'pickup') {
+    const message = `${vehicle.pickupStopId} is not a pickup stop of this move`;
+    return [{ path: pickupPath, reason: 'pickup_stop_required', message }];
+  }
+  if (dropoffStop?.kind !== 'dropoff') {
+    const message = `${vehicle.dropoffStopId} is not a dropoff stop of this move`;
+    return [{ path: dropoffPath, reason: 'dropoff_stop_required', message }];
+  }
+  if (dropoffStop.seq < pickupStop.seq) {
+    const message = `dropoff seq ${dropoffStop.seq} is before pickup seq ${pickupStop.seq}`;
+    return [{ path: dropoffPath, reason: 'dropoff_before_pickup', message }];
+  }
+
+  return [];
+}
+
+/** What a dispatcher saves: the payload of a `move` item, and the rules of the move form. */
+export const movePlanSchema = moveDetailsSchema
+  .extend({
+    stops: z.array(stopPlanSchema).min(2).max(MAX_STOP_COUNT, { abort: true }),
+    vehicles: z.array(vehiclePlanSchema).min(1).max(MAX_VEHICLE_COUNT, { abort: true }),
+  })
+  .superRefine(({ stops, vehicles }, context) => {
+    const issues = [
+      ...listDuplicateIssues('stops', stops, 'id'),
+      ...listDuplicateIssues('stops', stops, 'seq'),
+      ...listDuplicateIssues('vehicles', vehicles, 'id'),
+      ...listDuplicateIssues('vehicles', vehicles, 'identifier'),
+      ...stops.flatMap(listWindowIssues),
+      ...vehicles.flatMap((vehicle, index) => listVehicleStopIssues(vehicle, index, stops)),
+    ];
+
+    for (const { path, reason, message } of issues) {
+      context.addIssue({ code: 'custom', path, ...describeIssue(reason, message) });
+    }
+  });
+export type MovePlan = z.infer<typeof movePlanSchema>;
+
+/** `revision` is the revision that the edit is based on. */
+export const moveEditSchema = movePlanSchema.safeExtend({ revision: z.int32().min(1) });
+export type MoveEdit = z.infer<typeof moveEditSchema>;

@@ -1,0 +1,54 @@
+import type { Move, MoveStatus } from '../model/move';
+import type { Stop } from '../model/stop';
+import type { Vehicle } from '../model/vehicle';
+import { listActiveStops, listActiveVehicles } from './itinerary';
+import { findConditionReport, findDeliveryRefusal, findScan, findStopEvent } from './records';
+
+function deriveStopProgress(move: Move, stop: Stop): Stop {
+  const arrivedAt = findStopEvent(move, stop.id, 'check_in')?.at ?? null;
+  const departedAt = findStopEvent(move, stop.id, 'departure')?.at ?? null;
+
+  if (departedAt) return { ...stop, status: 'departed', arrivedAt, departedAt };
+
+  return { ...stop, status: arrivedAt ? 'arrived' : 'pending', arrivedAt, departedAt };
+}
+
+function deriveDeliveredAt(move: Move, vehicle: Vehicle): string | null {
+  const scan = findScan(move, vehicle.id, vehicle.dropoffStopId);
+  const report = findConditionReport(move, vehicle.id, vehicle.dropoffStopId);
+  if (!scan || !report || findDeliveryRefusal(move, vehicle.id, vehicle.dropoffStopId)) return null;
+
+  return report.createdAt > scan.scannedAt ? report.createdAt : scan.scannedAt;
+}
+
+function deriveVehicleProgress(move: Move, vehicle: Vehicle): Vehicle {
+  return {
+    ...vehicle,
+    pickedUpAt: findScan(move, vehicle.id, vehicle.pickupStopId)?.scannedAt ?? null,
+    deliveredAt: deriveDeliveredAt(move, vehicle),
+  };
+}
+
+function deriveMoveStatus(move: Move): MoveStatus {
+  if (move.status === 'cancelled') return 'cancelled';
+
+  const stops = listActiveStops(move);
+  if (stops.every((stop) => stop.status === 'pending')) return move.driverId ? 'assigned' : 'draft';
+
+  const isComplete =
+    stops.every((stop) => stop.status === 'departed') &&
+    listActiveVehicles(move).every((vehicle) => vehicle.deliveredAt !== null);
+
+  return isComplete ? 'completed' : 'in_progress';
+}
+
+/** Recomputes every status and progress timestamp from the move's accepted records. */
+export function deriveProgress(move: Move): Move {
+  const progressedMove = {
+    ...move,
+    stops: move.stops.map((stop) => deriveStopProgress(move, stop)),
+    vehicles: move.vehicles.map((vehicle) => deriveVehicleProgress(move, vehicle)),
+  };
+
+  return { ...progressedMove, status: deriveMoveStatus(progressedMove) };
+}

@@ -1,0 +1,50 @@
+import { extractIdentifier, stripScannerFraming } from '../identifiers/extractIdentifier';
+import type { Move } from '../model/move';
+import type { Vehicle } from '../model/vehicle';
+import { isStopOfVehicle } from './itinerary';
+import { findScan } from './records';
+
+export const IDENTIFIER_SUFFIX_LENGTH = 6;
+
+export type ScanMatch =
+  | { status: 'matched' | 'already_scanned'; vehicle: Vehicle }
+  | { status: 'wrong_stop'; vehicle: Vehicle; expectedStopId: string }
+  | { status: 'not_on_move'; identifier: string };
+
+/** A vehicle reported unavailable stays scannable: if the yard finds it, the scan restores it. */
+function listScannableVehicles(move: Move, stopId: string): Vehicle[] {
+  return move.vehicles.filter(
+    (vehicle) =>
+      vehicle.removedAt === null ||
+      (vehicle.removalReason === 'unavailable' && vehicle.pickupStopId === stopId),
+  );
+}
+
+export function matchScan(move: Move, stopId: string, barcodePayload: string): ScanMatch {
+  const identifier = extractIdentifier(barcodePayload);
+  const content = stripScannerFraming(barcodePayload);
+  const vehicles = listScannableVehicles(move, stopId);
+
+  // An identifier of another kind can contain a VIN-shaped field, so the whole content goes first.
+  const vehicle =
+    vehicles.find((candidate) => candidate.identifier === content) ??
+    vehicles.find((candidate) => candidate.identifier === identifier);
+  if (!vehicle) return { status: 'not_on_move', identifier };
+
+  if (!isStopOfVehicle(vehicle, stopId)) {
+    const expectedStopId = vehicle.pickedUpAt ? vehicle.dropoffStopId : vehicle.pickupStopId;
+    return { status: 'wrong_stop', vehicle, expectedStopId };
+  }
+
+  return { status: findScan(move, vehicle.id, stopId) ? 'already_scanned' : 'matched', vehicle };
+}
+
+/** Lists the vehicles whose identifier ends with `typedText`, given six or more characters. */
+export function listVehiclesBySuffix(move: Move, stopId: string, typedText: string): Vehicle[] {
+  const suffix = extractIdentifier(typedText);
+  if (suffix.length < IDENTIFIER_SUFFIX_LENGTH) return [];
+
+  return listScannableVehicles(move, stopId).filter(({ identifier }) =>
+    identifier.endsWith(suffix),
+  );
+}

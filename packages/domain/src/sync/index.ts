@@ -1,0 +1,9 @@
+export * from './applyMessageItem';
+export * from './applyOrganisationItem';
+export * from './applyOutboxItem';
+export * from './itemFiles';
+export * from './outboxItem';
+export * from './protocol';
+export * from './rejection';
+export * from './socket';
+export type { ReducerContext } from './reducers/context';

@@ -1,0 +1,31 @@
+import type { Move } from '../../model/move';
+import type { OutboxPayload } from '../outboxItem';
+import { assertAuthor, authorizeCapture } from './authorship';
+import { findById, upsertById } from './collections';
+import type { ReducerContext } from './context';
+import { replaceOwnerPhotos } from './photos';
+
+export function saveServiceRecord(
+  move: Move,
+  payload: OutboxPayload<'service_record', 'create' | 'update'>,
+  context: ReducerContext,
+): Move {
+  const { photos, ...fields } = payload;
+  const { authorId, isConflict } = authorizeCapture(move, payload, context);
+
+  const existing = findById(move.serviceRecords, payload.id);
+  if (existing) assertAuthor(existing.authorId, existing.id, context);
+
+  const record = {
+    ...fields,
+    authorId,
+    isConflict: existing ? existing.isConflict : isConflict,
+    confirmedAt: payload.confirmed ? (payload.confirmedAt ?? context.now) : null,
+  };
+
+  return {
+    ...move,
+    serviceRecords: upsertById(move.serviceRecords, record),
+    photos: replaceOwnerPhotos(move, 'service_record', payload, context),
+  };
+}

@@ -1,0 +1,54 @@
+import type { Move } from '../../model/move';
+import type { StopEvent } from '../../model/stopEvent';
+import { isOffSiteCheckIn } from '../../moves/checkIn';
+import { findStopEvent } from '../../moves/records';
+import { calculateDistanceM } from '../../routes/distance';
+import type { OutboxPayload } from '../outboxItem';
+import { RejectionError } from '../rejection';
+import { assertAuthor, authorizeCapture } from './authorship';
+import { findById, patchById, requireById } from './collections';
+import type { ReducerContext } from './context';
+import { applyStopEventEffect } from './itineraryEffects';
+
+export function addStopEvent(
+  move: Move,
+  payload: OutboxPayload<'stop_event', 'create'>,
+  context: ReducerContext,
+): Move {
+  const authorship = authorizeCapture(move, payload, context);
+  if (findById(move.stopEvents, payload.id)) return move;
+
+  const stop = requireById(move.stops, payload.stopId, 'stopId');
+  const { lat, lon } = payload;
+  const position = lat === null || lon === null ? null : { lat, lon };
+
+  const event: StopEvent = {
+    ...payload,
+    ...authorship,
+    isOffSite: payload.type === 'check_in' && position !== null && isOffSiteCheckIn(stop, position),
+    distanceM: position && Math.round(calculateDistanceM(stop, position)),
+    undoneAt: null,
+  };
+  const updatedMove = { ...move, stopEvents: [...move.stopEvents, event] };
+
+  return event.isConflict ? updatedMove : applyStopEventEffect(updatedMove, event);
+}
+
+export function undoCheckIn(
+  move: Move,
+  payload: OutboxPayload<'stop_event', 'delete'>,
+  context: ReducerContext,
+): Move {
+  const event = requireById(move.stopEvents, payload.id, 'id');
+
+  // A driver who takes a move over may undo the check-in that their predecessor left open.
+  if (move.driverId !== context.actor.id) assertAuthor(event.authorId, event.id, context);
+  if (event.undoneAt !== null) return move;
+
+  const isDeparted = !event.isConflict && findStopEvent(move, event.stopId, 'departure');
+  if (event.type === 'departure' || isDeparted) {
+    throw new RejectionError('stop_locked', `stop ${event.stopId} is departed`);
+  }
+
+  return { ...move, stopEvents: patchById(move.stopEvents, event.id, { undoneAt: context.now }) };
+}
