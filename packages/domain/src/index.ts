@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './design';
 export * from './identifiers';
 export * from './model';

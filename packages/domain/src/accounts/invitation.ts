@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import {
+  defaultToNull,
+  emailSchema,
+  idSchema,
+  mobilePhoneSchema,
+  nameSchema,
+  timestampSchema,
+} from '../model/fields';
+import { ROLES } from '../model/user';
+
+export const INVITATION_LIFETIME_DAYS = 14;
+
+export const invitationRequestSchema = z.object({
+  email: emailSchema,
+  role: z.enum(ROLES),
+  displayName: nameSchema,
+  phone: defaultToNull(mobilePhoneSchema),
+});
+export type InvitationRequest = z.infer<typeof invitationRequestSchema>;
+
+export const invitationSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  role: z.enum(ROLES),
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  sentAt: timestampSchema,
+  expiresAt: timestampSchema,
+});
+export type Invitation = z.infer<typeof invitationSchema>;
