@@ -1,0 +1,81 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Exception } from '@tiedown/domain';
+
+/** A driver has Today and ActiveMove, the other roles Board, LiveMap and Events. */
+export type TabParamList = {
+  Today: undefined;
+  ActiveMove: undefined;
+  Board: undefined;
+  LiveMap: undefined;
+  Events: undefined;
+  Messages: undefined;
+  More: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  // Signed out
+  SignIn: undefined;
+
+  // Every role
+  PhotoViewer: { moveId: string; photoIds: string[]; index: number };
+  SyncStatus: undefined;
+  Thread: { userId: string };
+  Notifications: undefined;
+  Profile: undefined;
+  Settings: undefined;
+  ScannerHelp: undefined;
+  ChangePassword: undefined;
+
+  // Drivers and administrators
+  MoveDetail: { moveId: string };
+  Stop: { moveId: string; stopId: string };
+  Scan: { moveId: string; stopId: string };
+  Condition: { moveId: string; stopId: string; vehicleId: string };
+  Signature: { moveId: string; stopId: string };
+  Exception: {
+    moveId: string;
+    stopId?: string;
+    vehicleId?: string;
+    type?: Exception['type'];
+    reasonCode?: NonNullable<Exception['reasonCode']>;
+    description?: string;
+  };
+  ServiceRecord: { moveId: string; vehicleId: string; recordId?: string };
+  Expense: { moveId?: string; expenseId?: string } | undefined;
+  Expenses: undefined;
+
+  // Dispatchers and administrators
+  MoveForm:
+    | {
+        moveId?: string;
+        duplicateOfMoveId?: string;
+        followUpOfMoveId?: string;
+        failedItemId?: string;
+      }
+    | undefined;
+  MoveReview: { moveId: string };
+  Compose: { userId?: string } | undefined;
+  ImportMoves: undefined;
+  Export: undefined;
+
+  // Administrators
+  MyMoves: undefined;
+  Users: undefined;
+  OrganisationSettings: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  RouteName
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends StackParamList {}
+  }
+}
