@@ -1,0 +1,8 @@
+export type { Palette } from '@tiedown/domain';
+
+export * from './metrics';
+export * from './tones';
+export * from './typography';
+export * from './useIsTablet';
+export * from './usePalette';
+export * from './useStyles';
