@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './design';
+export * from './geo';
 export * from './identifiers';
 export * from './model';
 export * from './moves';
