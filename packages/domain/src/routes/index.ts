@@ -1,2 +1,4 @@
 export * from './distance';
+export * from './eta';
+export * from './routeProgress';
 export * from './straightRoute';
