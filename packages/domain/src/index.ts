@@ -5,4 +5,5 @@ export * from './identifiers';
 export * from './model';
 export * from './moves';
 export * from './routes';
+export * from './stopOrder';
 export * from './sync';

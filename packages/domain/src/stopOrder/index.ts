@@ -1,0 +1,2 @@
+export * from './optimizeItinerary';
+export * from './optimizeStopOrder';
