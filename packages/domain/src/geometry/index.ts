@@ -1,0 +1,1 @@
+export { buildStrokePath, type Point } from './paths';

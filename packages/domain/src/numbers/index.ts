@@ -1,0 +1,1 @@
+export { parseMeterReading } from './numberReadings';

@@ -1,0 +1,3 @@
+export { getOutlinePathStyle, OUTLINE_HEIGHT, OUTLINE_WIDTH } from './outline';
+export * from './zoneNames';
+export * from './zones';
