@@ -1,9 +1,28 @@
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
+
+import { SERVER_TEST_OPTIONS } from './dev/testing/server/vitestOptions.ts';
+
+const exclude = [...configDefaults.exclude, '**/*.external.test.ts'];
 
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], isolate: false } },
+      {
+        test: {
+          name: 'domain',
+          include: ['packages/domain/**/*.test.ts'],
+          exclude,
+          isolate: false,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['apps/server/**/*.test.ts', 'dev/memory/**/*.test.ts'],
+          exclude,
+          ...SERVER_TEST_OPTIONS,
+        },
+      },
     ],
   },
 });

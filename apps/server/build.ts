@@ -1,0 +1,18 @@
+import { build } from 'esbuild';
+
+import { dependencies } from './package.json';
+
+// The domain package is TypeScript source, so it is bundled. The others load from node_modules.
+const external = Object.keys(dependencies).filter((name) => name !== '@tiedown/domain');
+
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  external,
+  logLevel: 'info',
+});

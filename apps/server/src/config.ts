@@ -1,0 +1,65 @@
+import path from 'node:path';
+
+import { emailSchema, formatIssues } from '@tiedown/domain';
+import pickBy from 'lodash/pickBy.js';
+import { z } from 'zod';
+
+function buildUrlSchema(protocols: string[]) {
+  const protocol = new RegExp(`^(${protocols.join('|')})$`);
+  const formatMessage = `must be a URL with the scheme ${protocols.join(' or ')}`;
+
+  return z.url({ protocol, error: ({ input }) => (input ? formatMessage : 'is required') });
+}
+
+function buildListSchema(entrySchema: z.ZodType<string, string>) {
+  return z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(entrySchema))
+    .default([]);
+}
+
+const allowedEmailSchema = z.union([z.literal('*'), emailSchema], 'must be an email address or *');
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be an IP address or a CIDR range',
+);
+
+const environmentSchema = z.object({
+  DATABASE_URL: buildUrlSchema(['postgres', 'postgresql']),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: buildUrlSchema(['http', 'https']).optional(),
+  DATA_DIRECTORY: z.string().default('data'),
+  SMTP_URL: buildUrlSchema(['smtp', 'smtps']).default('smtp://localhost:25'),
+  MAIL_FROM: z.string().includes('@').default('Tiedown <tiedown@localhost>'),
+  SMS_GATEWAY_URL: buildUrlSchema(['http', 'https']).optional(),
+  SIGNUP_ALLOWED_EMAILS: buildListSchema(allowedEmailSchema),
+  TRUST_PROXY: buildListSchema(proxyAddressSchema),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+/** @throws {Error} With one line that names each missing or malformed variable. */
+export function loadConfig(environment: Record<string, string | undefined>) {
+  // An empty variable, as `.env.example` has them, counts as unset.
+  const { data: variables, error } = environmentSchema.safeParse(pickBy(environment));
+  if (error) throw new Error(`Invalid configuration: ${formatIssues(error.issues)}`);
+
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    /** Without a trailing slash. */
+    publicUrl: (variables.PUBLIC_URL ?? `http://localhost:${variables.PORT}`).replace(/\/$/, ''),
+    dataDirectory: path.resolve(variables.DATA_DIRECTORY),
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    smsGatewayUrl: variables.SMS_GATEWAY_URL,
+    /** Lower-case addresses. The entry `*` allows every address. */
+    signupAllowedEmails: variables.SIGNUP_ALLOWED_EMAILS,
+    trustedProxies: variables.TRUST_PROXY,
+    logLevel: variables.LOG_LEVEL,
+  };
+}
+
+export type Config = ReturnType<typeof loadConfig>;

@@ -1,0 +1,4 @@
+import type { OrganisationTables } from './organisations';
+
+/** Every table. A feature declares its tables in its own file of this directory. */
+export type Tables = OrganisationTables;

@@ -1,0 +1,54 @@
+import path from 'node:path';
+
+import { type Clock, systemClock } from './clock';
+import type { Config } from './config';
+import { createDatabase, type Database } from './database/database';
+import { migrateDatabase } from './database/migrateDatabase';
+import { openDirectoryFileStore } from './files/directoryFileStore';
+import type { FileStore } from './files/fileStore';
+import type { JobQueue } from './jobs/jobQueue';
+import { openPgBossJobQueue } from './jobs/pgBossJobQueue';
+import { createLogger, type Logger } from './logger';
+import type { Mailer } from './mail/mailer';
+import { createSmtpMailer } from './mail/smtpMailer';
+import type { ChangeNotifier } from './realtime/changeNotifier';
+import { openPostgresChangeNotifier } from './realtime/postgresChangeNotifier';
+
+export interface AppDependencies {
+  config: Config;
+  logger: Logger;
+  clock: Clock;
+  database: Database;
+  changeNotifier: ChangeNotifier;
+  jobQueue: JobQueue;
+  fileStore: FileStore;
+  mailer: Mailer;
+}
+
+/** Migrates the database and builds the production adapters. */
+export async function openDependencies(config: Config): Promise<AppDependencies> {
+  const logger = createLogger(config.logLevel);
+
+  const database = createDatabase(config.databaseUrl, logger);
+  await migrateDatabase(database);
+
+  const changeNotifier = await openPostgresChangeNotifier({ config, database, logger });
+
+  return {
+    config,
+    logger,
+    clock: systemClock,
+    database,
+    changeNotifier,
+    jobQueue: await openPgBossJobQueue({ config, changeNotifier, logger }),
+    fileStore: await openDirectoryFileStore(path.join(config.dataDirectory, 'files')),
+    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+  };
+}
+
+/** Waits for running jobs, then closes every connection. Close the app first. */
+export async function closeDependencies(dependencies: AppDependencies): Promise<void> {
+  await dependencies.jobQueue.close();
+  await dependencies.changeNotifier.close();
+  await dependencies.database.destroy();
+}

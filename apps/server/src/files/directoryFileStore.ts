@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+import { ApiError } from '../errors';
+import type { FileStore } from './fileStore';
+
+function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof Error && 'code' in error && codes.includes(String(error.code));
+}
+
+async function syncDirectory(directory: string): Promise<void> {
+  const handle = await fs.open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
+export async function openDirectoryFileStore(rootDirectory: string): Promise<FileStore> {
+  const temporaryDirectory = path.join(rootDirectory, 'tmp');
+  await fs.mkdir(temporaryDirectory, { recursive: true });
+
+  /** A new file or directory survives a power loss only once its parent directory is synced. */
+  async function syncParentDirectories(key: string): Promise<void> {
+    const directories = key
+      .split('/')
+      .map((_, index, segments) => path.join(rootDirectory, ...segments.slice(0, index)));
+
+    for (const directory of directories) await syncDirectory(directory);
+  }
+
+  return {
+    async writeFile(key, content) {
+      const filePath = path.join(rootDirectory, key);
+      const temporaryPath = path.join(temporaryDirectory, randomUUID());
+
+      try {
+        await fs.writeFile(temporaryPath, content, { flush: true });
+        await fs.mkdir(path.dirname(filePath), { recursive: true });
+        await fs.rename(temporaryPath, filePath);
+        await syncParentDirectories(key);
+      } catch (error) {
+        await fs.rm(temporaryPath, { force: true });
+        if (!hasErrorCode(error, 'ENOSPC', 'EDQUOT')) throw error;
+
+        throw new ApiError('storage_full', 'the file store has no free space', { cause: error });
+      }
+    },
+
+    async readFile(key) {
+      try {
+        return await fs.readFile(path.join(rootDirectory, key));
+      } catch (error) {
+        if (hasErrorCode(error, 'ENOENT')) return undefined;
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import { MAX_BODY_BYTES } from '@tiedown/domain';
+import { fastify, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { Config } from '../config';
+import type { Logger } from '../logger';
+import { handleError } from './errorHandler';
+import { registerOpenApi } from './openApi';
+
+const MIN_COMPRESSED_BYTES = 4_096;
+
+/** Long enough for an image of the maximum size at 20 kB/s. */
+const REQUEST_TIMEOUT_MS = 15 * 60_000;
+
+interface HttpServerOptions {
+  config: Pick<Config, 'trustedProxies'>;
+  logger: Logger;
+}
+
+/** Creates a Fastify instance with what all routes share, and no feature yet. */
+export async function createHttpServer({
+  config,
+  logger,
+}: HttpServerOptions): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: logger,
+    genReqId: () => randomUUID(),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id).header('cache-control', 'no-store');
+    done();
+  });
+
+  await app.register(helmet);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    globalDecompression: false,
+  });
+  await registerOpenApi(app);
+
+  return app;
+}

@@ -1,0 +1,102 @@
+import { CompiledQuery } from 'kysely';
+import uniq from 'lodash/uniq.js';
+import PgBoss from 'pg-boss';
+
+import type { Config } from '../config';
+import type { Database } from '../database/database';
+import type { Logger } from '../logger';
+import type { ChangeNotifier } from '../realtime/changeNotifier';
+import type { JobDefinition, JobHandler, JobQueue, JobRequest } from './jobQueue';
+import { type JobWorker, startJobWorker } from './jobWorker';
+
+const MAX_CONNECTION_COUNT = 3;
+const DEFAULT_RETRY_LIMIT = 14;
+const FIRST_RETRY_DELAY_S = 5;
+
+/** A job that is still active after this time is retried, because its process may have died. */
+const JOB_TIMEOUT_S = 300;
+
+interface PgBossOptions {
+  config: Pick<Config, 'databaseUrl'>;
+  changeNotifier: ChangeNotifier;
+  logger: Logger;
+}
+
+function toPgBossDatabase(database: Database): PgBoss.Db {
+  return { executeSql: (text, values) => database.executeQuery(CompiledQuery.raw(text, values)) };
+}
+
+function toJobInsert({ name, data, delayS }: JobRequest): PgBoss.JobInsert {
+  return { name, data, startAfter: delayS > 0 ? new Date(Date.now() + delayS * 1000) : undefined };
+}
+
+export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQueue> {
+  const { config, changeNotifier, logger } = options;
+  const workersByName = new Map<string, JobWorker>();
+
+  const boss = new PgBoss({ connectionString: config.databaseUrl, max: MAX_CONNECTION_COUNT });
+  boss.on('error', (error) => logger.warn(error, 'pg-boss reported an error'));
+  await boss.start();
+
+  changeNotifier.subscribe((event) => {
+    if (event.type === 'jobs_enqueued') workersByName.get(event.name)?.pollQueue();
+  });
+
+  async function enqueueJobs(database: Database, jobs: JobRequest[]): Promise<void> {
+    if (jobs.length === 0) return;
+
+    // pg-boss silently drops a job whose queue does not exist.
+    const names = uniq(jobs.map((job) => job.name));
+    const unknownName = names.find((name) => !workersByName.has(name));
+    if (unknownName) throw new Error(`job ${unknownName} has no registered handler`);
+
+    await boss.insert(jobs.map(toJobInsert), { db: toPgBossDatabase(database) });
+    await changeNotifier.publishEvents(
+      names.map((name) => ({ type: 'jobs_enqueued', name })),
+      database,
+    );
+  }
+
+  async function registerHandler<Data extends object>(
+    { name, dataSchema, retryLimit = DEFAULT_RETRY_LIMIT, concurrency = 1 }: JobDefinition<Data>,
+    handler: JobHandler<Data>,
+  ): Promise<void> {
+    const queue: PgBoss.Queue = {
+      name,
+      retryLimit,
+      retryDelay: FIRST_RETRY_DELAY_S,
+      retryBackoff: true,
+      expireInSeconds: JOB_TIMEOUT_S,
+    };
+    await boss.createQueue(name, queue);
+    await boss.updateQueue(name, queue);
+
+    async function fetchJob() {
+      const [job] = await boss.fetch<object>(name, { includeMetadata: true });
+      return job;
+    }
+
+    async function runJob(job: PgBoss.JobWithMetadata) {
+      try {
+        const isLastAttempt = job.retryCount >= job.retryLimit;
+        await handler(dataSchema.parse(job.data), { isLastAttempt });
+        await boss.complete(name, job.id);
+      } catch (error) {
+        logger.warn({ err: error, jobName: name, jobId: job.id }, 'Job failed');
+        await boss.fail(name, job.id, { message: String(error) });
+      }
+    }
+
+    workersByName.set(name, startJobWorker({ concurrency, fetchJob, runJob, logger }));
+  }
+
+  return {
+    enqueueJobs,
+    registerHandler,
+    scheduleJob: ({ name, data }, cronExpression) => boss.schedule(name, cronExpression, data),
+    async close() {
+      await Promise.all([...workersByName.values()].map((worker) => worker.close()));
+      await boss.stop();
+    },
+  };
+}

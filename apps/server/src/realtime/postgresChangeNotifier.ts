@@ -1,0 +1,79 @@
+import { EventEmitter } from 'node:events';
+
+import { sql } from 'kysely';
+import pg from 'pg';
+
+import type { Config } from '../config';
+import { CONNECTION_TIMEOUT_MS, type Database } from '../database/database';
+import type { Logger } from '../logger';
+import type { ChangeNotifier } from './changeNotifier';
+import { createPayloadDecoder, encodePayloads } from './notificationPayloads';
+import type { ServerEvent } from './serverEvents';
+
+const CHANNEL = 'tiedown_events';
+const RECONNECT_DELAY_MS = 500;
+const KEEP_ALIVE_DELAY_MS = 30_000;
+
+interface NotifierOptions {
+  config: Pick<Config, 'databaseUrl'>;
+  database: Database;
+  logger: Logger;
+}
+
+/** Opens a notifier on LISTEN/NOTIFY. It listens on its own connection, and reopens a lost one. */
+export async function openPostgresChangeNotifier(
+  options: NotifierOptions,
+): Promise<ChangeNotifier> {
+  const { config, database, logger } = options;
+  const emitter = new EventEmitter<{ event: [ServerEvent] }>();
+  let client: pg.Client;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+
+  async function startListening(): Promise<void> {
+    const decodePayload = createPayloadDecoder();
+
+    client = new pg.Client({
+      connectionString: config.databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
+    client.on('notification', ({ payload = '' }) => {
+      for (const event of decodePayload(payload)) emitter.emit('event', event);
+    });
+    client.on('error', (error) => logger.warn(error, 'LISTEN connection lost'));
+    // `end` follows both a lost connection and a failed attempt to connect.
+    client.once('end', scheduleReconnect);
+
+    await client.connect();
+    await client.query(`LISTEN ${CHANNEL}`);
+  }
+
+  function scheduleReconnect(): void {
+    reconnectTimer = setTimeout(() => {
+      startListening().then(
+        () => emitter.emit('event', { type: 'reconnected' }),
+        (error: unknown) => logger.debug(error, 'LISTEN connection attempt failed'),
+      );
+    }, RECONNECT_DELAY_MS).unref();
+  }
+
+  await startListening();
+
+  return {
+    async publishEvents(events, transaction = database) {
+      if (events.length === 0) return;
+
+      await sql`
+        SELECT pg_notify(${CHANNEL}, payload) FROM unnest(${encodePayloads(events)}::text[]) payload
+      `.execute(transaction);
+    },
+    subscribe(listener) {
+      emitter.on('event', listener);
+    },
+    async close() {
+      clearTimeout(reconnectTimer);
+      await client.off('end', scheduleReconnect).end();
+    },
+  };
+}

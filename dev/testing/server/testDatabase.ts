@@ -1,0 +1,51 @@
+import { randomBytes } from 'node:crypto';
+
+import { describeDatabaseError } from '@tiedown/server/src/database/databaseErrors';
+import pg from 'pg';
+
+const DEFAULT_DATABASE_URL = 'postgres://tiedown:tiedown@localhost:5432/tiedown_dev';
+
+export interface TestDatabase {
+  name: string;
+  url: string;
+  drop: () => Promise<void>;
+}
+
+function buildDatabaseUrl(databaseName: string): URL {
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  url.pathname = databaseName;
+
+  return url;
+}
+
+async function runMaintenanceStatement(statement: string): Promise<void> {
+  const url = buildDatabaseUrl('postgres');
+  const client = new pg.Client({ connectionString: url.href });
+
+  try {
+    await client.connect();
+    await client.query(statement);
+  } catch (error) {
+    const reason = describeDatabaseError(error);
+    throw new Error(`Tests need PostgreSQL at DATABASE_URL (${url.host}): ${reason}`);
+  } finally {
+    await client.end();
+  }
+}
+
+/**
+ * Creates a database with a unique name on the server at `DATABASE_URL`. It is a copy of
+ * `templateName`: by default the migrated template under Vitest, and an empty database elsewhere.
+ */
+export async function createTestDatabase(
+  templateName = process.env.TEST_TEMPLATE_DATABASE ?? 'template0',
+): Promise<TestDatabase> {
+  const name = `tiedown_test_${randomBytes(8).toString('hex')}`;
+  await runMaintenanceStatement(`CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`);
+
+  return {
+    name,
+    url: buildDatabaseUrl(name).href,
+    drop: () => runMaintenanceStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+  };
+}

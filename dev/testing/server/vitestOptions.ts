@@ -1,0 +1,8 @@
+/** The Vitest options of tests that start a server. The timeouts allow for a loaded machine. */
+export const SERVER_TEST_OPTIONS = {
+  globalSetup: ['dev/testing/server/globalSetup.ts'],
+  isolate: false,
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000, interval: 20 } },
+};
