@@ -1,2 +1,3 @@
 export { common } from './common';
+export { shell } from './shell';
 export { validation } from './validation';

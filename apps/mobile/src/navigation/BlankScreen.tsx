@@ -1,0 +1,3 @@
+export function BlankScreen() {
+  return null;
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { createTabIcon } from '@/components/TabBar';
+
+import { BlankScreen } from './BlankScreen';
+import { Tab } from './navigators';
+import { TabNavigator } from './TabNavigator';
+
+export function DispatchTabs() {
+  const { t } = useTranslation('shell');
+
+  return (
+    <TabNavigator>
+      <Tab.Screen
+        name="Board"
+        component={BlankScreen}
+        options={{ title: t('tabs.board'), tabBarIcon: createTabIcon('view-list') }}
+      />
+      <Tab.Screen
+        name="LiveMap"
+        component={BlankScreen}
+        options={{ title: t('tabs.liveMap'), tabBarIcon: createTabIcon('map-outline') }}
+      />
+      <Tab.Screen
+        name="Events"
+        component={BlankScreen}
+        options={{ title: t('tabs.events'), tabBarIcon: createTabIcon('pulse') }}
+      />
+    </TabNavigator>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { createTabIcon } from '@/components/TabBar';
+
+import { BlankScreen } from './BlankScreen';
+import { Tab } from './navigators';
+import { TabNavigator } from './TabNavigator';
+
+export function DriverTabs() {
+  const { t } = useTranslation('shell');
+
+  return (
+    <TabNavigator>
+      <Tab.Screen
+        name="Today"
+        component={BlankScreen}
+        options={{ title: t('tabs.today'), tabBarIcon: createTabIcon('calendar-check') }}
+      />
+      <Tab.Screen
+        name="ActiveMove"
+        component={BlankScreen}
+        options={{ title: t('tabs.activeMove'), tabBarIcon: createTabIcon('truck-fast-outline') }}
+      />
+    </TabNavigator>
+  );
+}

@@ -1,0 +1,17 @@
+import type { PushMessage } from '@tiedown/domain';
+
+import type { LocalNotification } from '@/device/notifications/types';
+import { joinDetails } from '@/formatting';
+import { i18n } from '@/locales';
+
+export function buildNotification(message: PushMessage): LocalNotification {
+  if (message.kind === 'message') {
+    return { title: message.senderName, body: message.preview, data: message };
+  }
+
+  return {
+    title: i18n.t(`push.${message.kind}`, { ns: 'shell' }),
+    body: joinDetails([message.reference, message.customerName]),
+    data: message,
+  };
+}
