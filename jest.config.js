@@ -1,0 +1,46 @@
+/** Published as untranspiled source or as ES modules only. Matched as name prefixes. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@react-native',
+  '@react-navigation',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+  'expo',
+  'p-limit',
+  'react-native',
+  'rn-swipe-button',
+  'standard-navigation',
+  'toastify-react-native',
+  'uuid',
+  'yocto-queue',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/apps/mobile', '<rootDir>/e2e/acceptance'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          configFile: './dev/testing/jest/babel.config.cjs',
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+      // The React Native build of axios needs XMLHttpRequest, which Node lacks.
+      '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    },
+    setupFiles: ['<rootDir>/dev/testing/jest/mockNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest/configureTests.ts'],
+  };
+}
+
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 180_000,
+};
