@@ -19,12 +19,12 @@ export function DispatchTabs() {
       <Tab.Screen
         name="LiveMap"
         component={BlankScreen}
-        options={{ title: t('tabs.liveMap'), tabBarIcon: createTabIcon('map-outline') }}
+        options={{ title: t('tabs.liveMap'), tabBarIcon: createTabIcon('map-marker-radius') }}
       />
       <Tab.Screen
         name="Events"
         component={BlankScreen}
-        options={{ title: t('tabs.events'), tabBarIcon: createTabIcon('pulse') }}
+        options={{ title: t('tabs.events'), tabBarIcon: createTabIcon('timeline-clock') }}
       />
     </TabNavigator>
   );

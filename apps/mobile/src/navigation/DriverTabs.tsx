@@ -19,7 +19,7 @@ export function DriverTabs() {
       <Tab.Screen
         name="ActiveMove"
         component={BlankScreen}
-        options={{ title: t('tabs.activeMove'), tabBarIcon: createTabIcon('truck-fast-outline') }}
+        options={{ title: t('tabs.activeMove'), tabBarIcon: createTabIcon('truck-flatbed') }}
       />
     </TabNavigator>
   );

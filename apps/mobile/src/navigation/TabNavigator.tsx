@@ -18,12 +18,12 @@ export function TabNavigator({ children }: PropsWithChildren) {
       <Tab.Screen
         name="Messages"
         component={BlankScreen}
-        options={{ title: t('tabs.messages'), tabBarIcon: createTabIcon('message-text-outline') }}
+        options={{ title: t('tabs.messages'), tabBarIcon: createTabIcon('message-text') }}
       />
       <Tab.Screen
         name="More"
         component={BlankScreen}
-        options={{ title: t('tabs.more'), tabBarIcon: createTabIcon('view-grid-outline') }}
+        options={{ title: t('tabs.more'), tabBarIcon: createTabIcon('dots-horizontal-circle') }}
       />
     </Tab.Navigator>
   );
