@@ -1,7 +1,8 @@
-import Fastify from 'fastify';
+import { fastify } from 'fastify';
 
+import { startSmtpListener } from '../testing/server/smtpListener';
 import { renderInboxPage } from './renderInboxPage';
-import { startSmtpListener } from './smtpListener';
+import { toEmailMessage } from './toEmailMessage';
 import type { InboxMessage, ReceivedMessage } from './types';
 
 /** Receives the server's email by SMTP and its SMS by Kannel's `sendsms` interface, on loopback. */
@@ -12,7 +13,7 @@ export async function startInbox(port = 0) {
     messages.push({ ...message, id: messages.length, receivedAt: new Date().toISOString() });
   }
 
-  const app = Fastify({ forceCloseConnections: true });
+  const app = fastify({ forceCloseConnections: true });
 
   app.get<{ Querystring: { id?: string } }>('/', ({ query }, reply) => {
     const selectedMessage = messages[Number(query.id)] ?? messages.at(-1);
@@ -34,7 +35,7 @@ export async function startInbox(port = 0) {
   });
 
   const url = await app.listen({ host: '127.0.0.1', port });
-  const smtpListener = await startSmtpListener(addMessage);
+  const smtpListener = await startSmtpListener((mail, to) => addMessage(toEmailMessage(mail, to)));
 
   return {
     url,

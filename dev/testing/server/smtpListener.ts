@@ -9,7 +9,7 @@ const MAIL_TIMEOUT_MS = 20_000;
 export type SmtpListener = Awaited<ReturnType<typeof startSmtpListener>>;
 
 /** Starts an SMTP server on an ephemeral loopback port, which keeps the mail that it receives. */
-export async function startSmtpListener() {
+export async function startSmtpListener(onMail?: (mail: ParsedMail, recipient: string) => void) {
   const deliveries: { recipient: string; mail: ParsedMail }[] = [];
   const emitter = new EventEmitter();
   let isAvailable = true;
@@ -21,6 +21,7 @@ export async function startSmtpListener() {
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then((mail) => {
         deliveries.push(...envelope.rcptTo.map(({ address }) => ({ recipient: address, mail })));
+        for (const { address } of envelope.rcptTo) onMail?.(mail, address);
         emitter.emit('mail');
         callback();
       }, callback);
