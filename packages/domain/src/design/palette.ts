@@ -30,6 +30,11 @@ export const LIGHT_PALETTE = {
   infoContainer: '#EEF0FF',
   shadow: '#0B1F1C29',
   scrim: '#00000099',
+  mapLand: '#F4F3EE',
+  mapWater: '#CDE4EF',
+  mapBorder: '#C3C8C4',
+  mapHighway: '#E9D9B4',
+  mapStreet: '#DAD9D1',
 };
 
 export type Palette = typeof LIGHT_PALETTE;
@@ -57,4 +62,9 @@ export const DARK_PALETTE: Palette = {
   info: '#A9B6FF',
   infoContainer: '#1C2347',
   shadow: '#00000080',
+  mapLand: '#1C2624',
+  mapWater: '#0C1A22',
+  mapBorder: '#485754',
+  mapHighway: '#413F31',
+  mapStreet: '#33403D',
 };
