@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../model/fields';
-import { MAX_NAME_LENGTH, MAX_PUSH_ITEM_COUNT } from '../model/limits';
+import { MAX_NAME_LENGTH, MAX_PUSH_ITEM_COUNT, MAX_TEXT_LENGTH } from '../model/limits';
 import { messageSchema } from '../model/message';
 import { moveSchema } from '../model/move';
 import { organisationSchema } from '../model/organisation';
@@ -14,6 +14,11 @@ export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 /** Only `id` is checked here: `parseOutboxItem` validates each item, so a bad one blocks no other. */
 export const pushRequestSchema = z.object({
   items: z.array(z.looseObject({ id: z.string().max(MAX_NAME_LENGTH) })).max(MAX_PUSH_ITEM_COUNT),
+  /**
+   * The latest cursor or checkpoint that the phone received. If the server never issued it (after a
+   * restore), it answers 409 `unknown_cursor`, so that new items cannot overtake those it lost.
+   */
+  checkpoint: z.string().max(MAX_TEXT_LENGTH).nullish(),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
@@ -23,7 +28,11 @@ const pushResultSchema = z.discriminatedUnion('status', [
 ]);
 export type PushResult = z.infer<typeof pushResultSchema>;
 
-export const pushResponseSchema = z.object({ results: z.array(pushResultSchema) });
+export const pushResponseSchema = z.object({
+  results: z.array(pushResultSchema),
+  /** Names the server's state after this push. Present if the request has a `checkpoint` key. */
+  checkpoint: z.string().optional(),
+});
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
 export const pullResponseSchema = z.object({
