@@ -1,10 +1,15 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 
+import { addAuthentication } from './auth/authentication';
+import { scheduleAuthRetention } from './auth/authRetention';
+import { authRoutes } from './auth/authRoutes';
+import { createPostgresAuthRepository } from './auth/postgresAuthRepository';
 import type { AppDependencies } from './dependencies';
 import { ApiError } from './errors';
 import { healthRoutes } from './health/healthRoutes';
 import { createHttpServer } from './http/httpServer';
+import { organisationRoutes } from './organisations/organisationRoutes';
 
 /** Registers every feature's routes and job handlers. */
 export async function registerFeatures(
@@ -12,12 +17,17 @@ export async function registerFeatures(
   dependencies: AppDependencies,
 ): Promise<void> {
   const { database } = dependencies;
+  const authOptions = { ...dependencies, authRepository: createPostgresAuthRepository(database) };
 
+  addAuthentication(app, authOptions);
   app.setNotFoundHandler(({ method, url }) => {
     throw new ApiError('not_found', `route ${method} ${url} does not exist`);
   });
 
   await app.register(healthRoutes, { checkDatabase: () => sql`SELECT 1`.execute(database) });
+  await app.register(authRoutes, authOptions);
+  await app.register(organisationRoutes, authOptions);
+  await scheduleAuthRetention(dependencies);
 }
 
 export async function createApp(dependencies: AppDependencies): Promise<FastifyInstance> {

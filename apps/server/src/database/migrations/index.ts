@@ -1,8 +1,10 @@
 import type { Migration } from 'kysely';
 
 import * as organisations from './001_organisations';
+import * as auth from './002_auth';
 
 /** Imported statically so that the bundle contains them. They run in the order of their keys. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001_organisations': organisations,
+  '002_auth': auth,
 };

@@ -1,4 +1,5 @@
+import type { AuthTables } from './auth';
 import type { OrganisationTables } from './organisations';
 
 /** Every table. A feature declares its tables in its own file of this directory. */
-export type Tables = OrganisationTables;
+export type Tables = OrganisationTables & AuthTables;

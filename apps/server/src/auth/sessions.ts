@@ -1,0 +1,51 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import { addDays } from 'date-fns/addDays';
+import { isBefore } from 'date-fns/isBefore';
+
+import type { SessionOptions } from './authOptions';
+import type { Session, SessionRecord } from './authRepository';
+
+const TOKEN_BYTE_COUNT = 32;
+const SESSION_IDLE_TIMEOUT_DAYS = 90;
+
+/** A token has 256 random bits, so a fast hash without a salt protects it. */
+function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+/** Returns the token of a new session. Only its hash is stored. */
+export async function startSession(
+  { authRepository, clock }: SessionOptions,
+  userId: string,
+  signInMethod: SessionRecord['signInMethod'] = 'password',
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const now = clock.getCurrentTime();
+
+  await authRepository.insertSession({
+    tokenHash: hashToken(token),
+    userId,
+    signInMethod,
+    createdAt: now.toISOString(),
+    expiresAt: addDays(now, SESSION_IDLE_TIMEOUT_DAYS).toISOString(),
+  });
+
+  return token;
+}
+
+/** Returns the session of `token` if it is valid, and postpones its expiry at most once a day. */
+export async function authenticateToken(
+  { authRepository, clock }: SessionOptions,
+  token: string,
+): Promise<Session | undefined> {
+  const now = clock.getCurrentTime();
+  const session = await authRepository.findSession(hashToken(token), now.toISOString());
+
+  if (session && isBefore(session.expiresAt, addDays(now, SESSION_IDLE_TIMEOUT_DAYS - 1))) {
+    const expiresAt = addDays(now, SESSION_IDLE_TIMEOUT_DAYS).toISOString();
+    await authRepository.extendSession(session.tokenHash, expiresAt);
+  }
+
+  return session;
+}
