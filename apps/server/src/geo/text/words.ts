@@ -1,0 +1,30 @@
+import deburr from 'lodash/deburr.js';
+
+import { ABBREVIATIONS } from './abbreviations';
+
+const ORDINAL_PATTERN = /^(\d+)(?:st|nd|rd|th)$/;
+
+/** Splits into lower-case words of letters and digits: "O'Fallon N.W." gives ofallon, nw. */
+export function splitWords(text: string): string[] {
+  const plainText = deburr(text)
+    .toLowerCase()
+    .replace(/['’]|(?<=\b[a-z])\.(?=[a-z]\b)/g, '')
+    .replace(/\b(north|south)[ -](east|west)\b/g, '$1$2');
+
+  return plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Returns the form in which a word is compared: "street" gives st, and "14th" gives 14. */
+export function abbreviateWord(word: string): string {
+  return ABBREVIATIONS.get(word) ?? word.replace(ORDINAL_PATTERN, '$1');
+}
+
+/** Returns a key that is equal for spellings that differ in case, punctuation or abbreviation. */
+export function toSearchKey(text: string): string {
+  return splitWords(text).map(abbreviateWord).join(' ');
+}
+
+/** Also ignores spaces, which vary in town names: La Grange, LaGrange. */
+export function toTownKey(words: string[]): string {
+  return words.map(abbreviateWord).join('');
+}
