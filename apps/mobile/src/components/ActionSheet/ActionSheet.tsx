@@ -1,0 +1,47 @@
+import { BottomSheet, type BottomSheetProps } from '@/components/BottomSheet';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import type { PressHandler } from '@/components/Touchable';
+
+export interface SheetAction {
+  icon: IconName;
+  label: string;
+  description?: string;
+  /** Called after the sheet's `onClose`. */
+  onPress: PressHandler;
+  isDestructive?: boolean;
+}
+
+interface ActionSheetProps extends BottomSheetProps {
+  actions: SheetAction[];
+}
+
+/** A menu of actions. Its `children` go above them. */
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps) {
+  function runAction(action: SheetAction) {
+    sheetProps.onClose();
+    action.onPress();
+  }
+
+  return (
+    <BottomSheet {...sheetProps} isPadded={false}>
+      {children}
+      {actions.map((action) => (
+        <ListRow
+          key={action.label}
+          title={action.label}
+          subtitle={action.description}
+          leading={
+            <IconTile
+              icon={action.icon}
+              tone={action.isDestructive ? 'danger' : 'primary'}
+              size={40}
+            />
+          }
+          onPress={() => runAction(action)}
+        />
+      ))}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './FieldButton';
+export * from './FieldFrame';

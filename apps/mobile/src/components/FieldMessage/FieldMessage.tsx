@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+
+export interface FieldMessageProps {
+  /** Blocks saving. It takes precedence over `warning` and `hint`. */
+  error?: string | null;
+  /** Does not block saving. */
+  warning?: string | null;
+  hint?: string | null;
+}
+
+/** The line under a field. */
+export function FieldMessage({ error, warning, hint }: FieldMessageProps) {
+  const problem = error ?? warning;
+
+  if (problem) {
+    const color = error ? 'danger' : 'warning';
+
+    return (
+      <View style={styles.row}>
+        <Icon name={error ? 'alert-circle' : 'alert'} size={18} color={color} />
+        <Text role="alert" aria-live="polite" variant="detail" color={color} style={styles.text}>
+          {problem}
+        </Text>
+      </View>
+    );
+  }
+
+  return hint ? (
+    <Text variant="caption" color="textSecondary" style={styles.hint}>
+      {hint}
+    </Text>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.xs },
+  text: { flex: 1 },
+  hint: { marginTop: SPACING.xs, marginHorizontal: SPACING.md },
+});

@@ -1,0 +1,120 @@
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { CodeInput, type CodeInputProps } from '@/components/CodeInput';
+import {
+  DateField,
+  type DateFieldProps,
+  DateTimeField,
+  type DateTimeFieldProps,
+} from '@/components/DateField';
+import { FieldMessage } from '@/components/FieldMessage';
+import { NumberField, type NumberFieldProps } from '@/components/NumberField';
+import { PasswordField } from '@/components/PasswordField';
+import { PickerField } from '@/components/PickerField';
+import { SegmentedControl, type SegmentedControlProps } from '@/components/SegmentedControl';
+import { SelectField, type SelectFieldProps } from '@/components/SelectField';
+import { TextField, type TextFieldProps } from '@/components/TextField';
+import { Toggle, type ToggleProps } from '@/components/Toggle';
+
+import { useTextBinding, useValueBinding } from './fieldBindings';
+
+/** A field's own props, with `control` and `name` in place of its value, handler and error. */
+type Controlled<Props, Values extends FieldValues, Output> = Omit<
+  Props,
+  'value' | 'onChange' | 'onChangeText' | 'error'
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<TextFieldProps, Values, Output>) {
+  return <TextField {...useTextBinding(control, name)} {...props} />;
+}
+
+export function FormPasswordField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<TextFieldProps, Values, Output>) {
+  return <PasswordField {...useTextBinding(control, name)} {...props} />;
+}
+
+export function FormNumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<NumberFieldProps, Values, Output>) {
+  const { onChangeText, ...binding } = useTextBinding(control, name);
+
+  return <NumberField {...binding} onChange={onChangeText} {...props} />;
+}
+
+export function FormCodeInput<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<CodeInputProps, Values, Output>) {
+  const { onChange, ...binding } = useValueBinding(control, name);
+
+  return <CodeInput {...binding} onChangeText={onChange} {...props} />;
+}
+
+export function FormSelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<SelectFieldProps<unknown>, Values, Output>) {
+  return <SelectField {...useValueBinding(control, name)} {...props} />;
+}
+
+export function FormPickerField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<SelectFieldProps<string>, Values, Output>) {
+  return <PickerField {...useValueBinding(control, name)} {...props} />;
+}
+
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<DateFieldProps, Values, Output>) {
+  return <DateField {...useValueBinding(control, name)} {...props} />;
+}
+
+export function FormDateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<DateTimeFieldProps, Values, Output>) {
+  return <DateTimeField {...useValueBinding(control, name)} {...props} />;
+}
+
+export function FormToggle<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<ToggleProps, Values, Output>) {
+  return <Toggle {...useValueBinding(control, name)} {...props} />;
+}
+
+export function FormSegmentedControl<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<SegmentedControlProps<unknown>, Values, Output>) {
+  const { error, ...binding } = useValueBinding(control, name);
+
+  return (
+    <View>
+      <SegmentedControl {...binding} {...props} />
+      <FieldMessage error={error} />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './formFields';
+export * from './translateIssue';
+export * from './useZodForm';

@@ -1,0 +1,105 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, type IconButtonProps } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { FIXED_LAYOUT_FONT_SCALE, type Palette, SIZE, SPACING, useStyles } from '@/constants/theme';
+
+export type HeaderAction = IconButtonProps;
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shown on the left of a screen that has no back button. */
+  leftAction?: HeaderAction;
+  /** Shown on the right. At most two fit. */
+  actions?: HeaderAction[];
+  /** The default is `chevron-left`. */
+  backIcon?: 'chevron-left' | 'close';
+  /** Replaces going back, and shows the back button on any screen. */
+  onBack?: () => void;
+}
+
+function useIsPushedScreen(): boolean {
+  const { key } = useRoute();
+
+  return useNavigationState((state) => state.type === 'stack' && state.routes[0]?.key !== key);
+}
+
+/** A centred title. A screen that was pushed on a stack gets a back button. */
+export function Header({
+  title,
+  subtitle,
+  leftAction,
+  actions = [],
+  backIcon = 'chevron-left',
+  onBack,
+}: HeaderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const hasBackButton = useIsPushedScreen() || onBack !== undefined;
+
+  // Equal widths on both sides keep the title centred.
+  const sideWidth = SIZE.touchTarget * Math.max(1, actions.length);
+
+  return (
+    <View style={styles.header}>
+      <View style={{ width: sideWidth }}>
+        {hasBackButton ? (
+          <IconButton
+            icon={backIcon}
+            iconSize={backIcon === 'close' ? 24 : 30}
+            label={t(backIcon === 'close' ? 'actions.close' : 'actions.back')}
+            color={backIcon === 'close' ? 'textPrimary' : 'primary'}
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
+        ) : (
+          leftAction && <IconButton {...leftAction} />
+        )}
+      </View>
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.actions, { width: sideWidth }]}>
+        {actions.map((action) => (
+          <IconButton key={action.icon} {...action} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    header: {
+      minHeight: SIZE.field,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: SPACING.xs,
+      borderBottomWidth: 1,
+      borderBottomColor: palette.border,
+    },
+    titles: { flex: 1 },
+    actions: { flexDirection: 'row' },
+  });

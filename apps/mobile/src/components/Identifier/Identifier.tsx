@@ -1,0 +1,23 @@
+import { Text, type TextProps } from '@/components/Text';
+import { getIdentifierSuffix } from '@/formatting';
+
+interface IdentifierProps {
+  /** A VIN, hull number or tail number. */
+  value: string;
+  /** The default is `detail`. */
+  variant?: TextProps['variant'];
+}
+
+/** Shows the last six characters in bold, because a yard finds a vehicle by them. */
+export function Identifier({ value, variant = 'detail' }: IdentifierProps) {
+  const suffix = getIdentifierSuffix(value);
+
+  return (
+    <Text variant={variant} color="textSecondary" isTabular>
+      {value.slice(0, -suffix.length)}
+      <Text variant={variant} weight="bold" isTabular>
+        {suffix}
+      </Text>
+    </Text>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import {
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  type Palette,
+  RADIUS,
+  SIZE,
+  SPACING,
+  TEXT_VARIANTS,
+  usePalette,
+  useStyles,
+} from '@/constants/theme';
+
+interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+  /** Says what can be searched for. It is also the accessibility label. */
+  placeholder: string;
+  value: string;
+  onChangeText: (query: string) => void;
+  ref?: Ref<TextInput>;
+}
+
+export function SearchField(props: SearchFieldProps) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const palette = usePalette();
+
+  return (
+    <View style={styles.frame}>
+      <Icon name="magnify" size={22} color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={props.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        placeholderTextColor={palette.textSecondary}
+        selectionColor={palette.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.input}
+        {...props}
+      />
+      {props.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="textSecondary"
+          label={t('actions.clear')}
+          onPress={() => props.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    frame: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: SPACING.md,
+      borderWidth: 1,
+      borderColor: palette.border,
+      borderRadius: RADIUS.input,
+      backgroundColor: palette.surface,
+    },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: SIZE.touchTarget,
+      paddingHorizontal: SPACING.sm,
+      fontFamily: FONT_FAMILIES.regular,
+      fontSize: TEXT_VARIANTS.body.fontSize,
+      color: palette.textPrimary,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+  });

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+
+import { Skeleton } from './Skeleton';
+
+interface SkeletonListProps {
+  /** The default is 5. */
+  rowCount?: number;
+}
+
+/** The loading state of a list. It brings its own screen margin. */
+export function SkeletonList({ rowCount = 5 }: SkeletonListProps) {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <Skeleton width={48} height={48} radius={RADIUS.card} />
+          <View style={styles.lines}>
+            <Skeleton width="60%" height={16} />
+            <Skeleton width="90%" height={12} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.xl, padding: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  lines: { flex: 1, gap: SPACING.sm },
+});

@@ -1,0 +1,87 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import SwipeRail from 'rn-swipe-button';
+
+import { Gradient } from '@/components/Gradient';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { PressHandler } from '@/components/Touchable';
+import { FIXED_LAYOUT_FONT_SCALE, SIZE, SPACING, usePalette } from '@/constants/theme';
+
+import { LockedRail } from './LockedRail';
+
+interface SwipeButtonProps {
+  /** The action's name, such as "Depart". */
+  label: string;
+  /** The text on the unlocked rail, such as "Swipe to depart". */
+  instruction: string;
+  /** The thumb returns to the start when this settles. */
+  onConfirm: PressHandler;
+  /** Locks the control, and says what is missing. */
+  lockedReason?: string | null;
+}
+
+function ThumbIcon() {
+  return <Icon name="chevron-double-right" size={28} color="gradientEnd" />;
+}
+
+/** Confirms an action that cannot be undone. A screen reader activates it like a button. */
+export function SwipeButton({ label, instruction, onConfirm, lockedReason }: SwipeButtonProps) {
+  const palette = usePalette();
+  const [confirmationCount, setConfirmationCount] = useState(0);
+
+  if (lockedReason) return <LockedRail label={label} reason={lockedReason} />;
+
+  async function confirmAction() {
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    await onConfirm();
+    setConfirmationCount((count) => count + 1);
+  }
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={label}
+      accessibilityActions={[{ name: 'activate', label }]}
+      onAccessibilityAction={() => void confirmAction()}
+    >
+      <Gradient radius={SIZE.field / 2} />
+      <View aria-hidden>
+        <SwipeRail
+          key={confirmationCount}
+          screenReaderEnabled={false}
+          disableResetOnTap
+          height={SIZE.touchTarget}
+          containerStyles={styles.rail}
+          railStyles={styles.fill}
+          railBackgroundColor="transparent"
+          railBorderColor="transparent"
+          railFillBackgroundColor={palette.accent}
+          railFillBorderColor={palette.accent}
+          thumbIconBackgroundColor={palette.onGradient}
+          thumbIconBorderColor={palette.onGradient}
+          thumbIconStyles={styles.thumb}
+          thumbIconComponent={ThumbIcon}
+          titleComponent={() => (
+            <Text
+              variant="bodyStrong"
+              color="onGradient"
+              maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+            >
+              {instruction}
+            </Text>
+          )}
+          onSwipeSuccess={() => void confirmAction()}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { height: SIZE.field, margin: 0, marginLeft: SPACING.xs, borderWidth: 0 },
+  fill: { margin: 0, borderWidth: 0 },
+  thumb: { marginVertical: 0 },
+});

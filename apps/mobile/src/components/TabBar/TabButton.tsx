@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import {
+  FIXED_LAYOUT_FONT_SCALE,
+  type Palette,
+  RADIUS,
+  SIZE,
+  SPACING,
+  useStyles,
+} from '@/constants/theme';
+
+interface TabButtonProps {
+  label: string;
+  icon: ReactNode;
+  badgeCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ label, icon, badgeCount, isSelected, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount > 0 ? t('labelWithUnread', { label, unreadCount: badgeCount }) : label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      {icon}
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={isSelected ? 'primary' : 'textSecondary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      <Badge count={badgeCount} style={styles.badge} />
+    </Touchable>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    tab: {
+      flex: 1,
+      minHeight: SIZE.field,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+      borderWidth: 1,
+      borderColor: 'transparent',
+      borderRadius: RADIUS.card,
+    },
+    selectedTab: { borderColor: palette.primary, backgroundColor: palette.primaryContainer },
+    label: { letterSpacing: -0.2 },
+    badge: { position: 'absolute', top: 2, left: '50%', marginLeft: SPACING.xs },
+  });

@@ -1,0 +1,51 @@
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import {
+  type ColorToken,
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  usePalette,
+} from '@/constants/theme';
+
+export interface TextProps extends NativeTextProps {
+  /** Size and weight. The default is `body`. */
+  variant?: keyof typeof TEXT_VARIANTS;
+  /** The default is `textPrimary`. */
+  color?: ColorToken;
+  /** Overrides the variant's weight. */
+  weight?: keyof typeof FONT_FAMILIES;
+  align?: 'left' | 'center' | 'right';
+  /** Gives digits equal widths, for identifiers, money and times. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  weight,
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: TextProps) {
+  const palette = usePalette();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: palette[color], textAlign: align },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

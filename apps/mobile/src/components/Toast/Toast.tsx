@@ -1,0 +1,82 @@
+import { useLayoutEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastManager, { Toast } from 'toastify-react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
+
+const TOAST_TYPES = {
+  success: { icon: 'check-circle', color: 'success', durationMs: 2_500 },
+  info: { icon: 'information', color: 'info', durationMs: 4_000 },
+  error: { icon: 'alert-circle', color: 'danger', durationMs: 6_000 },
+} as const;
+
+type ToastType = keyof typeof TOAST_TYPES;
+
+/** Shows a brief message over the current screen, and announces it to screen readers. */
+export function showToast(message: string, type: ToastType = 'success'): void {
+  Toast.show({ type, text1: message, visibilityTime: TOAST_TYPES[type].durationMs });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+interface ToastContentProps {
+  type: ToastType;
+  /** The library's name for the message. */
+  text1: string;
+}
+
+function ToastContent({ type, text1 }: ToastContentProps) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.toast}>
+      <Icon name={TOAST_TYPES[type].icon} color={TOAST_TYPES[type].color} />
+      <Text variant="label" style={styles.message}>
+        {text1}
+      </Text>
+    </View>
+  );
+}
+
+const renderToast = ({ type, text1 }: ToastContentProps) => (
+  <ToastContent type={type} text1={text1} />
+);
+const TOAST_RENDERERS = { success: renderToast, info: renderToast, error: renderToast };
+
+/** Renders the toasts under the header, whose buttons stay reachable. Mount it once. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+
+  // The library does not clear its timer on unmount.
+  useLayoutEffect(() => () => Toast.hide(), []);
+
+  return (
+    <ToastManager
+      config={TOAST_RENDERERS}
+      useModal={false}
+      showProgressBar={false}
+      topOffset={insets.top + SIZE.field + SPACING.sm}
+    />
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    toast: {
+      maxWidth: '90%',
+      minHeight: SIZE.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.md,
+      borderWidth: 1,
+      borderColor: palette.border,
+      borderRadius: RADIUS.sheet,
+      backgroundColor: palette.card,
+      boxShadow: `0 6px 20px ${palette.shadow}`,
+    },
+    message: { flexShrink: 1 },
+  });

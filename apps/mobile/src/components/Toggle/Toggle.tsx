@@ -1,0 +1,84 @@
+import { selectionAsync } from 'expo-haptics';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
+
+const THUMB_SIZE = 26;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 3;
+
+export interface ToggleProps {
+  label: string;
+  /** A second line under the label. */
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+  isDisabled?: boolean;
+}
+
+/** A labelled switch. The whole row is its touch target. */
+export function Toggle({ label, description, value, onChange, isDisabled }: ToggleProps) {
+  const styles = useStyles(createStyles);
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
+
+  function toggleValue() {
+    void selectionAsync();
+    onChange(!value);
+  }
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={toggleValue}
+      style={styles.row}
+    >
+      <View style={styles.texts}>
+        <Text weight="medium">{label}</Text>
+        {description ? (
+          <Text variant="detail" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      <View
+        style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabledTrack]}
+      >
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    row: {
+      minHeight: SIZE.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+    },
+    texts: { flex: 1 },
+    track: {
+      width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+      padding: TRACK_PADDING,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.borderStrong,
+    },
+    checkedTrack: { backgroundColor: palette.gradientStart },
+    disabledTrack: { opacity: 0.4 },
+    thumb: {
+      width: THUMB_SIZE,
+      height: THUMB_SIZE,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.onGradient,
+    },
+  });

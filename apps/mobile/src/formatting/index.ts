@@ -1,0 +1,7 @@
+export * from './addresses';
+export * from './dates';
+export * from './formatInitials';
+export * from './joinDetails';
+export * from './moves';
+export * from './numbers';
+export * from './vehicles';

@@ -1,0 +1,24 @@
+import { listActiveStops, type Move, type StopPlan } from '@tiedown/domain';
+
+import { i18n } from '@/locales';
+
+import { formatTown, formatTownAndRegion } from './addresses';
+
+/** Returns the stop's name, or its town when it has none. */
+export function formatStopTitle(stop: Pick<StopPlan, 'name' | 'address'>): string {
+  return stop.name === null || stop.name === '' ? formatTownAndRegion(stop.address) : stop.name;
+}
+
+/** Returns "Dallas → Atlanta", or the one town of a move with a single remaining stop. */
+export function formatMoveTitle(move: Pick<Move, 'stops'>): string {
+  const stops = listActiveStops(move);
+
+  return stops
+    .filter((_, index) => index === 0 || index === stops.length - 1)
+    .map((stop) => formatTown(stop.address))
+    .join(' → ');
+}
+
+export function formatMoveReference(move: Pick<Move, 'reference'>): string {
+  return move.reference ?? i18n.t('format.pendingReference');
+}
