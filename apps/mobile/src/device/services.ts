@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { DataServices } from '@/session/dataServices';
+
 import type { Biometrics } from './biometrics/types';
 import type { Camera } from './camera/types';
 import type { DatePickerProps } from './datePicker/types';
@@ -13,11 +15,7 @@ import type { ViewCapture } from './viewCapture/types';
 import type { WebViewProps } from './webView/types';
 
 /** Everything that the app needs from the device. An entry point builds it and passes it to `App`. */
-export interface Services {
-  /** The server's base URL, without a trailing slash. */
-  apiUrl: string;
-  /** Records an unexpected error in the crash reports. */
-  reportError: (error: unknown) => void;
+export interface Services extends DataServices {
   biometrics: Biometrics;
   camera: Camera;
   documentPicker: DocumentPicker;

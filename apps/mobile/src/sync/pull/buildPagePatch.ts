@@ -1,0 +1,110 @@
+import { type Move, type PullResponse } from '@tiedown/domain';
+import isEqual from 'lodash/isEqual';
+
+import { type Document, listRows, type Table } from '@/database/documentTable';
+import type { DataState } from '@/stores/dataState';
+
+import { listNoticeContents, type Notice, type NoticeContent } from '../notices';
+import type { OutboxEntry } from '../outboxEntry';
+import type { Account, MoveSnapshot, Replica, ReplicaPatch } from '../replica';
+
+interface PageContext {
+  now: string;
+  createId: () => string;
+}
+
+function keepIfEqual<Value>(previous: Value, next: Value): Value {
+  return isEqual(previous, next) ? previous : next;
+}
+
+function listChangedRows<Row extends Document>(table: Table<Row>, rows: Row[]): Row[] {
+  return rows.filter((row) => !isEqual(table.get(row.id), row));
+}
+
+function advanceAccount(account: Account, page: PullResponse, now: string): Account {
+  const pulledUser = page.users.find((member) => member.id === account.id);
+
+  return {
+    ...account,
+    user: keepIfEqual(account.user, { ...account.user, ...pulledUser }),
+    organisation: keepIfEqual(account.organisation, page.organisation),
+    cursor: page.cursor,
+    ...(page.hasMore ? {} : { checkpoint: page.cursor, lastSyncedAt: now }),
+  };
+}
+
+function listWithdrawnSnapshots({ moves }: Replica, page: PullResponse): MoveSnapshot[] {
+  if (!page.visibleMoveIds) return [];
+
+  const visibleMoveIds = new Set(page.visibleMoveIds);
+
+  return listRows(moves)
+    .filter(({ id, scope }) => scope === 'synced' && !visibleMoveIds.has(id))
+    .map((snapshot) => ({ ...snapshot, scope: 'withdrawn' }));
+}
+
+function listReconciledEntries({ outbox }: Replica, now: string): OutboxEntry[] {
+  return listRows(outbox)
+    .filter((entry) => entry.status === 'applied')
+    .map((entry) => ({ ...entry, status: 'reconciled', reconciledAt: now }));
+}
+
+function listNotices(
+  { account, replica, movesById }: DataState,
+  snapshots: MoveSnapshot[],
+  { now, createId }: PageContext,
+): Notice[] {
+  if (account.lastSyncedAt === null) return [];
+
+  function listContents({ id, move, scope }: MoveSnapshot): NoticeContent[] {
+    if (scope === 'synced') {
+      const wasWithdrawn = replica.moves.get(id)?.scope === 'withdrawn';
+
+      return listNoticeContents(wasWithdrawn ? undefined : movesById.get(id), move, account.id);
+    }
+
+    // A move that a restored server lacks has not been taken from its driver.
+    const isAwaitingResend = listRows(replica.outbox).some(
+      (entry) => entry.targetId === id && entry.resendStartedAt !== null,
+    );
+
+    return isAwaitingResend ? [] : listNoticeContents(move, undefined, account.id);
+  }
+
+  function buildNotice({ id, reference, customerName }: Move, content: NoticeContent): Notice {
+    const moveFields = { moveId: id, reference, customerName };
+
+    return { ...content, ...moveFields, id: createId(), createdAt: now, isSeen: false };
+  }
+
+  return snapshots.flatMap((snapshot) =>
+    listContents(snapshot).map((content) => buildNotice(snapshot.move, content)),
+  );
+}
+
+/** Stores one page with its cursor. Only the last page reconciles the applied items. */
+export function buildPagePatch(
+  state: DataState,
+  page: PullResponse,
+  context: PageContext,
+): ReplicaPatch {
+  const { account, replica } = state;
+  const pulledSnapshots = page.moves.map((move): MoveSnapshot => ({
+    id: move.id,
+    move,
+    scope: 'synced',
+  }));
+  const snapshots = [
+    ...listChangedRows(replica.moves, pulledSnapshots),
+    ...listWithdrawnSnapshots(replica, page),
+  ];
+
+  return {
+    accounts: { upserts: [advanceAccount(account, page, context.now)] },
+    members: { upserts: listChangedRows(replica.members, page.users) },
+    messages: { upserts: listChangedRows(replica.messages, page.messages) },
+    moves: { upserts: snapshots },
+    notices: { upserts: listNotices(state, snapshots, context) },
+    outbox: { upserts: page.hasMore ? [] : listReconciledEntries(replica, context.now) },
+  };
+}

@@ -1,0 +1,97 @@
+// Screens show each snapshot with its unreconciled items replayed over it.
+import {
+  type Actor,
+  applyMessageItem,
+  applyOrganisationItem,
+  applyOutboxItem,
+  isMoveItem,
+  type Message,
+  type Move,
+  type MoveOutboxItem,
+  type Organisation,
+  RejectionError,
+} from '@tiedown/domain';
+
+import { isEvidence, type OutboxEntry } from './outboxEntry';
+
+/** @throws {RejectionError} If the entry does not apply to `target`. */
+type EntryReducer<Target> = (
+  target: Target | undefined,
+  entry: OutboxEntry,
+  actor: Actor,
+) => Target | undefined;
+
+/** The inputs of a replay are kept with its result, so that the next one can continue from it. */
+export interface Replay<Target> {
+  actor: Actor;
+  snapshot: Target | undefined;
+  entries: OutboxEntry[];
+  result: Target | undefined;
+}
+
+function isMissingEvidence(move: Move | undefined, item: MoveOutboxItem): boolean {
+  const { payload } = item;
+  if (!move || !isEvidence(item) || !('id' in payload)) return false;
+
+  const { stopEvents, scans, conditionReports, serviceRecords, exceptions, signatures } = move;
+  const recordLists = [stopEvents, scans, conditionReports, serviceRecords, exceptions, signatures];
+
+  return [...recordLists.flat(), ...move.expenses].every((record) => record.id !== payload.id);
+}
+
+/** Failed evidence stays visible on its move, but never hides the server's version of a record. */
+export const applyMoveEntry: EntryReducer<Move> = (move, { item, status, createdAt }, actor) => {
+  if (!isMoveItem(item)) return move;
+  if (status === 'failed' && !isMissingEvidence(move, item)) return move;
+
+  return applyOutboxItem(move, item, { actor, now: createdAt });
+};
+
+export const applyMessageEntry: EntryReducer<Message> = (message, entry, actor) => {
+  const { item, status, createdAt, lastError } = entry;
+  if (item.entity !== 'message' || (status === 'failed' && message)) return message;
+
+  const nextMessage = applyMessageItem(message, item, { actor, now: createdAt });
+
+  return status === 'failed'
+    ? { ...nextMessage, deliveryStatus: 'failed', failureReason: lastError?.code ?? null }
+    : nextMessage;
+};
+
+export const applyOrganisationEntry: EntryReducer<Organisation> = (organisation, entry, actor) => {
+  const { item, status, createdAt } = entry;
+  if (!organisation || item.entity !== 'organisation' || status === 'failed') return organisation;
+
+  return applyOrganisationItem(organisation, item, { actor, now: createdAt });
+};
+
+function hasSameEffect(entry: OutboxEntry, other: OutboxEntry | undefined): boolean {
+  return entry.id === other?.id && (entry.status === 'failed') === (other.status === 'failed');
+}
+
+/**
+ * Applies `entries` to `snapshot`. If they only extend `previous`, just the new ones are applied,
+ * so a save costs one reducer call and an unchanged target keeps its identity.
+ */
+export function replayEntries<Target>(
+  applyEntry: EntryReducer<Target>,
+  { actor, snapshot, entries }: Omit<Replay<Target>, 'result'>,
+  previous: Replay<Target> | undefined,
+): Replay<Target> {
+  const isContinuation =
+    previous?.actor === actor &&
+    previous.snapshot === snapshot &&
+    previous.entries.every((entry, index) => hasSameEffect(entry, entries[index]));
+
+  let result = isContinuation ? previous.result : snapshot;
+  for (const entry of entries.slice(isContinuation ? previous.entries.length : 0)) {
+    try {
+      result = applyEntry(result, entry, actor);
+    } catch (error) {
+      // The snapshot already has the item's effect, or the server is about to reject the item.
+      if (!(error instanceof RejectionError)) throw error;
+    }
+  }
+
+  return { actor, snapshot, entries, result };
+}
