@@ -29,6 +29,7 @@ function createProject(platform) {
         },
       ],
     },
+    clearMocks: true,
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',

@@ -1,6 +1,21 @@
 import http from 'node:http';
 
+import { afterEach, beforeAll } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
 import failOnConsole from 'jest-fail-on-console';
+
+import { runTeardowns } from './teardown';
+
+// The timeout allows for a loaded machine. A passing wait ends as soon as its condition holds.
+configure({ asyncUtilTimeout: Number(process.env.WAIT_TIMEOUT_MS ?? 30_000) });
+
+// SQLite, HTTP and the socket update the app at times that no act() can enclose. So React schedules
+// its own renders, as on a phone, and a test waits for their result.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+afterEach(runTeardowns);
 
 failOnConsole();
 

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@tiedown/domain';
 
+/** An object with both an address and coordinates, such as a stop, is opened by its address. */
 export type Destination = Coordinates | { address: string };
 
 /** Opens other apps. A method rejects if the device has no app for it, such as a tablet's dialler. */

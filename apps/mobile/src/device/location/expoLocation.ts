@@ -1,0 +1,90 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+
+import { createExpoPermission } from '../permission/expoPermission';
+import type { LocationFix, LocationService } from './types';
+
+const TASK_NAME = 'tiedown-location';
+
+function toFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    // The accuracy is null only in a browser.
+    accuracyM: coords.accuracy ?? 0,
+    recordedAt: new Date(timestamp).toISOString(),
+  };
+}
+
+function buildUpdateOptions(intervalSec: number): Location.LocationOptions {
+  // With a distanceInterval above 0, a parked truck would get no fixes.
+  return {
+    accuracy: Location.Accuracy.High,
+    timeInterval: intervalSec * 1000,
+    distanceInterval: 0,
+  };
+}
+
+export const expoLocation: LocationService = {
+  foregroundPermission: createExpoPermission(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+  ),
+  backgroundPermission: createExpoPermission(
+    Location.getBackgroundPermissionsAsync,
+    Location.requestBackgroundPermissionsAsync,
+  ),
+
+  getCurrentFix(timeoutMs) {
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(null), timeoutMs);
+
+      void Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: false,
+      })
+        .then(toFix, () => null)
+        .then(resolve)
+        .finally(() => clearTimeout(timer));
+    });
+  },
+
+  defineBackgroundTask(handleFixes) {
+    TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
+      TASK_NAME,
+      async ({ data, error }) => {
+        // An error means no fix for now, as in a tunnel. The updates continue.
+        if (!error) await handleFixes(data.locations.map(toFix));
+      },
+    );
+  },
+
+  startBackgroundUpdates({ intervalSec, notification }) {
+    return Location.startLocationUpdatesAsync(TASK_NAME, {
+      ...buildUpdateOptions(intervalSec),
+      activityType: Location.ActivityType.AutomotiveNavigation,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: notification.title,
+        notificationBody: notification.body,
+      },
+    });
+  },
+
+  async stopBackgroundUpdates() {
+    // Stopping a task that is not registered rejects.
+    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
+  },
+
+  async startForegroundUpdates(intervalSec, onFix) {
+    const subscription = await Location.watchPositionAsync(
+      buildUpdateOptions(intervalSec),
+      (location) => onFix(toFix(location)),
+    );
+
+    return () => subscription.remove();
+  },
+};
