@@ -1,11 +1,12 @@
 import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastManager, { Toast } from 'toastify-react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
+
+import { Toast, ToastManager } from './toastify';
 
 const TOAST_TYPES = {
   success: { icon: 'check-circle', color: 'success', durationMs: 2_500 },
