@@ -7,9 +7,24 @@ import { authRoutes } from './auth/authRoutes';
 import { createPostgresAuthRepository } from './auth/postgresAuthRepository';
 import type { AppDependencies } from './dependencies';
 import { ApiError } from './errors';
+import { fileRoutes } from './files/fileRoutes';
+import { createPostgresFileRepository } from './files/postgresFileRepository';
 import { healthRoutes } from './health/healthRoutes';
 import { createHttpServer } from './http/httpServer';
 import { organisationRoutes } from './organisations/organisationRoutes';
+import { socketRoutes } from './realtime/socketRoutes';
+import { createPostgresSyncRepository } from './sync/postgresSyncRepository';
+import type { SyncDependencies } from './sync/syncDependencies';
+import { syncRoutes } from './sync/syncRoutes';
+
+/** Builds what `pushItems` needs, with the planner of every feature that a push causes jobs for. */
+export function createSyncDependencies(dependencies: AppDependencies): SyncDependencies {
+  return {
+    ...dependencies,
+    syncRepository: createPostgresSyncRepository(dependencies),
+    jobPlanners: [],
+  };
+}
 
 /** Registers every feature's routes and job handlers. */
 export async function registerFeatures(
@@ -18,6 +33,7 @@ export async function registerFeatures(
 ): Promise<void> {
   const { database } = dependencies;
   const authOptions = { ...dependencies, authRepository: createPostgresAuthRepository(database) };
+  const fileOptions = { ...dependencies, fileRepository: createPostgresFileRepository(database) };
 
   addAuthentication(app, authOptions);
   app.setNotFoundHandler(({ method, url }) => {
@@ -27,6 +43,9 @@ export async function registerFeatures(
   await app.register(healthRoutes, { checkDatabase: () => sql`SELECT 1`.execute(database) });
   await app.register(authRoutes, authOptions);
   await app.register(organisationRoutes, authOptions);
+  await app.register(syncRoutes, createSyncDependencies(dependencies));
+  await app.register(fileRoutes, fileOptions);
+  await app.register(socketRoutes, authOptions);
   await scheduleAuthRetention(dependencies);
 }
 

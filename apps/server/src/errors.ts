@@ -12,6 +12,7 @@ const STATUS_BY_ERROR_CODE = {
   not_found: 404,
   // 408 because phones retry it: the move may still be in an outbox.
   move_not_synced: 408,
+  unknown_cursor: 409,
   file_conflict: 409,
   email_in_use: 409,
   invitation_choice_required: 409,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
 import { MAX_BODY_BYTES } from '@tiedown/domain';
 import { fastify, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -12,6 +13,7 @@ import { handleError } from './errorHandler';
 import { registerOpenApi } from './openApi';
 
 const MIN_COMPRESSED_BYTES = 4_096;
+const MAX_CLIENT_FRAME_BYTES = 1_024;
 
 /** Long enough for an image of the maximum size at 20 kB/s. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
@@ -33,6 +35,8 @@ export async function createHttpServer({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    // A request on an open connection is still served while the server drains.
+    return503OnClosing: false,
   });
 
   app.setValidatorCompiler(validatorCompiler);
@@ -49,6 +53,7 @@ export async function createHttpServer({
     threshold: MIN_COMPRESSED_BYTES,
     globalDecompression: false,
   });
+  await app.register(websocket, { options: { maxPayload: MAX_CLIENT_FRAME_BYTES } });
   await registerOpenApi(app);
 
   return app;

@@ -2,9 +2,11 @@ import type { Migration } from 'kysely';
 
 import * as organisations from './001_organisations';
 import * as auth from './002_auth';
+import * as moves from './003_moves';
 
 /** Imported statically so that the bundle contains them. They run in the order of their keys. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001_organisations': organisations,
   '002_auth': auth,
+  '003_moves': moves,
 };

@@ -1,5 +1,6 @@
 import type { AuthTables } from './auth';
+import type { MoveTables } from './moves';
 import type { OrganisationTables } from './organisations';
 
 /** Every table. A feature declares its tables in its own file of this directory. */
-export type Tables = OrganisationTables & AuthTables;
+export type Tables = OrganisationTables & AuthTables & MoveTables;

@@ -1,0 +1,33 @@
+import type { FileRecord, FileRepository, ImageContentType } from './fileRepository';
+import type { FileStore } from './fileStore';
+
+export const IMAGE_SIZES = ['full', 'thumbnail'] as const;
+export type ImageSize = (typeof IMAGE_SIZES)[number];
+
+export interface FileDependencies {
+  fileRepository: FileRepository;
+  fileStore: FileStore;
+}
+
+export interface StoredImage {
+  content: Buffer;
+  contentType: ImageContentType;
+}
+
+/** The key holds the content's hash, so two uploads that race for an id never overwrite each other. */
+export function buildImageKey(moveId: string, sha256: string, size: ImageSize): string {
+  return `${moveId.slice(0, 2)}/${moveId}/${sha256}.${size}`;
+}
+
+/** Returns undefined until the file is uploaded. It checks no access. */
+export async function readStoredImage(
+  fileStore: FileStore,
+  { moveId, sha256, contentType }: FileRecord,
+  size: ImageSize,
+): Promise<StoredImage | undefined> {
+  if (!sha256 || !contentType) return undefined;
+
+  const content = await fileStore.readFile(buildImageKey(moveId, sha256, size));
+
+  return content && { content, contentType: size === 'full' ? contentType : 'image/jpeg' };
+}

@@ -1,0 +1,74 @@
+import type { Move } from '@tiedown/domain';
+import { sql } from 'kysely';
+import differenceBy from 'lodash/differenceBy.js';
+import isEqual from 'lodash/isEqual.js';
+import partition from 'lodash/partition.js';
+import pick from 'lodash/pick.js';
+
+import { insertRows, updateRows, upsertRows } from '../database/batchQueries';
+import type { DatabaseTransaction } from '../database/database';
+import type { Change } from '../sync/changeSet';
+import { MOVE_COLUMNS, MOVE_LISTS, type MoveList } from './moveLists';
+
+type ListRow = Move[MoveList][number];
+
+function listChangedRows(list: MoveList, { previous, current }: Change<Move>) {
+  const currentRows: ListRow[] = current[list];
+
+  return currentRows.flatMap((row, listIndex) =>
+    isEqual(row, previous?.[list][listIndex]) ? [] : { ...row, orgId: current.orgId, listIndex },
+  );
+}
+
+function listDeletedRows(list: MoveList, { previous, current }: Change<Move>): ListRow[] {
+  return differenceBy<ListRow, ListRow>(previous?.[list], current[list], (row) => row.id);
+}
+
+async function deleteRows(transaction: DatabaseTransaction, list: MoveList, rows: ListRow[]) {
+  if (rows.length === 0) return;
+
+  const moveIds = rows.map((row) => row.moveId);
+  const ids = rows.map((row) => row.id);
+
+  await sql`
+    DELETE FROM ${sql.table(list)}
+    WHERE (move_id, id) IN (SELECT * FROM unnest(${moveIds}::uuid[], ${ids}::uuid[]))
+  `.execute(transaction);
+}
+
+function toMoveRow(move: Move, changeCounter: number) {
+  if (move.reference === null) throw new TypeError(`reference of move ${move.id} is null`);
+
+  return { ...pick(move, MOVE_COLUMNS), reference: move.reference, changeCounter };
+}
+
+/** Writes the rows that differ between each `previous` and `current`, in statements per table. */
+export async function saveMoves(
+  transaction: DatabaseTransaction,
+  changes: Change<Move>[],
+  changeCounter: number,
+): Promise<void> {
+  const [updates, creations] = partition(changes, ({ previous }) => previous !== undefined);
+
+  // An upsert would overwrite the move if another organisation has just taken its id.
+  const createdRows = creations.map(({ current }) => toMoveRow(current, changeCounter));
+  await insertRows(transaction, 'moves', createdRows);
+
+  // The geometry is most of a move's bytes, so it is written only when it has changed.
+  const updatedRows = updates
+    .map(({ current }) => toMoveRow(current, changeCounter))
+    .map(({ routeGeometry, ...row }) => row);
+  const reroutedRows = updates
+    .filter(({ previous, current }) => previous?.routeGeometry !== current.routeGeometry)
+    .map(({ current }) => pick(current, 'id', 'routeGeometry'));
+  await updateRows(transaction, 'moves', updatedRows);
+  await updateRows(transaction, 'moves', reroutedRows);
+
+  for (const list of MOVE_LISTS) {
+    const changedRows = changes.flatMap((change) => listChangedRows(list, change));
+    const deletedRows = updates.flatMap((change) => listDeletedRows(list, change));
+
+    await upsertRows(transaction, list, changedRows);
+    await deleteRows(transaction, list, deletedRows);
+  }
+}

@@ -1,0 +1,71 @@
+import {
+  type Actor,
+  type OutboxItem,
+  parseOutboxItem,
+  type PushRequest,
+  type PushResult,
+  RejectionError,
+} from '@tiedown/domain';
+import chunk from 'lodash/chunk.js';
+
+import { isRefusedDataError } from '../database/databaseErrors';
+import { commitItems, type Rejections } from './commitItems';
+import type { SyncDependencies } from './syncDependencies';
+
+type ParsedInput = { id: string } & ({ item: OutboxItem } | { rejection: RejectionError });
+
+function parseInput(input: PushRequest['items'][number]): ParsedInput {
+  try {
+    return { id: input.id, item: parseOutboxItem(input) };
+  } catch (error) {
+    if (!(error instanceof RejectionError)) throw error;
+    return { id: input.id, rejection: error };
+  }
+}
+
+/** Commits `items`. If PostgreSQL refuses a value, bisects them to reject only the item at fault. */
+async function commitOrBisect(
+  dependencies: SyncDependencies,
+  actor: Actor,
+  items: OutboxItem[],
+): Promise<Rejections> {
+  const [firstItem] = items;
+  if (!firstItem) return new Map();
+
+  try {
+    return await commitItems(dependencies, actor, items);
+  } catch (error) {
+    if (!isRefusedDataError(error)) throw error;
+
+    if (items.length === 1) {
+      dependencies.logger.error({ err: error, itemId: firstItem.id }, 'PostgreSQL refused an item');
+      const message = `payload cannot be stored: ${error.column ?? error.constraint ?? error.message}`;
+      return new Map([[firstItem, new RejectionError('invalid_payload', message)]]);
+    }
+
+    let rejections: Rejections = new Map();
+    for (const half of chunk(items, Math.ceil(items.length / 2))) {
+      rejections = new Map([...rejections, ...(await commitOrBisect(dependencies, actor, half))]);
+    }
+    return rejections;
+  }
+}
+
+/** Applies outbox items in order, and returns a result for each. A rejected item blocks no other. */
+export async function pushItems(
+  dependencies: SyncDependencies,
+  actor: Actor,
+  inputs: PushRequest['items'],
+): Promise<PushResult[]> {
+  const parsedInputs = inputs.map(parseInput);
+  const items = parsedInputs.flatMap((input) => ('item' in input ? input.item : []));
+  const rejections = await commitOrBisect(dependencies, actor, items);
+
+  return parsedInputs.map((input) => {
+    const rejection = 'item' in input ? rejections.get(input.item) : input.rejection;
+    if (!rejection) return { id: input.id, status: 'applied' };
+
+    const { code, message } = rejection;
+    return { id: input.id, status: 'rejected', error: { code, message } };
+  });
+}
