@@ -28,7 +28,7 @@ export interface DataStore extends Omit<StoreApi<DataState>, 'setState'> {
 function getAccount({ accounts }: Replica, user: User): Account {
   const unsyncedFields = { organisation: null, cursor: null, checkpoint: null, lastSyncedAt: null };
 
-  return accounts.get(user.id) ?? { id: user.id, user, ...unsyncedFields };
+  return accounts.get(user.id) ?? { id: user.id, user, hasMore: false, ...unsyncedFields };
 }
 
 /** Loads the user's replica into memory, where screens read it synchronously. */

@@ -53,6 +53,10 @@ export function isEvidence(item: OutboxItem): boolean {
   return isRecord && item.op !== 'delete' && !isDispatcherDecision;
 }
 
+export function isMoveEdit(item: OutboxItem) {
+  return item.entity === 'move' && item.op === 'update';
+}
+
 export function isUnreconciled(entry: OutboxEntry): boolean {
   return entry.status !== 'reconciled';
 }

@@ -76,7 +76,7 @@ function hasSameEffect(entry: OutboxEntry, other: OutboxEntry | undefined): bool
 export function replayEntries<Target>(
   applyEntry: EntryReducer<Target>,
   { actor, snapshot, entries }: Omit<Replay<Target>, 'result'>,
-  previous: Replay<Target> | undefined,
+  previous?: Replay<Target>,
 ): Replay<Target> {
   const isContinuation =
     previous?.actor === actor &&

@@ -20,6 +20,8 @@ export interface Account {
   organisation: Organisation | null;
   /** Where the next pull starts. */
   cursor: string | null;
+  /** True while a pull has not reached its last page. */
+  hasMore: boolean;
   /** The latest server state that this phone has seen, by push or by pull. */
   checkpoint: string | null;
   /** When a pull last reached its last page. */

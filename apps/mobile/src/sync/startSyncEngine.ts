@@ -146,7 +146,11 @@ export function startSyncEngine(
     await uploadLoop.waitUntilIdle();
   }
 
-  const unsubscribeNetwork = networkStatus.onChange(() => void syncNow());
+  const unsubscribeNetwork = networkStatus.onChange(() => {
+    // A socket on the previous network can stay open without ever delivering again.
+    isRegistered = false;
+    void syncNow();
+  });
   const unsubscribeInvalidations = pushChannel.onInvalidate(() => void cycleLoop.runNow());
   void syncNow();
 

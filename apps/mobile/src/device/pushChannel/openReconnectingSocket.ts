@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+
 import type { Clock } from '@/device/clock/types';
 
 const FIRST_RECONNECT_DELAY_MS = 1_000;
@@ -34,6 +36,8 @@ export function openReconnectingSocket(options: ReconnectingSocketOptions): () =
       failureCount = 0;
       onFrame(String(data));
     };
+    // A close event follows every error.
+    socket.onerror = noop;
     socket.onclose = ({ code }) => {
       cancelReconnect = clock.setTimer(() => {
         currentSocket = connectSocket();

@@ -1,4 +1,5 @@
-import { type Move, type PullResponse } from '@tiedown/domain';
+import type { Move, PullResponse } from '@tiedown/domain';
+import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 
 import { type Document, listRows, type Table } from '@/database/documentTable';
@@ -6,6 +7,7 @@ import type { DataState } from '@/stores/dataState';
 
 import { listNoticeContents, type Notice, type NoticeContent } from '../notices';
 import type { OutboxEntry } from '../outboxEntry';
+import { applyMoveEntry, replayEntries } from '../replay';
 import type { Account, MoveSnapshot, Replica, ReplicaPatch } from '../replica';
 
 interface PageContext {
@@ -29,7 +31,9 @@ function advanceAccount(account: Account, page: PullResponse, now: string): Acco
     user: keepIfEqual(account.user, { ...account.user, ...pulledUser }),
     organisation: keepIfEqual(account.organisation, page.organisation),
     cursor: page.cursor,
-    ...(page.hasMore ? {} : { checkpoint: page.cursor, lastSyncedAt: now }),
+    checkpoint: page.cursor,
+    hasMore: page.hasMore,
+    lastSyncedAt: page.hasMore ? account.lastSyncedAt : now,
   };
 }
 
@@ -43,10 +47,18 @@ function listWithdrawnSnapshots({ moves }: Replica, page: PullResponse): MoveSna
     .map((snapshot) => ({ ...snapshot, scope: 'withdrawn' }));
 }
 
-function listReconciledEntries({ outbox }: Replica, now: string): OutboxEntry[] {
-  return listRows(outbox)
-    .filter((entry) => entry.status === 'applied')
-    .map((entry) => ({ ...entry, status: 'reconciled', reconciledAt: now }));
+/** No pull returns a move that was fetched by search, so its snapshot takes over applied items. */
+function listFetchedSnapshots(
+  { replica, user }: DataState,
+  appliedEntries: OutboxEntry[],
+): MoveSnapshot[] {
+  return Object.entries(groupBy(appliedEntries, 'targetId')).flatMap(([id, entries]) => {
+    const snapshot = replica.moves.get(id);
+    if (snapshot?.scope !== 'fetched') return [];
+
+    const input = { actor: user, snapshot: snapshot.move, entries };
+    return { ...snapshot, move: replayEntries(applyMoveEntry, input).result ?? snapshot.move };
+  });
 }
 
 function listNotices(
@@ -99,12 +111,21 @@ export function buildPagePatch(
     ...listWithdrawnSnapshots(replica, page),
   ];
 
+  const appliedEntries = page.hasMore
+    ? []
+    : listRows(replica.outbox).filter((entry) => entry.status === 'applied');
+  const reconciledEntries = appliedEntries.map((entry): OutboxEntry => ({
+    ...entry,
+    status: 'reconciled',
+    reconciledAt: context.now,
+  }));
+
   return {
     accounts: { upserts: [advanceAccount(account, page, context.now)] },
     members: { upserts: listChangedRows(replica.members, page.users) },
     messages: { upserts: listChangedRows(replica.messages, page.messages) },
-    moves: { upserts: snapshots },
+    moves: { upserts: [...listFetchedSnapshots(state, appliedEntries), ...snapshots] },
     notices: { upserts: listNotices(state, snapshots, context) },
-    outbox: { upserts: page.hasMore ? [] : listReconciledEntries(replica, context.now) },
+    outbox: { upserts: reconciledEntries },
   };
 }

@@ -44,11 +44,14 @@ function storeResults(
   checkpoint?: string,
 ): Promise<void> {
   const now = clock.now().toISOString();
-  const entries = batch.map((entry, index) => settleEntry(entry, errors[index] ?? null, now));
 
-  return store.commitPatch(({ account }) => ({
-    outbox: { upserts: entries },
-    accounts: { upserts: checkpoint ? [{ ...account, checkpoint }] : [] },
+  return store.commitPatch((state) => ({
+    outbox: {
+      upserts: batch.flatMap((entry, index) =>
+        settleEntry(state, entry, errors[index] ?? null, now),
+      ),
+    },
+    accounts: { upserts: checkpoint ? [{ ...state.account, checkpoint }] : [] },
   }));
 }
 

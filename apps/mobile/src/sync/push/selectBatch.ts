@@ -2,7 +2,7 @@ import { MAX_PUSH_ITEM_COUNT } from '@tiedown/domain';
 
 import { listRows } from '@/database/documentTable';
 
-import type { OutboxEntry } from '../outboxEntry';
+import { isMoveEdit, type OutboxEntry } from '../outboxEntry';
 import type { Replica } from '../replica';
 
 /**
@@ -12,11 +12,14 @@ import type { Replica } from '../replica';
 const MAX_BATCH_CHARACTER_COUNT = 200_000;
 
 /**
- * Selects the next pending entries in order, leaving out those of `waitingTargetIds`.
- *
- * The server carries on after a rejected item. A resent item may have to wait for another phone's
- * work, so it is the last of its target in the batch: later items must not overtake it.
+ * The server carries on after a rejected item. But a resent item may have to wait for another
+ * phone's work, and a refused edit invalidates later edits, so nothing may overtake either.
  */
+function needsAnswerFirst({ item, resendStartedAt }: OutboxEntry): boolean {
+  return resendStartedAt !== null || isMoveEdit(item);
+}
+
+/** Selects the next pending entries in order, leaving out those of `waitingTargetIds`. */
 export function selectBatch({ outbox }: Replica, waitingTargetIds: Set<string>): OutboxEntry[] {
   const blockedTargetIds = new Set(waitingTargetIds);
   const batch: OutboxEntry[] = [];
@@ -30,7 +33,7 @@ export function selectBatch({ outbox }: Replica, waitingTargetIds: Set<string>):
     if (isTooLarge || batch.length === MAX_PUSH_ITEM_COUNT) break;
 
     batch.push(entry);
-    if (entry.resendStartedAt !== null) blockedTargetIds.add(entry.targetId);
+    if (needsAnswerFirst(entry)) blockedTargetIds.add(entry.targetId);
   }
 
   return batch;

@@ -1,36 +1,69 @@
 import type { ApiErrorBody, RejectionCode } from '@tiedown/domain';
 
-import type { OutboxEntry } from '../outboxEntry';
+import { listRows } from '@/database/documentTable';
+import type { DataState } from '@/stores/dataState';
+
+import { isMoveEdit, type OutboxEntry } from '../outboxEntry';
 import { isPastRetention } from '../retention';
 
-/** What a restored server answers while it lacks a move, an edit or a record from another phone. */
+/** What a restored server answers while it lacks a move, an assignment or a record. */
 const MISSING_WORK_CODES: string[] = [
   'move_not_found',
   'record_not_found',
-  'revision_conflict',
   'forbidden',
 ] satisfies RejectionCode[];
 
-function shouldWait({ resendStartedAt }: OutboxEntry, error: ApiErrorBody, now: string): boolean {
-  return (
-    resendStartedAt !== null &&
-    MISSING_WORK_CODES.includes(error.code) &&
-    !isPastRetention(resendStartedAt, now)
+function isEarlierEditMissing({ account, replica }: DataState, { item }: OutboxEntry): boolean {
+  if (!isMoveEdit(item)) return false;
+
+  const snapshot = replica.moves.get(item.payload.id);
+  const isSnapshotCurrent = snapshot?.scope === 'synced' && !account.hasMore;
+
+  return !isSnapshotCurrent || snapshot.move.revision <= item.payload.revision;
+}
+
+function shouldWait(state: DataState, entry: OutboxEntry, code: string, now: string): boolean {
+  if (entry.resendStartedAt === null || isPastRetention(entry.resendStartedAt, now)) return false;
+
+  return code === 'revision_conflict'
+    ? isEarlierEditMissing(state, entry)
+    : MISSING_WORK_CODES.includes(code);
+}
+
+/**
+ * A later edit counts the refused one in its `revision`. That can equal the revision of another
+ * dispatcher's edit, which it would then overwrite unseen.
+ */
+function listDependentEdits({ replica }: DataState, entry: OutboxEntry): OutboxEntry[] {
+  if (!isMoveEdit(entry.item)) return [];
+
+  return listRows(replica.outbox).filter(
+    ({ id, item, targetId, status }) =>
+      id !== entry.id && targetId === entry.targetId && status === 'pending' && isMoveEdit(item),
   );
 }
 
 /**
- * Returns the entry after the server's answer. It stays pending if it waits for another phone.
+ * Lists the entries that the server's answer for `entry` changes. An entry stays pending while it
+ * waits for another phone's resend.
  *
  * @param error Null if the server applied the item.
  */
 export function settleEntry(
+  state: DataState,
   entry: OutboxEntry,
   error: ApiErrorBody | null,
   now: string,
-): OutboxEntry {
+): OutboxEntry[] {
   const answeredEntry = { ...entry, attempts: entry.attempts + 1, lastError: error };
-  if (error && shouldWait(entry, error, now)) return answeredEntry;
 
-  return { ...answeredEntry, status: error ? 'failed' : 'applied', resendStartedAt: null };
+  if (!error) return [{ ...answeredEntry, status: 'applied', resendStartedAt: null }];
+  if (shouldWait(state, entry, error.code, now)) return [answeredEntry];
+
+  return [answeredEntry, ...listDependentEdits(state, entry)].map((failedEntry) => ({
+    ...failedEntry,
+    status: 'failed',
+    lastError: error,
+    resendStartedAt: null,
+  }));
 }
