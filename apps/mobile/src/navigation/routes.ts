@@ -18,6 +18,9 @@ export type StackParamList = {
 
   // Signed out
   SignIn: undefined;
+  ForgotPassword: { email: string };
+  CodeSignIn: { email: string; isPasswordReset?: boolean };
+  CreateOrganisation: undefined;
 
   // Every role
   PhotoViewer: { moveId: string; photoIds: string[]; index: number };
@@ -64,6 +67,8 @@ export type StackParamList = {
   // Administrators
   MyMoves: undefined;
   Users: undefined;
+  InviteUser: undefined;
+  UserDetail: { userId: string };
   OrganisationSettings: undefined;
 };
 

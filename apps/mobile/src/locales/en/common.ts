@@ -27,6 +27,11 @@ export const common = {
   notSelected: 'Not selected',
   labelWithUnread: '{{label}}, {{unreadCount}} unread',
   saveFailed: 'That could not be saved. Try again.',
+  discardGuard: {
+    title: 'Discard changes?',
+    message: 'What you entered here has not been saved.',
+    keepEditing: 'Keep editing',
+  },
   errorState: {
     error: {
       title: 'Something went wrong',

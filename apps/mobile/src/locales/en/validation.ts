@@ -19,6 +19,7 @@ export const validation = {
     dropoff_stop_required: 'Choose a drop-off stop.',
     duplicate: 'This is already on the list.',
     identifier_length: 'Use 3 to 30 characters.',
+    password_weak: 'Meet every requirement below.',
     pickup_stop_required: 'Choose a pick-up stop.',
     stop_required: 'Choose the stop.',
     time_zone_unknown: 'Choose a time zone from the list.',

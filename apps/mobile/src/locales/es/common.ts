@@ -29,6 +29,11 @@ export const common: typeof english = {
   notSelected: 'Sin seleccionar',
   labelWithUnread: '{{label}}, {{unreadCount}} sin leer',
   saveFailed: 'No se pudo guardar. Inténtalo de nuevo.',
+  discardGuard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste aquí no se ha guardado.',
+    keepEditing: 'Seguir editando',
+  },
   errorState: {
     error: {
       title: 'Algo salió mal',

@@ -21,6 +21,7 @@ export const validation: typeof english = {
     dropoff_stop_required: 'Elige una parada de entrega.',
     duplicate: 'Esto ya está en la lista.',
     identifier_length: 'Usa de 3 a 30 caracteres.',
+    password_weak: 'Cumple todos los requisitos de abajo.',
     pickup_stop_required: 'Elige una parada de recogida.',
     stop_required: 'Elige la parada.',
     time_zone_unknown: 'Elige una zona horaria de la lista.',

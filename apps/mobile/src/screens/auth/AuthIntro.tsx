@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+
+export const ARTWORK_SIZE = 76;
+
+interface AuthIntroProps {
+  /** Centred above the title, at `ARTWORK_SIZE`. */
+  artwork: ReactNode;
+  title: string;
+  message: string;
+}
+
+/** The top of every signed-out screen. */
+export function AuthIntro({ artwork, title, message }: AuthIntroProps) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.artwork}>{artwork}</View>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      <Text variant="detail" color="textSecondary">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  artwork: { alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.xl },
+});
