@@ -20,6 +20,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/e2e/acceptance'],
+    // Vitest runs the data layer's tests.
+    testPathIgnorePatterns: ['/node_modules/', '/apps/mobile/src/(database|session|sync)/'],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { configDefaults, defineConfig } from 'vitest/config';
 
 import { SERVER_TEST_OPTIONS } from './dev/testing/server/vitestOptions.ts';
@@ -19,6 +21,19 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/**/*.test.ts', 'dev/memory/**/*.test.ts'],
+          exclude,
+          ...SERVER_TEST_OPTIONS,
+        },
+      },
+      {
+        // The phone's data layer has no React, so it runs in plain Node against the real server.
+        resolve: { alias: { '@': path.join(import.meta.dirname, 'apps/mobile/src') } },
+        test: {
+          name: 'sync',
+          include: [
+            'apps/mobile/src/{database,session,sync}/**/*.test.ts',
+            'e2e/sync/**/*.test.ts',
+          ],
           exclude,
           ...SERVER_TEST_OPTIONS,
         },
