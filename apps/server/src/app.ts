@@ -13,18 +13,7 @@ import { healthRoutes } from './health/healthRoutes';
 import { createHttpServer } from './http/httpServer';
 import { organisationRoutes } from './organisations/organisationRoutes';
 import { socketRoutes } from './realtime/socketRoutes';
-import { createPostgresSyncRepository } from './sync/postgresSyncRepository';
-import type { SyncDependencies } from './sync/syncDependencies';
 import { syncRoutes } from './sync/syncRoutes';
-
-/** Builds what `pushItems` needs, with the planner of every feature that a push causes jobs for. */
-export function createSyncDependencies(dependencies: AppDependencies): SyncDependencies {
-  return {
-    ...dependencies,
-    syncRepository: createPostgresSyncRepository(dependencies),
-    jobPlanners: [],
-  };
-}
 
 /** Registers every feature's routes and job handlers. */
 export async function registerFeatures(
@@ -43,7 +32,7 @@ export async function registerFeatures(
   await app.register(healthRoutes, { checkDatabase: () => sql`SELECT 1`.execute(database) });
   await app.register(authRoutes, authOptions);
   await app.register(organisationRoutes, authOptions);
-  await app.register(syncRoutes, createSyncDependencies(dependencies));
+  await app.register(syncRoutes, dependencies);
   await app.register(fileRoutes, fileOptions);
   await app.register(socketRoutes, authOptions);
   await scheduleAuthRetention(dependencies);

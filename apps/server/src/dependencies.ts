@@ -13,6 +13,12 @@ import type { Mailer } from './mail/mailer';
 import { createSmtpMailer } from './mail/smtpMailer';
 import type { ChangeNotifier } from './realtime/changeNotifier';
 import { openPostgresChangeNotifier } from './realtime/postgresChangeNotifier';
+import type { JobPlanner } from './sync/jobPlanner';
+import { createPostgresSyncRepository } from './sync/postgresSyncRepository';
+import type { SyncRepository } from './sync/syncRepository';
+
+/** The planner of every feature for which a push causes jobs. */
+const JOB_PLANNERS: JobPlanner[] = [];
 
 export interface AppDependencies {
   config: Config;
@@ -21,6 +27,8 @@ export interface AppDependencies {
   database: Database;
   changeNotifier: ChangeNotifier;
   jobQueue: JobQueue;
+  jobPlanners: JobPlanner[];
+  syncRepository: SyncRepository;
   fileStore: FileStore;
   mailer: Mailer;
 }
@@ -33,6 +41,7 @@ export async function openDependencies(config: Config): Promise<AppDependencies>
   await migrateDatabase(database);
 
   const changeNotifier = await openPostgresChangeNotifier({ config, database, logger });
+  const jobQueue = await openPgBossJobQueue({ config, changeNotifier, logger });
 
   return {
     config,
@@ -40,7 +49,9 @@ export async function openDependencies(config: Config): Promise<AppDependencies>
     clock: systemClock,
     database,
     changeNotifier,
-    jobQueue: await openPgBossJobQueue({ config, changeNotifier, logger }),
+    jobQueue,
+    jobPlanners: JOB_PLANNERS,
+    syncRepository: createPostgresSyncRepository({ database, jobQueue, changeNotifier }),
     fileStore: await openDirectoryFileStore(path.join(config.dataDirectory, 'files')),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
   };

@@ -7,7 +7,7 @@ import type { ChangeSet } from './changeSet';
 import { createPostgresSyncReader } from './postgresSyncReader';
 import type { SyncRepository, SyncTransaction } from './syncRepository';
 
-export type SyncAdapters = Pick<AppDependencies, 'database' | 'jobQueue' | 'changeNotifier'>;
+type SyncAdapters = Pick<AppDependencies, 'database' | 'jobQueue' | 'changeNotifier'>;
 
 async function saveChanges(
   transaction: DatabaseTransaction,

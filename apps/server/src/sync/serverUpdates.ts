@@ -5,15 +5,17 @@ import type { Message, Move } from '@tiedown/domain';
 
 import { listInvalidationEvents } from './changeEvents';
 import type { Change, ChangeSet } from './changeSet';
-import { createPostgresSyncRepository, type SyncAdapters } from './postgresSyncRepository';
+import type { SyncDependencies } from './syncDependencies';
 import type { SyncReader } from './syncRepository';
 
+type UpdateDependencies = Pick<SyncDependencies, 'syncRepository'>;
+
 function commitChanges(
-  adapters: SyncAdapters,
+  dependencies: UpdateDependencies,
   orgId: string,
   buildChanges: (reader: SyncReader) => Promise<ChangeSet>,
 ): Promise<void> {
-  return createPostgresSyncRepository(adapters).runInTransaction(orgId, async (transaction) => {
+  return dependencies.syncRepository.runInTransaction(orgId, async (transaction) => {
     const changes = await buildChanges(transaction);
 
     await transaction.saveChanges(changes);
@@ -34,11 +36,11 @@ function applyUpdate<Row extends { orgId: string }>(
 
 /** Does nothing if the organisation has no such move. */
 export function updateMove(
-  adapters: SyncAdapters,
+  dependencies: UpdateDependencies,
   { orgId, moveId }: { orgId: string; moveId: string },
   update: (move: Move) => Move,
 ): Promise<void> {
-  return commitChanges(adapters, orgId, async (reader) => ({
+  return commitChanges(dependencies, orgId, async (reader) => ({
     moves: applyUpdate(await reader.loadMoves([moveId]), orgId, update),
     messages: [],
   }));
@@ -46,11 +48,11 @@ export function updateMove(
 
 /** Does nothing if the organisation has no such message. */
 export function updateMessage(
-  adapters: SyncAdapters,
+  dependencies: UpdateDependencies,
   { orgId, messageId }: { orgId: string; messageId: string },
   update: (message: Message) => Message,
 ): Promise<void> {
-  return commitChanges(adapters, orgId, async (reader) => ({
+  return commitChanges(dependencies, orgId, async (reader) => ({
     moves: [],
     messages: applyUpdate(await reader.loadMessages([messageId]), orgId, update),
   }));

@@ -1,11 +1,6 @@
-import type { Clock } from '../clock';
-import type { Logger } from '../logger';
-import type { JobPlanner } from './jobPlanner';
-import type { SyncRepository } from './syncRepository';
+import type { AppDependencies } from '../dependencies';
 
-export interface SyncDependencies {
-  syncRepository: SyncRepository;
-  jobPlanners: JobPlanner[];
-  clock: Clock;
-  logger: Logger;
-}
+export type SyncDependencies = Pick<
+  AppDependencies,
+  'syncRepository' | 'jobPlanners' | 'clock' | 'logger'
+>;
