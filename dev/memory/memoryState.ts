@@ -6,7 +6,11 @@ import type { FileRecord } from '@tiedown/server/src/files/fileRepository';
 type Synced<Row> = Row & { changeCounter: number };
 
 type OrganisationRow = Synced<Organisation> & { changeToken: string; moveCount: number };
-type UserRow = Synced<User> & { passwordHash: string | null; wasDispatcher: boolean };
+type UserRow = Synced<User> & {
+  passwordHash: string | null;
+  wasDispatcher: boolean;
+  lastSyncAt?: string;
+};
 
 /** Creates the rows that the in-memory repositories share. Each map is keyed by the row's id. */
 export function createMemoryState() {
@@ -17,10 +21,15 @@ export function createMemoryState() {
     messages: new Map<string, Synced<Message>>(),
     files: new Map<string, FileRecord>(),
     changeTokens: new Map<string, Synced<{ orgId: string }>>(),
+    appliedItemKeys: new Set<string>(),
   };
 }
 
 export type MemoryState = ReturnType<typeof createMemoryState>;
+
+export function buildItemKey(userId: string, itemId: string): string {
+  return `${userId}:${itemId}`;
+}
 
 export function getRow<Row>(rows: Map<string, Row>, id: string): Row {
   const row = rows.get(id);

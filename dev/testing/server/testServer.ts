@@ -3,6 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 import { registerFeatures } from '@tiedown/server/src/app';
+import { createPostgresAuthRepository } from '@tiedown/server/src/auth/postgresAuthRepository';
 import { loadConfig } from '@tiedown/server/src/config';
 import {
   type AppDependencies,
@@ -12,6 +13,7 @@ import {
 import { createHttpServer } from '@tiedown/server/src/http/httpServer';
 import type { FastifyInstance } from 'fastify';
 
+import { insertOrganisation } from './insertOrganisation';
 import { startSmtpListener } from './smtpListener';
 import { createTestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';
@@ -57,5 +59,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
     await fs.rm(dataDirectory, { recursive: true });
   }
 
-  return { ...dependencies, app, url, environment, smtp, close };
+  return {
+    ...dependencies,
+    authRepository: createPostgresAuthRepository(dependencies.database),
+    insertOrganisation: insertOrganisation.bind(undefined, dependencies.database),
+    app,
+    url,
+    environment,
+    smtp,
+    close,
+  };
 }

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  DEFAULT_ORGANISATION_SETTINGS,
+  type Move,
+  type MovePlan,
+  type Organisation,
+  type OrganisationSettings,
+  type Role,
+  type User,
+} from '@tiedown/domain';
+import { startSession } from '@tiedown/server/src/auth/sessions';
+
+import { buildMoveItem } from '../../builders';
+import type { TestServer } from './testServer';
+import { createTestUser, type TestUser } from './testUser';
+
+type Server = Pick<TestServer, 'app' | 'clock' | 'authRepository' | 'insertOrganisation'>;
+
+function buildUser(orgId: string, role: Role, displayName: string, phone: string | null): User {
+  const id = randomUUID();
+
+  return { id, orgId, role, displayName, email: `${id}@example.com`, phone, active: true };
+}
+
+/** Creates an organisation with signed-in users. Only `driver` has a phone number. */
+export async function createTestOrganisation(
+  server: Server,
+  settings: Partial<OrganisationSettings> = {},
+) {
+  const organisation: Organisation = {
+    ...DEFAULT_ORGANISATION_SETTINGS,
+    id: randomUUID(),
+    name: 'Red River Auto Transport',
+    createdAt: server.clock.getCurrentTime().toISOString(),
+    ...settings,
+  };
+  const admin = buildUser(organisation.id, 'admin', 'Alex Morgan', null);
+  const dispatcher = buildUser(organisation.id, 'dispatcher', 'Dee Carter', null);
+  const driver = buildUser(organisation.id, 'driver', 'Luis Ortega', '+12145550142');
+  const otherDriver = buildUser(organisation.id, 'driver', 'Sam Okafor', null);
+
+  await server.insertOrganisation(
+    organisation,
+    [admin, dispatcher, driver, otherDriver].map((user) => ({ ...user, passwordHash: null })),
+  );
+
+  const signIn = async (user: User) =>
+    createTestUser(server.app, user, await startSession(server, user.id));
+
+  return {
+    organisation,
+    admin: await signIn(admin),
+    dispatcher: await signIn(dispatcher),
+    driver: await signIn(driver),
+    otherDriver: await signIn(otherDriver),
+  };
+}
+
+/** Creates the move of `buildMovePlan` under a new id. Without `plan.driverId` it is a draft. */
+export async function createTestMove(
+  dispatcher: TestUser,
+  plan: Partial<MovePlan> = {},
+): Promise<Move> {
+  const item = buildMoveItem({ id: randomUUID(), driverId: null, ...plan });
+  await dispatcher.applyItems([item]);
+
+  return dispatcher.pullMove(item.payload.id);
+}
