@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { describeDatabaseError } from '@tiedown/server/src/database/databaseErrors';
 import pg from 'pg';
 
-const DEFAULT_DATABASE_URL = 'postgres://tiedown:tiedown@localhost:5432/tiedown_dev';
+export const DEFAULT_DATABASE_URL = 'postgres://tiedown:tiedown@localhost:5432/tiedown_dev';
 
 export interface TestDatabase {
   name: string;
