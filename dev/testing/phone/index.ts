@@ -1,0 +1,3 @@
+export * from './interceptors';
+export * from './startAssignedDriver';
+export * from './testPhone';
