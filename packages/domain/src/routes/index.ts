@@ -1,4 +1,6 @@
 export * from './distance';
 export * from './eta';
+export * from './planPreview';
+export * from './roadRoute';
 export * from './routeProgress';
 export * from './straightRoute';

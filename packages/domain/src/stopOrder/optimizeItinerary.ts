@@ -19,6 +19,10 @@ interface OptimizedItinerary {
   savedCost: number;
 }
 
+export function renumberStops(stops: StopPlan[]): StopPlan[] {
+  return stops.map((stop, index) => ({ ...stop, seq: index + 1 }));
+}
+
 function listPrecedences({ stops, vehicles, visitedStopIds = [] }: PlannedItinerary): Precedence[] {
   const findIndex = (stopId: string) => stops.findIndex((stop) => stop.id === stopId);
 
@@ -65,9 +69,7 @@ export async function optimizeItinerary(
   const problem = buildOrderProblem(costMatrix, []);
 
   return {
-    stops: order
-      .flatMap((index) => stops[index] ?? [])
-      .map((stop, index) => ({ ...stop, seq: index + 1 })),
+    stops: renumberStops(order.flatMap((index) => stops[index] ?? [])),
     savedCost:
       calculateOrderCost(problem, range(stops.length)) - calculateOrderCost(problem, order),
   };
