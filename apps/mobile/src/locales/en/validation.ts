@@ -14,6 +14,7 @@ export const validation = {
   maxValue: 'Enter {{limit}} or less.',
   reasons: {
     amount_too_large: 'The amount can be at most 1,000,000.',
+    coordinates_format: 'Enter the latitude, then the longitude, like 32.7767, -96.7970.',
     currency_unknown: 'Choose a currency from the list.',
     dropoff_before_pickup: 'The drop-off must come after the pick-up.',
     dropoff_stop_required: 'Choose a drop-off stop.',

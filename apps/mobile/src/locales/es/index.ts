@@ -1,4 +1,5 @@
 export { auth } from './auth';
 export { common } from './common';
+export { map } from './map';
 export { shell } from './shell';
 export { validation } from './validation';

@@ -16,6 +16,7 @@ export const validation: typeof english = {
   maxValue: 'Escribe {{limit}} o menos.',
   reasons: {
     amount_too_large: 'El importe máximo es 1,000,000.',
+    coordinates_format: 'Escribe la latitud y luego la longitud, como 32.7767, -96.7970.',
     currency_unknown: 'Elige una moneda de la lista.',
     dropoff_before_pickup: 'La entrega debe ir después de la recogida.',
     dropoff_stop_required: 'Elige una parada de entrega.',
