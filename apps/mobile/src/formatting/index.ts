@@ -1,5 +1,6 @@
 export * from './addresses';
 export * from './dates';
+export * from './describeNotice';
 export * from './formatInitials';
 export * from './joinDetails';
 export * from './moves';

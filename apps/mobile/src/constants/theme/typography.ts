@@ -34,5 +34,7 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+export const MAX_FONT_SCALE = 2;
+
 /** The text scale limit of bars and badges, whose size cannot grow with their text. */
 export const FIXED_LAYOUT_FONT_SCALE = 1.3;

@@ -32,6 +32,14 @@ export const common = {
     message: 'What you entered here has not been saved.',
     keepEditing: 'Keep editing',
   },
+  storageFull: 'This phone is out of space, so nothing was saved. Free some and try again.',
+  cannotCall: 'This device can’t make calls. The number is {{phone}}.',
+  missingMove: {
+    header: 'Move',
+    title: 'This move isn’t here',
+    message: 'It may have been reassigned. Anything you saved on it still goes to dispatch.',
+    action: 'Back to start',
+  },
   errorState: {
     error: {
       title: 'Something went wrong',

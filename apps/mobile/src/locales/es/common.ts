@@ -34,6 +34,14 @@ export const common: typeof english = {
     message: 'Lo que escribiste aquí no se ha guardado.',
     keepEditing: 'Seguir editando',
   },
+  storageFull: 'El teléfono no tiene espacio y no se guardó nada. Libera espacio y reintenta.',
+  cannotCall: 'Este dispositivo no puede llamar. El número es {{phone}}.',
+  missingMove: {
+    header: 'Traslado',
+    title: 'Este traslado no está aquí',
+    message: 'Puede que se haya reasignado. Lo que guardaste en él se envía a despacho.',
+    action: 'Volver al inicio',
+  },
   errorState: {
     error: {
       title: 'Algo salió mal',

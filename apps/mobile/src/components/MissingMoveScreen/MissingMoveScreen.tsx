@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { SkeletonList } from '@/components/Skeleton';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+/** Replaces a screen whose move is not on the phone: it was withdrawn, or is still being pulled. */
+export function MissingMoveScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isSyncing, isOnline } = useSyncStatus();
+
+  return (
+    <Screen header={<Header title={t('missingMove.header')} />} isPadded={false}>
+      {isSyncing && isOnline ? (
+        <SkeletonList />
+      ) : (
+        <EmptyState
+          illustration="search"
+          title={t('missingMove.title')}
+          message={t('missingMove.message')}
+          action={{
+            label: t('missingMove.action'),
+            onPress: () => navigation.navigate('Tabs', undefined, { pop: true }),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

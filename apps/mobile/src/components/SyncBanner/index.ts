@@ -1,0 +1,2 @@
+export * from './SyncBanner';
+export * from './useSyncSummary';

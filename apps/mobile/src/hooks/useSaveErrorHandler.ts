@@ -1,0 +1,20 @@
+import { RejectionError } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/Toast';
+import { useServices } from '@/context/ServicesContext';
+import { StorageFullError } from '@/database/StorageFullError';
+
+/** Returns a function that tells the user why a write failed, and reports an unexpected cause. */
+export function useSaveErrorHandler(): (error: unknown) => void {
+  const { t } = useTranslation();
+  const { reportError } = useServices();
+
+  return (error) => {
+    if (error instanceof RejectionError) return showToast(t(`rejection.${error.code}`), 'error');
+    if (error instanceof StorageFullError) return showToast(t('storageFull'), 'error');
+
+    reportError(error);
+    showToast(t('saveFailed'), 'error');
+  };
+}

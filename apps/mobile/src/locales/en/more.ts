@@ -1,0 +1,20 @@
+export const more = {
+  title: 'More',
+  expenses: 'Expenses',
+  myMoves: 'My moves',
+  users: 'Users',
+  organisationSettings: 'Organisation settings',
+  importMoves: 'Import moves',
+  export: 'Export',
+  settings: 'Settings',
+  scannerHelp: 'Scanner help',
+  profile: 'Profile',
+  signOut: {
+    title: 'Sign out?',
+    confirm: 'Sign out',
+    synced: 'All your work is synced. You’ll need a connection to sign in again.',
+    keptOnPhone: 'Unsynced work stays on this phone, and is sent after you next sign in here.',
+    unsynced_one: '{{count}} change is not synced',
+    unsynced_other: '{{count}} changes are not synced',
+  },
+};
