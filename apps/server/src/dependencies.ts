@@ -41,7 +41,7 @@ export async function openDependencies(config: Config): Promise<AppDependencies>
   await migrateDatabase(database);
 
   const changeNotifier = await openPostgresChangeNotifier({ config, database, logger });
-  const jobQueue = await openPgBossJobQueue({ config, changeNotifier, logger });
+  const jobQueue = await openPgBossJobQueue({ config, database, changeNotifier, logger });
 
   return {
     config,

@@ -7,6 +7,9 @@ import type { Tables } from './tables';
 const MAX_CONNECTION_COUNT = 10;
 export const CONNECTION_TIMEOUT_MS = 5_000;
 
+/** Releases an organisation's lock if the process that holds it hangs or loses its network. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
 /** The pool or a transaction. A function that takes it runs in its caller's transaction, if any. */
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
@@ -30,6 +33,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
   });

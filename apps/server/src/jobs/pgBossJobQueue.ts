@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
 import PgBoss from 'pg-boss';
 
@@ -18,6 +18,7 @@ const JOB_TIMEOUT_S = 300;
 
 interface PgBossOptions {
   config: Pick<Config, 'databaseUrl'>;
+  database: Database;
   changeNotifier: ChangeNotifier;
   logger: Logger;
 }
@@ -30,13 +31,21 @@ function toJobInsert({ name, data, delayS }: JobRequest): PgBoss.JobInsert {
   return { name, data, startAfter: delayS > 0 ? new Date(Date.now() + delayS * 1000) : undefined };
 }
 
+/** Processes that create a queue at the same time deadlock in pg-boss, so they take turns. */
+function runSetupExclusively(database: Database, runSetup: () => Promise<unknown>): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await sql`SELECT pg_advisory_xact_lock(hashtext('job_queue_setup'))`.execute(transaction);
+    await runSetup();
+  });
+}
+
 export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQueue> {
   const { config, changeNotifier, logger } = options;
   const workersByName = new Map<string, JobWorker>();
 
   const boss = new PgBoss({ connectionString: config.databaseUrl, max: MAX_CONNECTION_COUNT });
   boss.on('error', (error) => logger.warn(error, 'pg-boss reported an error'));
-  await boss.start();
+  await runSetupExclusively(options.database, () => boss.start());
 
   changeNotifier.subscribe((event) => {
     if (event.type === 'jobs_enqueued') workersByName.get(event.name)?.pollQueue();
@@ -68,8 +77,10 @@ export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQue
       retryBackoff: true,
       expireInSeconds: JOB_TIMEOUT_S,
     };
-    await boss.createQueue(name, queue);
-    await boss.updateQueue(name, queue);
+    await runSetupExclusively(options.database, async () => {
+      await boss.createQueue(name, queue);
+      await boss.updateQueue(name, queue);
+    });
 
     async function fetchJob() {
       const [job] = await boss.fetch<object>(name, { includeMetadata: true });

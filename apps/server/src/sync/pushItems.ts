@@ -7,10 +7,13 @@ import {
   RejectionError,
 } from '@tiedown/domain';
 import chunk from 'lodash/chunk.js';
+import type { DatabaseError } from 'pg';
 
 import { isRefusedDataError } from '../database/databaseErrors';
 import { commitItems, type Rejections } from './commitItems';
 import type { SyncDependencies } from './syncDependencies';
+
+const UNIQUE_VIOLATION_STATE = '23505';
 
 type ParsedInput = { id: string } & ({ item: OutboxItem } | { rejection: RejectionError });
 
@@ -21,6 +24,13 @@ function parseInput(input: PushRequest['items'][number]): ParsedInput {
     if (!(error instanceof RejectionError)) throw error;
     return { id: input.id, rejection: error };
   }
+}
+
+function toRejection({ code, column, constraint, message }: DatabaseError): RejectionError {
+  // Two organisations hold different locks, so both can try to insert the same id.
+  const rejectionCode = code === UNIQUE_VIOLATION_STATE ? 'duplicate_id' : 'invalid_payload';
+
+  return new RejectionError(rejectionCode, `cannot be stored: ${column ?? constraint ?? message}`);
 }
 
 /** Commits `items`. If PostgreSQL refuses a value, bisects them to reject only the item at fault. */
@@ -39,8 +49,7 @@ async function commitOrBisect(
 
     if (items.length === 1) {
       dependencies.logger.error({ err: error, itemId: firstItem.id }, 'PostgreSQL refused an item');
-      const message = `payload cannot be stored: ${error.column ?? error.constraint ?? error.message}`;
-      return new Map([[firstItem, new RejectionError('invalid_payload', message)]]);
+      return new Map([[firstItem, toRejection(error)]]);
     }
 
     let rejections: Rejections = new Map();

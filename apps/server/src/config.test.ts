@@ -1,0 +1,45 @@
+import fs from 'node:fs';
+import { parseEnv } from 'node:util';
+
+import { expect, test } from 'vitest';
+
+import { loadConfig } from './config';
+
+const DATABASE_URL = 'postgres://tiedown:secret@localhost/tiedown';
+
+test('listens on loopback, allows no sign-up and trusts no proxy by default', () => {
+  expect(loadConfig({ DATABASE_URL })).toMatchObject({
+    host: '127.0.0.1',
+    signupAllowedEmails: [],
+    trustedProxies: [],
+  });
+});
+
+test('has the defaults that .env.example shows', () => {
+  const example = parseEnv(fs.readFileSync('.env.example', 'utf8'));
+
+  expect(loadConfig({ ...example, DATABASE_URL })).toEqual(loadConfig({ DATABASE_URL }));
+});
+
+test('normalises the list of sign-up addresses', () => {
+  const config = loadConfig({ DATABASE_URL, SIGNUP_ALLOWED_EMAILS: 'Ann@Example.com, *' });
+
+  expect(config.signupAllowedEmails).toEqual(['ann@example.com', '*']);
+});
+
+test('names a missing variable', () => {
+  expect(() => loadConfig({})).toThrow('Invalid configuration: DATABASE_URL: is required');
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://tiedown:secret@localhost/tiedown'],
+  ['PORT', 'eighty'],
+  ['SMTP_URL', 'mail.example.com'],
+  ['SIGNUP_ALLOWED_EMAILS', 'everyone'],
+  ['TRUST_PROXY', 'true'],
+])('names a malformed %s in one line, without its value', (name, value) => {
+  const loadMalformedConfig = () => loadConfig({ DATABASE_URL, [name]: value });
+
+  expect(loadMalformedConfig).toThrow(new RegExp(`^Invalid configuration: ${name}.*$`));
+  expect(loadMalformedConfig).not.toThrow(value);
+});

@@ -1,0 +1,92 @@
+import { once } from 'node:events';
+
+import { startTestServer, waitForJobs } from '@tiedown/dev/testing/server';
+import times from 'lodash/times.js';
+import uniqueId from 'lodash/uniqueId.js';
+import { beforeAll, expect, test, vi } from 'vitest';
+import { z } from 'zod';
+
+import { buildJob } from './jobQueue';
+
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  return server.close;
+});
+
+async function registerJob(options = {}) {
+  const dataSchema = z.object({ index: z.number() });
+  const definition = { name: uniqueId('test_job_'), dataSchema, ...options };
+  const handler = vi.fn();
+  await server.jobQueue.registerHandler(definition, handler);
+
+  function enqueueJobs(count, { database = server.database, delayS } = {}) {
+    const jobs = times(count, (index) => buildJob(definition, { index }, { delayS }));
+    return server.jobQueue.enqueueJobs(database, jobs);
+  }
+
+  return { handler, enqueueJobs };
+}
+
+test('runs enqueued jobs without waiting for the polling interval', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  const { handler, enqueueJobs } = await registerJob();
+  vi.useRealTimers();
+
+  await enqueueJobs(20);
+
+  await expect.poll(() => handler.mock.calls).toHaveLength(20);
+});
+
+test('drops the jobs of a transaction that rolls back', async () => {
+  const { handler, enqueueJobs } = await registerJob();
+  const transaction = await server.database.startTransaction().execute();
+
+  await enqueueJobs(1, { database: transaction });
+  await transaction.rollback().execute();
+  await waitForJobs(server);
+
+  expect(handler).not.toHaveBeenCalled();
+});
+
+test('holds a delayed job until it is due', async () => {
+  const { handler, enqueueJobs } = await registerJob();
+
+  await enqueueJobs(1, { delayS: 600 });
+  await waitForJobs(server);
+  expect(handler).not.toHaveBeenCalled();
+
+  await waitForJobs(server, { includeDelayed: true });
+  expect(handler).toHaveBeenCalledOnce();
+});
+
+test('retries a failing job up to its limit, and marks the last attempt', async () => {
+  const { handler, enqueueJobs } = await registerJob({ retryLimit: 2 });
+  handler.mockRejectedValue(new Error('SMTP is down'));
+
+  await enqueueJobs(1);
+  for (let round = 0; round < 4; round += 1) await waitForJobs(server, { includeDelayed: true });
+
+  const attempts = handler.mock.calls.map(([, attempt]) => attempt.isLastAttempt);
+  expect(attempts).toEqual([false, false, true]);
+});
+
+test('runs as many jobs at a time as the concurrency allows', async () => {
+  const { handler, enqueueJobs } = await registerJob({ concurrency: 3 });
+  const gate = new EventTarget();
+  const release = once(gate, 'release');
+  handler.mockImplementation(() => release);
+
+  await enqueueJobs(5);
+  await expect.poll(() => handler.mock.calls).toHaveLength(3);
+  gate.dispatchEvent(new Event('release'));
+
+  await expect.poll(() => handler.mock.calls).toHaveLength(5);
+});
+
+test('refuses a job that has no handler', async () => {
+  const job = buildJob({ name: 'unregistered', dataSchema: z.object({}) }, {});
+
+  await expect(server.jobQueue.enqueueJobs(server.database, [job])).rejects.toThrow('unregistered');
+});

@@ -1,0 +1,281 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  ACCORD,
+  applyItems,
+  buildCapturedPhoto,
+  buildCheckInItem,
+  buildEditItem,
+  buildExceptionItem,
+  buildExpenseItem,
+  buildItem,
+  buildMoveItem,
+  buildReportItem,
+  buildScanItem,
+  buildServiceRecordItem,
+  buildVisitItems,
+  DROPOFF_STOP_ID,
+  ODYSSEY,
+  PICKUP_STOP_ID,
+} from '@tiedown/dev/builders';
+import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
+import { SERVER_IMPLEMENTATIONS } from '@tiedown/dev/testing/server/memoryTestServer';
+import { MAX_PUSH_ITEM_COUNT } from '@tiedown/domain';
+import times from 'lodash/times.js';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+
+const listOutcomes = (results) => results.map((result) => result.error?.code ?? result.status);
+
+const buildDraftItem = () => buildMoveItem({ id: randomUUID(), driverId: null });
+
+const buildMessageItem = (toUserId, channel = 'in_app') =>
+  buildItem('message', 'create', { id: randomUUID(), toUserId, channel, body: 'Gate code 4411' });
+
+describe.each(SERVER_IMPLEMENTATIONS)('POST /sync/push on $name', ({ startServer }) => {
+  let server, admin, dispatcher, driver, otherDriver, move, moveId, foreign;
+
+  beforeAll(async () => {
+    server = await startServer();
+    foreign = await createTestOrganisation(server);
+    return server.close;
+  });
+
+  beforeEach(async () => {
+    ({ admin, dispatcher, driver, otherDriver } = await createTestOrganisation(server));
+    move = await createTestMove(dispatcher, { driverId: driver.id, plannedDate: '2027-03-14' });
+    moveId = move.id;
+  });
+
+  test('stores every kind of record exactly as the reducer returns it', async () => {
+    const shapes = [{ type: 'arrow', colour: '#FF0000', start: [0.1, 0.2], end: [0.7, 0.9] }];
+    const photo = buildCapturedPhoto({ annotationJson: { aspectRatio: 4 / 3, shapes } });
+    const items = [
+      buildReportItem({ moveId, marks: [{ zone: 'hood', type: 'dent' }], meterReading: 1234.5 }),
+      ...buildVisitItems(move, PICKUP_STOP_ID),
+      buildExceptionItem({ moveId, photoIds: [photo.id], photos: [photo] }),
+      buildServiceRecordItem({ moveId, description: `"It's" {NULL}, \\ 🚚` }),
+      buildExpenseItem({ moveId }),
+      ...buildVisitItems(move, DROPOFF_STOP_ID),
+    ];
+
+    await driver.applyItems(items);
+
+    expect(await dispatcher.pullMove(moveId)).toEqual({
+      ...applyItems(move, items, driver),
+      status: 'completed',
+      updatedAt: expect.any(String),
+      closedAt: expect.any(String),
+    });
+  });
+
+  test('keeps the order of a list that an edit changed', async () => {
+    await dispatcher.applyItems([buildEditItem(move, { vehicles: [ODYSSEY, ACCORD] })]);
+
+    const { vehicles } = await dispatcher.pullMove(moveId);
+    expect(vehicles.map((vehicle) => vehicle.id)).toEqual([ODYSSEY.id, ACCORD.id]);
+  });
+
+  test('deletes an expense with its receipt', async () => {
+    const expense = buildExpenseItem({ moveId, receiptPhotoId: randomUUID() });
+    await driver.applyItems([expense]);
+
+    await driver.applyItems([buildItem('expense', 'delete', { id: expense.payload.id, moveId })]);
+
+    expect(await dispatcher.pullMove(moveId)).toMatchObject({ expenses: [], photos: [] });
+  });
+
+  test('stores text with NUL and a lone surrogate', async () => {
+    const item = buildExceptionItem({ moveId });
+
+    await driver.applyItems([{ ...item, payload: { ...item.payload, description: 'a\0b\ud800' } }]);
+
+    expect((await dispatcher.pullMove(moveId)).exceptions[0].description).toBe('ab\ufffd');
+  });
+
+  test('applies the other four items when the second of five is rejected', async () => {
+    const items = times(5, () => buildExpenseItem({ moveId }));
+    items[1].payload.amountMinor = 0;
+
+    const results = await driver.pushItems(items);
+
+    expect(results[1].error).toEqual({
+      code: 'invalid_payload',
+      message: expect.stringContaining('payload.amountMinor'),
+    });
+    expect((await dispatcher.pullMove(moveId)).expenses).toHaveLength(4);
+  });
+
+  test('applies an item once when its response was lost', async () => {
+    const edit = buildEditItem(move, { notes: 'Call ahead' });
+    await dispatcher.applyItems([edit]);
+
+    expect(listOutcomes(await dispatcher.pushItems([edit]))).toEqual(['applied']);
+    expect((await dispatcher.pullMove(moveId)).revision).toBe(2);
+  });
+
+  test('applies an item once when concurrent batches each repeat it', async () => {
+    const edit = buildEditItem(move, { notes: 'Call ahead' });
+
+    await Promise.all(times(4, () => dispatcher.applyItems([edit, edit])));
+
+    expect((await dispatcher.pullMove(moveId)).revision).toBe(2);
+  });
+
+  test('does not let one user use up the item id of another', async () => {
+    const checkIn = buildCheckInItem({ moveId });
+    await dispatcher.applyItems([{ ...buildDraftItem(), id: checkIn.id }]);
+
+    await driver.applyItems([checkIn]);
+
+    expect((await dispatcher.pullMove(moveId)).stopEvents).toHaveLength(1);
+  });
+
+  test('applies a rejected item on retry once its cause is gone', async () => {
+    const checkIn = buildCheckInItem({ moveId: randomUUID() });
+    expect(listOutcomes(await driver.pushItems([checkIn]))).toEqual(['move_not_found']);
+
+    await createTestMove(dispatcher, { id: checkIn.payload.moveId, driverId: driver.id });
+
+    expect(listOutcomes(await driver.pushItems([checkIn]))).toEqual(['applied']);
+  });
+
+  test('numbers concurrently created moves without a gap or a repeat', async () => {
+    await Promise.all(times(3, () => dispatcher.applyItems(times(2, buildDraftItem))));
+
+    const { moves } = await dispatcher.pullChanges();
+    expect(moves.map(({ reference }) => reference).sort()).toEqual(
+      times(7, (index) => `TD-${1001 + index}`),
+    );
+  });
+
+  test('loses no record of concurrent pushes to one move', async () => {
+    await Promise.all(times(12, () => driver.applyItems([buildExpenseItem({ moveId })])));
+
+    expect((await dispatcher.pullMove(moveId)).expenses).toHaveLength(12);
+  });
+
+  test('rejects one of two concurrent edits of the same revision', async () => {
+    const results = await Promise.all(
+      [admin, dispatcher].map((user) => user.pushItems([buildEditItem(move, { notes: user.id })])),
+    );
+
+    expect(listOutcomes(results.flat()).sort()).toEqual(['applied', 'revision_conflict']);
+  });
+
+  test('stores the record of a past assignee as a conflict', async () => {
+    await dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]);
+
+    await driver.applyItems([buildScanItem({ moveId })]);
+
+    const { scans } = await dispatcher.pullMove(moveId);
+    expect(scans).toMatchObject([{ authorId: driver.id, isConflict: true }]);
+  });
+
+  test.each([
+    ['a dispatcher', () => dispatcher.id],
+    ['a driver of another organisation', () => foreign.driver.id],
+    ['an unknown user', randomUUID],
+  ])('rejects an assignment to %s', async (_, getDriverId) => {
+    const results = await dispatcher.pushItems([buildEditItem(move, { driverId: getDriverId() })]);
+
+    expect(listOutcomes(results)).toEqual(['driver_unavailable']);
+  });
+
+  test('hides a move from the items of another organisation', async () => {
+    const results = await foreign.admin.pushItems([buildEditItem(move, { driverId: null })]);
+
+    expect(listOutcomes(results)).toEqual(['move_not_found']);
+  });
+
+  test('gives a move id that two organisations race for to one of them', async () => {
+    const item = buildDraftItem();
+
+    const results = await Promise.all([admin, foreign.admin].map((user) => user.pushItems([item])));
+
+    expect(listOutcomes(results.flat()).sort()).toEqual(['applied', 'duplicate_id']);
+  });
+
+  test("rejects a record that names another move's file", async () => {
+    const receiptPhotoId = randomUUID();
+    await driver.applyItems([buildExpenseItem({ moveId, receiptPhotoId })]);
+    const otherMove = await createTestMove(dispatcher, { driverId: otherDriver.id });
+
+    const results = await otherDriver.pushItems([
+      buildExceptionItem({ moveId: otherMove.id, photoIds: [receiptPhotoId] }),
+    ]);
+
+    expect(listOutcomes(results)).toEqual(['duplicate_id']);
+  });
+
+  test.each([
+    ['a dispatcher to a driver', () => [dispatcher, driver], 'applied'],
+    ['a driver to a dispatcher', () => [driver, dispatcher], 'applied'],
+    ['a driver to a driver', () => [driver, otherDriver], 'recipient_unavailable'],
+    ['one organisation to another', () => [dispatcher, foreign.driver], 'recipient_unavailable'],
+  ])('checks the recipient of a message from %s', async (_, getUsers, expectedOutcome) => {
+    const [sender, recipient] = getUsers();
+
+    const results = await sender.pushItems([buildMessageItem(recipient.id)]);
+
+    expect(listOutcomes(results)).toEqual([expectedOutcome]);
+  });
+
+  test('marks a message as read', async () => {
+    const message = buildMessageItem(driver.id);
+    const readAt = '2027-01-08T13:00:00.000Z';
+    await dispatcher.applyItems([message]);
+
+    await driver.applyItems([buildItem('message', 'update', { id: message.payload.id, readAt })]);
+
+    expect((await dispatcher.pullChanges()).messages).toMatchObject([{ readAt }]);
+  });
+
+  test("saves an administrator's settings", async () => {
+    const settings = { trackingIntervalSec: 120, expenseCategories: ['Fuel, diesel', 'Scales'] };
+
+    await admin.applyItems([buildItem('organisation', 'update', settings)]);
+
+    expect((await driver.pullChanges()).organisation).toMatchObject(settings);
+  });
+
+  test('applies nothing under a checkpoint that the server never issued', async () => {
+    const { cursor: checkpoint } = await foreign.driver.pullChanges();
+    const items = [buildCheckInItem({ moveId })];
+
+    const response = await driver.sendRequest('POST', '/sync/push', { items, checkpoint });
+
+    expect([response.statusCode, response.json().code]).toEqual([409, 'unknown_cursor']);
+    expect((await dispatcher.pullMove(moveId)).stopEvents).toEqual([]);
+  });
+
+  test('returns a checkpoint that the next push may send', async () => {
+    const push = (checkpoint) =>
+      driver.sendRequest('POST', '/sync/push', { items: [buildScanItem({ moveId })], checkpoint });
+
+    const { checkpoint } = (await push(null)).json();
+
+    expect(checkpoint).toEqual(expect.any(String));
+    expect((await push(checkpoint)).statusCode).toBe(200);
+  });
+
+  test('names the limit of a batch with too many items', async () => {
+    const items = times(MAX_PUSH_ITEM_COUNT + 1, () => ({ id: randomUUID() }));
+
+    const response = await driver.sendRequest('POST', '/sync/push', { items });
+
+    expect(response.statusCode).toBe(400);
+    expect(response.json().message).toMatch(/^body\.items: .*500/);
+  });
+
+  test('commits nothing of a transaction that fails', async () => {
+    const current = { ...move, notes: 'Uncommitted' };
+
+    const result = server.syncRepository.runInTransaction(move.orgId, async (transaction) => {
+      await transaction.saveChanges({ moves: [{ previous: move, current }], messages: [] });
+      throw new Error('Interrupted');
+    });
+
+    await expect(result).rejects.toThrow('Interrupted');
+    expect((await dispatcher.pullMove(moveId)).notes).toBeNull();
+  });
+});
