@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorScreen } from '@/components/ErrorBoundary';
 import { useSession } from '@/hooks/useSession';
 import { useSplashScreen } from '@/hooks/useSplashScreen';
+import { AppLock } from '@/screens/lock/AppLock';
 
 import { AuthNavigator } from './AuthNavigator';
 import { NAVIGATOR_BY_ROLE } from './roleNavigators';
@@ -31,10 +32,12 @@ export function RootNavigator({ navigationRef }: RootNavigatorProps) {
 
   // The key discards the previous role's history, whose routes the new role may not have.
   return (
-    <NavigationContainer key={user?.role} ref={navigationRef} theme={theme}>
-      <BottomSheetModalProvider>
-        <Navigator />
-      </BottomSheetModalProvider>
-    </NavigationContainer>
+    <AppLock>
+      <NavigationContainer key={user?.role} ref={navigationRef} theme={theme}>
+        <BottomSheetModalProvider>
+          <Navigator />
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+    </AppLock>
   );
 }

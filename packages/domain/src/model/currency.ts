@@ -7,6 +7,9 @@ const DECIMAL_PLACES_BY_CURRENCY = new Map(
   currencyCodes.data.map((currency) => [currency.code, currency.digits]),
 );
 
+/** The ISO 4217 codes, in alphabetical order. */
+export const CURRENCIES = [...DECIMAL_PLACES_BY_CURRENCY.keys()];
+
 export const currencySchema = z
   .string()
   .toUpperCase()

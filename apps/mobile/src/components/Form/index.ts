@@ -1,3 +1,4 @@
 export * from './formFields';
+export * from './pickChangedFields';
 export * from './translateIssue';
 export * from './useZodForm';

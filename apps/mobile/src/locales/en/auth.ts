@@ -103,6 +103,11 @@ export const auth = {
     usePassword: 'Use password',
     useBiometrics: 'Use face or fingerprint',
     signOut: 'Sign out',
+    passwordHint: 'No password? Sign out, then sign in with a code.',
+    unsynced_one:
+      'If you sign out, {{count}} unsynced change waits on this phone until you sign in again.',
+    unsynced_other:
+      'If you sign out, {{count}} unsynced changes wait on this phone until you sign in again.',
   },
   errors: {
     unreachable: 'Can’t reach the server. Check your connection and try again.',

@@ -1,3 +1,4 @@
+export { admin } from './admin';
 export { auth } from './auth';
 export { common } from './common';
 export { driver } from './driver';

@@ -106,6 +106,11 @@ export const auth: typeof english = {
     usePassword: 'Usar contraseña',
     useBiometrics: 'Usar rostro o huella',
     signOut: 'Cerrar sesión',
+    passwordHint: '¿No tienes contraseña? Cierra sesión y entra con un código.',
+    unsynced_one:
+      'Si cierras sesión, {{count}} cambio sin sincronizar queda en este teléfono hasta que vuelvas a entrar.',
+    unsynced_other:
+      'Si cierras sesión, {{count}} cambios sin sincronizar quedan en este teléfono hasta que vuelvas a entrar.',
   },
   errors: {
     unreachable: 'No se puede conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',

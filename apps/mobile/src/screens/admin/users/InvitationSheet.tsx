@@ -1,0 +1,60 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Invitation } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+
+import { resendInvitation, revokeInvitation } from '@/api/adminRequests';
+import { translateRequestError } from '@/api/translateRequestError';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
+import { formatRelativeTime, joinDetails } from '@/formatting';
+import { useApiMutation } from '@/hooks/useApiMutation';
+
+import { INVITATIONS_QUERY_KEY } from './useInvitations';
+
+interface InvitationSheetProps {
+  invitation: Invitation;
+  onClose: () => void;
+}
+
+export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
+  const { id, displayName, email, role, sentAt } = invitation;
+  const { t } = useTranslation(['admin', 'common']);
+  const queryClient = useQueryClient();
+
+  const buildMutationOptions = (successMessage: string) => ({
+    onSuccess: () => showToast(successMessage),
+    onError: (error: Error) => showToast(translateRequestError(error), 'error'),
+    async onSettled() {
+      onClose();
+      await queryClient.invalidateQueries({ queryKey: INVITATIONS_QUERY_KEY });
+    },
+  });
+  const resend = useApiMutation(resendInvitation, buildMutationOptions(t('invitation.sent')));
+  const revoke = useApiMutation(revokeInvitation, buildMutationOptions(t('invitation.revoked')));
+
+  return (
+    <BottomSheet isOpen title={displayName} onClose={onClose}>
+      <Text color="textSecondary">
+        {joinDetails([
+          t(`common:role.${role}`),
+          t('invitation.sentAt', { email, time: formatRelativeTime(sentAt) }),
+        ])}
+      </Text>
+      <Button
+        label={t('invitation.resend')}
+        icon="email-fast-outline"
+        isLoading={resend.isPending}
+        onPress={() => resend.mutate(id)}
+      />
+      <Button
+        variant="outline"
+        label={t('invitation.revoke')}
+        icon="email-remove-outline"
+        isLoading={revoke.isPending}
+        onPress={() => revoke.mutate(id)}
+      />
+    </BottomSheet>
+  );
+}

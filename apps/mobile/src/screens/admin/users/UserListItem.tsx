@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Invitation, Member } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { SectionHeader } from '@/components/SectionHeader';
+import { type Palette, SPACING, useStyles } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { formatNumber } from '@/formatting';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+import type { UserListRow } from './userListRows';
+
+function MemberRow({ member }: { member: Member }) {
+  const { t } = useTranslation('admin');
+  const navigation = useNavigation();
+  const isCurrentUser = useCurrentUser().id === member.id;
+
+  return (
+    <ListRow
+      title={member.displayName}
+      subtitle={member.email}
+      leading={<Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />}
+      trailing={isCurrentUser && <Chip label={t('users.you')} tone="primary" />}
+      hasChevron
+      onPress={() => navigation.navigate('UserDetail', { userId: member.id })}
+    />
+  );
+}
+
+function InvitationRow({ invitation, onPress }: { invitation: Invitation; onPress: () => void }) {
+  const { t } = useTranslation('admin');
+  const { clock } = useServices();
+  const isExpired = invitation.expiresAt <= clock.now().toISOString();
+
+  return (
+    <ListRow
+      title={invitation.displayName}
+      subtitle={invitation.email}
+      leading={<IconTile icon="email-outline" tone={isExpired ? 'warning' : 'primary'} />}
+      trailing={
+        <>
+          {isExpired && <Chip label={t('invitation.expired')} tone="warning" />}
+          <Icon name="dots-horizontal" color="textSecondary" />
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+interface UserListItemProps {
+  row: UserListRow;
+  onInvitationPress: (invitation: Invitation) => void;
+}
+
+export function UserListItem({ row, onInvitationPress }: UserListItemProps) {
+  const { t } = useTranslation('admin');
+  const styles = useStyles(createStyles);
+
+  switch (row.type) {
+    case 'header':
+      return (
+        <View style={styles.header}>
+          <SectionHeader
+            title={t(`users.sections.${row.id}`)}
+            detail={formatNumber(row.rowCount)}
+          />
+        </View>
+      );
+    case 'member':
+      return <MemberRow member={row.member} />;
+    case 'invitation':
+      return (
+        <InvitationRow
+          invitation={row.invitation}
+          onPress={() => onInvitationPress(row.invitation)}
+        />
+      );
+  }
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    header: {
+      marginHorizontal: SPACING.lg,
+      paddingTop: SPACING.md,
+      paddingBottom: SPACING.sm,
+      borderBottomWidth: 1,
+      borderBottomColor: palette.border,
+    },
+  });

@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Invitation } from '@tiedown/domain';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { FLOATING_ACTION_CLEARANCE, FloatingActionButton } from '@/components/FloatingActionButton';
+import { Header } from '@/components/Header';
+import { Screen, usePullToRefresh } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { SkeletonList } from '@/components/Skeleton';
+import { SPACING } from '@/constants/theme';
+import { useMembers } from '@/hooks/useMembers';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { InvitationSheet } from './InvitationSheet';
+import { useInvitations } from './useInvitations';
+import { UserListItem } from './UserListItem';
+import { buildUserListRows } from './userListRows';
+
+export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
+  const { t } = useTranslation('admin');
+  const members = useMembers();
+  const { hasPulled, syncNow } = useSyncStatus();
+  const { data: invitations, isError, refetch } = useInvitations();
+  const refreshProps = usePullToRefresh(() => Promise.all([syncNow(), refetch()]));
+  const [query, setQuery] = useState('');
+  const [openInvitation, setOpenInvitation] = useState<Invitation | null>(null);
+
+  const rows = useMemo(
+    () => buildUserListRows(members, invitations ?? [], query),
+    [members, invitations, query],
+  );
+  const isOnlyUser = members.length === 1 && invitations?.length === 0 && query === '';
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title={t('users.header')} />}
+      banner={
+        isError && (
+          <Banner tone="warning" message={t('users.invitationsFailed')} onPress={refetch} />
+        )
+      }
+      floatingAction={
+        <FloatingActionButton
+          icon="account-plus-outline"
+          label={t('invite.header')}
+          onPress={() => navigation.navigate('InviteUser')}
+        />
+      }
+    >
+      <View style={styles.search}>
+        <SearchField placeholder={t('users.search')} value={query} onChangeText={setQuery} />
+      </View>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => <UserListItem row={item} onInvitationPress={setOpenInvitation} />}
+        ListEmptyComponent={
+          hasPulled ? (
+            <EmptyState
+              illustration="search"
+              title={t('users.noMatch.title')}
+              message={t('users.noMatch.message')}
+            />
+          ) : (
+            <View style={styles.search}>
+              <SkeletonList />
+            </View>
+          )
+        }
+        ListFooterComponent={
+          isOnlyUser ? (
+            <EmptyState
+              illustration="people"
+              title={t('users.onlyUser.title')}
+              message={t('users.onlyUser.message')}
+            />
+          ) : null
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        {...refreshProps}
+      />
+      {openInvitation && (
+        <InvitationSheet invitation={openInvitation} onClose={() => setOpenInvitation(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  list: { paddingBottom: FLOATING_ACTION_CLEARANCE },
+});
