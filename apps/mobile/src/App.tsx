@@ -1,0 +1,47 @@
+import '@/locales';
+
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { ToastHost } from '@/components/Toast';
+import { FONT_ASSETS } from '@/constants/theme';
+import { ServicesContext } from '@/context/ServicesContext';
+import { SessionProvider } from '@/context/SessionProvider';
+import type { Services } from '@/device/services';
+import { RootNavigator, type RootNavigatorProps } from '@/navigation/RootNavigator';
+import type { Session } from '@/session/createSession';
+
+const FONTS = { ...FONT_ASSETS, ...MaterialCommunityIcons.font };
+
+interface AppProps extends RootNavigatorProps {
+  services: Services;
+  /** From `startProcess(services)`. */
+  session: Session;
+}
+
+export function App({ services, session, navigationRef }: AppProps) {
+  const [hasLoadedFonts, fontError] = useFonts(FONTS);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ErrorBoundary onError={services.reportError}>
+          <KeyboardProvider>
+            <ServicesContext value={services}>
+              <SessionProvider session={session}>
+                {hasLoadedFonts || fontError ? (
+                  <RootNavigator navigationRef={navigationRef} />
+                ) : null}
+              </SessionProvider>
+            </ServicesContext>
+          </KeyboardProvider>
+          <ToastHost />
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
