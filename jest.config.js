@@ -45,5 +45,7 @@ function createProject(platform) {
 
 export default {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/dev/testing/jest/globalSetup.ts',
+  globalTeardown: '<rootDir>/dev/testing/jest/globalTeardown.ts',
   testTimeout: 180_000,
 };

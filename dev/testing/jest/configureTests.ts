@@ -1,10 +1,11 @@
 import http from 'node:http';
 
-import { afterEach, beforeAll } from '@jest/globals';
+import { afterEach, beforeAll, beforeEach } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import failOnConsole from 'jest-fail-on-console';
 
 import { runTeardowns } from './teardown';
+import { setWindowWidth } from './window';
 
 // The timeout allows for a loaded machine. A passing wait ends as soon as its condition holds.
 configure({ asyncUtilTimeout: Number(process.env.WAIT_TIMEOUT_MS ?? 30_000) });
@@ -14,6 +15,9 @@ configure({ asyncUtilTimeout: Number(process.env.WAIT_TIMEOUT_MS ?? 30_000) });
 beforeAll(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// React Native's mock window is as wide as a tablet.
+beforeEach(() => setWindowWidth(390));
 
 afterEach(runTeardowns);
 

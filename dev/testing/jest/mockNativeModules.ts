@@ -32,5 +32,4 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
-  ...jest.requireActual<object>('./BottomSheetModal'),
 }));

@@ -1,0 +1,45 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildCheckInItem } from '@tiedown/dev/builders';
+import { createCarrier, expectAccessibleControls, renderApp } from '@tiedown/dev/testing/app';
+
+test.each([
+  ['driver', ['Today', 'Active move', 'Messages', 'More']],
+  ['dispatcher', ['Board', 'Map', 'Events', 'Messages', 'More']],
+  ['admin', ['Board', 'Map', 'Events', 'Messages', 'More']],
+])('shows the tabs of the role %s', async (role, expectedTabs) => {
+  const carrier = await createCarrier();
+
+  await renderApp(carrier[role]);
+
+  expect(screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel)).toEqual(
+    expectedTabs,
+  );
+  expectAccessibleControls();
+});
+
+test('shows an assignment as a local notification', async () => {
+  const { driver, createMove } = await createCarrier();
+  const { services } = await renderApp(driver);
+
+  const move = await createMove();
+
+  await waitFor(() =>
+    expect(services.notifications.shownNotifications).toMatchObject([
+      { title: 'New move assigned', body: `${move.reference} · Lakeside Auto Group` },
+    ]),
+  );
+});
+
+test('sends a change that was made offline before a restart', async () => {
+  const { driver, dispatcher, createMove } = await createCarrier();
+  const move = await createMove();
+  const phone = await renderApp(driver);
+  await phone.setNetworkState('offline');
+  const { entity, op, payload } = buildCheckInItem({ moveId: move.id });
+  await (await phone.getSession().restore()).outbox.submit(entity, op, payload);
+
+  await phone.restartApp();
+  await phone.setNetworkState('online');
+
+  await waitFor(async () => expect((await dispatcher.getMove(move.id)).status).toBe('in_progress'));
+});

@@ -1,0 +1,3 @@
+export default function tearDownRun(): Promise<void> {
+  return globalThis.stopBackend();
+}
