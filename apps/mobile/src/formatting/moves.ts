@@ -4,6 +4,8 @@ import { i18n } from '@/locales';
 
 import { formatTown, formatTownAndRegion } from './addresses';
 
+const MAX_SEQUENCE_LENGTH = 5;
+
 /** Returns the stop's name, or its town when it has none. */
 export function formatStopTitle(stop: Pick<StopPlan, 'name' | 'address'>): string {
   return stop.name === null || stop.name === '' ? formatTownAndRegion(stop.address) : stop.name;
@@ -17,6 +19,18 @@ export function formatMoveTitle(move: Pick<Move, 'stops'>): string {
     .filter((_, index) => index === 0 || index === stops.length - 1)
     .map((stop) => formatTown(stop.address))
     .join(' → ');
+}
+
+/** Returns every stop's town in order: "Dallas → Jackson → Atlanta". A long sequence is elided. */
+export function formatStopSequence(move: Pick<Move, 'stops'>): string {
+  const stops = listActiveStops(move);
+  const towns = stops.map(({ address }) =>
+    stops.length > 2 ? formatTown(address) : formatTownAndRegion(address),
+  );
+  if (towns.length > MAX_SEQUENCE_LENGTH)
+    towns.splice(MAX_SEQUENCE_LENGTH - 2, towns.length - MAX_SEQUENCE_LENGTH + 1, '…');
+
+  return towns.join(' → ');
 }
 
 export function formatMoveReference(move: Pick<Move, 'reference'>): string {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon } from '@/components/TabBar';
+import { ActiveMoveScreen } from '@/screens/driver/move/ActiveMoveScreen';
+import { TodayScreen } from '@/screens/driver/today/TodayScreen';
 
-import { BlankScreen } from './BlankScreen';
 import { Tab } from './navigators';
 import { TabNavigator } from './TabNavigator';
 
@@ -13,12 +14,12 @@ export function DriverTabs() {
     <TabNavigator>
       <Tab.Screen
         name="Today"
-        component={BlankScreen}
+        component={TodayScreen}
         options={{ title: t('tabs.today'), tabBarIcon: createTabIcon('calendar-check') }}
       />
       <Tab.Screen
         name="ActiveMove"
-        component={BlankScreen}
+        component={ActiveMoveScreen}
         options={{ title: t('tabs.activeMove'), tabBarIcon: createTabIcon('truck-flatbed') }}
       />
     </TabNavigator>

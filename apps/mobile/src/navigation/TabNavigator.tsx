@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '@/components/TabBar';
 import { useNotificationTaps } from '@/notifications/useNotificationTaps';
+import { MoreScreen } from '@/screens/more/MoreScreen';
 
 import { BlankScreen } from './BlankScreen';
 import { SCREEN_OPTIONS, Tab } from './navigators';
@@ -22,7 +23,7 @@ export function TabNavigator({ children }: PropsWithChildren) {
       />
       <Tab.Screen
         name="More"
-        component={BlankScreen}
+        component={MoreScreen}
         options={{ title: t('tabs.more'), tabBarIcon: createTabIcon('dots-horizontal-circle') }}
       />
     </Tab.Navigator>

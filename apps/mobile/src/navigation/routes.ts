@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Exception } from '@tiedown/domain';
+import type { Exception, SignerRole } from '@tiedown/domain';
 
 /** A driver has Today and ActiveMove, the other roles Board, LiveMap and Events. */
 export type TabParamList = {
@@ -37,7 +37,7 @@ export type StackParamList = {
   Stop: { moveId: string; stopId: string };
   Scan: { moveId: string; stopId: string };
   Condition: { moveId: string; stopId: string; vehicleId: string };
-  Signature: { moveId: string; stopId: string };
+  Signature: { moveId: string; stopId: string; signerRole?: SignerRole };
   Exception: {
     moveId: string;
     stopId?: string;

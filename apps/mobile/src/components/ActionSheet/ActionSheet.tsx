@@ -27,9 +27,9 @@ export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetPro
   return (
     <BottomSheet {...sheetProps} isPadded={false}>
       {children}
-      {actions.map((action) => (
+      {actions.map((action, index) => (
         <ListRow
-          key={action.label}
+          key={index}
           title={action.label}
           subtitle={action.description}
           leading={

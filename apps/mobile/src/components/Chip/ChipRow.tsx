@@ -7,5 +7,5 @@ export function ChipRow({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -84,10 +84,8 @@ export const driver = {
     locating: 'Finding your position',
     checkedIn: 'Checked in {{time}}',
     departed: 'Departed {{time}}',
-    offSiteNotice: 'You checked in {{distance}} from this stop.',
     undoCheckIn: 'Undo check-in',
-    checkInUndone: 'Check-in undone',
-    contact: 'Contact at this stop',
+    contact: 'Ask for {{name}}',
     readyCount: '{{readyCount}} of {{total}} ready',
     removed: 'This stop is no longer part of the move.',
     moveCancelled: 'This move was cancelled.',
@@ -105,6 +103,7 @@ export const driver = {
     getSignature: 'Get customer signature',
   },
   signatures: {
+    notSigned: 'Not signed',
     title: 'Signatures',
     customer: 'Customer signature',
     driver: 'Driver signature',
@@ -127,8 +126,6 @@ export const driver = {
   },
   departed: {
     title: 'You’re on your way',
-    nextStop: 'Next stop',
-    openNextStop: 'Open next stop',
     completed: 'Move completed',
     completedMessage: '{{vehicles}} delivered for {{customer}}.',
     dryRunMessage:
@@ -157,7 +154,6 @@ export const driver = {
       label: 'VIN or identifier',
       hint: 'The last six characters are enough.',
       tooShort: 'Type at least the last six characters.',
-      noMatch: 'No vehicle on this move ends with that.',
       matches: 'Tap the vehicle to confirm',
       submit: 'Look up',
     },

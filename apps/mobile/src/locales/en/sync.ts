@@ -18,7 +18,6 @@ export const sync = {
   },
   failedSection: 'Needs attention',
   pendingSection: 'Waiting to sync',
-  pendingHint: 'Saved on this phone. It is sent as soon as there is signal.',
   pendingFiles_one: '{{count}} image to upload',
   pendingFiles_other: '{{count}} images to upload',
   refusedFile: 'The server didn’t accept one of its images.',

@@ -87,10 +87,8 @@ export const driver: typeof english = {
     locating: 'Buscando tu posición',
     checkedIn: 'Llegada {{time}}',
     departed: 'Salida {{time}}',
-    offSiteNotice: 'Registraste tu llegada a {{distance}} de esta parada.',
     undoCheckIn: 'Anular llegada',
-    checkInUndone: 'Llegada anulada',
-    contact: 'Contacto en esta parada',
+    contact: 'Pregunta por {{name}}',
     readyCount: '{{readyCount}} de {{total}} listos',
     removed: 'Esta parada ya no es parte del traslado.',
     moveCancelled: 'Este traslado se canceló.',
@@ -108,6 +106,7 @@ export const driver: typeof english = {
     getSignature: 'Pedir firma del cliente',
   },
   signatures: {
+    notSigned: 'Sin firmar',
     title: 'Firmas',
     customer: 'Firma del cliente',
     driver: 'Firma del conductor',
@@ -130,8 +129,6 @@ export const driver: typeof english = {
   },
   departed: {
     title: 'Ya estás en camino',
-    nextStop: 'Siguiente parada',
-    openNextStop: 'Abrir siguiente parada',
     completed: 'Traslado completado',
     completedMessage: 'Entregaste {{vehicles}} para {{customer}}.',
     dryRunMessage:
@@ -161,7 +158,6 @@ export const driver: typeof english = {
       label: 'VIN o identificador',
       hint: 'Bastan los últimos seis caracteres.',
       tooShort: 'Escribe al menos los últimos seis caracteres.',
-      noMatch: 'Ningún vehículo de este traslado termina así.',
       matches: 'Toca el vehículo para confirmar',
       submit: 'Buscar',
     },

@@ -20,7 +20,6 @@ export const sync: typeof english = {
   },
   failedSection: 'Requiere atención',
   pendingSection: 'Por sincronizar',
-  pendingHint: 'Guardado en este teléfono. Se envía en cuanto haya señal.',
   pendingFiles_one: '{{count}} imagen por subir',
   pendingFiles_other: '{{count}} imágenes por subir',
   refusedFile: 'El servidor no aceptó una de sus imágenes.',

@@ -1,0 +1,24 @@
+import { listActiveStops, listActiveVehicles, type Move } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+
+import { StatRow } from '@/components/StatRow';
+import { formatDistance, formatDuration, formatNumber } from '@/formatting';
+import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+
+export function MoveStats({ move }: { move: Move }) {
+  const { t } = useTranslation('driver');
+  const distanceUnit = useDistanceUnit();
+
+  return (
+    <StatRow
+      stats={[
+        { label: t('move.distance'), value: formatDistance(move.routeDistanceM, distanceUnit) },
+        // A great-circle route has no driving time.
+        move.routeDurationS === null
+          ? { label: t('move.stops'), value: formatNumber(listActiveStops(move).length) }
+          : { label: t('move.driving'), value: formatDuration(move.routeDurationS) },
+        { label: t('move.vehicles'), value: formatNumber(listActiveVehicles(move).length) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import { useIsFocused } from '@react-navigation/native';
+import { findScan, type InputMethod, listDueVehicles } from '@tiedown/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '@/components/Header';
+import { MissingMoveScreen } from '@/components/MissingMoveScreen';
+import { Screen } from '@/components/Screen';
+import { ForcedDarkTheme } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { usePermission } from '@/hooks/usePermission';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { type MoveStop, useDriverStop } from '../shared/useDriverMove';
+import { CameraPane } from './CameraPane';
+import { ManualPane } from './ManualPane';
+import { MatchPane } from './MatchPane';
+import { ScannerInput } from './ScannerInput';
+import { ScannerPane } from './ScannerPane';
+import { ScanProblemSheet } from './ScanProblemSheet';
+import { useOpenConditionAfterMatch } from './useOpenConditionAfterMatch';
+import { useScanSession } from './useScanSession';
+
+function Scanner({ move, stop }: MoveStop) {
+  const { t } = useTranslation('driver');
+  const isFocused = useIsFocused();
+  const cameraPermission = usePermission(useServices().camera.permission);
+  const { handlePayload, matchedVehicles, problem, dismissProblem } = useScanSession({
+    move,
+    stop,
+  });
+  const [chosenMethod, setChosenMethod] = useState<InputMethod>('camera');
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  useOpenConditionAfterMatch({ move, stop }, matchedVehicles, isFocused && problem === null);
+
+  const isCameraDenied = cameraPermission.status === 'denied';
+  const inputMethod = chosenMethod === 'camera' && isCameraDenied ? 'manual' : chosenMethod;
+  const pane = matchedVehicles.length > 0 ? 'match' : inputMethod;
+  const dueVehicles = listDueVehicles(move, stop.id);
+  const unscannedVehicles = dueVehicles.filter(({ id }) => !findScan(move, id, stop.id));
+  const switchProps = { isCameraDenied, onSwitch: setChosenMethod };
+
+  const torchAction = {
+    icon: isTorchOn ? 'flashlight-off' : 'flashlight',
+    label: t(isTorchOn ? 'scan.torchOff' : 'scan.torchOn'),
+    onPress: () => setIsTorchOn(!isTorchOn),
+  } as const;
+
+  const header = (
+    <Header
+      title={t('scan.title')}
+      subtitle={t('scan.progress', {
+        scannedCount: dueVehicles.length - unscannedVehicles.length,
+        total: dueVehicles.length,
+      })}
+      backIcon="close"
+      actions={pane === 'camera' && cameraPermission.status === 'granted' ? [torchAction] : []}
+    />
+  );
+
+  return (
+    <>
+      <ForcedDarkTheme>
+        <Screen header={header} isScrollable={pane !== 'camera'}>
+          {pane === 'camera' && isFocused && (
+            <CameraPane
+              {...switchProps}
+              permission={cameraPermission}
+              isTorchOn={isTorchOn}
+              hasProblem={problem !== null}
+              onBarcode={(payload) => handlePayload(payload, 'camera')}
+            />
+          )}
+          {pane === 'scanner' && <ScannerPane {...switchProps} />}
+          {pane === 'manual' && (
+            <ManualPane
+              {...switchProps}
+              move={move}
+              stop={stop}
+              onSubmit={(identifier, typedText) => handlePayload(identifier, 'manual', typedText)}
+            />
+          )}
+          {pane === 'match' && <MatchPane vehicles={matchedVehicles} />}
+        </Screen>
+      </ForcedDarkTheme>
+      {isFocused && inputMethod !== 'manual' && (
+        <ScannerInput onPayload={(payload) => handlePayload(payload, 'scanner')} />
+      )}
+      {problem && (
+        <ScanProblemSheet
+          move={move}
+          stop={stop}
+          problem={problem}
+          unscannedVehicles={unscannedVehicles}
+          onClose={dismissProblem}
+        />
+      )}
+    </>
+  );
+}
+
+export function ScanScreen({ route }: ScreenProps<'Scan'>) {
+  const moveStop = useDriverStop(route.params);
+
+  return moveStop ? <Scanner {...moveStop} /> : <MissingMoveScreen />;
+}

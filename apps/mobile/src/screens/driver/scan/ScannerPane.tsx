@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+
+import { MethodSwitch, type MethodSwitchProps } from './MethodSwitch';
+
+/** Shown with the camera off, while `ScannerInput` waits for a Bluetooth scanner. */
+export function ScannerPane(switchProps: MethodSwitchProps) {
+  const { t } = useTranslation('driver');
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.pane}>
+      <IconTile icon="barcode-scan" tone="primary" size={96} />
+      <Text role="heading" variant="title" align="center">
+        {t('scan.scanner.title')}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {t('scan.scanner.message')}
+      </Text>
+      <MethodSwitch current="scanner" {...switchProps} />
+      <Button
+        variant="text"
+        label={t('scan.scanner.help')}
+        onPress={() => navigation.navigate('ScannerHelp')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+});

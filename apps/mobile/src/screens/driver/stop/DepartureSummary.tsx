@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { findNextStop, isDryRun, listActiveVehicles, type Move } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { StopTimeline } from '@/components/StopTimeline';
+import { SuccessMark } from '@/components/SuccessMark';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+import { formatMoveReference, formatVehicleCount } from '@/formatting';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+import { ContinueButton } from '../shared/ContinueButton';
+import { DropoffNeededBanner } from '../shared/DropoffNeededBanner';
+import { NavigateButton } from '../shared/NavigateButton';
+import { useNextStopEta } from '../shared/useNextStopEta';
+
+const MAX_VISIBLE_STOP_COUNT = 3;
+
+function useOutcome(move: Move): { title: string; message?: string } {
+  const { t } = useTranslation(['driver', 'common']);
+
+  if (move.status !== 'completed') return { title: t('departed.title') };
+  if (isDryRun(move)) return { title: t('common:dryRun'), message: t('departed.dryRunMessage') };
+
+  const vehicles = formatVehicleCount(listActiveVehicles(move));
+
+  return {
+    title: t('departed.completed'),
+    message: t('departed.completedMessage', { vehicles, customer: move.customerName }),
+  };
+}
+
+/** Confirms a departure, and leads on to the next stop or back to the driver's moves. */
+export function DepartureSummary({ move }: { move: Move }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useCurrentUser();
+  const { title, message } = useOutcome(move);
+  const eta = useNextStopEta(move);
+  const nextStop = findNextStop(move);
+
+  function openMoveList() {
+    if (role === 'driver') navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+    else navigation.navigate('MyMoves', undefined, { pop: true });
+  }
+
+  const footer = nextStop ? (
+    <>
+      <NavigateButton stop={nextStop} />
+      <ContinueButton move={move} stop={nextStop} />
+    </>
+  ) : (
+    <Button label={t('actions.done')} onPress={openMoveList} />
+  );
+
+  return (
+    <Screen
+      header={
+        <Header title={formatMoveReference(move)} subtitle={move.customerName} backIcon="close" />
+      }
+      footer={footer}
+    >
+      <View style={styles.content}>
+        <SuccessMark />
+        <Text role="heading" variant="display" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+        <Card style={styles.card}>
+          <StopTimeline move={move} eta={eta} maxStopCount={MAX_VISIBLE_STOP_COUNT} />
+        </Card>
+        <DropoffNeededBanner move={move} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+  card: { marginTop: SPACING.md, padding: SPACING.lg },
+});

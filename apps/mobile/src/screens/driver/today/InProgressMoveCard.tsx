@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { findNextStop, listActiveVehicles, type Move } from '@tiedown/domain';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { StopTimeline } from '@/components/StopTimeline';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { type Palette, SPACING, useStyles } from '@/constants/theme';
+import { formatDistance, formatMoveReference, formatVehicleCount, joinDetails } from '@/formatting';
+import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+
+import { ContinueButton } from '../shared/ContinueButton';
+import { DropoffNeededBanner } from '../shared/DropoffNeededBanner';
+import { useNextStopEta } from '../shared/useNextStopEta';
+
+const MAX_VISIBLE_STOP_COUNT = 4;
+
+export function InProgressMoveCard({ move }: { move: Move }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const distanceUnit = useDistanceUnit();
+  const eta = useNextStopEta(move);
+  const nextStop = findNextStop(move);
+
+  const details = joinDetails([
+    formatMoveReference(move),
+    formatVehicleCount(listActiveVehicles(move)),
+    formatDistance(move.routeDistanceM, distanceUnit),
+  ]);
+
+  return (
+    <Card tone="primary" style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('MoveDetail', { moveId: move.id })}
+        style={styles.summary}
+      >
+        <View>
+          <Text variant="heading">{move.customerName}</Text>
+          <Text variant="detail" color="textSecondary">
+            {details}
+          </Text>
+        </View>
+        <StopTimeline
+          move={move}
+          titleKind="town"
+          eta={eta}
+          maxStopCount={MAX_VISIBLE_STOP_COUNT}
+        />
+      </Touchable>
+      <DropoffNeededBanner move={move} />
+      {nextStop && <ContinueButton move={move} stop={nextStop} />}
+    </Card>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    card: { gap: SPACING.lg, padding: SPACING.lg, boxShadow: `0 4px 12px -4px ${palette.shadow}` },
+    summary: { gap: SPACING.md },
+  });

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Move } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { usePullToRefresh } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SkeletonList } from '@/components/Skeleton';
+import { SPACING } from '@/constants/theme';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { MoveNotices } from '../shared/MoveNotices';
+import { useMoveGroups } from '../shared/useMoveGroups';
+import { InProgressMoveCard } from './InProgressMoveCard';
+import { MoveCard } from './MoveCard';
+
+const GROUP_NAMES = ['inProgress', 'assigned', 'done'] as const;
+
+/** A group's name stands for its heading. */
+type Row = (typeof GROUP_NAMES)[number] | Move;
+
+function MoveListRow({ row }: { row: Row }) {
+  const { t } = useTranslation('driver');
+
+  if (typeof row === 'string') return <SectionHeader title={t(`today.groups.${row}`)} />;
+
+  return row.status === 'in_progress' ? <InProgressMoveCard move={row} /> : <MoveCard move={row} />;
+}
+
+export function MoveList() {
+  const { t } = useTranslation('driver');
+  const { hasPulled, isOnline, isSyncing, syncNow } = useSyncStatus();
+  const refreshProps = usePullToRefresh(syncNow);
+  const groups = useMoveGroups();
+  const rows = GROUP_NAMES.flatMap((name): Row[] =>
+    groups[name].length > 0 ? [name, ...groups[name]] : [],
+  );
+
+  if (!hasPulled && rows.length === 0) {
+    return isSyncing ? (
+      <SkeletonList />
+    ) : (
+      <ErrorState variant={isOnline ? 'error' : 'offline'} onRetry={syncNow} />
+    );
+  }
+
+  const emptyState = (
+    <View style={styles.empty}>
+      <EmptyState
+        illustration="truck"
+        title={t('today.empty.title')}
+        message={t('today.empty.message')}
+        action={{
+          label: t('today.empty.action'),
+          icon: 'refresh',
+          onPress: refreshProps.onRefresh,
+        }}
+      />
+    </View>
+  );
+
+  return (
+    <FlashList
+      {...refreshProps}
+      data={rows}
+      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      getItemType={(row) => (typeof row === 'string' ? 'heading' : row.status)}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <MoveListRow row={item} />
+        </View>
+      )}
+      ListHeaderComponent={<MoveNotices />}
+      ListHeaderComponentStyle={styles.notices}
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  notices: { gap: SPACING.sm },
+  row: { paddingTop: SPACING.sm },
+  empty: { paddingTop: 2 * SPACING.xxl },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { PressHandler } from '@/components/Touchable';
+import { SPACING } from '@/constants/theme';
+
+export interface MenuItem {
+  icon: IconName;
+  label: string;
+  onPress: PressHandler;
+}
+
+/** Two columns of cards. An odd last card takes the whole row. */
+export function MenuGrid({ items }: { items: MenuItem[] }) {
+  return (
+    <View style={styles.grid}>
+      {items.map(({ icon, label, onPress }) => (
+        <Card key={label} accessibilityLabel={label} onPress={onPress} style={styles.card}>
+          <Icon name={icon} size={26} color="primary" />
+          <Text variant="bodyStrong" align="center">
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  card: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minHeight: 104,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Header } from '@/components/Header';
+import { ListRow } from '@/components/ListRow';
+import { Logo } from '@/components/Logo';
+import { Screen } from '@/components/Screen';
+import { SignOutSheet } from '@/components/SignOutSheet';
+import { joinDetails } from '@/formatting';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useOrganisation } from '@/hooks/useOrganisation';
+
+import { MenuGrid } from './MenuGrid';
+import { SyncSummaryCard } from './sync/SyncSummaryCard';
+import { useMenuItems } from './useMenuItems';
+
+export function MoreScreen() {
+  const { t } = useTranslation(['more', 'common']);
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const organisation = useOrganisation();
+  const menuItems = useMenuItems();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  return (
+    <Screen header={<Header title={t('title')} />}>
+      <Card isPadded={false}>
+        <ListRow
+          leading={<Logo size={48} />}
+          title={user.displayName}
+          subtitle={joinDetails([organisation?.name, t(`common:role.${user.role}`)])}
+        />
+      </Card>
+      <SyncSummaryCard onPress={() => navigation.navigate('SyncStatus')} />
+      <MenuGrid
+        items={[
+          ...menuItems,
+          { icon: 'logout', label: t('signOut.confirm'), onPress: () => setIsSigningOut(true) },
+        ]}
+      />
+      <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
+    </Screen>
+  );
+}

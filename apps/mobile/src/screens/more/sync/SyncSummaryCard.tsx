@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { useSyncSummary } from '@/components/SyncBanner';
+import { formatRelativeTime } from '@/formatting';
+import { useNow } from '@/hooks/useNow';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+export function SyncSummaryCard({ onPress }: { onPress?: () => void }) {
+  const { t } = useTranslation('sync');
+  const { message, tone, icon } = useSyncSummary();
+  const { lastSyncedAt } = useSyncStatus();
+  const now = useNow();
+  const subtitle = lastSyncedAt
+    ? t('lastSync', { time: formatRelativeTime(lastSyncedAt, now.getTime()) })
+    : t('neverSynced');
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={<IconTile icon={icon} tone={tone} size={48} />}
+        title={message}
+        subtitle={subtitle}
+        hasChevron={onPress !== undefined}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
