@@ -1,5 +1,4 @@
 import {
-  type Actor,
   applyOutboxItem,
   type Move,
   type MoveEdit,
@@ -15,7 +14,7 @@ export function buildMove(overrides: Partial<MovePlan> = {}): Move {
   return applyOutboxItem(undefined, buildMoveItem(overrides), { actor: DISPATCHER, now: NOW });
 }
 
-export function applyItems(move: Move, items: MoveOutboxItem[], actor: Actor = DRIVER): Move {
+export function applyItems(move: Move, items: MoveOutboxItem[], actor = DRIVER): Move {
   return items.reduce((current, item) => applyOutboxItem(current, item, { actor, now: NOW }), move);
 }
 
