@@ -1,7 +1,7 @@
 import type { Coordinates } from '@tiedown/domain';
 
 import type { Locality } from '../src/geo/gazetteer/gazetteerFile';
-import { formatLocality, getLocalityKey } from '../src/geo/gazetteer/localities';
+import { formatTown, getLocalityKey } from '../src/geo/gazetteer/localities';
 
 const HEADING_PATTERN = /^(motorway|trunk) (.+)$/;
 const TOWN_LIST_PATTERN = /^ +([A-Z]{2}): (.+)$/;
@@ -61,9 +61,9 @@ export function parseHighways(text: string, towns: Locality[]): Highway[] {
 
   function resolveTown(reference: TownReference): Waypoint[] {
     const town = townsByKey.get(getLocalityKey(reference));
-    if (town) return [{ label: formatLocality(town), lat: town.lat, lon: town.lon }];
+    if (town) return [{ label: formatTown(town), lat: town.lat, lon: town.lon }];
 
-    unknownLabels.add(formatLocality(reference));
+    unknownLabels.add(formatTown(reference));
     return [];
   }
 

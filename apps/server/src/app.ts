@@ -9,6 +9,8 @@ import type { AppDependencies } from './dependencies';
 import { ApiError } from './errors';
 import { fileRoutes } from './files/fileRoutes';
 import { createPostgresFileRepository } from './files/postgresFileRepository';
+import { routingRoutes } from './geo/routing/routingRoutes';
+import { addressSearchRoutes } from './geo/search/addressSearchRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { createHttpServer } from './http/httpServer';
 import { organisationRoutes } from './organisations/organisationRoutes';
@@ -34,6 +36,8 @@ export async function registerFeatures(
   await app.register(organisationRoutes, authOptions);
   await app.register(syncRoutes, dependencies);
   await app.register(fileRoutes, fileOptions);
+  await app.register(routingRoutes, dependencies);
+  await app.register(addressSearchRoutes, dependencies);
   await app.register(socketRoutes, authOptions);
   await scheduleAuthRetention(dependencies);
 }

@@ -6,6 +6,10 @@ import { createDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrateDatabase';
 import { openDirectoryFileStore } from './files/directoryFileStore';
 import type { FileStore } from './files/fileStore';
+import { routeJobPlanner } from './geo/routing/routeJob';
+import type { RoutingEngine } from './geo/routing/routingEngine';
+import { createValhallaEngine } from './geo/routing/valhallaEngine';
+import { earlierStopJobPlanner } from './geo/search/earlierStopJob';
 import type { JobQueue } from './jobs/jobQueue';
 import { openPgBossJobQueue } from './jobs/pgBossJobQueue';
 import { createLogger, type Logger } from './logger';
@@ -18,7 +22,7 @@ import { createPostgresSyncRepository } from './sync/postgresSyncRepository';
 import type { SyncRepository } from './sync/syncRepository';
 
 /** The planner of every feature for which a push causes jobs. */
-const JOB_PLANNERS: JobPlanner[] = [];
+const JOB_PLANNERS: JobPlanner[] = [routeJobPlanner, earlierStopJobPlanner];
 
 export interface AppDependencies {
   config: Config;
@@ -31,6 +35,7 @@ export interface AppDependencies {
   syncRepository: SyncRepository;
   fileStore: FileStore;
   mailer: Mailer;
+  routingEngine: RoutingEngine;
 }
 
 /** Migrates the database and builds the production adapters. */
@@ -54,6 +59,7 @@ export async function openDependencies(config: Config): Promise<AppDependencies>
     syncRepository: createPostgresSyncRepository({ database, jobQueue, changeNotifier }),
     fileStore: await openDirectoryFileStore(path.join(config.dataDirectory, 'files')),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    routingEngine: createValhallaEngine({ database, dataDirectory: config.dataDirectory, logger }),
   };
 }
 

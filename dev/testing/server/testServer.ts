@@ -14,6 +14,7 @@ import { createHttpServer } from '@tiedown/server/src/http/httpServer';
 import type { FastifyInstance } from 'fastify';
 
 import { insertOrganisation } from './insertOrganisation';
+import { shareDefaultGraphs } from './shareDefaultGraphs';
 import { startSmtpListener } from './smtpListener';
 import { createTestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';
@@ -33,6 +34,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer(options: TestServerOptions = {}) {
   const testDatabase = await createTestDatabase();
   const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'tiedown-test-'));
+  await shareDefaultGraphs(dataDirectory);
   const smtp = await startSmtpListener();
 
   const environment = {

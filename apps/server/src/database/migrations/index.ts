@@ -3,10 +3,12 @@ import type { Migration } from 'kysely';
 import * as organisations from './001_organisations';
 import * as auth from './002_auth';
 import * as moves from './003_moves';
+import * as geo from './004_geo';
 
 /** Imported statically so that the bundle contains them. They run in the order of their keys. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001_organisations': organisations,
   '002_auth': auth,
   '003_moves': moves,
+  '004_geo': geo,
 };

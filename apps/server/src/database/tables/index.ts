@@ -1,6 +1,7 @@
 import type { AuthTables } from './auth';
+import type { GeoTables } from './geo';
 import type { MoveTables } from './moves';
 import type { OrganisationTables } from './organisations';
 
 /** Every table. A feature declares its tables in its own file of this directory. */
-export type Tables = OrganisationTables & AuthTables & MoveTables;
+export type Tables = OrganisationTables & AuthTables & MoveTables & GeoTables;

@@ -1,8 +1,11 @@
+import { distance } from 'fastest-levenshtein';
 import deburr from 'lodash/deburr.js';
 
 import { ABBREVIATIONS } from './abbreviations';
 
 const ORDINAL_PATTERN = /^(\d+)(?:st|nd|rd|th)$/;
+const HOUSE_NUMBER_PATTERN = /^\d{1,6}[a-z]?$/;
+const MIN_TYPO_WORD_LENGTH = 4;
 
 /** Splits into lower-case words of letters and digits: "O'Fallon N.W." gives ofallon, nw. */
 export function splitWords(text: string): string[] {
@@ -27,4 +30,20 @@ export function toSearchKey(text: string): string {
 /** Also ignores spaces, which vary in town names: La Grange, LaGrange. */
 export function toTownKey(words: string[]): string {
   return words.map(abbreviateWord).join('');
+}
+
+export function isHouseNumber(word: string): boolean {
+  return HOUSE_NUMBER_PATTERN.test(word);
+}
+
+function sortLetters(word: string): string {
+  return Array.from(word).sort().join('');
+}
+
+/** Returns whether `typed` is `word` with at most one wrong, missing, extra or displaced letter. */
+export function isTypoOf(typed: string, word: string): boolean {
+  if (word.length < MIN_TYPO_WORD_LENGTH || Math.abs(typed.length - word.length) > 1) return false;
+
+  const editCount = distance(typed, word);
+  return editCount <= 1 || (editCount === 2 && sortLetters(typed) === sortLetters(word));
 }

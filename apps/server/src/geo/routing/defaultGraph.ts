@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { NETWORK_FILE_NAME, resolveGeodataFile } from '../geodataFiles';
+import { buildGraph } from './buildGraph';
+
+export function getDefaultGraphsDirectory(dataDirectory: string): string {
+  return path.join(dataDirectory, 'default-graphs');
+}
+
+/** Returns the directory of the default network's graph, after building it if it is missing. */
+export async function prepareDefaultGraph(
+  dataDirectory: string,
+  valhallaVersion: string,
+): Promise<string> {
+  const networkPath = resolveGeodataFile(NETWORK_FILE_NAME);
+  const networkHash = createHash('sha256')
+    .update(await readFile(networkPath))
+    .digest('hex');
+  const parentDirectory = getDefaultGraphsDirectory(dataDirectory);
+  const graphDirectory = path.join(parentDirectory, `${valhallaVersion}-${networkHash}`);
+  if (existsSync(graphDirectory)) return graphDirectory;
+
+  await mkdir(parentDirectory, { recursive: true });
+  const buildDirectory = await mkdtemp(path.join(parentDirectory, 'incomplete-'));
+
+  try {
+    await buildGraph(networkPath, buildDirectory);
+    await rename(buildDirectory, graphDirectory);
+  } catch (error) {
+    await rm(buildDirectory, { recursive: true, force: true });
+
+    // The rename is atomic, and fails if another process has finished the same graph first.
+    if (!existsSync(graphDirectory)) throw error;
+  }
+
+  return graphDirectory;
+}

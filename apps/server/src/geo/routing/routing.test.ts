@@ -1,0 +1,271 @@
+import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import {
+  ACCORD,
+  ATLANTA_DROPOFF,
+  buildCheckInItem,
+  buildEditItem,
+  DALLAS_PICKUP,
+} from '@tiedown/dev/builders';
+import {
+  createTestMove,
+  createTestOrganisation,
+  startTestServer,
+  waitForJobs,
+} from '@tiedown/dev/testing/server';
+import { shareDefaultGraphs } from '@tiedown/dev/testing/server/shareDefaultGraphs';
+import { estimateRoadLeg, MAX_STOP_COUNT } from '@tiedown/domain';
+import { afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+
+import { getDefaultGraphsDirectory } from './defaultGraph';
+import { simplifyGeometry } from './simplifyGeometry';
+import { createValhallaEngine } from './valhallaEngine';
+
+const DALLAS = { lat: 32.7767, lon: -96.797 };
+const ATLANTA = { lat: 33.749, lon: -84.388 };
+const HOUSTON = { lat: 29.7633, lon: -95.3633 };
+const HONOLULU = { lat: 21.3069, lon: -157.8583 };
+const KEY_WEST = { lat: 24.5552, lon: -81.7816 };
+
+let server;
+let dispatcher;
+let driver;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  return server.close;
+});
+
+beforeEach(async () => {
+  ({ dispatcher, driver } = await createTestOrganisation(server));
+});
+
+afterEach(() => vi.restoreAllMocks());
+
+async function requestRoute(...coordinates) {
+  return (await dispatcher.sendRequest('POST', '/geo/route', { coordinates })).json();
+}
+
+async function requestMatrix(...coordinates) {
+  return (await dispatcher.sendRequest('POST', '/geo/matrix', { coordinates })).json();
+}
+
+describe('POST /geo/route', () => {
+  test('routes Dallas to Atlanta within 5% of the 1,257 km by road, with no import', async () => {
+    const route = await requestRoute(DALLAS, ATLANTA);
+
+    expect(route.routeSource).toBe('default_network');
+    expect(route.distanceM / 1_257_000).toBeCloseTo(1, 1);
+  });
+
+  test('returns a geometry through every stop', async () => {
+    const { geometry } = await requestRoute(DALLAS, HOUSTON, ATLANTA);
+
+    expect(geometry.coordinates).toEqual(
+      expect.arrayContaining([DALLAS, HOUSTON, ATLANTA].map(({ lat, lon }) => [lon, lat])),
+    );
+  });
+
+  test('adds the gap between a stop and the nearest highway', async () => {
+    const thirtyKmPastHighwayEnd = { ...KEY_WEST, lon: KEY_WEST.lon - 0.3 };
+
+    const route = await requestRoute(ATLANTA, KEY_WEST);
+    const longerRoute = await requestRoute(ATLANTA, thirtyKmPastHighwayEnd);
+
+    expect(longerRoute.distanceM - route.distanceM).toBeCloseTo(36_400, -3);
+  });
+
+  test('estimates a local leg whose stops are far from the highways', async () => {
+    const stops = [
+      { lat: 31.9, lon: -96.85 },
+      { lat: 31.92, lon: -96.83 },
+    ];
+
+    expect(await requestRoute(...stops)).toMatchObject({
+      routeSource: 'estimated',
+      ...estimateRoadLeg(...stops),
+    });
+  });
+
+  test('estimates a leg to an island', async () => {
+    expect(await requestRoute(DALLAS, HONOLULU)).toMatchObject({ routeSource: 'estimated' });
+  });
+
+  test('gives two stops at one position a leg of zero', async () => {
+    const { legs } = await requestRoute(DALLAS, DALLAS, ATLANTA);
+
+    expect(legs[0]).toEqual({ distanceM: 0, durationS: 0 });
+  });
+
+  test('refuses more than MAX_STOP_COUNT coordinates', async () => {
+    const error = await requestRoute(...Array(MAX_STOP_COUNT + 1).fill(DALLAS));
+
+    expect(error).toEqual({ code: 'invalid_request', message: expect.stringContaining('60') });
+  });
+
+  test('answers unavailable when the engine fails', async () => {
+    vi.spyOn(server.routingEngine, 'calculateRoute').mockRejectedValue(new Error('ENOSPC'));
+
+    expect(await requestRoute(DALLAS, ATLANTA)).toMatchObject({ code: 'unavailable' });
+  });
+});
+
+describe('POST /geo/matrix', () => {
+  test('agrees with the duration of the route', async () => {
+    const { durationsS } = await requestMatrix(DALLAS, HOUSTON, ATLANTA);
+
+    expect(durationsS[0][2]).toBeCloseTo((await requestRoute(DALLAS, ATLANTA)).durationS, -2);
+  });
+
+  test('estimates only the pairs of a stop that has no road', async () => {
+    const { durationsS } = await requestMatrix(HONOLULU, DALLAS, ATLANTA);
+    const [roadRow] = (await requestMatrix(DALLAS, ATLANTA)).durationsS;
+
+    expect(durationsS[1]).toEqual([estimateRoadLeg(DALLAS, HONOLULU).durationS, ...roadRow]);
+  });
+
+  test('accepts MAX_STOP_COUNT stops', async () => {
+    const stops = Array.from({ length: MAX_STOP_COUNT }, (_, index) => ({
+      lat: 32.5,
+      lon: -97 + index / 10,
+    }));
+
+    const { routeSource, durationsS } = await requestMatrix(...stops);
+
+    expect(routeSource).toBe('default_network');
+    expect(durationsS.flat()).toHaveLength(MAX_STOP_COUNT ** 2);
+  });
+});
+
+describe('the route job', () => {
+  const HOUSTON_STOPS = [DALLAS_PICKUP, { ...ATLANTA_DROPOFF, ...HOUSTON }];
+
+  async function createRoutedMove(plan) {
+    const { id } = await createTestMove(dispatcher, plan);
+    await waitForJobs(server);
+
+    return dispatcher.pullMove(id);
+  }
+
+  test('fills in the route of a saved move', async () => {
+    const move = await createRoutedMove();
+
+    const { distanceM, durationS, geometry } = await requestRoute(DALLAS, ATLANTA);
+    expect(move).toMatchObject({
+      routeSource: 'default_network',
+      routeDistanceM: distanceM,
+      routeGeometry: geometry,
+      routeLegs: [{ toStopId: ATLANTA_DROPOFF.id, distanceM, durationS }],
+    });
+  });
+
+  test('does not increment the revision', async () => {
+    expect(await createRoutedMove()).toMatchObject({ routeSource: 'default_network', revision: 1 });
+  });
+
+  test.each([
+    { class: 'aircraft', idKind: 'tail', identifier: 'N12345' },
+    { class: 'boat', idKind: 'hin', identifier: 'ABC12345D404' },
+  ])('requests no road route for the class $class', async (vehicle) => {
+    const calculateRoute = vi.spyOn(server.routingEngine, 'calculateRoute');
+
+    await createRoutedMove({ vehicles: [{ ...ACCORD, ...vehicle }] });
+
+    expect(calculateRoute).not.toHaveBeenCalled();
+  });
+
+  test('requests no route for changes that leave the stops in place', async () => {
+    const stops = [DALLAS_PICKUP, { ...ATLANTA_DROPOFF, ...HONOLULU }];
+    const move = await createRoutedMove({ driverId: driver.id, stops });
+    const calculateRoute = vi.spyOn(server.routingEngine, 'calculateRoute');
+
+    await dispatcher.applyItems([buildEditItem(move, { notes: 'Call ahead' })]);
+    await driver.applyItems([buildCheckInItem({ moveId: move.id })]);
+    await waitForJobs(server);
+
+    expect(calculateRoute).not.toHaveBeenCalled();
+  });
+
+  test('routes again after an edit and its reversal in one push', async () => {
+    const move = await createRoutedMove();
+
+    await dispatcher.applyItems([
+      buildEditItem(move, { stops: HOUSTON_STOPS }),
+      buildEditItem(move, { revision: 2 }),
+    ]);
+    await waitForJobs(server);
+
+    expect((await dispatcher.pullMove(move.id)).routeDistanceM).toBe(move.routeDistanceM);
+  });
+
+  test('discards a result whose stops were edited meanwhile', async () => {
+    const { calculateRoute } = server.routingEngine;
+    vi.spyOn(server.routingEngine, 'calculateRoute').mockImplementationOnce(async (...request) => {
+      const [move] = (await dispatcher.pullChanges()).moves;
+      await dispatcher.applyItems([buildEditItem(move, { stops: HOUSTON_STOPS })]);
+      return calculateRoute(...request);
+    });
+
+    const move = await createRoutedMove();
+
+    expect(move.routeDistanceM).toBe((await requestRoute(DALLAS, HOUSTON)).distanceM);
+  });
+
+  test('keeps the estimate after a failure, and fills in the route on the retry', async () => {
+    const calculateRoute = vi
+      .spyOn(server.routingEngine, 'calculateRoute')
+      .mockRejectedValue(new Error('ENOSPC'));
+    const move = await createRoutedMove();
+
+    calculateRoute.mockRestore();
+    await waitForJobs(server, { includeDelayed: true });
+
+    expect(move.routeSource).toBe('estimated');
+    expect((await dispatcher.pullMove(move.id)).routeSource).toBe('default_network');
+  });
+});
+
+describe('the default graph', () => {
+  const createDataDirectory = () => mkdtemp(path.join(server.config.dataDirectory, 'engine-'));
+
+  test('is built safely by two engines on one data directory', async () => {
+    const dataDirectory = await createDataDirectory();
+    const calculateRoute = () =>
+      createValhallaEngine({ ...server, dataDirectory }).calculateRoute([DALLAS, ATLANTA], {});
+
+    const routes = await Promise.all([calculateRoute(), calculateRoute()]);
+
+    expect(routes.map((route) => route.routeSource)).toEqual([
+      'default_network',
+      'default_network',
+    ]);
+    expect(await readdir(getDefaultGraphsDirectory(dataDirectory))).toHaveLength(1);
+  }, 180_000);
+
+  test('is prepared again after a failure', async () => {
+    const dataDirectory = await createDataDirectory();
+    const engine = createValhallaEngine({ ...server, dataDirectory });
+    await writeFile(getDefaultGraphsDirectory(dataDirectory), 'not a directory');
+    await expect(engine.calculateRoute([DALLAS, ATLANTA], {})).rejects.toThrow('EEXIST');
+
+    await rm(getDefaultGraphsDirectory(dataDirectory));
+    await shareDefaultGraphs(dataDirectory);
+
+    expect(await engine.calculateRoute([DALLAS, ATLANTA], {})).toMatchObject({
+      routeSource: 'default_network',
+    });
+  });
+});
+
+test('simplifyGeometry reduces a winding road of 20,000 points to under 2.5 kB', () => {
+  const shape = Array.from({ length: 20_000 }, (_, index) => ({
+    lat: 35 + (Math.sin(index / 20) * index) / 20_000,
+    lon: -120 + index / 1_000,
+  }));
+
+  const { coordinates } = simplifyGeometry([shape]);
+
+  expect(coordinates.length).toBeGreaterThan(2);
+  expect(JSON.stringify(coordinates).length).toBeLessThan(2_500);
+});
