@@ -1,6 +1,7 @@
 export * from './addresses';
 export * from './dates';
 export * from './describeNotice';
+export * from './evidence';
 export * from './formatInitials';
 export * from './joinDetails';
 export * from './moves';

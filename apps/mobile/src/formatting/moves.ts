@@ -3,6 +3,7 @@ import { listActiveStops, type Move, type StopPlan } from '@tiedown/domain';
 import { i18n } from '@/locales';
 
 import { formatTown, formatTownAndRegion } from './addresses';
+import { joinDetails } from './joinDetails';
 
 const MAX_SEQUENCE_LENGTH = 5;
 
@@ -35,4 +36,9 @@ export function formatStopSequence(move: Pick<Move, 'stops'>): string {
 
 export function formatMoveReference(move: Pick<Move, 'reference'>): string {
   return move.reference ?? i18n.t('format.pendingReference');
+}
+
+/** Returns "TD-1042 · Dallas → Atlanta". */
+export function formatMoveLabel(move: Pick<Move, 'reference' | 'stops'>): string {
+  return joinDetails([formatMoveReference(move), formatMoveTitle(move)]);
 }

@@ -2,6 +2,8 @@ import { IDENTIFIER_SUFFIX_LENGTH, type VehiclePlan } from '@tiedown/domain';
 
 import { i18n } from '@/locales';
 
+import { joinDetails } from './joinDetails';
+
 /** Returns "2022 Ford F-150". The class stands in for an unknown make and model. */
 export function formatVehicleTitle(
   vehicle: Pick<VehiclePlan, 'year' | 'make' | 'model' | 'class'>,
@@ -26,4 +28,9 @@ export function formatVehicleCount(vehicles: Pick<VehiclePlan, 'class'>[]): stri
 
 export function getIdentifierSuffix(identifier: string): string {
   return identifier.slice(-IDENTIFIER_SUFFIX_LENGTH);
+}
+
+/** Returns "2011 Honda Civic · 501831". */
+export function formatVehicleLabel(vehicle: VehiclePlan): string {
+  return joinDetails([formatVehicleTitle(vehicle), getIdentifierSuffix(vehicle.identifier)]);
 }

@@ -1,1 +1,2 @@
 export * from './annotationGeometry';
+export * from './shapes';

@@ -1,1 +1,1 @@
-export { buildStrokePath, type Point } from './paths';
+export { buildStrokePath, calculatePathLength, type Point } from './paths';

@@ -1,4 +1,5 @@
 import round from 'lodash/round.js';
+import sum from 'lodash/sum.js';
 
 export type Point = [x: number, y: number];
 
@@ -13,6 +14,16 @@ export function offsetPoint([x, y]: Point, angle: number, distance: number): Poi
 
 export function getMidpoint(first: Point, second: Point): Point {
   return [(first[0] + second[0]) / 2, (first[1] + second[1]) / 2];
+}
+
+export function calculatePathLength(points: Point[]): number {
+  return sum(
+    points.map(([x, y], index) => {
+      const [nextX, nextY] = points[index + 1] ?? [x, y];
+
+      return Math.hypot(nextX - x, nextY - y);
+    }),
+  );
 }
 
 /** Builds the SVG path data of straight lines through `points`. */

@@ -1,3 +1,4 @@
+export * from './capture';
 export * from './checkIn';
 export * from './damage';
 export * from './departure';

@@ -23,6 +23,7 @@ const OUTLINES: Record<VehicleClass, Outline> = {
 /** Blank in every outline. It takes the marks of zones that no view shows, such as the interior. */
 const BLANK_CORNER: Rectangle = [0, 0, 32, 32];
 const FRACTION_PRECISION = 4;
+const MARK_RADIUS = 14;
 
 interface Position {
   x: number;
@@ -75,4 +76,17 @@ export function getMarkPosition(
   const [left, top, right, bottom] = zone?.areas[0] ?? BLANK_CORNER;
 
   return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+/** Returns the index of the topmost mark under a tap, or -1. `tap` is in fractions of the outline. */
+export function findMarkIndexAt(
+  vehicleClass: VehicleClass,
+  marks: DamageMark[],
+  tap: Position,
+): number {
+  return marks.findLastIndex((mark) => {
+    const { x, y } = getMarkPosition(vehicleClass, mark);
+
+    return Math.hypot(x - tap.x * OUTLINE_WIDTH, y - tap.y * OUTLINE_HEIGHT) <= MARK_RADIUS;
+  });
 }

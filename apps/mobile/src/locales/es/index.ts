@@ -1,5 +1,6 @@
 export { admin } from './admin';
 export { auth } from './auth';
+export { capture } from './capture';
 export { common } from './common';
 export { driver } from './driver';
 export { map } from './map';
@@ -7,3 +8,4 @@ export { more } from './more';
 export { shell } from './shell';
 export { sync } from './sync';
 export { validation } from './validation';
+export { zones } from './zones';

@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useImageSource } from '@/hooks/useImageSource';
+
+import { MissingImage } from './MissingImage';
+import { useImageRetry } from './useImageRetry';
+
+export interface StoredImageProps {
+  fileId: string;
+  /** A thumbnail covers its parent, and a full image fits inside it. */
+  size: 'thumbnail' | 'full';
+  onLoad?: () => void;
+  onDisplay?: () => void;
+  /** Shown while the file cannot be loaded, in place of the "Uploading" notice. */
+  fallback?: ReactNode;
+  /** Drawn over the image. */
+  children?: ReactNode;
+}
+
+function RetryingImage({
+  fileId,
+  size,
+  onLoad,
+  onDisplay,
+  fallback = <MissingImage />,
+  children,
+}: StoredImageProps) {
+  const source = useImageSource(fileId, size);
+  const { attemptIndex, isMissing, handleLoad, handleError } = useImageRetry();
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Image
+        key={attemptIndex}
+        testID="stored-image"
+        source={source}
+        cachePolicy={size === 'thumbnail' ? 'memory-disk' : 'disk'}
+        contentFit={size === 'thumbnail' ? 'cover' : 'contain'}
+        // A full image keeps its resolution, so that zooming in shows more detail.
+        allowDownscaling={size === 'thumbnail'}
+        onLoad={() => {
+          handleLoad();
+          onLoad?.();
+        }}
+        onError={handleError}
+        onDisplay={onDisplay}
+        style={StyleSheet.absoluteFill}
+      />
+      {isMissing ? fallback : children}
+    </View>
+  );
+}
+
+/** Fills its parent with a captured file. One that has not reached the server loads when it does. */
+export function StoredImage(props: StoredImageProps) {
+  // The key resets the load state when a list recycles a row.
+  return <RetryingImage key={props.fileId} {...props} />;
+}

@@ -1,0 +1,1 @@
+export { ZONE_NAMES as zones } from '@tiedown/domain';

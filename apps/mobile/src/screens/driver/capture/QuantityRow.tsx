@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+const MIN_NUMBER_WIDTH = 160;
+const UNIT_WIDTH = 120;
+
+interface QuantityRowProps {
+  /** The number's field. */
+  children: ReactNode;
+  unitField: ReactNode;
+}
+
+/** A number beside its unit or currency. Large text stacks the two. */
+export function QuantityRow({ children, unitField }: QuantityRowProps) {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.number, { flexBasis: MIN_NUMBER_WIDTH * fontScale }]}>{children}</View>
+      {unitField ? <View style={{ width: UNIT_WIDTH * fontScale }}>{unitField}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  number: { flexGrow: 1, flexShrink: 1 },
+});

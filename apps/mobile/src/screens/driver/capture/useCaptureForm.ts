@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useEffect, useRef, useState } from 'react';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useZodForm } from '@/components/Form';
+import { useDraft } from '@/hooks/useDraft';
+import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
+
+interface CaptureFormOptions<Values, Output> {
+  draftKey: string;
+  /** Accepts a half-filled form. */
+  draftSchema: z.ZodType<Values>;
+  /** Accepts a form that is ready to save. */
+  schema: z.ZodType<Output>;
+  initialValues: NoInfer<Values>;
+  /** Submits the record, and passes `draftKey` on so that the draft is deleted with the save. */
+  saveRecord: (values: Output, options: { draftKey: string }) => Promise<void>;
+}
+
+/** What `CaptureScreen` shows about a form's draft. */
+export interface DraftStatus {
+  isRestored: boolean;
+  /** The last write failed, so the latest changes exist in memory only. */
+  isAtRisk: boolean;
+  discardDraft: () => Promise<void>;
+}
+
+/** A form that stores every change as a draft. A save closes its screen, and a failed save keeps it. */
+export function useCaptureForm<Values extends FieldValues, Output>({
+  draftKey,
+  draftSchema,
+  schema,
+  initialValues,
+  saveRecord,
+}: CaptureFormOptions<Values, Output>) {
+  const navigation = useNavigation();
+  const handleSaveError = useSaveErrorHandler();
+  const { draft, saveDraft, deleteDraft } = useDraft(draftKey, draftSchema);
+  // The fields hold a draft's values, which `schema` does not accept until they are complete.
+  const form = useZodForm(schema as z.ZodType<Output, Values>, {
+    defaultValues: (draft ?? initialValues) as DefaultValues<Values>,
+  });
+  const [isRestored, setIsRestored] = useState(draft !== undefined);
+  const [isAtRisk, setIsAtRisk] = useState(false);
+
+  // Stays true after a successful save, when a second tap or a late change would save a copy.
+  const hasSaveStartedRef = useRef(false);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          if (hasSaveStartedRef.current) return;
+
+          saveDraft(values).then(
+            () => setIsAtRisk(false),
+            () => setIsAtRisk(true),
+          );
+        },
+      }),
+    [form, saveDraft],
+  );
+
+  async function saveValues(values: Output) {
+    if (hasSaveStartedRef.current) return;
+    hasSaveStartedRef.current = true;
+
+    try {
+      await saveRecord(values, { draftKey });
+      void notificationAsync(NotificationFeedbackType.Success);
+      if (navigation.isFocused()) navigation.goBack();
+    } catch (error) {
+      hasSaveStartedRef.current = false;
+      handleSaveError(error);
+    }
+  }
+
+  async function discardDraft() {
+    form.reset(initialValues);
+    setIsRestored(false);
+    await deleteDraft().catch(handleSaveError);
+  }
+
+  const draftStatus: DraftStatus = { isRestored, isAtRisk, discardDraft };
+
+  return { form, draftStatus, saveForm: form.handleSubmit(saveValues) };
+}

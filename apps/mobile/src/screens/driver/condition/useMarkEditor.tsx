@@ -1,0 +1,39 @@
+import type { DamageMark, VehicleClass } from '@tiedown/domain';
+import { useState } from 'react';
+
+import type { Overlay } from '../capture/CaptureScreen';
+import { MarkEditor } from './MarkEditor';
+
+export function useMarkEditor(
+  vehicleClass: VehicleClass,
+  marks: DamageMark[],
+  setMarks: (marks: DamageMark[]) => void,
+) {
+  const [openIndex, setOpenIndex] = useState<number>();
+  const openMark = openIndex === undefined ? undefined : marks[openIndex];
+  const closeEditor = () => setOpenIndex(undefined);
+
+  function changeMark(changes: Partial<DamageMark>) {
+    setMarks(marks.map((mark, index) => (index === openIndex ? { ...mark, ...changes } : mark)));
+  }
+
+  function removeMark() {
+    closeEditor();
+    setMarks(marks.filter((_, index) => index !== openIndex));
+  }
+
+  const overlay: Overlay | undefined = openMark && {
+    onClose: closeEditor,
+    content: (
+      <MarkEditor
+        vehicleClass={vehicleClass}
+        mark={openMark}
+        onChange={changeMark}
+        onRemove={removeMark}
+        onClose={closeEditor}
+      />
+    ),
+  };
+
+  return { overlay, openMark: setOpenIndex };
+}

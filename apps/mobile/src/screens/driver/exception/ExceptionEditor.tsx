@@ -1,0 +1,75 @@
+import { CUSTOMER_UNAVAILABLE_REASON_CODES, EXCEPTION_TYPES, type Move } from '@tiedown/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { FormTextField } from '@/components/Form';
+import { Header } from '@/components/Header';
+import { formatMoveReference, formatStopTitle, joinDetails } from '@/formatting';
+import type { StackParamList } from '@/navigation/routes';
+
+import { CaptureScreen } from '../capture/CaptureScreen';
+import { FormChips } from '../capture/FormChips';
+import { PhotoField } from '../photos/PhotoField';
+import { usePhotoCapture } from '../photos/usePhotoCapture';
+import { SaveExceptionButton } from './SaveExceptionButton';
+import { useExceptionForm } from './useExceptionForm';
+import { VehicleFields } from './VehicleFields';
+
+interface ExceptionEditorProps {
+  move: Move;
+  prefill: StackParamList['Exception'];
+}
+
+export function ExceptionEditor({ move, prefill }: ExceptionEditorProps) {
+  const { t } = useTranslation(['capture', 'common']);
+  const { form, draftStatus, saveForm, stop, vehicleReason } = useExceptionForm(move, prefill);
+  const photoCapture = usePhotoCapture(form, { canAnnotate: true });
+  const { control } = form;
+  const type = useWatch({ control, name: 'type' });
+
+  return (
+    <CaptureScreen
+      draftStatus={draftStatus}
+      overlay={photoCapture.overlay}
+      header={
+        <Header
+          title={t('exception.title')}
+          subtitle={joinDetails([formatMoveReference(move), stop && formatStopTitle(stop)])}
+        />
+      }
+      footer={<SaveExceptionButton form={form} vehicleReason={vehicleReason} onSave={saveForm} />}
+    >
+      <FormChips
+        control={control}
+        name="type"
+        label={t('exception.type')}
+        options={EXCEPTION_TYPES.map((value) => ({
+          value,
+          label: t(`common:exceptionType.${value}`),
+        }))}
+      />
+      {type === 'customer_unavailable' ? (
+        <>
+          <FormChips
+            control={control}
+            name="customerReasonCode"
+            label={t('exception.reason')}
+            options={CUSTOMER_UNAVAILABLE_REASON_CODES.map((value) => ({
+              value,
+              label: t(`common:reasonCode.${value}`),
+            }))}
+          />
+          <Banner
+            isInline
+            message={t(stop ? 'exception.effect.customer_unavailable' : 'exception.effect.noStop')}
+          />
+        </>
+      ) : (
+        <VehicleFields form={form} move={move} vehicleReason={vehicleReason} />
+      )}
+      <FormTextField control={control} name="description" label={t('description')} multiline />
+      <PhotoField {...photoCapture.fieldProps} />
+    </CaptureScreen>
+  );
+}

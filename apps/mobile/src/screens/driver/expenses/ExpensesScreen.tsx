@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { listDriverExpenses } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ExpenseCard } from '@/components/ExpenseCard';
+import { Header } from '@/components/Header';
+import { Screen, usePullToRefresh } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SkeletonList } from '@/components/Skeleton';
+import { SyncBanner } from '@/components/SyncBanner';
+import { SPACING } from '@/constants/theme';
+import { formatMoveReference, formatMoveTitle } from '@/formatting';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { useExpenseMoves } from './useExpenseMoves';
+
+export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
+  const { t } = useTranslation('capture');
+  const user = useCurrentUser();
+  const moves = useExpenseMoves();
+  const { hasPulled, syncNow } = useSyncStatus();
+  const refreshProps = usePullToRefresh(syncNow);
+
+  const hasMoves = moves.length > 0;
+  const groups = moves
+    .map((move) => ({ move, expenses: listDriverExpenses(move, user.id) }))
+    .filter(({ expenses }) => expenses.length > 0);
+
+  return (
+    <Screen
+      isScrollable={groups.length === 0}
+      header={<Header title={t('expense.listTitle')} />}
+      banner={<SyncBanner />}
+      footer={
+        hasMoves && (
+          <Button
+            icon="plus"
+            label={t('expense.add')}
+            onPress={() => navigation.navigate('Expense')}
+          />
+        )
+      }
+    >
+      {!hasPulled && <SkeletonList />}
+      {hasPulled && groups.length === 0 && (
+        <EmptyState
+          illustration="receipts"
+          title={t('expense.emptyTitle')}
+          message={t(hasMoves ? 'expense.emptyMessage' : 'expense.noMoveMessage')}
+        />
+      )}
+      {groups.length > 0 && (
+        <FlashList
+          {...refreshProps}
+          data={groups}
+          keyExtractor={({ move }) => move.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          renderItem={({ item: { move, expenses } }) => (
+            <View style={styles.group}>
+              <SectionHeader title={formatMoveTitle(move)} detail={formatMoveReference(move)} />
+              <ExpenseCard expenses={expenses} />
+            </View>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  group: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,74 @@
+import type { PhotoAngle } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { FIXED_LAYOUT_FONT_SCALE, type Palette, RADIUS, SIZE, useStyles } from '@/constants/theme';
+
+import { hasAngle, type PhotoList } from './photoList';
+
+interface AngleSelectorProps {
+  list: PhotoList;
+  value: PhotoAngle | null;
+  /** Receives null when the selected angle is tapped, for a photo of anything else. */
+  onChange: (angle: PhotoAngle | null) => void;
+}
+
+/** Shows which angles are taken, and lets the driver skip to any of them. */
+export function AngleSelector({ list, value, onChange }: AngleSelectorProps) {
+  const { t } = useTranslation(['capture', 'common']);
+  const styles = useStyles(createStyles);
+
+  return (
+    <View role="radiogroup" style={styles.row}>
+      {list.angles.map((angle) => {
+        const isSelected = angle === value;
+        const isTaken = hasAngle(list.photos, angle);
+        const color = isSelected ? 'primary' : 'textSecondary';
+
+        return (
+          <Touchable
+            key={angle}
+            role="radio"
+            aria-label={t(`common:photoAngle.${angle}`)}
+            aria-checked={isSelected}
+            accessibilityHint={isTaken ? t('camera.taken') : undefined}
+            onPress={() => onChange(isSelected ? null : angle)}
+            style={[styles.angle, isSelected && styles.selectedAngle]}
+          >
+            <Icon
+              name={isTaken ? 'check-circle' : 'circle-outline'}
+              size={18}
+              color={isTaken ? 'success' : color}
+            />
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={color}
+              maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+            >
+              {t(`common:photoAngle.${angle}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap' },
+    angle: {
+      flexGrow: 1,
+      minWidth: SIZE.touchTarget,
+      minHeight: SIZE.button,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+      borderRadius: RADIUS.card,
+    },
+    selectedAngle: { backgroundColor: palette.primaryContainer },
+  });

@@ -1,0 +1,115 @@
+import {
+  findSignature,
+  listDueVehicles,
+  listUninspectedVehicles,
+  type Move,
+  SIGNER_ROLES,
+  type SignerRole,
+  type Stop,
+} from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/Form';
+import { Header } from '@/components/Header';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SignatureImage } from '@/components/SignatureImage';
+import { formatStopTitle, formatVehicleCount, joinDetails } from '@/formatting';
+
+import { CaptureScreen } from '../capture/CaptureScreen';
+import { DamageReview } from './DamageReview';
+import { SignatureButtons } from './SignatureButtons';
+import { SignaturePad } from './SignaturePad';
+import { useSignatureForm } from './useSignatureForm';
+
+interface SignatureEditorProps {
+  move: Move;
+  stop: Stop;
+  signerRole: SignerRole;
+  onRoleChange: (signerRole: SignerRole) => void;
+  onCustomerUnavailable: () => void;
+}
+
+export function SignatureEditor({
+  move,
+  stop,
+  signerRole,
+  onRoleChange,
+  onCustomerUnavailable,
+}: SignatureEditorProps) {
+  const { t } = useTranslation(['capture', 'common']);
+  const { form, draftStatus, saveForm, inkRef } = useSignatureForm(move, stop, signerRole);
+
+  const isCustomer = signerRole === 'customer';
+  const signature = findSignature(move, stop.id, signerRole);
+  const uninspectedCount = isCustomer ? listUninspectedVehicles(move, stop.id).length : 0;
+  const canSign = !signature && uninspectedCount === 0;
+
+  return (
+    <CaptureScreen
+      draftStatus={draftStatus}
+      header={
+        <Header
+          title={t('signature.title')}
+          subtitle={joinDetails([
+            formatStopTitle(stop),
+            formatVehicleCount(listDueVehicles(move, stop.id)),
+          ])}
+        />
+      }
+      footer={
+        canSign && (
+          <SignatureButtons
+            control={form.control}
+            onClear={() => form.setValue('strokes', [])}
+            onSave={saveForm}
+          />
+        )
+      }
+    >
+      <DamageReview move={move} stop={stop} />
+      <SegmentedControl
+        label={t('signature.role')}
+        options={SIGNER_ROLES.map((value) => ({ value, label: t(`common:signerRole.${value}`) }))}
+        value={signerRole}
+        onChange={onRoleChange}
+      />
+      {signature && <SignatureImage signature={signature} timeZone={stop.timeZone} />}
+      {!signature && !canSign && (
+        <Banner
+          isInline
+          tone="warning"
+          message={t('signature.inspectFirst', { count: uninspectedCount })}
+        />
+      )}
+      {canSign && (
+        <>
+          <FormTextField
+            control={form.control}
+            name="signerName"
+            label={t('signature.signerName')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="done"
+            selectTextOnFocus
+          />
+          <SignaturePad
+            control={form.control}
+            inkRef={inkRef}
+            statement={t(`signature.statement.${signerRole}.${stop.kind}`)}
+          />
+        </>
+      )}
+      {isCustomer && !signature && (
+        <Button
+          variant="text"
+          isCompact
+          icon="account-off-outline"
+          label={t('common:exceptionType.customer_unavailable')}
+          onPress={onCustomerUnavailable}
+        />
+      )}
+    </CaptureScreen>
+  );
+}

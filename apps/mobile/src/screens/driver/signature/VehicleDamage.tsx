@@ -1,0 +1,63 @@
+import type { ConditionReport, DamageMark, Vehicle } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { ReportReadings } from '@/components/ReportReadings';
+import { Text } from '@/components/Text';
+import { VehicleDiagram } from '@/components/VehicleDiagram';
+import { SPACING } from '@/constants/theme';
+import { formatMark, formatVehicleLabel, joinDetails } from '@/formatting';
+
+interface VehicleDamageProps {
+  vehicle: Vehicle;
+  report: ConditionReport;
+  /** The elements of `report.marks` that were first recorded at this stop. */
+  foundMarks: DamageMark[];
+}
+
+export function VehicleDamage({ vehicle, report, foundMarks }: VehicleDamageProps) {
+  const { t } = useTranslation(['capture', 'common']);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.diagram}>
+        <VehicleDiagram
+          vehicleClass={vehicle.class}
+          marks={report.marks}
+          newMarks={foundMarks}
+          isCompact
+        />
+        {foundMarks.length > 0 && (
+          <Chip
+            tone="danger"
+            label={t(`signature.found.${report.phase}`, { count: foundMarks.length })}
+          />
+        )}
+      </View>
+      <View style={styles.texts}>
+        <Text variant="label">{formatVehicleLabel(vehicle)}</Text>
+        {report.marks.map((mark, index) => {
+          const isFoundHere = foundMarks.includes(mark);
+
+          return (
+            <Text key={index} variant="detail" color={isFoundHere ? 'danger' : 'textSecondary'}>
+              {joinDetails([
+                formatMark(mark),
+                mark.severity && t(`common:damageSeverity.${mark.severity}`),
+                isFoundHere ? mark.note : t('damage.atPickup'),
+              ])}
+            </Text>
+          );
+        })}
+        <ReportReadings report={report} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  diagram: { width: 104, alignItems: 'center', gap: SPACING.sm },
+  texts: { flex: 1, gap: SPACING.xs },
+});
