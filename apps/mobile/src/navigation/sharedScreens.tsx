@@ -1,6 +1,7 @@
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { SyncStatusScreen } from '@/screens/more/sync/SyncStatusScreen';
+import { PhotoViewerScreen } from '@/screens/photos/PhotoViewerScreen';
 
 import { Stack } from './navigators';
 
@@ -10,5 +11,10 @@ export const sharedScreens = (
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+    />
   </Stack.Group>
 );
