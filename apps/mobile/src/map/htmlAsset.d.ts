@@ -1,0 +1,5 @@
+declare module '*.html' {
+  const assetModule: number;
+
+  export default assetModule;
+}
