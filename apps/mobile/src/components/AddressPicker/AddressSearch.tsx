@@ -1,0 +1,91 @@
+import { type Coordinates, type GeoSearchResult, parseCoordinates } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { SIZE, SPACING } from '@/constants/theme';
+
+import { formatCoordinates } from './pickedAddress';
+import { SearchResults } from './SearchResults';
+
+interface AddressSearchProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSelect: (result: GeoSearchResult) => void;
+  /** Opens the pin editor. `position` is null unless `text` holds coordinates. */
+  onEditPin: (position: Coordinates | null) => void;
+  onClose: () => void;
+}
+
+export function AddressSearch({
+  text,
+  onChangeText,
+  onSelect,
+  onEditPin,
+  onClose,
+}: AddressSearchProps) {
+  const { t } = useTranslation('map');
+  const query = text.trim();
+  const position = parseCoordinates(query);
+
+  return (
+    <Screen
+      isPadded={false}
+      header={<Header title={t('search.title')} backIcon="close" onBack={onClose} />}
+      banner={
+        <View style={styles.field}>
+          <SearchField
+            autoFocus
+            autoCapitalize="words"
+            placeholder={t('search.placeholder')}
+            value={text}
+            onChangeText={onChangeText}
+          />
+        </View>
+      }
+      footer={
+        <Button
+          isCompact
+          variant="outline"
+          icon="map-marker-plus-outline"
+          label={t('search.setPosition')}
+          onPress={() => onEditPin(position)}
+        />
+      }
+    >
+      {query === '' && (
+        <EmptyState
+          illustration="map"
+          title={t('search.promptTitle')}
+          message={t('search.promptMessage')}
+        />
+      )}
+      {query !== '' && !position && <SearchResults text={query} onSelect={onSelect} />}
+      {position && (
+        <ListRow
+          hasChevron
+          leading={<IconTile icon="crosshairs-gps" tone="primary" />}
+          title={t('search.useCoordinates')}
+          subtitle={formatCoordinates(position)}
+          onPress={() => onEditPin(position)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    width: '100%',
+    maxWidth: SIZE.readableWidth,
+    alignSelf: 'center',
+    padding: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+});

@@ -1,0 +1,106 @@
+import { type Coordinates, parseCoordinates } from '@tiedown/domain';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FormTextField, useZodForm } from '@/components/Form';
+import { Header } from '@/components/Header';
+import { MapView } from '@/components/MapView';
+import { Screen } from '@/components/Screen';
+import { TextField } from '@/components/TextField';
+import { SPACING } from '@/constants/theme';
+import { useStreetTiles } from '@/hooks/useStreetTiles';
+
+import {
+  convertPinForm,
+  formatCoordinates,
+  getTapPrecision,
+  type PickedAddress,
+  type PinDraft,
+  pinFormSchema,
+} from './pickedAddress';
+
+interface PinEditorProps {
+  draft: PinDraft;
+  onSave: (picked: PickedAddress) => void;
+  onBack: () => void;
+}
+
+/** Sets a stop's position by tapping the map, or by typing or pasting coordinates. */
+export function PinEditor({ draft, onSave, onBack }: PinEditorProps) {
+  const { t } = useTranslation('map');
+  const { streetBounds } = useStreetTiles();
+  const [precision, setPrecision] = useState(draft.coordinatePrecision);
+  // The map follows typed coordinates, and stays still under a tap.
+  const [mapCenter, setMapCenter] = useState(draft.position);
+
+  const { control, handleSubmit } = useZodForm(pinFormSchema, {
+    defaultValues: {
+      address: draft.address,
+      position: draft.position ? formatCoordinates(draft.position) : '',
+    },
+  });
+  const { field: positionField, fieldState } = useController({ control, name: 'position' });
+
+  function handleTypedPosition(text: string): void {
+    positionField.onChange(text);
+    setPrecision('exact');
+    setMapCenter(parseCoordinates(text) ?? mapCenter);
+  }
+
+  function handleMapPress(position: Coordinates): void {
+    Keyboard.dismiss();
+    positionField.onChange(formatCoordinates(position));
+    setPrecision(getTapPrecision(position, streetBounds));
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      isFullWidth
+      header={<Header title={t('pin.title')} onBack={onBack} />}
+      footer={
+        <Button
+          label={t('pin.save')}
+          onPress={handleSubmit((values) => onSave(convertPinForm(values, precision)))}
+        />
+      }
+    >
+      <ScrollView
+        style={styles.form}
+        contentContainerStyle={styles.fields}
+        keyboardShouldPersistTaps="handled"
+      >
+        <FormTextField
+          control={control}
+          name="address"
+          label={t('pin.address')}
+          autoCapitalize="words"
+        />
+        <TextField
+          label={t('pin.coordinates')}
+          value={positionField.value}
+          onChangeText={handleTypedPosition}
+          error={fieldState.error?.message}
+          hint={t(precision === 'exact' ? 'pin.coordinatesHint' : 'pin.approximateHint')}
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          selectTextOnFocus
+        />
+      </ScrollView>
+      <MapView
+        accessibilityLabel={t('pin.mapDescription')}
+        pin={parseCoordinates(positionField.value)}
+        fittedPoints={mapCenter ? [mapCenter] : []}
+        onMapPress={handleMapPress}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 0 },
+  fields: { gap: SPACING.md, padding: SPACING.lg },
+});

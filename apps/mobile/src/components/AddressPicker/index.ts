@@ -1,0 +1,2 @@
+export * from './AddressPicker';
+export type { PickedAddress } from './pickedAddress';
