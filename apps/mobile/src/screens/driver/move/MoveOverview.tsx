@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ExpenseList } from '@/components/ExpenseList';
 import { Header } from '@/components/Header';
-import { MoveExpenses } from '@/components/MoveExpenses';
 import { RouteMap } from '@/components/RouteMap';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -66,7 +66,7 @@ export function MoveOverview({ move }: { move: Move }) {
         <DropoffNeededBanner move={move} />
         {tab === 'stops' && <StopsTab move={move} />}
         {tab === 'vehicles' && <VehiclesTab move={move} />}
-        {tab === 'expenses' && <MoveExpenses move={move} />}
+        {tab === 'expenses' && <ExpenseList move={move} />}
       </View>
       <MoveMenu move={move} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </Screen>
