@@ -1,41 +1,31 @@
-import { randomUUID } from 'node:crypto';
-
-import { DEFAULT_ORGANISATION_SETTINGS, type Organisation, ROLES } from '@tiedown/domain';
-import type { AuthRepository } from '@tiedown/server/src/auth/authRepository';
 import { hashSecret } from '@tiedown/server/src/auth/secrets';
 
-import type { NewUser } from '../testing/server/insertOrganisation';
-import { DEMO_LOGINS } from './logins';
+import { DEMO_LOGINS, DEMO_PASSWORD } from './logins';
+import { buildDemoCarrier, buildEmptyCarrier } from './organisations';
+import { SCENARIOS } from './scenarios';
+import { seedMessages } from './seedMessages';
+import { seedMove } from './seedMove';
+import type { SeedTarget } from './seedTarget';
 
-const DISPLAY_NAMES = { driver: 'Luis Ortega', dispatcher: 'Dee Carter', admin: 'Alex Morgan' };
+export type { SeedTarget };
 
-/** A running server, on PostgreSQL or in memory. */
-export interface SeedTarget {
-  url: string;
-  authRepository: AuthRepository;
-  insertOrganisation: (organisation: Organisation, users: NewUser[]) => Promise<void>;
-}
+/** Creates the demo carrier and an empty organisation, unless they exist. */
+export async function seedDemoData(target: SeedTarget): Promise<void> {
+  if (await target.authRepository.findAccount(DEMO_LOGINS.admin.email)) return;
 
-/** Creates the demo carrier, unless it exists. */
-export async function seedDemoData(server: SeedTarget): Promise<void> {
-  if (await server.authRepository.findAccount(DEMO_LOGINS.admin.email)) return;
+  const passwordHash = await hashSecret(DEMO_PASSWORD);
 
-  const organisation = {
-    ...DEFAULT_ORGANISATION_SETTINGS,
-    id: randomUUID(),
-    name: 'Red River Auto Transport',
-    createdAt: new Date().toISOString(),
-  };
-  const users = ROLES.map(async (role) => ({
-    id: randomUUID(),
-    orgId: organisation.id,
-    role,
-    displayName: DISPLAY_NAMES[role],
-    email: DEMO_LOGINS[role].email,
-    phone: null,
-    active: true,
-    passwordHash: await hashSecret(DEMO_LOGINS[role].password),
-  }));
+  const { organisation, staff } = buildDemoCarrier();
+  await target.insertOrganisation(
+    organisation,
+    Object.values(staff).map((user) => ({ ...user, passwordHash })),
+  );
 
-  await server.insertOrganisation(organisation, await Promise.all(users));
+  const emptyCarrier = buildEmptyCarrier();
+  await target.insertOrganisation(emptyCarrier.organisation, [
+    { ...emptyCarrier.owner, passwordHash },
+  ]);
+
+  for (const scenario of SCENARIOS) await seedMove(target, staff, scenario);
+  await seedMessages(target, staff);
 }

@@ -3,6 +3,7 @@ import { fastify } from 'fastify';
 
 import { startInbox } from '../../inbox/startInbox';
 import { seedDemoData } from '../../seed';
+import { createPostgresSeedTarget } from '../../seed/postgresSeedTarget';
 import { allowPreviewOrigin } from '../../start/allowPreviewOrigin';
 import { createTestOrganisation, startTestServer, waitForJobs } from '../server';
 import type { BackendUrls } from './backendClient';
@@ -20,7 +21,7 @@ export async function startBackend(previewUrl?: string) {
     createTestOrganisation(server, body),
   );
   controlServer.post('/demo-carrier', async (_request, reply) => {
-    await seedDemoData(server);
+    await seedDemoData(createPostgresSeedTarget(server));
     await waitForJobs(server);
 
     return reply.code(204).send();
