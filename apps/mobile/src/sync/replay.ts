@@ -66,7 +66,7 @@ export const applyOrganisationEntry: EntryReducer<Organisation> = (organisation,
 };
 
 function hasSameEffect(entry: OutboxEntry, other: OutboxEntry | undefined): boolean {
-  return entry.id === other?.id && (entry.status === 'failed') === (other.status === 'failed');
+  return entry.item === other?.item && (entry.status === 'failed') === (other.status === 'failed');
 }
 
 /**

@@ -13,7 +13,7 @@ const MAX_BATCH_CHARACTER_COUNT = 200_000;
 
 /**
  * The server carries on after a rejected item. But a resent item may have to wait for another
- * phone's work, and a refused edit invalidates later edits, so nothing may overtake either.
+ * phone's work, and a refused edit changes the base of later edits, so nothing may overtake either.
  */
 function needsAnswerFirst({ item, resendStartedAt }: OutboxEntry): boolean {
   return resendStartedAt !== null || isMoveEdit(item);

@@ -31,16 +31,21 @@ function shouldWait(state: DataState, entry: OutboxEntry, code: string, now: str
 }
 
 /**
- * A later edit counts the refused one in its `revision`. That can equal the revision of another
- * dispatcher's edit, which it would then overwrite unseen.
+ * Takes a refused edit out of the `revision` of the edits that follow it. Otherwise one of them could
+ * match the revision that another dispatcher's edit produced, and overwrite that edit unseen.
  */
-function listDependentEdits({ replica }: DataState, entry: OutboxEntry): OutboxEntry[] {
-  if (!isMoveEdit(entry.item)) return [];
+function rebaseLaterEdits({ replica }: DataState, refusedEntry: OutboxEntry): OutboxEntry[] {
+  if (!isMoveEdit(refusedEntry.item)) return [];
 
-  return listRows(replica.outbox).filter(
-    ({ id, item, targetId, status }) =>
-      id !== entry.id && targetId === entry.targetId && status === 'pending' && isMoveEdit(item),
-  );
+  return listRows(replica.outbox).flatMap((entry) => {
+    const { id, item, targetId, status } = entry;
+    const isLater =
+      id !== refusedEntry.id && targetId === refusedEntry.targetId && status === 'pending';
+    if (!isLater || !isMoveEdit(item)) return [];
+
+    const revision = Math.max(1, item.payload.revision - 1);
+    return { ...entry, item: { ...item, payload: { ...item.payload, revision } } };
+  });
 }
 
 /**
@@ -60,10 +65,8 @@ export function settleEntry(
   if (!error) return [{ ...answeredEntry, status: 'applied', resendStartedAt: null }];
   if (shouldWait(state, entry, error.code, now)) return [answeredEntry];
 
-  return [answeredEntry, ...listDependentEdits(state, entry)].map((failedEntry) => ({
-    ...failedEntry,
-    status: 'failed',
-    lastError: error,
-    resendStartedAt: null,
-  }));
+  return [
+    { ...answeredEntry, status: 'failed', resendStartedAt: null },
+    ...rebaseLaterEdits(state, entry),
+  ];
 }
