@@ -6,7 +6,7 @@ import type { InboxMessage } from './types';
 
 const POLL_INTERVAL_MS = 50;
 const TIMEOUT_MS = 30_000;
-const CODE_PATTERN = /\b\d{6}\b/;
+const CODE_PATTERN = /^\d{6}$/m;
 
 export function createInboxClient(inboxUrl: string) {
   const takenIds = new Set<number>();
