@@ -71,11 +71,11 @@ async function readAddresses(pbfPath: string): Promise<Address[]> {
 }
 
 /** Draws addresses from the Washington extract, and types each in one of the styles in turn. */
-export async function sampleTypedAddresses(pbfPath: string, sampleSize: number, seed = 1) {
+export async function sampleTypedAddresses(pbfPath: string, sampleSize: number) {
   const addresses = await readAddresses(pbfPath);
   const [sample = []] = fc.sample(
     fc.shuffledSubarray(addresses, { minLength: sampleSize, maxLength: sampleSize }),
-    { seed, numRuns: 1, unbiased: true },
+    { seed: 1, numRuns: 1, unbiased: true },
   );
 
   return Object.entries(TYPING_STYLES).flatMap(([style, typeAddress], styleIndex, styles) =>

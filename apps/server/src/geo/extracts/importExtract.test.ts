@@ -109,7 +109,7 @@ describe('importExtract', () => {
 
     await importTestExtract(emptyServer, LOW_BRIDGE_PBF_PATH);
 
-    expect(earlierRoute.routeSource).toBe('estimated');
+    expect(earlierRoute.routeSource).toBe('default_network');
     expect((await requestRoute(driver)).routeSource).toBe('imported');
   });
 
@@ -120,7 +120,7 @@ describe('importExtract', () => {
 
     await rm(getExtractGraphDirectory(emptyServer.config.dataDirectory, id), { recursive: true });
 
-    expect((await requestRoute(driver)).routeSource).toBe('estimated');
+    expect((await requestRoute(driver)).routeSource).toBe('default_network');
   });
 
   test.each([

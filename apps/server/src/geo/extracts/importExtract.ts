@@ -57,9 +57,9 @@ export async function importExtract(options: ImportOptions): Promise<void> {
 
     try {
       reportProgress('Building the road graph');
-      await buildGraph(pbfPath, graphDirectory, (stage) =>
-        reportProgress(`Building the road graph: ${stage}`),
-      );
+      await buildGraph(pbfPath, graphDirectory, {
+        reportStage: (stage) => reportProgress(`Building the road graph: ${stage}`),
+      });
 
       await createStagingSchema(database);
       const bounds = await indexAddresses(database, pbfPath, reportProgress);

@@ -13,16 +13,6 @@ const BUILD_LOGGING = { type: 'std_err', color: false };
 const FINISHED_STAGE_PATTERN =
   /::((?:ParseWays|ParseNodes|BuildLocalTiles|Enhance|Validate) took .+)/;
 
-export function buildValhallaConfig(graphDirectory: string) {
-  const mjolnir = {
-    ...valhallaConfig.mjolnir,
-    tile_dir: graphDirectory,
-    concurrency: BUILD_THREAD_COUNT,
-  };
-
-  return { ...valhallaConfig, mjolnir };
-}
-
 /** The package's `valhalla` command is not used, because it exits with 0 when the binary crashes. */
 function resolveTileBuilder(): string {
   const packageEntry = createRequire(import.meta.url).resolve('@valhallajs/valhallajs');
@@ -35,13 +25,27 @@ function resolveTileBuilder(): string {
   );
 }
 
+interface BuildOptions {
+  /** Overrides settings of Valhalla's tile builder. */
+  mjolnir?: object;
+  reportStage?: (stage: string) => void;
+}
+
 /** Builds the routing graph of a PBF file into an existing, empty directory. */
 export async function buildGraph(
   pbfPath: string,
   graphDirectory: string,
-  reportStage?: (stage: string) => void,
+  { mjolnir, reportStage }: BuildOptions,
 ): Promise<void> {
-  const config = JSON.stringify({ ...buildValhallaConfig(graphDirectory), logging: BUILD_LOGGING });
+  const config = JSON.stringify({
+    logging: BUILD_LOGGING,
+    mjolnir: {
+      ...valhallaConfig.mjolnir,
+      tile_dir: graphDirectory,
+      concurrency: BUILD_THREAD_COUNT,
+      ...mjolnir,
+    },
+  });
   const builder = spawn(resolveTileBuilder(), ['--inline-config', config, path.resolve(pbfPath)], {
     stdio: ['ignore', 'ignore', 'pipe'],
   });

@@ -8,10 +8,10 @@ import type { Logger } from '../../logger';
 import { findCurrentExtract, getExtractGraphDirectory } from '../extracts/currentExtract';
 import { calculateMatrix } from './calculateMatrix';
 import { calculateRoute } from './calculateRoute';
-import { buildValhallaConfig } from './buildGraph';
 import { prepareDefaultGraph } from './defaultGraph';
 import { limitValhallaCalls, type RoadGraph } from './roadGraph';
 import type { RoutingEngine } from './routingEngine';
+import valhallaConfig from './valhallaConfig.json';
 
 const TILE_OPTIONS = { exclude_layers: ['nodes', 'shortcuts', 'access_restrictions'] };
 
@@ -26,9 +26,9 @@ interface ValhallaEngineOptions {
 const actorsByDirectory = new Map<string, Valhalla.Actor>();
 
 function getActor(valhalla: typeof Valhalla, graphDirectory: string): Valhalla.Actor {
+  const mjolnir = { ...valhallaConfig.mjolnir, tile_dir: graphDirectory };
   const actor =
-    actorsByDirectory.get(graphDirectory) ??
-    new valhalla.Actor(buildValhallaConfig(graphDirectory));
+    actorsByDirectory.get(graphDirectory) ?? new valhalla.Actor({ ...valhallaConfig, mjolnir });
   actorsByDirectory.set(graphDirectory, actor);
 
   return actor;
@@ -68,7 +68,7 @@ export function createValhallaEngine(options: ValhallaEngineOptions): RoutingEng
     if (!valhalla) return null;
 
     try {
-      defaultGraphDirectory ??= prepareDefaultGraph(dataDirectory, valhalla.VALHALLA_VERSION);
+      defaultGraphDirectory ??= prepareDefaultGraph(dataDirectory);
       return { source: 'default_network', actor: getActor(valhalla, await defaultGraphDirectory) };
     } catch (error) {
       // The next call builds again, because a cause such as a full disk can pass.

@@ -46,11 +46,18 @@ function matchAddressEnd(
   listTowns: (suffix: TownSuffix, hasRegion: boolean) => Town[],
 ): TownMatch | null {
   const { region, remainder = [] } = splitRegion(segments) ?? {};
+  const regionalMatch = matchSuffix(remainder, (suffix) =>
+    listTowns(suffix, true).filter((town) => town.region === region),
+  );
+  if (regionalMatch) return regionalMatch;
 
-  return (
-    matchSuffix(remainder, (suffix) =>
-      listTowns(suffix, true).filter((town) => town.region === region),
-    ) ?? matchSuffix(segments, (suffix) => listTowns(suffix, false))
+  // "New York" is the city after a street address, and the state after an unknown town.
+  const precedingWord = remainder.at(-1)?.[0];
+  const isRegion = precedingWord !== undefined && !isHouseNumber(precedingWord);
+  const regionWordCount = isRegion ? segments.flat().length - remainder.flat().length : 0;
+
+  return matchSuffix(segments, (suffix) =>
+    suffix.words.length > regionWordCount ? listTowns(suffix, false) : [],
   );
 }
 
@@ -94,7 +101,7 @@ export function suggestTowns(gazetteer: Gazetteer, segments: Segments): TownMatc
   const partialRegionMatch = matchPartialRegion(gazetteer, segments);
   if (partialRegionMatch && segments.length > 1) return partialRegionMatch;
 
-  // In "Nowhere, CA" the last segment is a region, and not the start of Calgary.
+  // In "12 Oak St, CA" the last segment is a region, and not the start of Calgary.
   const endsWithRegion = segments.length > 1 && splitRegion(segments) !== null;
   const similarMatch = matchAddressEnd(segments, ({ words, isWholeSegment }, hasRegion) =>
     hasRegion || (isWholeSegment && !endsWithRegion) ? listSimilarTowns(gazetteer, words) : [],

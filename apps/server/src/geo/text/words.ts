@@ -6,6 +6,7 @@ import { ABBREVIATIONS } from './abbreviations';
 const ORDINAL_PATTERN = /^(\d+)(?:st|nd|rd|th)$/;
 const HOUSE_NUMBER_PATTERN = /^\d{1,6}[a-z]?$/;
 const MIN_TYPO_WORD_LENGTH = 4;
+const MIN_TWO_TYPO_WORD_LENGTH = 9;
 
 /** Splits into lower-case words of letters and digits: "O'Fallon N.W." gives ofallon, nw. */
 export function splitWords(text: string): string[] {
@@ -40,10 +41,12 @@ function sortLetters(word: string): string {
   return Array.from(word).sort().join('');
 }
 
-/** Returns whether `typed` is `word` with at most one wrong, missing, extra or displaced letter. */
+/** Allows one wrong, missing, extra or displaced letter, and two in a long word. */
 export function isTypoOf(typed: string, word: string): boolean {
   if (word.length < MIN_TYPO_WORD_LENGTH || Math.abs(typed.length - word.length) > 1) return false;
 
   const editCount = distance(typed, word);
-  return editCount <= 1 || (editCount === 2 && sortLetters(typed) === sortLetters(word));
+  if (editCount !== 2) return editCount < 2;
+
+  return word.length >= MIN_TWO_TYPO_WORD_LENGTH || sortLetters(typed) === sortLetters(word);
 }
