@@ -1,5 +1,6 @@
 export * from './ids';
 export * from './items';
+export * from './load';
 export * from './moves';
 export * from './plans';
 export * from './visits';

@@ -1,0 +1,265 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  ACCORD,
+  ATLANTA_DROPOFF,
+  buildEditItem,
+  buildExceptionItem,
+  buildLoad,
+  DALLAS_PICKUP,
+  DROPOFF_STOP_ID,
+  ODYSSEY,
+  PICKUP_STOP_ID,
+  SECOND_DROPOFF_STOP_ID,
+  TAMPA_DROPOFF,
+} from '@tiedown/dev/builders';
+import {
+  createCarrier,
+  expectAccessibleControls,
+  pressButton,
+  pressControl,
+  renderApp,
+  swipeButton,
+} from '@tiedown/dev/testing/app';
+import { openStop } from '@tiedown/dev/testing/app/openStop';
+import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
+
+const MOVE_ROW = /Dallas, TX → Atlanta, GA/;
+const TWO_DROPOFFS = {
+  stops: [DALLAS_PICKUP, ATLANTA_DROPOFF, TAMPA_DROPOFF],
+  vehicles: [ACCORD, { ...ODYSSEY, dropoffStopId: SECOND_DROPOFF_STOP_ID }],
+};
+
+async function openToday({ stopId = PICKUP_STOP_ID, settings = {} } = {}) {
+  const carrier = await createCarrier(settings);
+  const app = await renderApp(carrier.driver);
+  const move = await createDrivenMove(carrier, { stopId });
+  await app.syncNow();
+
+  return { ...app, carrier, move };
+}
+
+async function reportVehicle(reason) {
+  await pressButton(/^Options for 2003 Honda Accord/);
+  await pressButton(new RegExp(`^${reason}`));
+  await pressButton('Save exception');
+  await pressButton(`Report ${reason.toLowerCase()}`);
+}
+
+async function reportCustomerUnavailable(reason) {
+  await pressButton(/^Customer unavailable/);
+  await pressControl('radio', reason);
+  await pressButton('Save exception');
+}
+
+describe('Today', () => {
+  test('shows "No moves assigned" to a driver with none', async () => {
+    await renderApp((await createCarrier()).driver);
+
+    expect(await screen.findByText('No moves assigned')).toBeOnTheScreen();
+  });
+
+  test('does not claim an empty list before the first pull', async () => {
+    await renderApp((await createCarrier()).driver, { networkState: 'offline' });
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  test("shows the next stop's ETA on a move in progress", async () => {
+    await openToday({ stopId: DROPOFF_STOP_ID });
+
+    expect(await screen.findByText(/^ETA .*[AP]M/)).toBeOnTheScreen();
+    expectAccessibleControls();
+  });
+
+  test('labels an assignment "New" until the driver opens it', async () => {
+    const app = await openToday();
+    await screen.findByText('New');
+
+    await pressButton(MOVE_ROW);
+    await app.goBack();
+
+    await waitFor(() => expect(screen.queryByText('New')).toBeNull());
+  });
+
+  test('tells the driver what dispatch changed while the phone was offline', async () => {
+    const { carrier, move, setNetworkState } = await openToday();
+    await setNetworkState('offline');
+
+    await carrier.dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
+    await setNetworkState('online');
+
+    expect(await screen.findByText(`Vehicle added: ${ODYSSEY.identifier}`)).toBeOnTheScreen();
+  });
+
+  test("lists only an administrator's own moves under My moves", async () => {
+    const { admin, createMove } = await createCarrier();
+    await createMove();
+    await createMove({ driverId: admin.id });
+    await renderApp(admin);
+
+    await pressControl('tab', 'More');
+    await pressButton('My moves');
+
+    expect(await screen.findAllByText(MOVE_ROW)).toHaveLength(1);
+  });
+});
+
+describe('Move detail', () => {
+  test("Call support dials the organisation's number", async () => {
+    const { services } = await openToday({ settings: { supportPhone: '+12145550142' } });
+
+    await pressButton(MOVE_ROW);
+    await pressButton('Call support');
+
+    expect(services.links.openedLinks).toEqual([{ app: 'dialler', phone: '+12145550142' }]);
+  });
+
+  test('hides Call support when no number is set', async () => {
+    await openToday({ settings: { supportPhone: null } });
+
+    await pressButton(MOVE_ROW);
+    await screen.findByText('Start move');
+
+    expect(screen.queryByText('Call support')).toBeNull();
+    expectAccessibleControls();
+  });
+
+  test('Start move explains a permission, and opens the first stop after a denial', async () => {
+    const app = await openToday();
+    await app.setPermission('camera', 'undetermined', 'denied');
+
+    await pressButton(MOVE_ROW);
+    await pressButton('Start move');
+    await screen.findByText('Scans VINs and takes condition photos.');
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Stop 1 of 2')).toBeOnTheScreen();
+    expect(await app.services.camera.permission.getStatus()).toBe('denied');
+  });
+});
+
+describe('Check in', () => {
+  test.each([
+    ['off-site', ATLANTA_DROPOFF],
+    ['location unavailable', null],
+  ])('succeeds with the flag "%s"', async (flag, position) => {
+    const app = await openStop();
+    await app.setPosition(position);
+
+    await pressButton('Check in');
+
+    expect(await screen.findByText(flag, { exact: false })).toBeOnTheScreen();
+  });
+
+  test('works offline, and counts as one change in the banner', async () => {
+    const app = await openStop();
+    await app.setNetworkState('offline');
+
+    await pressButton('Check in');
+    await screen.findByText('Scan next vehicle');
+    await app.goBack();
+
+    expect(await screen.findByText('Offline · 1 change waiting to sync')).toBeOnTheScreen();
+  });
+
+  test('can be undone before anything is captured', async () => {
+    const app = await openStop({ nextEntity: 'scan' });
+
+    await pressButton('Undo check-in');
+    await screen.findByText('Check in');
+
+    expect((await app.getSyncedMove()).status).toBe('assigned');
+  });
+
+  test('takes a confirmation at a stop that is not the next', async () => {
+    const app = await openStop({ plan: TWO_DROPOFFS, stopId: DROPOFF_STOP_ID });
+    await app.navigate('Stop', { moveId: app.move.id, stopId: SECOND_DROPOFF_STOP_ID });
+
+    await pressButton('Check in');
+    await screen.findByText(/The next planned stop is Lakeside Atlanta/);
+    await pressButton('Check in here');
+
+    expect(await screen.findByText(/^Checked in \d/)).toBeOnTheScreen();
+  });
+
+  test('is disabled at a drop-off whose vehicle is not picked up', async () => {
+    const app = await openStop();
+
+    await app.navigate('Stop', { moveId: app.move.id, stopId: DROPOFF_STOP_ID });
+
+    expect(await screen.findByText('1 vehicle is not picked up yet')).toBeDisabled();
+  });
+});
+
+describe('Depart', () => {
+  test('says what is missing', async () => {
+    await openStop({ stopId: DROPOFF_STOP_ID, nextEntity: 'scan' });
+
+    expect(
+      await screen.findByText('1 scan, 1 condition report and 1 signature left'),
+    ).toBeOnTheScreen();
+    expectAccessibleControls();
+  });
+
+  test('leads on to the next stop', async () => {
+    await openStop({ nextEntity: 'departure' });
+
+    await swipeButton('Depart');
+    await pressButton('Continue to Atlanta');
+
+    expect(await screen.findByText('Stop 2 of 2')).toBeOnTheScreen();
+  });
+
+  test('ends in "Dry run" when the only vehicle is not at the pick-up', async () => {
+    await openStop({ nextEntity: 'scan' });
+    await reportVehicle('Vehicle not here');
+
+    await swipeButton('Depart');
+
+    expect(await screen.findByRole('heading', { name: 'Dry run' })).toBeOnTheScreen();
+  });
+
+  test('leaves the move waiting for a new drop-off after a refused delivery', async () => {
+    await openStop({ stopId: DROPOFF_STOP_ID, nextEntity: 'scan' });
+    await reportVehicle('Delivery refused');
+    await reportCustomerUnavailable('Refused to sign');
+
+    await swipeButton('Depart');
+
+    expect(await screen.findByText(/1 vehicle stays on the truck/)).toBeOnTheScreen();
+  });
+
+  test('needs no signature after hours', async () => {
+    await openStop({ stopId: DROPOFF_STOP_ID, nextEntity: 'signature' });
+    await reportCustomerUnavailable('After hours');
+
+    await swipeButton('Depart');
+
+    expect(await screen.findByText('Move completed')).toBeOnTheScreen();
+  });
+
+  test('offers no signature before the condition reports that it would lock', async () => {
+    await openStop({ nextEntity: 'condition_report' });
+    await screen.findByText('Customer signature');
+
+    expect(screen.queryByRole('button', { name: /Customer signature/ })).toBeNull();
+  });
+
+  test('takes at most 20 taps from Check in for nine cars with no damage', async () => {
+    const vehicles = buildLoad(9);
+    const app = await openStop({ plan: { vehicles } });
+    const taps = [
+      () => pressButton('Check in'),
+      ...vehicles.flatMap(({ identifier }) => [
+        () => app.openCamera().then(() => app.showBarcode(identifier)),
+        () => pressButton('Save condition'),
+      ]),
+      () => swipeButton('Depart'),
+    ];
+
+    for (const performTap of taps) await performTap();
+
+    expect(await screen.findByText('You’re on your way')).toBeOnTheScreen();
+    expect(taps.length).toBeLessThanOrEqual(20);
+  });
+});

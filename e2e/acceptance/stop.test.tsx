@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { DROPOFF_STOP_ID, ODYSSEY } from '@tiedown/dev/builders';
+import { fillField, pressButton, swipeButton } from '@tiedown/dev/testing/app';
+import { drawSignature } from '@tiedown/dev/testing/app/capture';
+import { openStop } from '@tiedown/dev/testing/app/openStop';
+
+test('4. Mismatch scan', async () => {
+  const app = await openStop({ nextEntity: 'scan' });
+  await app.openCamera();
+
+  await app.showFrames([ODYSSEY.identifier, ODYSSEY.identifier]);
+  expect(await screen.findByText('Not on this move')).toBeOnTheScreen();
+
+  await pressButton('Report exception');
+  expect(await screen.findByRole('radio', { name: 'Vehicle mismatch' })).toBeChecked();
+});
+
+test('5. Depart gate', async () => {
+  await openStop({ nextEntity: 'condition_report' });
+  expect(await screen.findByRole('button', { name: 'Depart' })).toBeDisabled();
+
+  await pressButton('Record condition');
+  await pressButton('Save condition');
+
+  await screen.findByText('Swipe to depart', { includeHiddenElements: true });
+  expect(await screen.findByRole('button', { name: 'Depart' })).toBeEnabled();
+});
+
+test('6. Signature rule', async () => {
+  const app = await openStop({ stopId: DROPOFF_STOP_ID, nextEntity: 'signature' });
+  await pressButton('Get customer signature');
+  await fillField('Signer name', 'Dana Whitfield');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+
+  await drawSignature();
+  await pressButton('Save');
+  await swipeButton('Depart');
+
+  expect(await screen.findByText('Move completed')).toBeOnTheScreen();
+  expect((await app.getSyncedMove()).status).toBe('completed');
+});
