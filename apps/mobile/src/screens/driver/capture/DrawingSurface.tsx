@@ -37,6 +37,11 @@ export function DrawingSurface({ label, renderStroke, onStrokeEnd }: DrawingSurf
     setPoints([...pointsRef.current, [toFraction(x, width), toFraction(y, height)]]);
   }
 
+  function endStroke() {
+    if (pointsRef.current.length > 0) onStrokeEnd(pointsRef.current);
+    setPoints([]);
+  }
+
   // With no minimum distance the pan claims the touch before a scroll view or the back swipe can.
   const pan = Gesture.Pan()
     .withTestId('drawing')
@@ -46,11 +51,6 @@ export function DrawingSurface({ label, renderStroke, onStrokeEnd }: DrawingSurf
     .onBegin(addPoint)
     .onUpdate(addPoint)
     .onFinalize(endStroke);
-
-  function endStroke() {
-    if (pointsRef.current.length > 0) onStrokeEnd(pointsRef.current);
-    setPoints([]);
-  }
 
   return (
     <GestureDetector gesture={pan}>

@@ -1,4 +1,4 @@
-import { findSignature, findStop, type SignerRole } from '@tiedown/domain';
+import { findStop } from '@tiedown/domain';
 import { useState } from 'react';
 
 import { MissingMoveScreen } from '@/components/MissingMoveScreen';
@@ -10,9 +10,7 @@ import { SignatureEditor } from './SignatureEditor';
 export function SignatureScreen({ route, navigation }: ScreenProps<'Signature'>) {
   const { moveId, stopId } = route.params;
   const move = useMove(moveId);
-  const [signerRole, setSignerRole] = useState<SignerRole>(
-    move && findSignature(move, stopId, 'customer') ? 'driver' : 'customer',
-  );
+  const [signerRole, setSignerRole] = useState(route.params.signerRole ?? 'customer');
 
   const stop = move && findStop(move, stopId);
   if (!stop) return <MissingMoveScreen />;
