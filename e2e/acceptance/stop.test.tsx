@@ -22,7 +22,7 @@ test('5. Depart gate', async () => {
   await pressButton('Record condition');
   await pressButton('Save condition');
 
-  await screen.findByText('Swipe to depart', { includeHiddenElements: true });
+  await screen.findByText('Swipe to depart');
   expect(await screen.findByRole('button', { name: 'Depart' })).toBeEnabled();
 });
 

@@ -11,7 +11,7 @@ import type { MovePlan, StopPlan, VehiclePlan } from '@tiedown/domain';
 const HOUR_MS = 3_600_000;
 const LONG_NAME = 'Consolidated Southeastern Auto Exchanges';
 
-function getHourFromNow(hourCount: number): string {
+export function getHourFromNow(hourCount: number): string {
   return new Date((Math.floor(Date.now() / HOUR_MS) + hourCount) * HOUR_MS).toISOString();
 }
 

@@ -1,8 +1,16 @@
-import { ACCORD, buildEditItem, PICKUP_STOP_ID, DROPOFF_STOP_ID } from '@tiedown/dev/builders';
+import {
+  ACCORD,
+  ATLANTA_DROPOFF,
+  buildEditItem,
+  buildLoad,
+  DROPOFF_STOP_ID,
+  PICKUP_STOP_ID,
+  TAMPA_DROPOFF,
+} from '@tiedown/dev/builders';
 import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
-import type { Carrier } from '@tiedown/dev/testing/browser';
+import type { BrowserPhone, Carrier } from '@tiedown/dev/testing/browser';
 
-import { JACKSON_DROPOFF, JETTA, LONG_PLAN, THREE_STOP_PLAN } from '../driverMoves';
+import { getHourFromNow, JACKSON_DROPOFF, JETTA, LONG_PLAN, THREE_STOP_PLAN } from '../driverMoves';
 import { defineScene } from '../scene';
 
 const DRIVER = { role: 'driver', settings: { supportPhone: '+12145550142' } } as const;
@@ -21,10 +29,20 @@ async function createWorkingDay(carrier: Carrier) {
   await createDrivenMove(carrier, { plan: { vehicles: [BOAT] }, stopId: null });
   await createDrivenMove(carrier, { plan: THREE_STOP_PLAN, stopId: JACKSON_DROPOFF.id });
 
-  return carrier.createMove({
+  return carrier;
+}
+
+/** A move that arrives after the first pull is labelled "New". */
+async function assignNewMove({ page }: BrowserPhone, { createMove }: Carrier) {
+  await createMove({
     customerName: 'Bayview Motors',
-    plannedDate: new Date(Date.now() + 86_400_000).toISOString().slice(0, 10),
+    stops: [
+      { ...ATLANTA_DROPOFF, id: PICKUP_STOP_ID, kind: 'pickup', windowStart: getHourFromNow(20) },
+      { ...TAMPA_DROPOFF, id: DROPOFF_STOP_ID },
+    ],
+    vehicles: buildLoad(5),
   });
+  await page.getByText('New', { exact: true }).waitFor();
 }
 
 function defineMoveScene(
@@ -50,7 +68,7 @@ function defineMoveScene(
 const ASSIGNED = { plan: THREE_STOP_PLAN, stopId: PICKUP_STOP_ID };
 
 export default [
-  defineScene({ ...DRIVER, name: 'today', createData: createWorkingDay }),
+  defineScene({ ...DRIVER, name: 'today', createData: createWorkingDay, runSteps: assignNewMove }),
   defineScene({ ...DRIVER, name: 'today-empty', createData: createNothing }),
   defineScene({
     ...DRIVER,

@@ -44,7 +44,7 @@ export function Banner({
         aria-live="polite"
         variant="label"
         weight={isInline ? 'medium' : 'semibold'}
-        color={foreground}
+        color={tone === 'neutral' ? 'textPrimary' : foreground}
         style={styles.message}
       >
         {message}

@@ -4,9 +4,17 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/Text';
@@ -57,6 +65,7 @@ function OpenSheet({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - SIZE.readableWidth) / 2);
+  const navigation = useContext(NavigationContext);
   const sheetRef = useRef<BottomSheetModal>(null);
 
   // The portal keeps the last content on screen while an unmounted sheet slides out.
@@ -69,6 +78,8 @@ function OpenSheet({
   }, []);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
+
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
@@ -76,6 +87,9 @@ function OpenSheet({
 
     return () => subscription.remove();
   }, [onClose]);
+
+  // A tapped notification can open another screen, which the sheet would otherwise cover.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   function handleDismiss() {
     // After unmounting, `onClose` could close another sheet that shares the parent's state.

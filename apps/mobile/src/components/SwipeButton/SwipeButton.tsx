@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, type TouchableOpacityProps, View } from 'react-native';
 import SwipeRail from 'rn-swipe-button';
 
 import { Gradient } from '@/components/Gradient';
@@ -30,52 +30,58 @@ function ThumbIcon() {
 export function SwipeButton({ label, instruction, onConfirm, lockedReason }: SwipeButtonProps) {
   const palette = usePalette();
   const [confirmationCount, setConfirmationCount] = useState(0);
+  const isConfirmingRef = useRef(false);
 
   if (lockedReason) return <LockedRail label={label} reason={lockedReason} />;
 
   async function confirmAction() {
+    if (isConfirmingRef.current) return;
+
+    isConfirmingRef.current = true;
     void impactAsync(ImpactFeedbackStyle.Medium);
     await onConfirm();
+
+    isConfirmingRef.current = false;
     setConfirmationCount((count) => count + 1);
   }
 
+  // The library passes these on to its touchable, although its types omit them.
+  const touchableProps: TouchableOpacityProps = {
+    accessibilityHint: undefined,
+    accessibilityActions: [{ name: 'activate', label }],
+    onAccessibilityAction: () => void confirmAction(),
+  };
+
   return (
-    <View
-      accessible
-      role="button"
-      aria-label={label}
-      accessibilityActions={[{ name: 'activate', label }]}
-      onAccessibilityAction={() => void confirmAction()}
-    >
+    <View>
       <Gradient radius={SIZE.field / 2} />
-      <View aria-hidden>
-        <SwipeRail
-          key={confirmationCount}
-          screenReaderEnabled={false}
-          disableResetOnTap
-          height={SIZE.touchTarget}
-          containerStyles={styles.rail}
-          railStyles={styles.fill}
-          railBackgroundColor="transparent"
-          railBorderColor="transparent"
-          railFillBackgroundColor={palette.accent}
-          railFillBorderColor={palette.accent}
-          thumbIconBackgroundColor={palette.onGradient}
-          thumbIconBorderColor={palette.onGradient}
-          thumbIconStyles={styles.thumb}
-          thumbIconComponent={ThumbIcon}
-          titleComponent={() => (
-            <Text
-              variant="bodyStrong"
-              color="onGradient"
-              maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
-            >
-              {instruction}
-            </Text>
-          )}
-          onSwipeSuccess={() => void confirmAction()}
-        />
-      </View>
+      <SwipeRail
+        key={confirmationCount}
+        {...touchableProps}
+        title={label}
+        disableResetOnTap
+        height={SIZE.touchTarget}
+        containerStyles={styles.rail}
+        railStyles={styles.fill}
+        railBackgroundColor="transparent"
+        railBorderColor="transparent"
+        railFillBackgroundColor={palette.accent}
+        railFillBorderColor={palette.accent}
+        thumbIconBackgroundColor={palette.onGradient}
+        thumbIconBorderColor={palette.onGradient}
+        thumbIconStyles={styles.thumb}
+        thumbIconComponent={ThumbIcon}
+        titleComponent={() => (
+          <Text
+            variant="bodyStrong"
+            color="onGradient"
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          >
+            {instruction}
+          </Text>
+        )}
+        onSwipeSuccess={() => void confirmAction()}
+      />
     </View>
   );
 }

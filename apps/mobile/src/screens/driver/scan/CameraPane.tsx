@@ -60,8 +60,9 @@ export function CameraPane({
         onError={handleCameraError}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.guide}>
-        <View style={[styles.frame, hasProblem && styles.problemFrame]} />
+      <View style={styles.half} />
+      <View style={[styles.frame, hasProblem && styles.problemFrame]} />
+      <View style={styles.half}>
         <Text align="center">{t('scan.aim')}</Text>
         <MethodSwitch current="camera" {...switchProps} />
       </View>
@@ -72,16 +73,12 @@ export function CameraPane({
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     pane: { flex: 1, overflow: 'hidden', backgroundColor: palette.neutralContainer },
-    guide: {
-      flexGrow: 0.6,
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: SPACING.lg,
-      padding: SPACING.lg,
-    },
+    // Equal halves centre the frame, because iOS reads a linear barcode only across the centre.
+    half: { flex: 1, gap: SPACING.lg, padding: SPACING.lg },
     // The shadow's spread dims the preview outside the frame.
     frame: {
-      width: '94%',
+      width: '86%',
+      alignSelf: 'center',
       height: 128,
       borderWidth: 3,
       borderColor: palette.accent,

@@ -61,7 +61,7 @@ function Scanner({ move, stop }: MoveStop) {
   return (
     <>
       <ForcedDarkTheme>
-        <Screen header={header} isScrollable={pane !== 'camera'}>
+        <Screen header={header} isScrollable={pane !== 'camera'} isFullWidth={pane === 'camera'}>
           {pane === 'camera' && isFocused && (
             <CameraPane
               {...switchProps}
