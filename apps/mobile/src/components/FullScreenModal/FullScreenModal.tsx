@@ -1,6 +1,8 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { Modal } from 'react-native';
+
+import { AppCoveredContext } from '@/context/AppCoveredContext';
 
 interface FullScreenModalProps {
   isOpen: boolean;
@@ -12,9 +14,11 @@ interface FullScreenModalProps {
 
 /** A screen that belongs to one component, and so needs no route. */
 export function FullScreenModal({ isOpen, onClose, children }: FullScreenModalProps) {
+  const isAppCovered = useContext(AppCoveredContext);
+
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && !isAppCovered}
       onRequestClose={onClose}
       animationType="slide"
       statusBarTranslucent

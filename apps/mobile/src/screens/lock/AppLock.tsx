@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Palette, useStyles } from '@/constants/theme';
+import { AppCoveredContext } from '@/context/AppCoveredContext';
 import { useSession } from '@/hooks/useSession';
 
 import { LockScreen } from './LockScreen';
@@ -17,7 +18,7 @@ export function AppLock({ children }: PropsWithChildren) {
   return (
     <View style={styles.fill}>
       <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
-        {children}
+        <AppCoveredContext value={isCovered}>{children}</AppCoveredContext>
       </View>
       {isCovered && (
         <View style={styles.cover}>
