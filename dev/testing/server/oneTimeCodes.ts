@@ -1,12 +1,14 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
+
+import kebabCase from 'lodash/kebabCase.js';
 
 import type { SmtpListener } from './smtpListener';
 
 const CODE_LINE_PATTERN = /^\d{6}$/m;
 
 /** Rate limits count per address, so each test uses its own. */
-export function createUniqueEmail(): string {
-  return `${randomUUID()}@example.com`;
+export function createUniqueEmail(displayName = 'Nia Brooks'): string {
+  return `${kebabCase(displayName)}.${randomBytes(5).toString('hex')}@example.com`;
 }
 
 /** Waits for the next one-time code that is mailed to `email`, and skips any other mail. */

@@ -12,15 +12,16 @@ import {
 import { startSession } from '@tiedown/server/src/auth/sessions';
 
 import { buildMoveItem } from '../../builders';
+import { createUniqueEmail } from './oneTimeCodes';
 import type { TestServer } from './testServer';
 import { createTestUser, type TestUser } from './testUser';
 
 type Server = Pick<TestServer, 'app' | 'clock' | 'authRepository' | 'insertOrganisation'>;
 
 function buildUser(orgId: string, role: Role, displayName: string, phone: string | null): User {
-  const id = randomUUID();
+  const email = createUniqueEmail(displayName);
 
-  return { id, orgId, role, displayName, email: `${id}@example.com`, phone, active: true };
+  return { id: randomUUID(), orgId, role, displayName, email, phone, active: true };
 }
 
 /** Creates an organisation with signed-in users. Only `driver` has a phone number. */

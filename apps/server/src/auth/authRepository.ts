@@ -55,7 +55,7 @@ export interface AuthRepository {
   acceptInvitation(invitation: PendingInvitation): Promise<User | undefined>;
 
   insertSession(session: SessionRecord): Promise<void>;
-  /** Returns undefined for a session of a deactivated user. */
+  /** Returns undefined for a session of a deactivated user. Not available in a transaction. */
   findSession(tokenHash: string, now: string): Promise<Session | undefined>;
   extendSession(tokenHash: string, expiresAt: string): Promise<void>;
   deleteSession(tokenHash: string): Promise<void>;

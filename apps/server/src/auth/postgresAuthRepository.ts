@@ -1,10 +1,23 @@
+import type { Actor } from '@tiedown/domain';
 import { sql, Transaction } from 'kysely';
 
 import { incrementChangeCounter } from '../database/changeCounter';
-import type { Database, DatabaseTransaction } from '../database/database';
+import { type Database, type DatabaseTransaction, executePrepared } from '../database/database';
 import { insertUser } from '../organisations/insertUser';
 import { USER_COLUMNS } from '../organisations/userColumns';
-import type { AuthRepository, PendingInvitation } from './authRepository';
+import type { AuthRepository, PendingInvitation, Session } from './authRepository';
+
+// Every authenticated request runs this statement.
+const FIND_SESSION = {
+  name: 'find_session',
+  text: `
+    SELECT users.id, org_id AS "orgId", role, sign_in_method AS "signInMethod",
+      sessions.created_at AS "createdAt", expires_at AS "expiresAt"
+    FROM sessions JOIN users ON users.id = sessions.user_id
+    WHERE token_hash = $1 AND expires_at > $2 AND active`,
+};
+
+type SessionRow = Actor & Omit<Session, 'actor' | 'tokenHash'>;
 
 function joinTransaction<Result>(
   database: Database,
@@ -29,14 +42,6 @@ async function acceptInvitation(
 }
 
 export function createPostgresAuthRepository(database: Database): AuthRepository {
-  // Every request runs this query, so it is compiled once.
-  const sessionQuery = database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['id', 'orgId', 'role', 'signInMethod', 'sessions.createdAt', 'expiresAt'])
-    .where(sql<boolean>`token_hash = $1 AND expires_at > $2 AND active`)
-    .compile();
-
   return {
     runInTransaction: (run) =>
       joinTransaction(database, (transaction) => run(createPostgresAuthRepository(transaction))),
@@ -75,8 +80,7 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
     },
 
     async findSession(tokenHash, now) {
-      const query: typeof sessionQuery = { ...sessionQuery, parameters: [tokenHash, now] };
-      const [row] = (await database.executeQuery(query)).rows;
+      const [row] = await executePrepared<SessionRow>(database, FIND_SESSION, [tokenHash, now]);
       if (!row) return undefined;
 
       const { id, orgId, role, ...session } = row;

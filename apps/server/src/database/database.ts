@@ -14,6 +14,8 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 
+const poolsByDatabase = new WeakMap<Database, pg.Pool>();
+
 /** Makes rows use the domain's representations: ISO strings for times, and numbers for bigint. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
@@ -45,10 +47,29 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     client.on('error', (error) => logger.debug(error, 'PostgreSQL connection lost'));
   });
 
-  return new Kysely<Tables>({
+  const database = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  poolsByDatabase.set(database, pool);
+
+  return database;
+}
+
+/**
+ * Runs a named prepared statement, which Kysely cannot. PostgreSQL then parses and plans it once
+ * per connection, which halves the time of a small query. Column names are not converted.
+ */
+export async function executePrepared<Row extends object>(
+  database: Database,
+  statement: { name: string; text: string },
+  values: unknown[],
+): Promise<Row[]> {
+  const pool = poolsByDatabase.get(database);
+  if (!pool)
+    throw new TypeError('database must be the result of createDatabase, not a transaction');
+
+  return (await pool.query<Row>({ ...statement, values })).rows;
 }
 
 /** Runs `read` on one consistent snapshot, or in the transaction that `database` already is. */

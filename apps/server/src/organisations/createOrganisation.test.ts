@@ -8,7 +8,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 const DETAILS = { name: 'Red River', displayName: 'Alex Morgan', password: 'blue flatbed' };
 
-const unusedAllowedEmails = times(10, createUniqueEmail);
+const unusedAllowedEmails = times(10, () => createUniqueEmail());
 let server, client;
 
 beforeAll(async () => {
