@@ -38,6 +38,17 @@ export default defineConfig({
           ...SERVER_TEST_OPTIONS,
         },
       },
+      {
+        test: {
+          name: 'browser',
+          include: ['e2e/browser/**/*.test.ts'],
+          exclude,
+          ...SERVER_TEST_OPTIONS,
+          globalSetup: ['dev/testing/browser/startPreview.ts'],
+          // The first test that opens the app waits for Metro to compile it.
+          testTimeout: 360_000,
+        },
+      },
     ],
   },
 });

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@tiedown/domain';
+import capitalize from 'lodash/capitalize.js';
 import startCase from 'lodash/startCase.js';
 
 import { INITIAL_POSITION } from '../../fakes/createFakeLocation';
@@ -72,7 +73,7 @@ export function DeviceControls({ phone, onChange }: DeviceControlsProps) {
       {Object.entries(permissions).map(([name, permission]) => (
         <SelectRow
           key={name}
-          label={startCase(name)}
+          label={capitalize(startCase(name))}
           valuesByLabel={PERMISSION_STATUSES}
           value={permission.getCurrentStatus()}
           onChange={(status) => {

@@ -29,7 +29,7 @@
 }
 .controls {
   box-sizing: border-box;
-  width: 340px;
+  width: 370px;
   padding: 20px;
   border: 1px solid var(--border);
   border-radius: 12px;
@@ -72,6 +72,7 @@
   font: inherit;
 }
 .controls select {
+  flex: none;
   width: 150px;
 }
 .controls input {

@@ -45,6 +45,9 @@ async function openPage(browser: Browser, { width = '390', pixelRatio = 1 }: Pho
 
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // Metro serves no other phone while it symbolicates a stack trace.
+  await devTools.send('Network.enable', { maxTotalBufferSize: 0 });
+  await devTools.send('Network.setBlockedURLs', { urls: ['*/symbolicate'] });
   await page.addInitScript(`window.testApiUrl = ${JSON.stringify(getBackendUrls().apiUrl)}`);
   // Metro's sockets would reload the app when a source file changes during the run.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
