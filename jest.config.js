@@ -19,7 +19,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/apps/mobile', '<rootDir>/e2e/acceptance'],
+    roots: ['<rootDir>/apps/mobile', '<rootDir>/dev/testing/app', '<rootDir>/e2e/acceptance'],
     // Vitest runs the data layer's tests.
     testPathIgnorePatterns: ['/node_modules/', '/apps/mobile/src/(database|session|sync)/'],
     transform: {
