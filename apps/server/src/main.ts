@@ -1,11 +1,22 @@
 import { once } from 'node:events';
 
+import type { FastifyInstance } from 'fastify';
+
 import { createApp } from './app';
 import { loadConfig } from './config';
 import { closeDependencies, openDependencies } from './dependencies';
 
 /** After this time, unfinished requests are cut off. Phones retry them. */
 const DRAIN_TIMEOUT_MS = 20_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+
+async function drainRequests(app: FastifyInstance): Promise<void> {
+  // Node closes only the connections that are idle now. The others would stay alive after replying.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
+  setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
+
+  await app.close();
+}
 
 async function runServer(): Promise<void> {
   const config = loadConfig(process.env);
@@ -17,8 +28,7 @@ async function runServer(): Promise<void> {
   await stopSignal;
 
   app.log.info('Draining requests and jobs');
-  setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
-  await app.close();
+  await drainRequests(app);
   await closeDependencies(dependencies);
 }
 

@@ -15,8 +15,10 @@ const healthSchema = {
 };
 
 export const healthRoutes: FastifyPluginCallbackZod<HealthOptions> = (app, options, done) => {
-  // Every phone polls this route, so only its failures are logged.
-  app.get('/health', { schema: healthSchema, logLevel: 'warn' }, async () => {
+  // Every phone polls this route, so the default level logs only its failures.
+  const logLevel = app.log.level === 'info' ? 'warn' : undefined;
+
+  app.get('/health', { schema: healthSchema, logLevel }, async () => {
     try {
       await options.checkDatabase();
     } catch (error) {

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 import pg from 'pg';
@@ -27,7 +28,7 @@ export async function openPostgresChangeNotifier(
   const { config, database, logger } = options;
   const emitter = new EventEmitter<{ event: [ServerEvent] }>();
   let client: pg.Client;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let isClosed = false;
 
   async function startListening(): Promise<void> {
     const decodePayload = createPayloadDecoder();
@@ -43,19 +44,22 @@ export async function openPostgresChangeNotifier(
     });
     client.on('error', (error) => logger.warn(error, 'LISTEN connection lost'));
     // `end` follows both a lost connection and a failed attempt to connect.
-    client.once('end', scheduleReconnect);
+    client.once('end', () => void resumeListening());
 
     await client.connect();
     await client.query(`LISTEN ${CHANNEL}`);
   }
 
-  function scheduleReconnect(): void {
-    reconnectTimer = setTimeout(() => {
-      startListening().then(
-        () => emitter.emit('event', { type: 'reconnected' }),
-        (error: unknown) => logger.debug(error, 'LISTEN connection attempt failed'),
-      );
-    }, RECONNECT_DELAY_MS).unref();
+  async function resumeListening(): Promise<void> {
+    await setTimeout(RECONNECT_DELAY_MS, undefined, { ref: false });
+    if (isClosed) return;
+
+    try {
+      await startListening();
+      emitter.emit('event', { type: 'reconnected' });
+    } catch (error) {
+      logger.debug(error, 'LISTEN connection attempt failed');
+    }
   }
 
   await startListening();
@@ -72,8 +76,8 @@ export async function openPostgresChangeNotifier(
       emitter.on('event', listener);
     },
     async close() {
-      clearTimeout(reconnectTimer);
-      await client.off('end', scheduleReconnect).end();
+      isClosed = true;
+      await client.end();
     },
   };
 }

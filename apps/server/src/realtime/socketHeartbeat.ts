@@ -8,7 +8,10 @@ export function startHeartbeat(socket: WebSocket): void {
   let isPongPending = false;
 
   const timer = setInterval(() => {
-    if (isPongPending) return socket.terminate();
+    if (isPongPending) {
+      socket.terminate();
+      return;
+    }
 
     isPongPending = true;
     socket.ping();

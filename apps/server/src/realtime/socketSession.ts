@@ -47,12 +47,18 @@ export async function runSocketSession(
 ): Promise<void> {
   // A slow network must not sign the user out, so a late frame does not close with 4401.
   const token = await receiveToken(socket);
-  if (token === undefined) return socket.close(POLICY_VIOLATION_CLOSE_CODE);
+  if (token === undefined) {
+    socket.close(POLICY_VIOLATION_CLOSE_CODE);
+    return;
+  }
 
   const findActor = async () => (await authenticateToken(options, token))?.actor;
 
   const actor = await findActor();
-  if (!actor) return socket.close(UNAUTHORIZED_CLOSE_CODE);
+  if (!actor) {
+    socket.close(UNAUTHORIZED_CLOSE_CODE);
+    return;
+  }
   if (socket.readyState !== socket.OPEN) return;
 
   const requestReconnect = () => socket.close(TRY_AGAIN_CLOSE_CODE);
