@@ -36,10 +36,11 @@ async function deleteRows(transaction: DatabaseTransaction, list: MoveList, rows
   `.execute(transaction);
 }
 
-function toMoveRow(move: Move, changeCounter: number) {
-  if (move.reference === null) throw new TypeError(`reference of move ${move.id} is null`);
+function toMoveRow(move: Move, columns: typeof MOVE_COLUMNS, changeCounter: number) {
+  const { id, reference } = move;
+  if (reference === null) throw new TypeError(`reference of move ${id} is null`);
 
-  return { ...pick(move, MOVE_COLUMNS), reference: move.reference, changeCounter };
+  return { ...pick(move, columns), id, reference, changeCounter };
 }
 
 /** Writes the rows that differ between each `previous` and `current`, in statements per table. */
@@ -51,18 +52,18 @@ export async function saveMoves(
   const [updates, creations] = partition(changes, ({ previous }) => previous !== undefined);
 
   // An upsert would overwrite the move if another organisation has just taken its id.
-  const createdRows = creations.map(({ current }) => toMoveRow(current, changeCounter));
+  const createdRows = creations.map(({ current }) =>
+    toMoveRow(current, MOVE_COLUMNS, changeCounter),
+  );
   await insertRows(transaction, 'moves', createdRows);
 
-  // The geometry is most of a move's bytes, so it is written only when it has changed.
-  const updatedRows = updates
-    .map(({ current }) => toMoveRow(current, changeCounter))
-    .map(({ routeGeometry, ...row }) => row);
-  const reroutedRows = updates
-    .filter(({ previous, current }) => previous?.routeGeometry !== current.routeGeometry)
-    .map(({ current }) => pick(current, 'id', 'routeGeometry'));
+  const changedColumns = MOVE_COLUMNS.filter((column) =>
+    updates.some(({ previous, current }) => previous?.[column] !== current[column]),
+  );
+  const updatedRows = updates.map(({ current }) =>
+    toMoveRow(current, changedColumns, changeCounter),
+  );
   await updateRows(transaction, 'moves', updatedRows);
-  await updateRows(transaction, 'moves', reroutedRows);
 
   for (const list of MOVE_LISTS) {
     const changedRows = changes.flatMap((change) => listChangedRows(list, change));
