@@ -26,8 +26,11 @@ export async function startMemoryTestServer() {
   return { ...dependencies, app, url, clock, smtp, close };
 }
 
-/** The rows of `describe.each` for a contract suite, which both implementations must pass. */
+/**
+ * The rows of `describe.each` for a contract suite, which both implementations must pass. Neither
+ * plans jobs, so nothing changes a move in the background.
+ */
 export const SERVER_IMPLEMENTATIONS = [
-  { name: 'PostgreSQL', startServer: startTestServer },
+  { name: 'PostgreSQL', startServer: () => startTestServer({ overrides: { jobPlanners: [] } }) },
   { name: 'memory', startServer: startMemoryTestServer },
 ];
