@@ -17,8 +17,10 @@ interface PathTable {
   endStops: Int32Array;
   /** By subset and end stop: the cost of the cheapest path. Valid where `endStops` has the bit. */
   pathCosts: Float64Array;
-  /** Paths that cost this much cannot improve on the known order, and are not stored. */
+  /** The cost of the known order. A path that cannot lead to a cheaper one is not stored. */
   costLimit: number;
+  /** By stop: its cheapest arc to the spanning tree. Allocated once, for all subsets. */
+  linkCosts: Float64Array;
 }
 
 function toBit(stop: number): number {
@@ -47,13 +49,50 @@ function calculateArrivalCost(table: PathTable, subset: number, nextStop: number
   return minCost;
 }
 
+/**
+ * Returns the cost of a minimum spanning tree of `subset` and the last stop, by Prim's algorithm.
+ * A path through those stops is also a spanning tree, so none costs less.
+ */
+function calculateSpanningCost({ problem, linkCosts }: PathTable, subset: number): number {
+  let treeCost = 0;
+  let newestStop = problem.stopCount - 1;
+  linkCosts.fill(Infinity);
+
+  for (let outside = subset; outside !== 0; outside &= ~toBit(newestStop)) {
+    let nearestStop = getLowestStop(outside);
+    let minCost = Infinity;
+
+    for (let candidates = outside; candidates !== 0; candidates &= candidates - 1) {
+      const stop = getLowestStop(candidates);
+      const cost = Math.min(
+        linkCosts[stop] ?? Infinity,
+        getCost(problem, newestStop, stop),
+        getCost(problem, stop, newestStop),
+      );
+      linkCosts[stop] = cost;
+
+      if (cost < minCost) {
+        nearestStop = stop;
+        minCost = cost;
+      }
+    }
+
+    treeCost += minCost;
+    newestStop = nearestStop;
+  }
+
+  return treeCost;
+}
+
 function extendPaths(table: PathTable, subset: number): void {
+  const minRemainingCost = calculateSpanningCost(table, table.fullSubset & ~subset);
+
   for (let unvisited = table.fullSubset & ~subset; unvisited !== 0; unvisited &= unvisited - 1) {
     const stop = getLowestStop(unvisited);
     if (((table.predecessorSubsets[stop] ?? 0) & ~subset) !== 0) continue;
 
     const cost = calculateArrivalCost(table, subset, stop);
-    if (cost >= table.costLimit) continue;
+    if (cost + minRemainingCost >= table.costLimit) continue;
 
     const extendedSubset = subset | toBit(stop);
     table.endStops[extendedSubset] = (table.endStops[extendedSubset] ?? 0) | toBit(stop);
@@ -90,6 +129,7 @@ export function* searchExactOrder(
     endStops: new Int32Array(subsetCount),
     pathCosts: new Float64Array(subsetCount * problem.stopCount),
     costLimit: calculateOrderCost(problem, knownOrder),
+    linkCosts: new Float64Array(problem.stopCount),
   };
 
   for (let subset = 0; subset < table.fullSubset; subset += 1) {
