@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import kebabCase from 'lodash/kebabCase.js';
+import snakeCase from 'lodash/snakeCase.js';
 
 import type { SmtpListener } from './smtpListener';
 
@@ -8,7 +8,7 @@ const CODE_LINE_PATTERN = /^\d{6}$/m;
 
 /** Rate limits count per address, so each test uses its own. */
 export function createUniqueEmail(displayName = 'Nia Brooks'): string {
-  return `${kebabCase(displayName)}.${randomBytes(5).toString('hex')}@example.com`;
+  return `${snakeCase(displayName)}.${randomBytes(4).toString('hex')}@example.com`;
 }
 
 /** Waits for the next one-time code that is mailed to `email`, and skips any other mail. */

@@ -4,6 +4,16 @@ import type { Page } from 'playwright-core';
 
 import { defineScene } from '../scene';
 
+// The lock prompts as the app starts, so the fake is configured as soon as it is created.
+const REJECT_BIOMETRICS_SCRIPT = `
+  Object.defineProperty(window, 'phone', {
+    configurable: true,
+    set(value) {
+      value.services.biometrics.setUserRecognised(false);
+      Object.defineProperty(window, 'phone', { value });
+    },
+  });`;
+
 interface Recipient {
   email: string;
   inbox: Carrier['inbox'];
@@ -51,6 +61,20 @@ function defineVerifiedScene(
     async runSteps({ page }, recipient) {
       await fillField(page, 'One-time code', await requestCode(page, recipient));
       await page.getByText(expectedText).waitFor();
+    },
+  });
+}
+
+function defineLockScene(name: string, isUsingPassword: boolean) {
+  return defineScene({
+    name,
+    role: 'driver',
+    async runSteps({ page, getUser, restartApp }) {
+      await page.evaluate(`localStorage.setItem('biometricLock.${getUser().id}', 'true')`);
+      await page.addInitScript(REJECT_BIOMETRICS_SCRIPT);
+      await restartApp();
+      await page.getByText('Tiedown is locked').waitFor();
+      if (isUsingPassword) await clickButton(page, 'Use password');
     },
   });
 }
@@ -125,6 +149,8 @@ export default [
       await fillField(page, 'Password', 'flatbed');
     },
   }),
+  defineLockScene('lock', false),
+  defineLockScene('lock-password', true),
   defineScene({ name: 'profile', role: 'driver', runSteps: ({ navigate }) => navigate('Profile') }),
   defineScene({
     name: 'change-password-invalid',

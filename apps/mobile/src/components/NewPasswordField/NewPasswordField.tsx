@@ -44,18 +44,19 @@ function RequirementRow({
   );
 }
 
-/** A form's password field, with requirements that are ticked off as the user types. */
+/** A form's password field. Its live requirements are above it, where no keyboard covers them. */
 export function NewPasswordField<Values extends FieldValues, Output>(
   props: ComponentProps<typeof FormPasswordField<Values, Output>>,
 ) {
+  const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
   const password: string = useWatch({ control: props.control, name: props.name });
   const unmetRequirements = listUnmetPasswordRequirements(password);
 
   return (
     <View style={styles.container}>
-      <FormPasswordField autoComplete="new-password" {...props} />
       <View style={styles.requirements}>
+        <Text variant="label">{t('requirements.title')}</Text>
         {PASSWORD_REQUIREMENTS.map((requirement) => (
           <RequirementRow
             key={requirement}
@@ -64,6 +65,7 @@ export function NewPasswordField<Values extends FieldValues, Output>(
           />
         ))}
       </View>
+      <FormPasswordField autoComplete="new-password" {...props} />
     </View>
   );
 }

@@ -24,7 +24,7 @@ export const admin = {
   },
   invitation: {
     expired: 'Expired',
-    sentAt: 'Sent to {{email}} {{time}}',
+    sentAt: 'Sent {{time}}',
     resend: 'Resend invitation',
     revoke: 'Revoke invitation',
     sent: 'Invitation sent',

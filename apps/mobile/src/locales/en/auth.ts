@@ -52,7 +52,6 @@ export const auth = {
   },
   setPassword: {
     header: 'Set a password',
-    submit: 'Save password',
     welcome: {
       title: 'Welcome to {{organisationName}}',
       message: 'Set a password for next time, or keep signing in with emailed codes.',
@@ -63,6 +62,7 @@ export const auth = {
     },
   },
   requirements: {
+    title: 'Password requirements',
     min_length: 'At least {{minLength}} characters',
     distinct_characters: 'At least {{distinctCount}} different characters',
     not_common: 'Not a common password or only numbers',
@@ -84,6 +84,7 @@ export const auth = {
   changePassword: {
     message: 'Saving a new password signs you out on other phones.',
     forgotten: 'Forgot it? Sign out, then tap “Forgot password?”.',
+    submit: 'Save password',
     saved: 'Password saved',
   },
   biometrics: {

@@ -27,7 +27,7 @@ export const validation = {
     dropoff_stop_required: 'Choose a drop-off stop.',
     duplicate: 'This is already on the list.',
     identifier_length: 'Use 3 to 30 characters.',
-    password_weak: 'Meet every requirement below.',
+    password_weak: 'Meet every requirement above.',
     pickup_stop_required: 'Choose a pick-up stop.',
     reason_required: 'Choose the reason.',
     stop_required: 'Choose the stop.',

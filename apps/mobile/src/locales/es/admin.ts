@@ -29,7 +29,7 @@ export const admin: typeof english = {
   },
   invitation: {
     expired: 'Vencida',
-    sentAt: 'Enviada a {{email}} {{time}}',
+    sentAt: 'Enviada {{time}}',
     resend: 'Reenviar invitación',
     revoke: 'Revocar invitación',
     sent: 'Invitación enviada',

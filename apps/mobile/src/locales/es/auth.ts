@@ -55,7 +55,6 @@ export const auth: typeof english = {
   },
   setPassword: {
     header: 'Crea una contraseña',
-    submit: 'Guardar contraseña',
     welcome: {
       title: 'Te damos la bienvenida a {{organisationName}}',
       message: 'Crea una contraseña para la próxima vez, o sigue entrando con códigos por correo.',
@@ -66,6 +65,7 @@ export const auth: typeof english = {
     },
   },
   requirements: {
+    title: 'Requisitos de la contraseña',
     min_length: 'Al menos {{minLength}} caracteres',
     distinct_characters: 'Al menos {{distinctCount}} caracteres distintos',
     not_common: 'Ni una contraseña común ni solo números',
@@ -87,6 +87,7 @@ export const auth: typeof english = {
   changePassword: {
     message: 'Al guardar una contraseña nueva se cierra tu sesión en otros teléfonos.',
     forgotten: '¿No la recuerdas? Cierra sesión y toca “¿Olvidaste tu contraseña?”.',
+    submit: 'Guardar contraseña',
     saved: 'Contraseña guardada',
   },
   biometrics: {

@@ -29,7 +29,7 @@ export const validation: typeof english = {
     dropoff_stop_required: 'Elige una parada de entrega.',
     duplicate: 'Esto ya está en la lista.',
     identifier_length: 'Usa de 3 a 30 caracteres.',
-    password_weak: 'Cumple todos los requisitos de abajo.',
+    password_weak: 'Cumple todos los requisitos de arriba.',
     pickup_stop_required: 'Elige una parada de recogida.',
     reason_required: 'Elige el motivo.',
     stop_required: 'Elige la parada.',

@@ -21,7 +21,7 @@ export function ChangePasswordScreen() {
 
   if (!statusQuery.data) {
     return (
-      <Screen header={header}>
+      <Screen header={header} isPadded={false}>
         <QueryFallback query={statusQuery} />
       </Screen>
     );
@@ -33,7 +33,7 @@ export function ChangePasswordScreen() {
       footer={
         <>
           <RequestError error={requestError} />
-          <Button label={t('setPassword.submit')} isLoading={isSaving} onPress={savePassword} />
+          <Button label={t('changePassword.submit')} isLoading={isSaving} onPress={savePassword} />
         </>
       }
     >

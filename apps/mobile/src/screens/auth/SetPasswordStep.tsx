@@ -49,7 +49,7 @@ export function SetPasswordStep({ response }: { response: VerifyCodeResponse }) 
               onPress={() => skip.mutate()}
             />
             <Button
-              label={t('setPassword.submit')}
+              label={t('common:actions.save')}
               isLoading={save.isPending}
               onPress={submitPassword}
             />

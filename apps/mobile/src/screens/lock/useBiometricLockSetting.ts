@@ -1,15 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/Toast';
 import { useServices } from '@/context/ServicesContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 
 import { readLockPreference, writeLockPreference } from './lockPreference';
 import { useBiometricPrompt } from './useBiometricPrompt';
 
 export function useBiometricLockSetting() {
-  const { t } = useTranslation();
   const { biometrics, preferences } = useServices();
   const userId = useCurrentUser().id;
   const promptBiometrics = useBiometricPrompt();
@@ -28,7 +26,7 @@ export function useBiometricLockSetting() {
       if (await promptBiometrics()) await writeLockPreference(preferences, userId, isEnabled);
     },
     onSuccess: () => refetch(),
-    onError: () => showToast(t('saveFailed'), 'error'),
+    onError: useSaveErrorHandler(),
   });
 
   return { setting, setEnabled };

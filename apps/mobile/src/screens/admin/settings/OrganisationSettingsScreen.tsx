@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { SkeletonList } from '@/components/Skeleton';
 import { showToast } from '@/components/Toast';
 import { useOrganisation } from '@/hooks/useOrganisation';
+import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -39,7 +40,7 @@ function SettingsEditor({ organisation }: { organisation: Organisation }) {
       if (!isEmpty(changedSettings)) await submit('organisation', 'update', changedSettings);
     },
     onSuccess: () => showToast(t('settings.saved')),
-    onError: () => showToast(t('common:saveFailed'), 'error'),
+    onError: useSaveErrorHandler(),
   });
   const saveSettings = form.handleSubmit(
     (values) => save.mutate(values),
@@ -78,7 +79,7 @@ export function OrganisationSettingsScreen() {
   if (organisation) return <SettingsEditor organisation={organisation} />;
 
   return (
-    <Screen header={<Header title={t('settings.header')} />}>
+    <Screen header={<Header title={t('settings.header')} />} isPadded={false}>
       {isOnline ? <SkeletonList /> : <ErrorState variant="offline" onRetry={syncNow} />}
     </Screen>
   );

@@ -6,7 +6,7 @@ import {
 } from '@tiedown/domain';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   FormNumberField,
@@ -16,6 +16,7 @@ import {
 } from '@/components/Form';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
 
 import { ExpenseCategoriesField } from './ExpenseCategoriesField';
 import type { SettingsFormValues } from './settingsForm';
@@ -27,7 +28,7 @@ function SectionIntro({ name }: { name: 'company' | 'drivers' | 'expenses' | 'tr
   const { t } = useTranslation('admin');
 
   return (
-    <View>
+    <View style={name !== 'company' && styles.laterSection}>
       <SectionHeader title={t(`settings.${name}.title`)} />
       <Text variant="detail" color="textSecondary">
         {t(`settings.${name}.description`)}
@@ -95,3 +96,7 @@ export function SettingsFields() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  laterSection: { paddingTop: SPACING.md },
+});

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Invitation } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { resendInvitation, revokeInvitation } from '@/api/adminRequests';
 import { translateRequestError } from '@/api/translateRequestError';
@@ -36,12 +37,15 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
 
   return (
     <BottomSheet isOpen title={displayName} onClose={onClose}>
-      <Text color="textSecondary">
-        {joinDetails([
-          t(`common:role.${role}`),
-          t('invitation.sentAt', { email, time: formatRelativeTime(sentAt) }),
-        ])}
-      </Text>
+      <View>
+        <Text>{email}</Text>
+        <Text variant="detail" color="textSecondary">
+          {joinDetails([
+            t(`common:role.${role}`),
+            t('invitation.sentAt', { time: formatRelativeTime(sentAt) }),
+          ])}
+        </Text>
+      </View>
       <Button
         label={t('invitation.resend')}
         icon="email-fast-outline"

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Header } from '@/components/Header';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { UserSummary } from '@/components/UserSummary';
+import { SPACING } from '@/constants/theme';
 import { useMembers } from '@/hooks/useMembers';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -19,9 +21,13 @@ export function UserDetailScreen({ route }: ScreenProps<'UserDetail'>) {
   if (detailQuery.data) return <UserForm user={detailQuery.data} />;
 
   return (
-    <Screen header={<Header title={t('user.header')} />}>
-      {member && <UserSummary user={member} />}
+    <Screen header={<Header title={t('user.header')} />} isPadded={false}>
+      <View style={styles.summary}>{member && <UserSummary user={member} />}</View>
       <QueryFallback query={detailQuery} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+});

@@ -69,9 +69,7 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
               message={t('users.noMatch.message')}
             />
           ) : (
-            <View style={styles.search}>
-              <SkeletonList />
-            </View>
+            <SkeletonList />
           )
         }
         ListFooterComponent={
