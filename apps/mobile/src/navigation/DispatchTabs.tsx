@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon } from '@/components/TabBar';
+import { BoardScreen } from '@/screens/dispatch/board/BoardScreen';
 
 import { BlankScreen } from './BlankScreen';
 import { Tab } from './navigators';
@@ -13,7 +14,7 @@ export function DispatchTabs() {
     <TabNavigator>
       <Tab.Screen
         name="Board"
-        component={BlankScreen}
+        component={BoardScreen}
         options={{ title: t('tabs.board'), tabBarIcon: createTabIcon('view-list') }}
       />
       <Tab.Screen

@@ -1,9 +1,10 @@
-import { BlankScreen } from './BlankScreen';
+import { MoveReviewScreen } from '@/screens/dispatch/review/MoveReviewScreen';
+
 import { Stack } from './navigators';
 
 /** The stack screens of dispatchers and administrators. */
 export const dispatchScreens = (
   <Stack.Group>
-    <Stack.Screen name="MoveReview" component={BlankScreen} />
+    <Stack.Screen name="MoveReview" component={MoveReviewScreen} />
   </Stack.Group>
 );

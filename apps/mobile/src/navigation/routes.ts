@@ -54,6 +54,8 @@ export type StackParamList = {
   MoveForm:
     | {
         moveId?: string;
+        /** Adds a drop-off for the vehicles of `moveId` that have none left. */
+        isRedirect?: boolean;
         duplicateOfMoveId?: string;
         followUpOfMoveId?: string;
         failedItemId?: string;

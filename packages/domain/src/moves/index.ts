@@ -1,3 +1,4 @@
+export * from './attention';
 export * from './capture';
 export * from './checkIn';
 export * from './damage';

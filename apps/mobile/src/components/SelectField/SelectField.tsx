@@ -20,6 +20,43 @@ export interface SelectFieldProps<Value> extends FieldMessageProps {
   onChange: (value: Value) => void;
 }
 
+interface OptionSheetProps<Value> extends Omit<SelectFieldProps<Value>, keyof FieldMessageProps> {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** The sheet of a `SelectField`, for a choice that another control opens. */
+export function OptionSheet<Value>({
+  isOpen,
+  onClose,
+  label,
+  value,
+  options,
+  onChange,
+}: OptionSheetProps<Value>) {
+  function selectOption(option: Option<Value>) {
+    onClose();
+    onChange(option.value);
+  }
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={label} isPadded={false}>
+      {options.map((option) => (
+        <ListRow
+          key={String(option.value)}
+          title={option.label}
+          subtitle={option.description}
+          icon={option.icon}
+          isTinted={option.value === value}
+          isSelected={option.value === value}
+          trailing={option.value === value && <Icon name="check" color="primary" />}
+          onPress={() => selectOption(option)}
+        />
+      ))}
+    </BottomSheet>
+  );
+}
+
 /** A choice among a few options, made in a bottom sheet. */
 export function SelectField<Value>({
   label,
@@ -31,11 +68,6 @@ export function SelectField<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
-  function selectOption(option: Option<Value>) {
-    setIsOpen(false);
-    onChange(option.value);
-  }
-
   return (
     <>
       <FieldButton
@@ -45,20 +77,14 @@ export function SelectField<Value>({
         onPress={() => setIsOpen(true)}
         {...messages}
       />
-      <BottomSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} isPadded={false}>
-        {options.map((option) => (
-          <ListRow
-            key={String(option.value)}
-            title={option.label}
-            subtitle={option.description}
-            icon={option.icon}
-            isTinted={option === selectedOption}
-            isSelected={option === selectedOption}
-            trailing={option === selectedOption && <Icon name="check" color="primary" />}
-            onPress={() => selectOption(option)}
-          />
-        ))}
-      </BottomSheet>
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        label={label}
+        value={value}
+        options={options}
+        onChange={onChange}
+      />
     </>
   );
 }

@@ -1,10 +1,12 @@
 export { admin } from './admin';
 export { auth } from './auth';
+export { board } from './board';
 export { capture } from './capture';
 export { common } from './common';
 export { driver } from './driver';
 export { map } from './map';
 export { more } from './more';
+export { review } from './review';
 export { shell } from './shell';
 export { sync } from './sync';
 export { validation } from './validation';

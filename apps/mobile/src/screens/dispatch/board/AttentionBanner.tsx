@@ -1,0 +1,37 @@
+import { ATTENTION_TYPES } from '@tiedown/domain';
+import sumBy from 'lodash/sumBy';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { useIsTablet } from '@/constants/theme';
+import { joinDetails } from '@/formatting';
+
+import { ATTENTION_TONES } from './attentionTones';
+import type { BoardRow } from './boardRows';
+
+interface AttentionBannerProps {
+  rows: BoardRow[];
+  onPress: () => void;
+}
+
+/** Totals what needs attention in `rows`, and names the most urgent kinds. */
+export function AttentionBanner({ rows, onPress }: AttentionBannerProps) {
+  const { t } = useTranslation('board');
+  const namedCount = useIsTablet() ? 3 : 2;
+
+  const items = rows.flatMap((row) => row.attentionItems);
+  const totals = ATTENTION_TYPES.map((type) => ({
+    type,
+    count: sumBy(items, (item) => (item.type === type ? item.count : 0)),
+  })).filter(({ count }) => count > 0);
+  const [mostUrgent] = totals;
+  if (!mostUrgent) return null;
+
+  const itemCount = sumBy(totals.slice(namedCount), 'count');
+  const message = joinDetails([
+    ...totals.slice(0, namedCount).map(({ type, count }) => t(`summary.${type}`, { count })),
+    itemCount > 0 && t('moreItems', { itemCount }),
+  ]);
+
+  return <Banner tone={ATTENTION_TONES[mostUrgent.type]} message={message} onPress={onPress} />;
+}

@@ -1,0 +1,24 @@
+import { findNextStop, listActiveStops } from '@tiedown/domain';
+
+import { formatDayTime, formatRelativeDate, joinDetails } from '@/formatting';
+import { i18n } from '@/locales';
+
+import type { BoardRow } from './boardRows';
+
+/** Returns "Stop 2 of 3 · ETA 1:25 PM", or the date on which the move is planned or was closed. */
+export function describeProgress({ move, eta }: BoardRow): string | null {
+  if (move.closedAt) return formatRelativeDate(move.closedAt);
+
+  const stops = listActiveStops(move);
+  const nextStop = findNextStop(move);
+  if (!nextStop) return null;
+
+  const etaText = eta && i18n.t('format.eta', { time: formatDayTime(eta, nextStop.timeZone) });
+  if (move.status === 'in_progress') {
+    const position = stops.indexOf(nextStop) + 1;
+    return joinDetails([i18n.t('stopPosition', { position, total: stops.length }), etaText]);
+  }
+
+  const date = move.plannedDate && formatRelativeDate(move.plannedDate);
+  return etaText ?? (date && i18n.t('starts', { ns: 'board', date }));
+}

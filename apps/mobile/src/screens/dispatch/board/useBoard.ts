@@ -1,0 +1,69 @@
+import { findNextStop, listAttentionItems } from '@tiedown/domain';
+import countBy from 'lodash/countBy';
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { useMoves } from '@/hooks/useMoves';
+
+import { useMemberName } from '../shared/useMemberName';
+import { useMoveEtas } from '../shared/useMoveEtas';
+import {
+  type BoardFilters,
+  type BoardRow,
+  CLEARED_FILTERS,
+  searchRows,
+  sortRows,
+} from './boardRows';
+
+function useBoardRows(): BoardRow[] {
+  const moves = useMoves();
+  const getMemberName = useMemberName();
+  const listEtas = useMoveEtas();
+
+  return useMemo(
+    () =>
+      moves.map((move) => {
+        const etas = listEtas(move);
+        const nextStopId = findNextStop(move)?.id;
+        const isPastWindow = etas.some((eta) => eta.isPastWindow);
+
+        return {
+          move,
+          driverName: move.driverId && getMemberName(move.driverId),
+          eta: etas.find(({ stopId }) => stopId === nextStopId)?.eta ?? null,
+          attentionItems: listAttentionItems(move, { moves, isPastWindow }),
+        };
+      }),
+    [moves, getMemberName, listEtas],
+  );
+}
+
+export type Board = ReturnType<typeof useBoard>;
+
+/** Holds the Board's filters, and gives the rows and counts that result from them. */
+export function useBoard() {
+  const allRows = useBoardRows();
+  const [filters, setFilters] = useState<BoardFilters>({ ...CLEARED_FILTERS, sortOrder: 'status' });
+  const { searchText, status, driverId, isAttentionOnly, sortOrder } = useDeferredValue(filters);
+
+  const sortedRows = useMemo(() => sortRows(allRows, sortOrder), [allRows, sortOrder]);
+  const results = useMemo(() => {
+    // The status filter comes last, so that each status can show its own count.
+    const matchingRows = searchRows(sortedRows, searchText)
+      .filter(({ move }) => driverId === null || move.driverId === driverId)
+      .filter(({ attentionItems }) => !isAttentionOnly || attentionItems.length > 0);
+
+    return {
+      rows: matchingRows.filter(({ move }) => status === null || move.status === status),
+      matchCount: matchingRows.length,
+      countsByStatus: countBy(matchingRows, ({ move }) => move.status),
+    };
+  }, [sortedRows, searchText, status, driverId, isAttentionOnly]);
+
+  return {
+    ...results,
+    hasMoves: allRows.length > 0,
+    filters,
+    updateFilters: (changes: Partial<BoardFilters>) =>
+      setFilters((current) => ({ ...current, ...changes })),
+  };
+}

@@ -1,0 +1,74 @@
+import { type Authorship, findStop, findVehicle, type Move } from '@tiedown/domain';
+import sortBy from 'lodash/sortBy';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow } from '@/components/ListRow';
+import { ServiceRecordCard } from '@/components/ServiceRecordCard';
+import { SignatureImage } from '@/components/SignatureImage';
+import { formatDayTime, formatStopTitle, formatVehicleLabel, joinDetails } from '@/formatting';
+
+import { ExceptionCard } from './ExceptionCard';
+import { ReportAccordion } from './ReportAccordion';
+
+/** Everything that one driver captured and that awaits acceptance. */
+export function ConflictRecords({ move, authorId }: { move: Move; authorId: string }) {
+  const { t } = useTranslation(['review', 'common']);
+  const isWaiting = (record: Authorship) => record.isConflict && record.authorId === authorId;
+
+  function describeVehicle(vehicleId: string): string {
+    const vehicle = findVehicle(move, vehicleId);
+    return vehicle ? formatVehicleLabel(vehicle) : t('common:unnamedVehicle');
+  }
+
+  function describeOrigin({ stopId, at }: { stopId: string; at: string }): string {
+    const stop = findStop(move, stopId);
+    return joinDetails([stop && formatStopTitle(stop), formatDayTime(at, stop?.timeZone)]);
+  }
+
+  const eventRows = move.stopEvents
+    .filter((event) => isWaiting(event) && event.undoneAt === null)
+    .map((event) => ({
+      ...event,
+      icon: 'map-marker-check-outline' as const,
+      title: t(`common:stopEventType.${event.type}`),
+    }));
+  const scanRows = move.scans.filter(isWaiting).map((scan) => ({
+    ...scan,
+    at: scan.scannedAt,
+    icon: 'barcode-scan' as const,
+    title: t('conflict.scan', { vehicle: describeVehicle(scan.vehicleId) }),
+  }));
+
+  return (
+    <>
+      <View>
+        {sortBy([...eventRows, ...scanRows], 'at').map((row) => (
+          <ListRow
+            key={row.id}
+            isPadded={false}
+            icon={row.icon}
+            title={row.title}
+            subtitle={describeOrigin(row)}
+          />
+        ))}
+      </View>
+      {move.conditionReports.filter(isWaiting).map((report) => (
+        <ReportAccordion key={report.id} move={move} report={report} />
+      ))}
+      {move.serviceRecords.filter(isWaiting).map((record) => (
+        <ServiceRecordCard key={record.id} move={move} record={record} />
+      ))}
+      {move.exceptions.filter(isWaiting).map((exception) => (
+        <ExceptionCard key={exception.id} move={move} exception={exception} />
+      ))}
+      {move.signatures.filter(isWaiting).map((signature) => (
+        <SignatureImage
+          key={signature.id}
+          signature={signature}
+          timeZone={findStop(move, signature.stopId)?.timeZone}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import {
+  type Exception,
+  findStop,
+  findVehicle,
+  isVehicleReasonCode,
+  type Move,
+} from '@tiedown/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { PhotoGrid } from '@/components/PhotoGrid';
+import { Text } from '@/components/Text';
+import { formatDayTime, formatStopTitle, formatVehicleLabel, joinDetails } from '@/formatting';
+
+import { useDecision } from '../shared/useDecision';
+import { CardHeading } from './CardHeading';
+import { NoteForm } from './NoteForm';
+
+function Resolution({ exception }: { exception: Exception }) {
+  const { t } = useTranslation(['review', 'common']);
+  const saveDecision = useDecision();
+  const [isResolving, setIsResolving] = useState(false);
+
+  function resolveException(resolutionNote: string | null) {
+    const { id, moveId } = exception;
+    const payload = { id, moveId, status: 'resolved' as const, resolutionNote };
+
+    return saveDecision({ entity: 'exception', op: 'update', payload }, t('exceptions.done'));
+  }
+
+  if (exception.status === 'resolved') {
+    const message = joinDetails([t('common:exceptionStatus.resolved'), exception.resolutionNote]);
+    return <Banner isInline tone="success" message={message} />;
+  }
+
+  return isResolving ? (
+    <NoteForm
+      label={t('exceptions.note')}
+      confirmLabel={t('exceptions.confirm')}
+      onConfirm={resolveException}
+      onCancel={() => setIsResolving(false)}
+    />
+  ) : (
+    <Button
+      variant="outline"
+      isCompact
+      icon="check"
+      label={t('exceptions.resolve')}
+      onPress={() => setIsResolving(true)}
+    />
+  );
+}
+
+export function ExceptionCard({ move, exception }: { move: Move; exception: Exception }) {
+  const { t } = useTranslation();
+  const { type, reasonCode, description } = exception;
+  const stop = findStop(move, exception.stopId);
+  const vehicle = findVehicle(move, exception.vehicleId);
+  const tone = exception.status === 'open' ? 'danger' : 'neutral';
+
+  return (
+    <Card tone={tone}>
+      <CardHeading
+        icon="alert-outline"
+        tone={tone}
+        title={joinDetails([
+          !isVehicleReasonCode(reasonCode) && t(`exceptionType.${type}`),
+          reasonCode && t(`reasonCode.${reasonCode}`),
+        ])}
+        detail={joinDetails([
+          vehicle && formatVehicleLabel(vehicle),
+          stop && formatStopTitle(stop),
+          formatDayTime(exception.createdAt, stop?.timeZone),
+        ])}
+      />
+      {description ? <Text>{description}</Text> : null}
+      <PhotoGrid move={move} recordId={exception.id} />
+      {!exception.isConflict && <Resolution exception={exception} />}
+    </Card>
+  );
+}

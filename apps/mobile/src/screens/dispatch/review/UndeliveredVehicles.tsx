@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  listVehiclesNeedingDropoff,
+  listVehiclesWithoutFollowUp,
+  type Move,
+  type Vehicle,
+} from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { VehicleCard } from '@/components/VehicleCard';
+import { useMoves } from '@/hooks/useMoves';
+
+import { CardHeading } from './CardHeading';
+
+const TASK_STYLES = {
+  dropoff: { icon: 'truck-alert-outline', tone: 'danger' },
+  followUp: { icon: 'car-off', tone: 'warning' },
+} as const;
+
+interface VehicleTaskCardProps {
+  task: keyof typeof TASK_STYLES;
+  vehicles: Vehicle[];
+  onPress: () => void;
+}
+
+function VehicleTaskCard({ task, vehicles, onPress }: VehicleTaskCardProps) {
+  const { t } = useTranslation(['review', 'common']);
+  if (vehicles.length === 0) return null;
+
+  return (
+    <Card tone={TASK_STYLES[task].tone}>
+      <CardHeading
+        {...TASK_STYLES[task]}
+        title={t(`${task}.title`)}
+        detail={t(`${task}.message`)}
+      />
+      {vehicles.map((vehicle) => (
+        <VehicleCard key={vehicle.id} vehicle={vehicle}>
+          {vehicle.removalReason && (
+            <Chip tone="warning" label={t(`common:removalReason.${vehicle.removalReason}`)} />
+          )}
+        </VehicleCard>
+      ))}
+      <Button label={t(`${task}.action`)} onPress={onPress} />
+    </Card>
+  );
+}
+
+/** The vehicles that cannot reach their customer until the dispatcher plans for them. */
+export function UndeliveredVehicles({ move }: { move: Move }) {
+  const navigation = useNavigation();
+  const moves = useMoves();
+
+  return (
+    <>
+      <VehicleTaskCard
+        task="dropoff"
+        vehicles={listVehiclesNeedingDropoff(move)}
+        onPress={() => navigation.navigate('MoveForm', { moveId: move.id, isRedirect: true })}
+      />
+      <VehicleTaskCard
+        task="followUp"
+        vehicles={listVehiclesWithoutFollowUp(move, moves)}
+        onPress={() => navigation.navigate('MoveForm', { followUpOfMoveId: move.id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  findConditionReport,
+  isStopOfVehicle,
+  listNewDamage,
+  listNewMarks,
+  type Move,
+  STOP_KINDS,
+  type Vehicle,
+} from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DamageList } from '@/components/DamageList';
+import { ServiceRecordCard } from '@/components/ServiceRecordCard';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+
+import { InspectionColumn } from './InspectionColumn';
+import { ReportAccordion } from './ReportAccordion';
+
+/** A vehicle's pick-up and drop-off side by side, then its damage and its other records. */
+export function VehicleComparison({ move, vehicle }: { move: Move; vehicle: Vehicle }) {
+  const { t } = useTranslation('review');
+  const pickupMarks = findConditionReport(move, vehicle.id, vehicle.pickupStopId)?.marks ?? [];
+  const latestMarks =
+    findConditionReport(move, vehicle.id, vehicle.dropoffStopId)?.marks ?? pickupMarks;
+  const newMarks = listNewDamage(move, vehicle, vehicle.dropoffStopId);
+  const pickupOnlyMarks = listNewMarks(latestMarks, pickupMarks);
+  const otherReports = move.conditionReports.filter(
+    ({ vehicleId, stopId, isConflict }) =>
+      vehicleId === vehicle.id && !isConflict && !isStopOfVehicle(vehicle, stopId),
+  );
+  const serviceRecords = move.serviceRecords.filter(
+    ({ vehicleId, isConflict }) => vehicleId === vehicle.id && !isConflict,
+  );
+
+  return (
+    <>
+      <View style={styles.columns}>
+        {STOP_KINDS.map((phase) => (
+          <InspectionColumn
+            key={phase}
+            move={move}
+            vehicle={vehicle}
+            phase={phase}
+            newMarks={newMarks}
+          />
+        ))}
+      </View>
+      {latestMarks.length > 0 && <DamageList marks={latestMarks} newMarks={newMarks} />}
+      {pickupOnlyMarks.length > 0 && (
+        <>
+          <Text variant="label">{t('vehicles.pickupOnly')}</Text>
+          <DamageList marks={pickupOnlyMarks} newMarks={[]} />
+        </>
+      )}
+      {otherReports.map((report) => (
+        <ReportAccordion key={report.id} move={move} report={report} />
+      ))}
+      {serviceRecords.map((record) => (
+        <ServiceRecordCard key={record.id} move={move} record={record} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.md },
+});

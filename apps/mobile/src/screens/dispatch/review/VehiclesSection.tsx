@@ -1,0 +1,96 @@
+import { findFollowUpMove, listNewDamage, type Move, type Vehicle } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Accordion } from '@/components/Accordion';
+import { IconTile } from '@/components/IconTile';
+import { Identifier } from '@/components/Identifier';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import { VEHICLE_ICONS } from '@/components/VehicleCard';
+import { formatMoveReference, formatVehicleLabel, joinDetails } from '@/formatting';
+import { useMoves } from '@/hooks/useMoves';
+
+import { VehicleComparison } from './VehicleComparison';
+
+/** On a larger load only the vehicles with new damage start expanded. */
+const MAX_EXPANDED_COUNT = 3;
+
+function hasRecords(move: Move, vehicle: Vehicle): boolean {
+  return [...move.scans, ...move.conditionReports, ...move.serviceRecords].some(
+    ({ vehicleId, isConflict }) => vehicleId === vehicle.id && !isConflict,
+  );
+}
+
+function VehicleReview({ move, vehicle }: { move: Move; vehicle: Vehicle }) {
+  const { t } = useTranslation(['review', 'common']);
+  const moves = useMoves();
+  const { colour, stockNumber, isInoperable, removalReason } = vehicle;
+  const newMarkCount = listNewDamage(move, vehicle, vehicle.dropoffStopId).length;
+  const isExpanded =
+    newMarkCount > 0 || (move.vehicles.length <= MAX_EXPANDED_COUNT && hasRecords(move, vehicle));
+  const details = joinDetails([
+    colour,
+    stockNumber && t('common:format.stockNumber', { stockNumber }),
+    isInoperable && t('common:inoperable'),
+  ]);
+
+  function describeState(): string {
+    if (removalReason) {
+      const followUp = findFollowUpMove(move, vehicle, moves);
+      return joinDetails([
+        t(`common:removalReason.${removalReason}`),
+        followUp && t('followUp.booked', { reference: formatMoveReference(followUp) }),
+      ]);
+    }
+
+    const newDamage = newMarkCount > 0 ? t('vehicles.newDamage', { count: newMarkCount }) : null;
+    if (vehicle.deliveredAt)
+      return joinDetails([t('vehicles.delivered'), newDamage ?? t('vehicles.noNewDamage')]);
+
+    return joinDetails([
+      t(vehicle.pickedUpAt ? 'vehicles.onTruck' : 'vehicles.awaitingPickup'),
+      newDamage,
+    ]);
+  }
+
+  return (
+    <Accordion
+      // The key expands the vehicle when its first record arrives during the review.
+      key={String(isExpanded)}
+      isInitiallyExpanded={isExpanded}
+      title={formatVehicleLabel(vehicle)}
+      subtitle={describeState()}
+      leading={
+        <IconTile
+          icon={VEHICLE_ICONS[vehicle.class]}
+          tone={newMarkCount > 0 ? 'danger' : 'neutral'}
+          size={40}
+        />
+      }
+    >
+      <Identifier value={vehicle.identifier} />
+      {details !== '' && (
+        <Text variant="detail" color="textSecondary">
+          {details}
+        </Text>
+      )}
+      <VehicleComparison move={move} vehicle={vehicle} />
+    </Accordion>
+  );
+}
+
+export function VehiclesSection({ move }: { move: Move }) {
+  const { t } = useTranslation('review');
+  const vehicles = move.vehicles.filter(
+    (vehicle) => vehicle.removalReason !== 'edited' || hasRecords(move, vehicle),
+  );
+
+  return (
+    <>
+      <SectionHeader title={t('vehicles.title')} />
+      {vehicles.map((vehicle) => (
+        <VehicleReview key={vehicle.id} move={move} vehicle={vehicle} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { canDrive, isMoveOpen, type Move } from '@tiedown/domain';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import { useTranslation } from 'react-i18next';
+
+import type { Option } from '@/components/SelectField';
+import { joinDetails } from '@/formatting';
+import { useMembers } from '@/hooks/useMembers';
+import { useMoves } from '@/hooks/useMoves';
+
+/** Lists the users whom `move` can be assigned to, each with their current workload. */
+export function useDriverOptions(move: Move | undefined): Option<string | null>[] {
+  const { t } = useTranslation('review');
+  const drivers = useMembers().filter(({ active, role }) => active && canDrive(role));
+  const openMovesByDriverId = groupBy(useMoves().filter(isMoveOpen), 'driverId');
+
+  function describeWorkload(openMoves: Move[] = []): string {
+    if (openMoves.length === 0) return t('drivers.free');
+
+    return joinDetails([
+      openMoves.some(({ status }) => status === 'in_progress') && t('drivers.onTheRoad'),
+      t('drivers.openMoves', { count: openMoves.length }),
+    ]);
+  }
+
+  const options = sortBy(drivers, 'displayName').map(({ id, displayName }): Option<string> => ({
+    value: id,
+    label: displayName,
+    description: describeWorkload(openMovesByDriverId[id]),
+    icon: 'account-outline',
+  }));
+  if (move?.status === 'in_progress') return options;
+
+  return [
+    ...options,
+    {
+      value: null,
+      label: t('drivers.none'),
+      description: t('drivers.noneHint'),
+      icon: 'account-off-outline',
+    },
+  ];
+}

@@ -1,0 +1,98 @@
+import type { Exception } from '../model/exception';
+import type { Move } from '../model/move';
+import type { Vehicle } from '../model/vehicle';
+import { listVehiclesNeedingDropoff } from './departure';
+import { isMoveOpen, listActiveVehicles, listFollowUpVehicles } from './itinerary';
+import { listConflictAuthorIds } from './records';
+
+/** The most urgent first. */
+export const ATTENTION_TYPES = [
+  'conflict',
+  'dropoff_needed',
+  'open_exception',
+  'follow_up_needed',
+  'past_window',
+  'expense_to_review',
+  'assignment_unacknowledged',
+  'off_site',
+] as const;
+export type AttentionType = (typeof ATTENTION_TYPES)[number];
+
+export interface AttentionItem {
+  type: AttentionType;
+  count: number;
+}
+
+interface AttentionContext {
+  /** The organisation's moves, among which a follow-up may exist. */
+  moves: Move[];
+  /** True if the ETA of any pending stop is after its window. */
+  isPastWindow: boolean;
+}
+
+export function listOpenExceptions(move: Move): Exception[] {
+  return move.exceptions.filter(({ status, isConflict }) => status === 'open' && !isConflict);
+}
+
+/** Returns the move that hauls a vehicle which `move` left behind. */
+export function findFollowUpMove(move: Move, vehicle: Vehicle, moves: Move[]): Move | undefined {
+  return moves.find((candidate) => {
+    const isCompletedLater =
+      candidate.status === 'completed' && candidate.createdAt >= move.createdAt;
+
+    return (
+      (isMoveOpen(candidate) || isCompletedLater) &&
+      listActiveVehicles(candidate).some(({ identifier }) => identifier === vehicle.identifier)
+    );
+  });
+}
+
+export function listVehiclesWithoutFollowUp(move: Move, moves: Move[]): Vehicle[] {
+  return listFollowUpVehicles(move).filter((vehicle) => !findFollowUpMove(move, vehicle, moves));
+}
+
+/** Resolving the report of a missing vehicle is how a dispatcher declines its follow-up. */
+function isFollowUpDeclined(move: Move, vehicle: Vehicle): boolean {
+  return move.exceptions.some(
+    ({ vehicleId, reasonCode, status }) =>
+      vehicleId === vehicle.id && reasonCode === 'vehicle_unavailable' && status === 'resolved',
+  );
+}
+
+/** A check-in since the assignment also proves that the phone has it. */
+export function isAssignmentUnacknowledged(move: Move): boolean {
+  const { assignedAt, assignmentAcknowledgedAt, driverId } = move;
+  if (!isMoveOpen(move) || assignedAt === null || assignmentAcknowledgedAt !== null) return false;
+
+  return !move.stopEvents.some(({ authorId, at }) => authorId === driverId && at >= assignedAt);
+}
+
+/** Nothing dismisses an off-site check-in, so it counts only until the move closes. */
+function countOffSiteCheckIns(move: Move): number {
+  if (!isMoveOpen(move)) return 0;
+
+  return move.stopEvents.filter(
+    (event) => event.type === 'check_in' && event.isOffSite && !event.isConflict && !event.undoneAt,
+  ).length;
+}
+
+/** Lists what a dispatcher should look at on a move, the most urgent first. */
+export function listAttentionItems(move: Move, context: AttentionContext): AttentionItem[] {
+  const counts: Record<AttentionType, number> = {
+    conflict: listConflictAuthorIds(move).length,
+    dropoff_needed: listVehiclesNeedingDropoff(move).length,
+    open_exception: listOpenExceptions(move).length,
+    follow_up_needed: listVehiclesWithoutFollowUp(move, context.moves).filter(
+      (vehicle) => !isFollowUpDeclined(move, vehicle),
+    ).length,
+    past_window: Number(context.isPastWindow),
+    expense_to_review: move.expenses.filter(({ status }) => status === 'submitted').length,
+    assignment_unacknowledged: Number(isAssignmentUnacknowledged(move)),
+    off_site: countOffSiteCheckIns(move),
+  };
+
+  return ATTENTION_TYPES.filter((type) => counts[type] > 0).map((type) => ({
+    type,
+    count: counts[type],
+  }));
+}
