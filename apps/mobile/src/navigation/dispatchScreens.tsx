@@ -1,3 +1,4 @@
+import { MoveFormScreen } from '@/screens/dispatch/form/MoveFormScreen';
 import { MoveReviewScreen } from '@/screens/dispatch/review/MoveReviewScreen';
 
 import { Stack } from './navigators';
@@ -5,6 +6,7 @@ import { Stack } from './navigators';
 /** The stack screens of dispatchers and administrators. */
 export const dispatchScreens = (
   <Stack.Group>
+    <Stack.Screen name="MoveForm" component={MoveFormScreen} />
     <Stack.Screen name="MoveReview" component={MoveReviewScreen} />
   </Stack.Group>
 );

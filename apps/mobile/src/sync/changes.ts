@@ -10,7 +10,7 @@ import type { Replica } from './replica';
 
 type Queues = Pick<Replica, 'outbox' | 'uploads'>;
 
-export interface Change {
+export interface Change extends Pick<OutboxEntry, 'basePlan'> {
   id: string;
   /** The first of `items`, which names the change. */
   item: OutboxItem;
@@ -51,7 +51,8 @@ export function listChanges(queues: Queues, status: Change['status']): Change[] 
   const matchingEntries = listEntries(queues, status);
   const entriesByChangeId = groupBy(matchingEntries, 'changeId');
 
-  return uniqBy(matchingEntries, 'changeId').map(({ changeId, item, targetId, createdAt }) => {
+  return uniqBy(matchingEntries, 'changeId').map((firstEntry) => {
+    const { changeId, item, basePlan, targetId, createdAt } = firstEntry;
     const entries = entriesByChangeId[changeId] ?? [];
     const items = entries.map((entry) => entry.item);
     const fileIds = entries.flatMap((entry) => entry.fileIds);
@@ -60,6 +61,7 @@ export function listChanges(queues: Queues, status: Change['status']): Change[] 
     return {
       id: changeId,
       item,
+      basePlan,
       items,
       moveId: isMoveItem(item) ? targetId : null,
       createdAt,

@@ -4,6 +4,7 @@ import {
   type OutboxItem,
   type OutboxItemInput,
   parseOutboxItem,
+  toMoveEdit,
 } from '@tiedown/domain';
 
 import { listIds, listRows } from '@/database/documentTable';
@@ -14,6 +15,7 @@ import type { DataStore } from '@/stores/openDataStore';
 import type { Change } from './changes';
 import {
   getTargetId,
+  isMoveEdit,
   type OutboxEntry,
   requeueEntry,
   requeueUpload,
@@ -60,11 +62,12 @@ interface OutboxOptions extends Pick<DataServices, 'clock' | 'createId'> {
 }
 
 function buildEntry(
-  { user, replica }: DataState,
+  { user, replica, movesById }: DataState,
   item: OutboxItem,
   change: Pick<OutboxEntry, 'changeId' | 'createdAt'>,
 ): OutboxEntry {
   const targetId = getTargetId(item, user);
+  const editedMove = isMoveEdit(item) ? movesById.get(targetId) : undefined;
 
   // An item behind one that waits for a resend may depend on the same lost work.
   const waitingEntry = listRows(replica.outbox).find(
@@ -75,6 +78,7 @@ function buildEntry(
     ...change,
     id: item.id,
     item,
+    basePlan: editedMove && toMoveEdit(editedMove),
     targetId,
     fileIds: listItemFileIds(item),
     status: 'pending',

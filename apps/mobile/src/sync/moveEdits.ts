@@ -1,10 +1,4 @@
-import {
-  type Move,
-  type MoveEdit,
-  type StopPlan,
-  toMoveEdit,
-  type VehiclePlan,
-} from '@tiedown/domain';
+import { type MoveEdit, type StopPlan, type VehiclePlan } from '@tiedown/domain';
 import differenceBy from 'lodash/differenceBy';
 import differenceWith from 'lodash/differenceWith';
 import intersectionBy from 'lodash/intersectionBy';
@@ -52,11 +46,8 @@ function getDetails({ stops, vehicles, revision, driverId, ...details }: MoveEdi
   return details;
 }
 
-/** Lists how the plan of `move` differs from that of `previousMove`. */
-export function listMoveEdits(previousMove: Move, move: Move): MoveEditSummary[] {
-  const previousPlan = toMoveEdit(previousMove);
-  const plan = toMoveEdit(move);
-
+/** Lists how `plan` differs from `previousPlan`. */
+export function listPlanEdits(previousPlan: MoveEdit, plan: MoveEdit): MoveEditSummary[] {
   const edits = [
     ...listRowEdits('stop', previousPlan.stops, plan.stops),
     ...listRowEdits('vehicle', previousPlan.vehicles, plan.vehicles),

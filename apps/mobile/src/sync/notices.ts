@@ -1,6 +1,6 @@
-import { type Expense, isMoveOpen, type Move } from '@tiedown/domain';
+import { type Expense, isMoveOpen, type Move, toMoveEdit } from '@tiedown/domain';
 
-import { listMoveEdits, type MoveEditSummary } from './moveEdits';
+import { listPlanEdits, type MoveEditSummary } from './moveEdits';
 
 export type NoticeContent =
   | { kind: 'assigned' }
@@ -35,7 +35,7 @@ function listPlanChanges(shownMove: Move, move: Move): NoticeContent[] {
   if (move.status === 'cancelled') return [{ kind: 'cancelled' }];
   if (shownMove.status === 'cancelled') return [{ kind: 'assigned' }];
 
-  const edits = listMoveEdits(shownMove, move);
+  const edits = listPlanEdits(toMoveEdit(shownMove), toMoveEdit(move));
 
   return edits.length > 0 ? [{ kind: 'edited', edits }] : [];
 }

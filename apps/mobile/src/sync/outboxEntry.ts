@@ -3,6 +3,7 @@ import {
   type ApiErrorBody,
   getItemMoveId,
   isMoveItem,
+  type MoveEdit,
   type OutboxItem,
 } from '@tiedown/domain';
 
@@ -10,6 +11,8 @@ import {
 export interface OutboxEntry {
   id: string;
   item: OutboxItem;
+  /** The plan that a move edit replaces, with which a refused edit is merged into a newer move. */
+  basePlan?: MoveEdit;
   /** Shared by the items of one user action. */
   changeId: string;
   /** The id of the move, message or organisation that the item changes. */

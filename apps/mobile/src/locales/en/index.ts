@@ -6,6 +6,7 @@ export { common } from './common';
 export { driver } from './driver';
 export { map } from './map';
 export { more } from './more';
+export { moveForm } from './moveForm';
 export { review } from './review';
 export { shell } from './shell';
 export { sync } from './sync';

@@ -11,6 +11,7 @@ import { RejectionError } from '../rejection';
 import { assignDriver } from './assignment';
 import { findById } from './collections';
 import { assertDispatcher, type ReducerContext } from './context';
+import { applyExceptionEffect } from './itineraryEffects';
 
 // deriveProgress overwrites these from the move's records.
 const STOP_DEFAULTS = { status: 'pending', arrivedAt: null, departedAt: null } as const;
@@ -112,13 +113,18 @@ export function editMove(move: Move, edit: MoveEdit, context: ReducerContext): M
   const [violation] = listEditViolations(move, edit);
   if (violation) throw new RejectionError(violation.code, violation.message);
 
-  const editedMove = {
+  const plannedMove: Move = {
     ...move,
     ...edit,
     revision: move.revision + 1,
     stops: mergeStops(move.stops, edit, context.now),
     vehicles: mergeVehicles(move.vehicles, edit, context.now),
   };
+
+  // A driver's report does not change `revision`, so the edit may still list a missing vehicle.
+  const editedMove = move.exceptions
+    .filter((exception) => !exception.isConflict)
+    .reduce(applyExceptionEffect, plannedMove);
 
   return edit.driverId === move.driverId
     ? editedMove

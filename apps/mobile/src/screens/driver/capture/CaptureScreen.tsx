@@ -4,8 +4,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 
-import { DraftBanner } from './DraftBanner';
-import type { DraftStatus } from './useCaptureForm';
+import { DraftBanner } from '@/components/DraftBanner';
+import type { DraftStatus } from '@/hooks/useDraftForm';
 
 /** A full-screen view over a form, such as the camera. The form stays mounted under it. */
 export interface Overlay {

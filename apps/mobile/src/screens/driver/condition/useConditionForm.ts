@@ -4,7 +4,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { useCaptureForm } from '../capture/useCaptureForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { buildPhotoFields } from '../photos/photoList';
 import { conditionDraftSchema, conditionFormSchema } from './conditionForm';
 import type { Inspection } from './inspection';
@@ -18,7 +18,7 @@ export function useConditionForm({ move, stop, vehicle, report, pickupReport }: 
   // A previous driver's report and its photos cannot be changed. A new report supersedes it.
   const ownReport = report?.authorId === user.id ? report : undefined;
 
-  const captureForm = useCaptureForm({
+  const captureForm = useDraftForm({
     draftKey: `condition:${move.id}:${stop.id}:${vehicle.id}`,
     draftSchema: conditionDraftSchema,
     schema: conditionFormSchema,

@@ -11,7 +11,7 @@ import { showToast } from '@/components/Toast';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { StackParamList } from '@/navigation/routes';
 
-import { useCaptureForm } from '../capture/useCaptureForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { buildPhotoFields } from '../photos/photoList';
 import { createExceptionFormSchema, exceptionDraftSchema, getReasonCode } from './exceptionForm';
 
@@ -29,7 +29,7 @@ export function useExceptionForm(move: Move, prefill: StackParamList['Exception'
   const stop = findStop(move, stopId) ?? move.stops.find(({ status }) => status === 'arrived');
   const vehicleReason = stop && findVehicleReason(move, stop.id);
 
-  const captureForm = useCaptureForm({
+  const captureForm = useDraftForm({
     // Each prefill has its own draft, so that one report never takes over the photos of another.
     draftKey: ['exception', move.id, stop?.id, vehicleId, type, reasonCode, description].join(':'),
     draftSchema: exceptionDraftSchema,

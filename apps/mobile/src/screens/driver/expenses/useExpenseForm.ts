@@ -16,7 +16,7 @@ import { useOrganisation } from '@/hooks/useOrganisation';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { useCaptureForm } from '../capture/useCaptureForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { expenseDraftSchema, expenseFormSchema } from './expenseForm';
 
 /** @param expense The expense to edit, or undefined for a new one. */
@@ -27,7 +27,7 @@ export function useExpenseForm(move: Move, expense: Expense | undefined, draftKe
   const { submit, createId, getTimestamp } = useSubmit();
   const { expenseCategories, defaultCurrency } = useOrganisation() ?? DEFAULT_ORGANISATION_SETTINGS;
 
-  const captureForm = useCaptureForm({
+  const captureForm = useDraftForm({
     draftKey,
     draftSchema: expenseDraftSchema,
     schema: expenseFormSchema,

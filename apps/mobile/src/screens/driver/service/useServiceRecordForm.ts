@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { showToast } from '@/components/Toast';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { useCaptureForm } from '../capture/useCaptureForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { buildPhotoFields } from '../photos/photoList';
 
 const serviceDraftSchema = z.object({
@@ -28,7 +28,7 @@ export function useServiceRecordForm(move: Move, vehicleId: string, recordId: st
   const { submit, createId, getTimestamp } = useSubmit();
   const record = move.serviceRecords.find(({ id }) => id === recordId);
 
-  const captureForm = useCaptureForm({
+  const captureForm = useDraftForm({
     draftKey: ['service', move.id, vehicleId, recordId].join(':'),
     draftSchema: serviceDraftSchema,
     schema: serviceFormSchema,

@@ -7,7 +7,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useImageFiles } from '@/hooks/useImageFiles';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { useCaptureForm } from '../capture/useCaptureForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { getReviewKey, signatureDraftSchema, signatureFormSchema } from './signatureForm';
 
 export function useSignatureForm(move: Move, stop: Stop, signerRole: SignerRole) {
@@ -18,7 +18,7 @@ export function useSignatureForm(move: Move, stop: Stop, signerRole: SignerRole)
   const inkRef = useRef<View>(null);
   const reviewKey = getReviewKey(move, stop.id);
 
-  const captureForm = useCaptureForm({
+  const captureForm = useDraftForm({
     draftKey: `signature:${move.id}:${stop.id}:${signerRole}`,
     draftSchema: signatureDraftSchema,
     schema: signatureFormSchema,

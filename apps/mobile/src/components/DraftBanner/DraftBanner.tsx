@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 
-import type { DraftStatus } from './useCaptureForm';
+import type { DraftStatus } from '@/hooks/useDraftForm';
 
 export function DraftBanner({ isRestored, isAtRisk, discardDraft }: DraftStatus) {
   const { t } = useTranslation('capture');

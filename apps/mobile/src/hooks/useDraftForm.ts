@@ -8,7 +8,7 @@ import { useZodForm } from '@/components/Form';
 import { useDraft } from '@/hooks/useDraft';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 
-interface CaptureFormOptions<Values, Output> {
+interface DraftFormOptions<Values, Output> {
   draftKey: string;
   /** Accepts a half-filled form. */
   draftSchema: z.ZodType<Values>;
@@ -28,13 +28,13 @@ export interface DraftStatus {
 }
 
 /** A form that stores every change as a draft. A save closes its screen, and a failed save keeps it. */
-export function useCaptureForm<Values extends FieldValues, Output>({
+export function useDraftForm<Values extends FieldValues, Output>({
   draftKey,
   draftSchema,
   schema,
   initialValues,
   saveRecord,
-}: CaptureFormOptions<Values, Output>) {
+}: DraftFormOptions<Values, Output>) {
   const navigation = useNavigation();
   const handleSaveError = useSaveErrorHandler();
   const { draft, saveDraft, deleteDraft } = useDraft(draftKey, draftSchema);

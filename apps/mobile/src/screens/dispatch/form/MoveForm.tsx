@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { canCancelMove, isMoveOpen } from '@tiedown/domain';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { formatMoveReference } from '@/formatting';
+import { DraftBanner } from '@/components/DraftBanner';
+
+import { CancelMoveSheet } from '../shared/CancelMoveSheet';
+import { AssignmentFields } from './AssignmentFields';
+import { ChangesSheet } from './ChangesSheet';
+import { CustomerFields } from './CustomerFields';
+import type { MoveFormSource } from './initialValues';
+import { RoutePreview } from './RoutePreview';
+import { StopsSection } from './StopsSection';
+import { useMoveForm } from './useMoveForm';
+import { VehiclesSection } from './VehiclesSection';
+
+export function MoveForm(source: MoveFormSource) {
+  const { t } = useTranslation(['moveForm', 'review', 'common']);
+  const navigation = useNavigation();
+  const { form, draftStatus, saveMove, changeLines, dismissChanges } = useMoveForm(source);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { move } = source;
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={
+          <Header
+            title={t(move ? 'editTitle' : 'createTitle')}
+            subtitle={move && formatMoveReference(move)}
+          />
+        }
+        banner={<DraftBanner {...draftStatus} />}
+        footer={
+          <Button
+            label={t('save')}
+            onPress={saveMove}
+            isLoading={form.formState.isSubmitting}
+            disabledReason={
+              move && !isMoveOpen(move) ? t('common:rejection.move_closed') : undefined
+            }
+          />
+        }
+      >
+        <CustomerFields />
+        <StopsSection move={move} />
+        <VehiclesSection move={move} />
+        <AssignmentFields move={move} />
+        <RoutePreview />
+        {move && canCancelMove(move) && (
+          <Button
+            variant="text"
+            icon="cancel"
+            label={t('review:cancel.action')}
+            onPress={() => setIsCancelling(true)}
+          />
+        )}
+        {move && (
+          <CancelMoveSheet
+            moveId={move.id}
+            isOpen={isCancelling}
+            onClose={() => setIsCancelling(false)}
+            onCancelled={() => navigation.goBack()}
+          />
+        )}
+        <ChangesSheet lines={changeLines} onClose={dismissChanges} />
+      </Screen>
+    </FormProvider>
+  );
+}

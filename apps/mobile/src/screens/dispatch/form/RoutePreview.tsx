@@ -1,0 +1,44 @@
+import { validateIdentifier } from '@tiedown/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { RouteMap } from '@/components/RouteMap';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useRoutePreview } from '@/hooks/useRoutePreview';
+import { MoveStats } from '@/screens/driver/move/MoveStats';
+
+import { useMoveFormContext } from './moveFormValues';
+import { hasAddress } from './planRows';
+
+const MAP_HEIGHT = 180;
+
+export function RoutePreview() {
+  const { t } = useTranslation('moveForm');
+  const { control } = useMoveFormContext();
+  const [stops, vehicles] = useWatch({ control, name: ['stops', 'vehicles'] });
+
+  // A new row is a car by default, and may yet become an aircraft that needs no road route.
+  const { preview } = useRoutePreview({
+    stops: stops.filter(hasAddress),
+    vehicles: vehicles.filter(
+      ({ identifier, idKind }) => validateIdentifier(identifier, idKind).status !== 'format_error',
+    ),
+  });
+  if (preview.stops.length < 2) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('sections.route')} />
+      <Card isPadded={false} style={styles.card}>
+        <RouteMap move={preview} height={MAP_HEIGHT} />
+        <MoveStats move={preview} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden' },
+});

@@ -1,0 +1,62 @@
+import { type MoveEdit, moveEditSchema, rebaseMoveEdit, toMoveEdit } from '@tiedown/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/Toast';
+import { useChanges } from '@/hooks/useChanges';
+import { useMoves } from '@/hooks/useMoves';
+import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useDraftForm } from '@/hooks/useDraftForm';
+
+import { useMemberName } from '../shared/useMemberName';
+import { type ChangeLine, describeChanges } from './describeChanges';
+import { buildInitialValues, type MoveFormSource } from './initialValues';
+import { moveDraftSchema } from './moveFormValues';
+
+export function useMoveForm(source: MoveFormSource) {
+  const { params, move, failedChange } = source;
+  const { t } = useTranslation('moveForm');
+  const { submit, createId } = useSubmit();
+  const { discardChange } = useChanges();
+  const handleSaveError = useSaveErrorHandler();
+  const getMemberName = useMemberName();
+  const moves = useMoves();
+  const [initialValues] = useState(() => buildInitialValues(source, moves, createId));
+  const [changeLines, setChangeLines] = useState<ChangeLine[]>([]);
+
+  const { form, draftStatus, saveForm } = useDraftForm({
+    draftKey: `move:${JSON.stringify(params)}`,
+    draftSchema: moveDraftSchema,
+    schema: moveEditSchema,
+    initialValues,
+    async saveRecord(plan: MoveEdit, options) {
+      await submit('move', move ? 'update' : 'create', plan, options);
+      if (failedChange) await discardChange(failedChange).catch(handleSaveError);
+      showToast(t('saved'), 'success');
+    },
+  });
+
+  /** Merges what happened to the move since the form's base into its values, and describes that. */
+  function mergeChanges(): ChangeLine[] {
+    const { base, ...edit } = form.getValues();
+    if (!move || !base) return [];
+
+    const merged = rebaseMoveEdit(move, base, edit);
+    const lines = describeChanges({ move, base, edit, merged, getMemberName });
+    if (lines.length > 0) form.reset({ ...merged, base: toMoveEdit(move) });
+    else form.setValue('revision', move.revision);
+
+    return lines;
+  }
+
+  async function saveMove() {
+    const lines = mergeChanges();
+    if (lines.length > 0) return setChangeLines(lines);
+
+    if (!(await form.trigger())) showToast(t('invalid'), 'error');
+    await saveForm();
+  }
+
+  return { form, draftStatus, saveMove, changeLines, dismissChanges: () => setChangeLines([]) };
+}
