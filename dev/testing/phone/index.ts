@@ -1,3 +1,4 @@
 export * from './interceptors';
 export * from './startAssignedDriver';
+export * from './startSyncServer';
 export * from './testPhone';

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 
-import { buildNetworkError, type Request, settleRequest } from '@tiedown/dev/testing/phone';
+import {
+  buildNetworkError,
+  type Request,
+  settleRequest,
+} from '@tiedown/dev/testing/phone/interceptors';
 import type { PullResponse } from '@tiedown/domain';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 import pull from 'lodash/pull';

@@ -1,10 +1,6 @@
 import { buildExpenseItem, NOW } from '@tiedown/dev/builders';
-import { createTestPhone } from '@tiedown/dev/testing/phone';
-import {
-  createTestMove,
-  createTestOrganisation,
-  startTestServer,
-} from '@tiedown/dev/testing/server';
+import { createTestPhone, startSyncServer } from '@tiedown/dev/testing/phone';
+import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
 import range from 'lodash/range';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -14,7 +10,7 @@ import { openMigratedDatabase } from './openMigratedDatabase';
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startSyncServer();
   return server.close;
 });
 

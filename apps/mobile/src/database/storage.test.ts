@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 
 import { buildExceptionItem, buildReportItem } from '@tiedown/dev/builders';
-import { startAssignedDriver } from '@tiedown/dev/testing/phone';
-import { createTestMove, startTestServer } from '@tiedown/dev/testing/server';
+import { startAssignedDriver, startSyncServer } from '@tiedown/dev/testing/phone';
+import { createTestMove } from '@tiedown/dev/testing/server';
 import { MAX_TEXT_LENGTH } from '@tiedown/domain';
 import times from 'lodash/times';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -15,7 +15,7 @@ const DRAFT_KEY = 'report';
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startSyncServer();
   return server.close;
 });
 

@@ -1,13 +1,12 @@
 import { buildExceptionItem, buildExpenseItem } from '@tiedown/dev/builders';
-import { createTestPhone, startAssignedDriver } from '@tiedown/dev/testing/phone';
-import { startTestServer } from '@tiedown/dev/testing/server';
+import { createTestPhone, startAssignedDriver, startSyncServer } from '@tiedown/dev/testing/phone';
 import { startSession } from '@tiedown/server/src/auth/sessions';
 import { beforeAll, expect, test } from 'vitest';
 
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startSyncServer();
   return server.close;
 });
 

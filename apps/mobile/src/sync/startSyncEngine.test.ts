@@ -5,8 +5,9 @@ import {
   respondWith,
   stallRequest,
   startAssignedDriver,
+  startSyncServer,
 } from '@tiedown/dev/testing/phone';
-import { createTestMove, startTestServer } from '@tiedown/dev/testing/server';
+import { createTestMove } from '@tiedown/dev/testing/server';
 import { beforeAll, describe, expect, test } from 'vitest';
 import WebSocket from 'ws';
 
@@ -17,7 +18,7 @@ const BACKOFF_DELAYS_MS = [5_000, 30_000, 120_000, 600_000, 600_000];
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startSyncServer();
   return server.close;
 });
 

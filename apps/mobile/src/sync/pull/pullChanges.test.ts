@@ -13,9 +13,10 @@ import {
   loseResponse,
   respondWith,
   startAssignedDriver,
+  startSyncServer,
   startTestPhone,
 } from '@tiedown/dev/testing/phone';
-import { createTestMove, startTestServer } from '@tiedown/dev/testing/server';
+import { createTestMove } from '@tiedown/dev/testing/server';
 import { MOVE_PAGE_SIZE } from '@tiedown/server/src/sync/pullPage';
 import times from 'lodash/times';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -31,7 +32,7 @@ const failWithServerError = respondWith(500, { code: 'internal', message: 'faile
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startSyncServer();
   return server.close;
 });
 

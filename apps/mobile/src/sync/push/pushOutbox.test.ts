@@ -12,9 +12,9 @@ import {
   loseResponse,
   respondWith,
   startAssignedDriver,
+  startSyncServer,
   startTestPhone,
 } from '@tiedown/dev/testing/phone';
-import { startTestServer } from '@tiedown/dev/testing/server';
 import { MAX_BODY_BYTES, MAX_PUSH_ITEM_COUNT, MAX_TEXT_LENGTH } from '@tiedown/domain';
 import times from 'lodash/times';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -24,7 +24,7 @@ const REFUSAL = { code: 'forbidden', message: 'refused' };
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startSyncServer();
   return server.close;
 });
 

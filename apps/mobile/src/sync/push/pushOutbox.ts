@@ -86,7 +86,8 @@ export async function pushOutbox(
 ): Promise<void> {
   const getReplica = () => context.store.getState().replica;
   const waitingTargetIds = new Set<string>();
-  let batch = selectBatch(getReplica(), waitingTargetIds);
+  const selectNextBatch = () => selectBatch(getReplica(), waitingTargetIds, context.clock.now());
+  let batch = selectNextBatch();
 
   while (batch.length > 0) {
     try {
@@ -100,6 +101,6 @@ export async function pushOutbox(
     for (const { id, targetId } of batch) {
       if (getReplica().outbox.get(id)?.status === 'pending') waitingTargetIds.add(targetId);
     }
-    batch = selectBatch(getReplica(), waitingTargetIds);
+    batch = selectNextBatch();
   }
 }

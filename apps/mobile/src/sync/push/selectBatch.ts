@@ -11,6 +11,8 @@ import type { Replica } from '../replica';
  */
 const MAX_BATCH_CHARACTER_COUNT = 200_000;
 
+const LOST_EDIT_TIMEOUT_MS = 60 * 60 * 1000;
+
 /**
  * The server carries on after a rejected item. But a resent item may have to wait for another
  * phone's work, and a refused edit changes the base of later edits, so nothing may overtake either.
@@ -19,14 +21,35 @@ function needsAnswerFirst({ item, resendStartedAt }: OutboxEntry): boolean {
   return resendStartedAt !== null || isMoveEdit(item);
 }
 
+/**
+ * True if a resent stop event followed an edit that the restored server has yet to get back. The
+ * event could lock its stop against that edit. The wait is short, because evidence matters more.
+ */
+function isAheadOfLostEdit({ moves }: Replica, entry: OutboxEntry, now: Date): boolean {
+  const { item, targetId, resendStartedAt } = entry;
+  const snapshot = moves.get(targetId);
+  if (resendStartedAt === null || snapshot?.scope !== 'synced') return false;
+
+  return (
+    'moveRevision' in item.payload &&
+    item.payload.moveRevision > snapshot.move.revision &&
+    now.getTime() - Date.parse(resendStartedAt) < LOST_EDIT_TIMEOUT_MS
+  );
+}
+
 /** Selects the next pending entries in order, leaving out those of `waitingTargetIds`. */
-export function selectBatch({ outbox }: Replica, waitingTargetIds: Set<string>): OutboxEntry[] {
+export function selectBatch(
+  replica: Replica,
+  waitingTargetIds: Set<string>,
+  now: Date,
+): OutboxEntry[] {
   const blockedTargetIds = new Set(waitingTargetIds);
   const batch: OutboxEntry[] = [];
   let characterCount = 0;
 
-  for (const entry of listRows(outbox)) {
-    if (entry.status !== 'pending' || blockedTargetIds.has(entry.targetId)) continue;
+  for (const entry of listRows(replica.outbox).filter(({ status }) => status === 'pending')) {
+    if (isAheadOfLostEdit(replica, entry, now)) blockedTargetIds.add(entry.targetId);
+    if (blockedTargetIds.has(entry.targetId)) continue;
 
     characterCount += JSON.stringify(entry.item).length;
     const isTooLarge = batch.length > 0 && characterCount > MAX_BATCH_CHARACTER_COUNT;

@@ -6,14 +6,15 @@ import {
   respondWith,
   stallRequest,
   startAssignedDriver,
+  startSyncServer,
 } from '@tiedown/dev/testing/phone';
-import { createTestImage, startTestServer } from '@tiedown/dev/testing/server';
+import { createTestImage } from '@tiedown/dev/testing/server';
 import { beforeAll, expect, test } from 'vitest';
 
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startSyncServer();
   return server.close;
 });
 
