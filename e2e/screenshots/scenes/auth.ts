@@ -69,10 +69,10 @@ function defineLockScene(name: string, isUsingPassword: boolean) {
   return defineScene({
     name,
     role: 'driver',
-    async runSteps({ page, getUser, restartApp }) {
+    async runSteps({ page, getUser }) {
       await page.evaluate(`localStorage.setItem('biometricLock.${getUser().id}', 'true')`);
       await page.addInitScript(REJECT_BIOMETRICS_SCRIPT);
-      await restartApp();
+      await page.reload();
       await page.getByText('Tiedown is locked').waitFor();
       if (isUsingPassword) await clickButton(page, 'Use password');
     },

@@ -1,5 +1,5 @@
 import type { Actor } from '@tiedown/domain';
-import { sql, Transaction } from 'kysely';
+import { sql } from 'kysely';
 
 import { incrementChangeCounter } from '../database/changeCounter';
 import { type Database, type DatabaseTransaction, executePrepared } from '../database/database';
@@ -23,7 +23,9 @@ function joinTransaction<Result>(
   database: Database,
   run: (transaction: DatabaseTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return database instanceof Transaction ? run(database) : database.transaction().execute(run);
+  return database.isTransaction
+    ? run(database as DatabaseTransaction)
+    : database.transaction().execute(run);
 }
 
 async function acceptInvitation(
