@@ -21,6 +21,8 @@ interface PhoneOptions {
   /** Unless it is `online`, the app starts before its first pull. */
   networkState?: NetworkState;
   pixelRatio?: number;
+  /** The default is the backend that all browser tests share. */
+  apiUrl?: string;
 }
 
 export type BrowserPhone = Awaited<ReturnType<typeof openPhone>>;
@@ -30,7 +32,10 @@ function bindControl<Name extends keyof Controls>(page: Page, name: Name) {
     page.evaluate<undefined>(`window.phone.controls.${name}(...${JSON.stringify(args)})`);
 }
 
-async function openPage(browser: Browser, { width = '390', pixelRatio = 1 }: PhoneOptions) {
+async function openPage(
+  browser: Browser,
+  { width = '390', pixelRatio = 1, apiUrl = getBackendUrls().apiUrl }: PhoneOptions,
+) {
   const { viewport, insets } = SCREENS[width];
   const page = await browser.newPage({
     viewport,
@@ -48,7 +53,7 @@ async function openPage(browser: Browser, { width = '390', pixelRatio = 1 }: Pho
   // Metro serves no other phone while it symbolicates a stack trace.
   await devTools.send('Network.enable', { maxTotalBufferSize: 0 });
   await devTools.send('Network.setBlockedURLs', { urls: ['*/symbolicate'] });
-  await page.addInitScript(`window.testApiUrl = ${JSON.stringify(getBackendUrls().apiUrl)}`);
+  await page.addInitScript(`window.testApiUrl = ${JSON.stringify(apiUrl)}`);
   // Metro's sockets would reload the app when a source file changes during the run.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
 

@@ -1,11 +1,11 @@
-import { listActiveStops, listActiveVehicles, type Move } from '@tiedown/domain';
+import { listActiveStops, listActiveVehicles, type PlanPreview } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { StatRow } from '@/components/StatRow';
 import { formatDistance, formatDuration, formatNumber } from '@/formatting';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 
-export function MoveStats({ move }: { move: Move }) {
+export function MoveStats({ move }: { move: PlanPreview }) {
   const { t } = useTranslation('driver');
   const distanceUnit = useDistanceUnit();
 
