@@ -24,8 +24,14 @@ export function createPhoneControls(fakes: Fakes, getSession: () => Session) {
   };
 
   const controls = {
-    navigate: <Name extends keyof StackParamList>(name: Name, params?: StackParamList[Name]) =>
-      navigationRef.dispatch(CommonActions.navigate(name, params, { pop: name === 'Tabs' })),
+    navigate: <Name extends keyof StackParamList>(name: Name, params?: StackParamList[Name]) => {
+      const { routeNames } = navigationRef.getRootState();
+      if (!routeNames.includes(name)) {
+        throw new RangeError(`name must be one of ${routeNames.join(', ')}, received ${name}`);
+      }
+
+      navigationRef.dispatch(CommonActions.navigate(name, params, { pop: name === 'Tabs' }));
+    },
 
     goBack: () => navigationRef.goBack(),
 
