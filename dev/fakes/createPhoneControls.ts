@@ -25,7 +25,7 @@ export function createPhoneControls(fakes: Fakes, getSession: () => Session) {
 
   const controls = {
     navigate: <Name extends keyof StackParamList>(name: Name, params?: StackParamList[Name]) => {
-      const { routeNames } = navigationRef.getRootState();
+      const routeNames = navigationRef.getRootState()?.routeNames ?? [];
       if (!routeNames.includes(name)) {
         throw new RangeError(`name must be one of ${routeNames.join(', ')}, received ${name}`);
       }

@@ -1,24 +1,29 @@
 import { expect } from '@jest/globals';
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
-import type { ReactTestInstance } from 'react-test-renderer';
 
-function getText(node: ReactTestInstance | string): string {
+type Element = typeof screen.root;
+
+function isTextInput({ type }: Element): boolean {
+  return String(type) === 'TextInput';
+}
+
+function getText(node: Element | string): string {
   if (typeof node === 'string') return node;
 
   return isHiddenFromAccessibility(node) ? '' : node.children.map(getText).join('');
 }
 
-function isControl({ type, props }: ReactTestInstance): boolean {
+function isControl(element: Element): boolean {
+  const { type, props } = element;
   // A Pressable's host view receives `onClick`, and a Switch's receives `onChange`.
   const handlers = [props.onClick, props.onPress, props.onChange, props.onAccessibilityAction];
 
-  return typeof type === 'string' && (String(type) === 'TextInput' || handlers.some(Boolean));
+  return typeof type === 'string' && (isTextInput(element) || handlers.some(Boolean));
 }
 
-function listProblems(control: ReactTestInstance): string[] {
+function listProblems(control: Element): string[] {
   const props = control.props as Record<string, string | undefined>;
-  const role =
-    String(control.type) === 'TextInput' ? 'textbox' : (props.role ?? props.accessibilityRole);
+  const role = isTextInput(control) ? 'textbox' : (props.role ?? props.accessibilityRole);
   const label = props['aria-label'] ?? props.accessibilityLabel ?? getText(control);
 
   // An icon is a private-use character, which does not count as a label.

@@ -12,12 +12,14 @@ export function useNotificationTaps(): void {
   const openSubject = useEffectEvent((message: PushMessage) => {
     switch (message.kind) {
       case 'message':
-        return navigation.navigate('Thread', { userId: message.fromUserId });
+        navigation.navigate('Thread', { userId: message.fromUserId });
+        break;
       case 'move_withdrawn':
         // The phone no longer holds the move, only the notice about it.
-        return navigation.navigate('Notifications');
+        navigation.navigate('Notifications');
+        break;
       default:
-        return navigation.navigate('MoveDetail', { moveId: message.moveId });
+        navigation.navigate('MoveDetail', { moveId: message.moveId });
     }
   });
 
