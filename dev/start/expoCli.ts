@@ -5,11 +5,10 @@ export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
 export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** Keeps Expo's CLI from contacting Expo's servers, probing the network and rewriting tsconfig.json. */
+/** Keeps Expo's CLI from contacting Expo's servers and from broadcasting on the network. */
 export const EXPO_ENVIRONMENT = {
   ...process.env,
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };

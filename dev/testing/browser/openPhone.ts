@@ -12,6 +12,11 @@ import { SCREENS, type ScreenWidth } from './screens';
 const LOAD_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = Number(process.env.WAIT_TIMEOUT_MS ?? 30_000);
 
+/** Icons are glyphs too, but a phone does not scale them. */
+const LARGE_TEXT_STYLE = `
+  * { text-size-adjust: 200% !important }
+  [style*='material-community'] { text-size-adjust: 100% !important }`;
+
 type Controls = PreviewPhone['controls'];
 
 interface PhoneOptions {
@@ -103,7 +108,7 @@ export async function openPhone(
   await waitForNavigator().catch((cause: unknown) => {
     throw new Error(`The app did not start: ${errors.join('; ')}`, { cause });
   });
-  if (hasLargeText) await page.addStyleTag({ content: '* { text-size-adjust: 200% !important }' });
+  if (hasLargeText) await page.addStyleTag({ content: LARGE_TEXT_STYLE });
 
   await phone.setNetworkState(networkState);
   if (user) await bindControl(page, 'signIn')({ token: user.token, user: userSchema.parse(user) });

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ErrorState } from '@/components/ErrorState';
 import { type Palette, useStyles } from '@/constants/theme';
@@ -16,13 +17,16 @@ export function ErrorScreen({ message, onRetry }: ErrorScreenProps) {
   useSplashScreen({ isVisible: false });
 
   return (
-    <View style={styles.screen}>
-      <ErrorState message={message} onRetry={onRetry} />
-    </View>
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ErrorState message={message} onRetry={onRetry} />
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    screen: { flex: 1, justifyContent: 'center', backgroundColor: palette.background },
+    screen: { flex: 1, backgroundColor: palette.background },
+    content: { flexGrow: 1, justifyContent: 'center' },
   });
