@@ -19,6 +19,12 @@ async function createTeam(carrier: Carrier) {
 }
 
 export default [
+  defineScene({
+    name: 'setup-checklist',
+    role: 'admin',
+    createData: () => null,
+    runSteps: ({ page }) => page.getByText('Enter your truck’s size').scrollIntoViewIfNeeded(),
+  }),
   defineScene({ name: 'users', role: 'admin', runSteps: ({ navigate }) => navigate('Users') }),
   defineScene({
     name: 'users-loading',

@@ -22,6 +22,8 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { BiometricLockToggle } from '../lock/BiometricLockToggle';
+
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation(['auth', 'common']);
   const user = useCurrentUser();
@@ -67,6 +69,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           hasChevron
           onPress={() => navigation.navigate('ChangePassword')}
         />
+      </Card>
+      <Card>
+        <BiometricLockToggle />
       </Card>
       <DiscardGuard hasChanges={form.formState.isDirty} isSaved={update.isSuccess} />
     </Screen>

@@ -86,6 +86,17 @@ describe('inviting', () => {
   });
 });
 
+test('the empty Board counts a set-up step once it is saved', async () => {
+  await createTeam();
+  await renderApp(admin);
+  await pressButton('Add a support phone');
+
+  await fillField('Support phone', '214 555 0100');
+  await pressButton('Save');
+
+  expect(await screen.findByText('2 of 4 done')).toBeOnTheScreen();
+});
+
 describe('a pending invitation', () => {
   let email;
 

@@ -247,8 +247,10 @@ describe('a session', () => {
 });
 
 describe('Profile', () => {
+  let phone;
+
   beforeEach(async () => {
-    const phone = await renderApp(driver);
+    phone = await renderApp(driver);
     await phone.navigate('Profile');
   });
 
@@ -275,6 +277,16 @@ describe('Profile', () => {
     await pressButton('Discard');
 
     expect(await findTab('Today')).toBeSelected();
+  });
+
+  test('turns on the lock for the next start', async () => {
+    await pressControl('switch', 'Unlock with your face');
+    await screen.findByRole('switch', { checked: true });
+
+    phone.services.biometrics.setUserRecognised(false);
+    await phone.restartApp();
+
+    expect(await screen.findByText('Tiedown is locked')).toBeOnTheScreen();
   });
 
   test('changes the password', async () => {
