@@ -1,6 +1,7 @@
 // Interactions with the capture forms that are gestures, or that take several taps.
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { OUTLINE_HEIGHT, OUTLINE_WIDTH, type Point } from '@tiedown/domain';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -86,4 +87,13 @@ export async function drawArrow(): Promise<void> {
     [60, 40],
   ]);
   await pressButton('Done');
+}
+
+/** On iOS the system's picker is in a sheet. On Android it lies over the field. */
+export async function chooseCurrency(currency: string): Promise<void> {
+  const isWheel = Platform.OS === 'ios';
+
+  if (isWheel) await pressButton(/^Currency/);
+  await fireEventAsync(screen.UNSAFE_getByProps({ prompt: 'Currency' }), 'valueChange', currency);
+  if (isWheel) await pressButton('Done');
 }

@@ -65,8 +65,8 @@ export const capture = {
     count: '{{photoCount}} of {{maxCount}} photos',
     shutter: 'Take photo',
     taken: 'Taken',
-    torchOn: 'Turn light on',
-    torchOff: 'Turn light off',
+    torchOn: 'Turn torch on',
+    torchOff: 'Turn torch off',
     prompt: {
       front: 'Get the whole front in view',
       left: 'Get the whole left side in view',

@@ -68,8 +68,8 @@ export const capture: typeof english = {
     count: '{{photoCount}} de {{maxCount}} fotos',
     shutter: 'Tomar foto',
     taken: 'Tomada',
-    torchOn: 'Encender la luz',
-    torchOff: 'Apagar la luz',
+    torchOn: 'Encender la linterna',
+    torchOff: 'Apagar la linterna',
     prompt: {
       front: 'Encuadra todo el frente',
       left: 'Encuadra todo el lado izquierdo',
