@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { Annotation, CapturedPhoto } from '@tiedown/domain';
 import compact from 'lodash/compact';
 import { useState } from 'react';
@@ -53,6 +54,8 @@ export function AnnotationEditor({
     onChange({ flattenedFileId: await flattenPhoto() });
     onClose();
   }
+
+  usePreventRemove(true, () => void finishEditing());
 
   return (
     <Screen

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import {
   DAMAGE_TYPES,
   type DamageMark,
@@ -9,9 +10,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { FilterChips } from '@/components/FilterChips';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { formatZone } from '@/formatting';
 
@@ -28,6 +29,8 @@ interface MarkEditorProps {
 
 export function MarkEditor({ vehicleClass, mark, onChange, onRemove, onClose }: MarkEditorProps) {
   const { t } = useTranslation(['capture', 'common']);
+
+  usePreventRemove(true, onClose);
 
   return (
     <Screen
@@ -51,8 +54,7 @@ export function MarkEditor({ vehicleClass, mark, onChange, onRemove, onClose }: 
         hint={t('damage.moveHint')}
         onTap={(tap) => onChange(locateZone(vehicleClass, tap))}
       />
-      <FilterChips
-        isWrapping
+      <SegmentedControl
         label={t('damage.type')}
         options={DAMAGE_TYPES.map((value) => ({ value, label: t(`common:damageType.${value}`) }))}
         value={mark.type}

@@ -31,3 +31,7 @@ export type ConditionControl = Control<
   unknown,
   z.infer<typeof conditionFormSchema>
 >;
+
+export function getConditionDraftKey(moveId: string, stopId: string, vehicleId: string): string {
+  return `condition:${moveId}:${stopId}:${vehicleId}`;
+}

@@ -6,7 +6,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { buildPhotoFields } from '../photos/photoList';
-import { conditionDraftSchema, conditionFormSchema } from './conditionForm';
+import { conditionDraftSchema, conditionFormSchema, getConditionDraftKey } from './conditionForm';
 import type { Inspection } from './inspection';
 
 export function useConditionForm({ move, stop, vehicle, report, pickupReport }: Inspection) {
@@ -19,7 +19,7 @@ export function useConditionForm({ move, stop, vehicle, report, pickupReport }: 
   const ownReport = report?.authorId === user.id ? report : undefined;
 
   const captureForm = useDraftForm({
-    draftKey: `condition:${move.id}:${stop.id}:${vehicle.id}`,
+    draftKey: getConditionDraftKey(move.id, stop.id, vehicle.id),
     draftSchema: conditionDraftSchema,
     schema: conditionFormSchema,
     initialValues: {

@@ -1,7 +1,6 @@
 import type { DamageMark, VehicleClass } from '@tiedown/domain';
 import { useState } from 'react';
 
-import type { Overlay } from '../capture/CaptureScreen';
 import { MarkEditor } from './MarkEditor';
 
 export function useMarkEditor(
@@ -22,18 +21,15 @@ export function useMarkEditor(
     setMarks(marks.filter((_, index) => index !== openIndex));
   }
 
-  const overlay: Overlay | undefined = openMark && {
-    onClose: closeEditor,
-    content: (
-      <MarkEditor
-        vehicleClass={vehicleClass}
-        mark={openMark}
-        onChange={changeMark}
-        onRemove={removeMark}
-        onClose={closeEditor}
-      />
-    ),
-  };
+  const overlay = openMark && (
+    <MarkEditor
+      vehicleClass={vehicleClass}
+      mark={openMark}
+      onChange={changeMark}
+      onRemove={removeMark}
+      onClose={closeEditor}
+    />
+  );
 
   return { overlay, openMark: setOpenIndex };
 }

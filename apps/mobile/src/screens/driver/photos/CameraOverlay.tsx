@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +18,8 @@ export function CameraOverlay(props: Omit<ViewfinderProps, 'onError'>) {
   const { camera } = useServices();
   const { status, requestPermission } = usePermission(camera.permission);
   const [hasFailed, setHasFailed] = useState(false);
+
+  usePreventRemove(true, props.onClose);
 
   return (
     <ForcedDarkTheme>

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,9 @@ export function PhotoOverlay({ list, index, onClose }: PhotoOverlayProps) {
   const { t } = useTranslation(['capture', 'common']);
   const [photoIdToRemove, setPhotoIdToRemove] = useState<string>();
   const photo = list.photos[index];
+
+  // The editor handles going back itself, because it flattens the photo first.
+  usePreventRemove(!photo?.annotationJson, onClose);
 
   function removePhoto() {
     if (photoIdToRemove) list.removePhoto(photoIdToRemove);

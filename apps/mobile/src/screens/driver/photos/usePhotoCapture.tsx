@@ -2,7 +2,6 @@ import { type CapturedPhoto, MAX_PHOTO_COUNT, type PhotoAngle } from '@tiedown/d
 import { useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
-import type { Overlay } from '../capture/CaptureScreen';
 import { CameraOverlay } from './CameraOverlay';
 import { PhotoOverlay } from './PhotoOverlay';
 import type { PhotoList } from './photoList';
@@ -43,15 +42,13 @@ export function usePhotoCapture<Values extends PhotoValues, Output>(
       ),
   };
 
-  const overlay: Overlay | undefined = openView && {
-    onClose: closeView,
-    content:
-      openView.type === 'camera' ? (
-        <CameraOverlay list={list} initialAngle={openView.angle} onClose={closeView} />
-      ) : (
-        <PhotoOverlay list={list} index={openView.index} onClose={closeView} />
-      ),
-  };
+  const overlay =
+    openView &&
+    (openView.type === 'camera' ? (
+      <CameraOverlay list={list} initialAngle={openView.angle} onClose={closeView} />
+    ) : (
+      <PhotoOverlay list={list} index={openView.index} onClose={closeView} />
+    ));
 
   return {
     overlay,

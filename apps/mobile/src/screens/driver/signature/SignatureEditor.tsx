@@ -18,6 +18,7 @@ import { SignatureImage } from '@/components/SignatureImage';
 import { formatStopTitle, formatVehicleCount, joinDetails } from '@/formatting';
 
 import { CaptureScreen } from '../capture/CaptureScreen';
+import { UnsavedConditionBanners } from '../condition/UnsavedConditionBanners';
 import { DamageReview } from './DamageReview';
 import { SignatureButtons } from './SignatureButtons';
 import { SignaturePad } from './SignaturePad';
@@ -68,6 +69,7 @@ export function SignatureEditor({
         )
       }
     >
+      <UnsavedConditionBanners move={move} stopId={stop.id} />
       <DamageReview move={move} stop={stop} />
       <SegmentedControl
         label={t('signature.role')}

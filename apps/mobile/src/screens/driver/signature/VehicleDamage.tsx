@@ -44,7 +44,7 @@ export function VehicleDamage({ vehicle, report, foundMarks }: VehicleDamageProp
             <Text key={index} variant="detail" color={isFoundHere ? 'danger' : 'textSecondary'}>
               {joinDetails([
                 formatMark(mark),
-                mark.severity && t(`common:damageSeverity.${mark.severity}`),
+                isFoundHere && mark.severity && t(`common:damageSeverity.${mark.severity}`),
                 isFoundHere ? mark.note : t('damage.atPickup'),
               ])}
             </Text>

@@ -8,6 +8,7 @@ import { MissingMoveScreen } from '@/components/MissingMoveScreen';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { UnsavedConditionBanners } from '../condition/UnsavedConditionBanners';
 import { ContinueButton } from '../shared/ContinueButton';
 import { MoveNotices } from '../shared/MoveNotices';
 import { type MoveStop, useDriverStop } from '../shared/useDriverMove';
@@ -73,6 +74,7 @@ export function StopScreen({ route, navigation }: ScreenProps<'Stop'>) {
         <Banner isInline tone="danger" message={t('stop.moveCancelled')} />
       )}
       <StopSummary move={move} stop={stop} />
+      <UnsavedConditionBanners move={move} stopId={stop.id} />
       <StopVehicles move={move} stop={stop} />
       {stop.status !== 'pending' && <StopSignatures move={move} stop={stop} />}
     </Screen>
