@@ -2,9 +2,8 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 
 import type { Coordinates } from '@tiedown/domain';
+import floor from 'lodash/floor.js';
 import { OSMTransform } from 'osm-pbf-parser-node';
-
-const PROGRESS_STEP_PERCENT = 10;
 
 export type OsmTags = Partial<Record<string, string>>;
 
@@ -35,7 +34,11 @@ export async function* readOsmBlocks(
 
   for await (const bytes of file) {
     // Not piped: the parser throws on a malformed block, which would be uncaught inside a pipe.
-    parser.write(bytes);
+    try {
+      parser.write(bytes);
+    } catch (error) {
+      throw new Error(`Cannot read ${pbfPath} as a zlib-compressed PBF file: ${String(error)}`);
+    }
 
     for (let block = readBlock(); block; block = readBlock()) {
       yield {
@@ -44,8 +47,8 @@ export async function* readOsmBlocks(
       };
     }
 
-    const percent = Math.floor((100 * file.bytesRead) / size);
-    if (percent === 100 || percent >= reportedPercent + PROGRESS_STEP_PERCENT) {
+    const percent = floor((100 * file.bytesRead) / size, -1);
+    if (percent > reportedPercent) {
       reportedPercent = percent;
       reportPercent?.(percent);
     }

@@ -1,12 +1,15 @@
-import { getExternalExtractPath, importTestExtract } from '@tiedown/dev/testing/geo/testExtracts';
+import { mkdtemp } from 'node:fs/promises';
+import path from 'node:path';
+
+import { getExternalExtractPath } from '@tiedown/dev/testing/geo/testExtracts';
 import { startTestServer } from '@tiedown/dev/testing/server';
 import { calculateDistanceM } from '@tiedown/domain';
 import { Actor } from '@valhallajs/valhallajs';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 
-import { findCurrentExtract, getExtractGraphDirectory } from '../extracts/currentExtract';
 import { readGazetteerFile } from '../gazetteer/gazetteerFile';
+import { buildGraph } from './buildGraph';
 import valhallaConfig from './valhallaConfig.json';
 
 const CITY_COUNT = 100;
@@ -27,15 +30,12 @@ beforeAll(async () => {
   return server.close;
 });
 
-/** Valhalla on the surveyed network, with none of our gap or fallback rules. */
+/** The surveyed network is not imported, because the server would then route on it too. */
 async function openReferenceActor() {
-  await importTestExtract(server, getExternalExtractPath('national-highways.osm.pbf'));
-  const { id } = await findCurrentExtract(server.database);
+  const graphDirectory = await mkdtemp(path.join(server.config.dataDirectory, 'reference-'));
+  await buildGraph(getExternalExtractPath('national-highways.osm.pbf'), graphDirectory, {});
 
-  return new Actor({
-    ...valhallaConfig,
-    mjolnir: { tile_dir: getExtractGraphDirectory(server.config.dataDirectory, id) },
-  });
+  return new Actor({ ...valhallaConfig, mjolnir: { tile_dir: graphDirectory } });
 }
 
 test('routes every pair of the 100 largest cities of the contiguous US', async () => {

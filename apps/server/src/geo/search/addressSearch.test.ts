@@ -64,6 +64,9 @@ describe('towns and ZIP codes', () => {
     ['Washington, D.C.', 'Washington, DC'],
     ['montreal qc', 'Montréal, QC'],
     ['London, ON N6A 4L9, Canada', 'London, ON'],
+    ['New York City', 'New York, NY'],
+    ['Tampa, FL 336', 'Tampa, FL'],
+    ['7520', 'Dallas, TX 75201'],
     ['75201', 'Dallas, TX 75201'],
     ['75201-1234', 'Dallas, TX 75201'],
     ['Boston, MA 2110', 'Boston, MA 02110'],
@@ -295,6 +298,13 @@ describe('geocodeAddresses', () => {
     'does not guess at "%s"',
     async (text) => {
       expect(await geocodeText(text)).toEqual({ status: 'not_found' });
+    },
+  );
+
+  test.each(['Indiana', '12 North Houston', '1 Yard Rd, TX 30341'])(
+    'asks to confirm "%s"',
+    async (text) => {
+      expect(await geocodeText(text)).toMatchObject({ status: 'ambiguous' });
     },
   );
 

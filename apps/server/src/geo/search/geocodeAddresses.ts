@@ -9,6 +9,7 @@ import type { HouseRow } from '../../database/tables/geo';
 import { type Gazetteer, loadGazetteer } from '../gazetteer/gazetteer';
 import { abbreviateWord, toSearchKey } from '../text/words';
 import { findEarlierStops } from './earlierStops';
+import { isAddressAmbiguous } from './isAddressAmbiguous';
 import {
   findEnclosingTown,
   findHouseNumber,
@@ -22,14 +23,10 @@ import { buildCoordinatesResult, buildLocalityResult, buildSearchResult } from '
 const BATCH_SIZE = 200;
 const MAX_CANDIDATE_COUNT = 5;
 const MAX_SAME_HOUSE_DISTANCE_M = 500;
-/** A town with no region means the largest of that name only if it is this many times larger. */
-const DOMINANT_POPULATION_RATIO = 20;
-/** The gazetteer has no population for towns smaller than this. */
-const MIN_LISTED_POPULATION = 1_000;
 
 export type GeocodingOutcome =
   | { status: 'found'; result: GeoSearchResult }
-  /** Several towns have the name, or the ZIP code is far from the town. */
+  /** The text can be read in several ways, or its ZIP code contradicts the rest. */
   | { status: 'ambiguous'; candidates: string[] }
   | { status: 'not_found' };
 
@@ -79,16 +76,6 @@ function matchHouse(
   });
 }
 
-function isAmbiguous([first, ...others]: ParsedAddress['localities']): boolean {
-  const population = first && 'population' in first ? first.population : 0;
-
-  return others.some(
-    (other) =>
-      'zipCode' in other ||
-      population <= Math.max(other.population, MIN_LISTED_POPULATION) * DOMINANT_POPULATION_RATIO,
-  );
-}
-
 function geocodeAddress(
   gazetteer: Gazetteer,
   address: ParsedAddress,
@@ -101,7 +88,7 @@ function geocodeAddress(
   const position = parseCoordinates(text);
   if (position) return { status: 'found', result: buildCoordinatesResult(position) };
 
-  if (!earlierStop && isAmbiguous(localities)) {
+  if (!earlierStop && isAddressAmbiguous(address)) {
     const candidates = localities
       .slice(0, MAX_CANDIDATE_COUNT)
       .map((locality) => buildLocalityResult(locality, null).address);

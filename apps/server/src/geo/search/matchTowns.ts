@@ -10,7 +10,13 @@ import { listSuffixes, type Segments, splitRegion } from './splitAddress';
 const MAX_TOWN_WORD_COUNT = 5;
 const MIN_PREFIX_LENGTH = 2;
 
-export interface TownMatch {
+const TOWN_KEYS_BY_ALIAS = new Map([
+  ['nyc', 'newyork'],
+  ['newyorkcity', 'newyork'],
+  ['quebeccity', 'quebec'],
+]);
+
+interface TownMatch {
   /** In descending order of population. */
   towns: Town[];
   /** What precedes the town. */
@@ -62,7 +68,9 @@ function matchAddressEnd(
 }
 
 function listNamedTowns(gazetteer: Gazetteer, words: string[]): Town[] {
-  return gazetteer.townsByKey.get(toTownKey(words)) ?? [];
+  const key = toTownKey(words);
+
+  return gazetteer.townsByKey.get(TOWN_KEYS_BY_ALIAS.get(key) ?? key) ?? [];
 }
 
 /** Finds the towns whose whole name ends the address. */

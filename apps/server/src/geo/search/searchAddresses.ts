@@ -15,9 +15,19 @@ const MAX_RESULT_COUNT = 10;
 /** Towns and ZIP codes rank last, and keep this many results however much else matches. */
 const RESERVED_LOCALITY_COUNT = 3;
 const DUPLICATE_DISTANCE_M = 300;
+const ZIP_PREFIX_PATTERN = /^\d{3,4}$/;
+
+function searchZipPrefix(gazetteer: Gazetteer, prefix: string): GeoSearchResult[] {
+  return [...gazetteer.zipAreasByCode.values()]
+    .filter((area) => area.zipCode.startsWith(prefix))
+    .slice(0, RESERVED_LOCALITY_COUNT)
+    .map((area) => buildLocalityResult(area, null));
+}
 
 function searchLocalities(gazetteer: Gazetteer, address: ParsedAddress): GeoSearchResult[] {
   const { text, streetWords, localities } = address;
+  if (ZIP_PREFIX_PATTERN.test(text)) return searchZipPrefix(gazetteer, text);
+
   const results = localities
     .slice(0, MAX_RESULT_COUNT)
     .map((locality) => buildLocalityResult(locality, streetWords.length > 0 ? text : null));

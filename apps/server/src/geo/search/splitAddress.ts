@@ -9,6 +9,7 @@ const CANADIAN_POSTAL_CODE_PATTERN = /[ ,]+[a-z]\d[a-z] ?\d[a-z]\d$/i;
 // After the code of a state whose ZIP codes start with 0, a spreadsheet may have dropped that 0.
 const ZIP_CODE_PATTERN =
   /(?<!box )\b(\d{5}|(?<=\b(?:CT|MA|ME|NH|NJ|RI|VT),? )\d{4})(?:[- ]?\d{4})?$/i;
+const UNFINISHED_ZIP_CODE_PATTERN = /(?<=,[a-z ]* [a-z]{2}) \d{1,4}$/i;
 const UNIT_PATTERN =
   /(?<=[ ,])(?:#|(?:apt|bldg|building|dock|gate|lot|ste|suite|unit)\b\.? ?#?) ?(?:[a-z]?-?\d[\w-]*|[a-z])\b/i;
 
@@ -36,7 +37,11 @@ export function splitAddress(text: string): AddressParts {
     .replace(/[ ,.]+$/, '')
     .replace(COUNTRY_PATTERN, '')
     .replace(CANADIAN_POSTAL_CODE_PATTERN, '');
-  const parts = line.replace(ZIP_CODE_PATTERN, '').replace(UNIT_PATTERN, ',').split(',');
+  const parts = line
+    .replace(ZIP_CODE_PATTERN, '')
+    .replace(UNFINISHED_ZIP_CODE_PATTERN, '')
+    .replace(UNIT_PATTERN, ',')
+    .split(',');
 
   return {
     segments: parts.map(splitWords).filter((words) => words.length > 0),
