@@ -7,6 +7,7 @@ import {
   type MoveRoute,
   type Stop,
 } from '@tiedown/domain';
+import countBy from 'lodash/countBy';
 
 import { formatTown } from '@/formatting';
 
@@ -27,10 +28,18 @@ function getStopState(stop: Stop, nextStop: Stop | undefined): MapStop['state'] 
   return stop.status === 'pending' ? 'later' : 'visited';
 }
 
+/** A town does not tell apart two stops that are both in it. */
+function getStopTitle(stop: Stop, stopCountsByTown: Record<string, number>): string {
+  const town = formatTown(stop.address);
+
+  return stopCountsByTown[town] === 1 ? town : (stop.name ?? stop.address);
+}
+
 /** Builds what `MapView` draws for a move. `position` extends the travelled part of the route. */
 export function buildRouteOverlay(move: RoutedStops, position?: Coordinates | null): RouteOverlay {
   const stops = listActiveStops(move);
   const nextStop = findNextStop(move);
+  const stopCountsByTown = countBy(stops, (stop) => formatTown(stop.address));
   const toLine = (points: Coordinates[]) =>
     move.routeSource === 'great_circle' ? interpolateGreatCircles(points) : points;
 
@@ -39,7 +48,7 @@ export function buildRouteOverlay(move: RoutedStops, position?: Coordinates | nu
       lat: stop.lat,
       lon: stop.lon,
       number: index + 1,
-      title: formatTown(stop.address),
+      title: getStopTitle(stop, stopCountsByTown),
       state: getStopState(stop, nextStop),
     })),
     route: {

@@ -14,7 +14,7 @@ import { ExpandedRouteMap } from './ExpandedRouteMap';
 import { RouteSourceChip } from './RouteSourceChip';
 
 /** Keeps the stops below the chip and the expand icon, and their titles above the credits. */
-const MAP_PADDING = { top: SPACING.lg, right: 0, bottom: SPACING.sm, left: 0 };
+const MAP_PADDING = { top: SPACING.lg, right: 0, bottom: SPACING.md, left: 0 };
 
 interface RouteMapProps {
   move: RoutedStops;
