@@ -12,6 +12,7 @@ import {
   createDrivenMove,
   type DrivenMoveOptions,
 } from '@tiedown/dev/testing/backend/createDrivenMove';
+import { swipeToDepart } from '@tiedown/dev/testing/browser/swipeToDepart';
 import type { Move } from '@tiedown/domain';
 import type { Page } from 'playwright-core';
 
@@ -54,19 +55,6 @@ function showBarcodeTwice(payload: string): Steps {
     await Promise.all([showBarcode(payload), showBarcode(payload)]);
     await page.getByText('Scan again').waitFor();
   };
-}
-
-async function swipeToDepart(page: Page) {
-  const rail = await page
-    .getByRole('button', { name: 'Depart', exact: true, disabled: false })
-    .boundingBox();
-  if (!rail) throw new Error('The Depart control has no bounding box');
-
-  await page.getByTestId('SwipeThumb').hover();
-  await page.mouse.down();
-  await page.mouse.move(rail.x + rail.width, rail.y + rail.height / 2, { steps: 4 });
-  await page.mouse.up();
-  await page.getByRole('button', { name: 'Close' }).waitFor();
 }
 
 const CHECKED_IN = { nextEntity: 'scan' } as const;

@@ -75,6 +75,16 @@ describe.each(SERVER_IMPLEMENTATIONS)('POST /sync/push on $name', ({ startServer
     expect(vehicles.map((vehicle) => vehicle.id)).toEqual([ODYSSEY.id, ACCORD.id]);
   });
 
+  test('refuses a dispatcher’s edit of a captured report', async () => {
+    const report = buildReportItem({ moveId, marks: [{ zone: 'hood', type: 'dent' }] });
+    await driver.applyItems([report]);
+
+    const edit = buildItem('condition_report', 'update', { ...report.payload, marks: [] });
+
+    expect(listOutcomes(await dispatcher.pushItems([edit]))).toEqual(['forbidden']);
+    expect((await dispatcher.pullMove(moveId)).conditionReports[0].marks).toHaveLength(1);
+  });
+
   test('deletes an expense with its receipt', async () => {
     const expense = buildExpenseItem({ moveId, receiptPhotoId: randomUUID() });
     await driver.applyItems([expense]);

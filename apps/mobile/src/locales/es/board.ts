@@ -32,7 +32,7 @@ export const board: typeof english = {
   },
   filtered: { attention: 'Requiere atención', showAll: 'Mostrar todo' },
   columns: { move: 'Traslado', customer: 'Cliente', driver: 'Conductor', status: 'Estado' },
-  moreItems: '{{itemCount}} más',
+  moreItems: '+{{itemCount}}',
   summary: {
     conflict_one: '{{count}} conflicto',
     conflict_other: '{{count}} conflictos',

@@ -2,6 +2,7 @@ import { listActiveVehicles } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ChipRow } from '@/components/Chip';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
@@ -40,7 +41,11 @@ export function StackedCells({ row }: { row: BoardRow }) {
         <Text variant="detail" style={styles.lead}>
           {joinDetails([row.driverName ?? t('noDriver'), describeProgress(row)])}
         </Text>
-        <AttentionChips row={row} />
+        {row.attentionItems.length > 0 && (
+          <ChipRow>
+            <AttentionChips row={row} />
+          </ChipRow>
+        )}
       </View>
     </>
   );

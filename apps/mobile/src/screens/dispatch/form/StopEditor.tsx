@@ -1,4 +1,5 @@
 import type { StopPlan, StopStatus } from '@tiedown/domain';
+import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,7 @@ import { Text } from '@/components/Text';
 import { formatStopTitle, formatWindow, joinDetails } from '@/formatting';
 
 import { OptionalFields } from './OptionalFields';
-import { hasAddress } from './planRows';
+import { applyPickedAddress, hasAddress } from './planRows';
 import { RemoveButton } from './RemoveButton';
 import { RowHeading } from './RowHeading';
 import { StopDetailFields } from './StopDetailFields';
@@ -25,7 +26,7 @@ interface StopEditorProps {
   isRemovable: boolean;
   canMoveTo: (index: number) => boolean;
   onMoveTo: (index: number) => void;
-  onPickAddress: (picked: PickedAddress) => void;
+  onChange: (stop: StopPlan) => void;
   onRemove: () => void;
 }
 
@@ -62,8 +63,14 @@ function StopActions({ stop, index, isRemovable, canMoveTo, onMoveTo, onRemove }
 
 export function StopEditor(props: StopEditorProps) {
   const { t } = useTranslation(['moveForm', 'common']);
-  const { stop, index, status, errors = {}, isUnused, onPickAddress } = props;
+  const { stop, index, status, errors = {}, isUnused, onChange } = props;
+  const [pickedAddress, setPickedAddress] = useState<PickedAddress | null>(null);
   const title = t('stops.title', { position: index + 1, name: t(`common:stopKind.${stop.kind}`) });
+
+  function pickAddress(picked: PickedAddress) {
+    onChange(applyPickedAddress(stop, picked, pickedAddress));
+    if (picked.address !== stop.address) setPickedAddress(picked);
+  }
 
   if (status === 'departed') {
     return (
@@ -87,7 +94,7 @@ export function StopEditor(props: StopEditorProps) {
       <AddressPicker
         label={t(`stops.address.${stop.kind}`)}
         value={hasAddress(stop) ? stop : null}
-        onChange={onPickAddress}
+        onChange={pickAddress}
         error={errors.address?.message}
       />
       {isUnused && <Banner isInline tone="warning" message={t('stops.unused')} />}

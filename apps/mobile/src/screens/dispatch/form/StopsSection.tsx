@@ -55,7 +55,7 @@ export function StopsSection({ move }: { move: Move | undefined }) {
           isRemovable={stops.some(({ id, kind }) => kind === stop.kind && id !== stop.id)}
           canMoveTo={canMoveTo}
           onMoveTo={(toIndex) => setStops(moveStop(stops, index, toIndex))}
-          onPickAddress={(picked) => replaceStop({ ...stop, ...picked })}
+          onChange={replaceStop}
           onRemove={() => setStops(renumberStops(stops.filter(({ id }) => id !== stop.id)))}
         />
       ))}

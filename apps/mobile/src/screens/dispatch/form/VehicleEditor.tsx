@@ -8,13 +8,13 @@ import {
 } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { FormNumberField, FormTextField, FormToggle } from '@/components/Form';
 import { IconButton } from '@/components/IconButton';
 import { SelectField } from '@/components/SelectField';
 import { VEHICLE_ICONS } from '@/components/VehicleCard';
 
+import { FieldPair } from './FieldPair';
 import { IdentifierField } from './IdentifierField';
 import { useMoveFormContext } from './moveFormValues';
 import { RemoveButton } from './RemoveButton';
@@ -69,7 +69,7 @@ export function VehicleEditor({
         />
       </RowHeading>
       <IdentifierField vehicle={vehicle} index={index} />
-      <ButtonRow>
+      <FieldPair>
         <SelectField
           label={t('fields.class')}
           options={VEHICLE_CLASSES.map((value) => ({
@@ -86,15 +86,15 @@ export function VehicleEditor({
           value={vehicle.idKind}
           onChange={(idKind) => onChange({ idKind })}
         />
-      </ButtonRow>
-      <ButtonRow>
+      </FieldPair>
+      <FieldPair>
         <FormNumberField {...bindField('year')} keyboardType="number-pad" maxLength={4} />
         <FormTextField {...bindField('make')} autoCapitalize="words" />
-      </ButtonRow>
-      <ButtonRow>
+      </FieldPair>
+      <FieldPair>
         <FormTextField {...bindField('model')} autoCapitalize="words" autoCorrect={false} />
         <FormTextField {...bindField('colour')} />
-      </ButtonRow>
+      </FieldPair>
       <FormTextField
         {...bindField('stockNumber')}
         autoCapitalize="characters"

@@ -6,6 +6,10 @@ import {
   type VehiclePlan,
 } from '@tiedown/domain';
 
+import type { PickedAddress } from '@/components/AddressPicker';
+
+const PLACE_FIELDS = ['name', 'contactName', 'contactPhone', 'contactEmail'] as const;
+
 type Itinerary = Pick<MoveEdit, 'stops' | 'vehicles'>;
 
 /** Its coordinates are never saved: the address is required, and is set together with them. */
@@ -31,6 +35,21 @@ export function buildBlankStop(id: string, kind: StopKind): StopPlan {
 
 export function hasAddress(stop: StopPlan): boolean {
   return stop.address !== '';
+}
+
+/** Clears the name and contact that came with `previous`, and keeps those that were typed. */
+export function applyPickedAddress(
+  stop: StopPlan,
+  picked: PickedAddress,
+  previous: PickedAddress | null,
+): StopPlan {
+  const clearedStop = { ...stop };
+  for (const field of PLACE_FIELDS) {
+    if (stop[field] === previous?.[field] && picked.address !== stop.address)
+      clearedStop[field] = null;
+  }
+
+  return { ...clearedStop, ...picked };
 }
 
 /** Takes the previous vehicle's class, and its stops as far as they are among `stops`. */

@@ -1,5 +1,6 @@
 import { type MoveEdit, moveEditSchema, rebaseMoveEdit, toMoveEdit } from '@tiedown/domain';
-import { useState } from 'react';
+import isEqual from 'lodash/isEqual';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toast';
@@ -37,22 +38,27 @@ export function useMoveForm(source: MoveFormSource) {
     },
   });
 
-  /** Merges what happened to the move since the form's base into its values, and describes that. */
-  function mergeChanges(): ChangeLine[] {
+  /** Merges what happened to the move since the form's base. Returns true if it showed a change. */
+  function mergeChanges(): boolean {
     const { base, ...edit } = form.getValues();
-    if (!move || !base) return [];
+    if (!move || !base) return false;
 
     const merged = rebaseMoveEdit(move, base, edit);
     const lines = describeChanges({ move, base, edit, merged, getMemberName });
-    if (lines.length > 0) form.reset({ ...merged, base: toMoveEdit(move) });
-    else form.setValue('revision', move.revision);
+    if (lines.length > 0 || !isEqual(base, toMoveEdit(move))) {
+      form.reset({ ...merged, base: toMoveEdit(move) });
+      setChangeLines(lines);
+    }
 
-    return lines;
+    return lines.length > 0;
   }
 
+  // A restored draft or a refused edit may be out of date from the start.
+  const mergeInitialChanges = useEffectEvent(mergeChanges);
+  useEffect(() => void mergeInitialChanges(), []);
+
   async function saveMove() {
-    const lines = mergeChanges();
-    if (lines.length > 0) return setChangeLines(lines);
+    if (mergeChanges()) return;
 
     if (!(await form.trigger())) showToast(t('invalid'), 'error');
     await saveForm();

@@ -18,7 +18,7 @@ import { SPACING } from '@/constants/theme';
 import { InspectionColumn } from './InspectionColumn';
 import { ReportAccordion } from './ReportAccordion';
 
-/** A vehicle's pick-up and drop-off side by side, then its damage and its other records. */
+/** A vehicle's damage, its pick-up and drop-off side by side, and its other records. */
 export function VehicleComparison({ move, vehicle }: { move: Move; vehicle: Vehicle }) {
   const { t } = useTranslation('review');
   const pickupMarks = findConditionReport(move, vehicle.id, vehicle.pickupStopId)?.marks ?? [];
@@ -36,6 +36,13 @@ export function VehicleComparison({ move, vehicle }: { move: Move; vehicle: Vehi
 
   return (
     <>
+      {latestMarks.length > 0 && <DamageList marks={latestMarks} newMarks={newMarks} />}
+      {pickupOnlyMarks.length > 0 && (
+        <>
+          <Text variant="label">{t('vehicles.pickupOnly')}</Text>
+          <DamageList marks={pickupOnlyMarks} newMarks={[]} />
+        </>
+      )}
       <View style={styles.columns}>
         {STOP_KINDS.map((phase) => (
           <InspectionColumn
@@ -47,13 +54,6 @@ export function VehicleComparison({ move, vehicle }: { move: Move; vehicle: Vehi
           />
         ))}
       </View>
-      {latestMarks.length > 0 && <DamageList marks={latestMarks} newMarks={newMarks} />}
-      {pickupOnlyMarks.length > 0 && (
-        <>
-          <Text variant="label">{t('vehicles.pickupOnly')}</Text>
-          <DamageList marks={pickupOnlyMarks} newMarks={[]} />
-        </>
-      )}
       {otherReports.map((report) => (
         <ReportAccordion key={report.id} move={move} report={report} />
       ))}

@@ -1,0 +1,64 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { ACCORD } from '@tiedown/dev/builders';
+import { createCarrier, fillField, pressButton, renderApp } from '@tiedown/dev/testing/app';
+import { startMoveForm } from '@tiedown/dev/testing/app/moveForm';
+
+test('1. Empty start', async () => {
+  const { dispatcher } = await createCarrier();
+
+  await renderApp(dispatcher);
+
+  expect(await screen.findByText('Create your first move')).toBeOnTheScreen();
+});
+
+test('2. Move creation', async () => {
+  const { dispatcher, driver } = await createCarrier();
+  const { shownNotifications } = (await renderApp(driver)).services.notifications;
+  // `screen` follows the latest render, and the driver's app keeps running beside it.
+  const driverScreen = within(screen.root);
+  await renderApp(dispatcher);
+  await startMoveForm();
+  await fillField('VIN', ACCORD.identifier);
+  await pressButton('Save move');
+
+  await pressButton(/Dallas → Atlanta/);
+  await pressButton('Assign driver');
+  await pressButton(/Luis Ortega/);
+
+  expect(await screen.findByText('Assigned')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(shownNotifications).toMatchObject([{ data: { kind: 'move_assigned' } }]),
+  );
+  expect(await driverScreen.findAllByText('Dallas, TX → Atlanta, GA')).toHaveLength(1);
+});
+
+test('3. VIN format', async () => {
+  const { dispatcher } = await createCarrier();
+  const phone = await renderApp(dispatcher);
+  await startMoveForm();
+
+  await fillField('VIN', '1HGCM82633A00435O');
+  expect(await screen.findByText('A VIN never contains I, O or Q.')).toBeOnTheScreen();
+
+  await pressButton('Save move');
+  await phone.syncNow();
+  expect((await dispatcher.pullChanges()).moves).toEqual([]);
+});
+
+test('11. Aircraft route', async () => {
+  const { dispatcher } = await createCarrier();
+  const phone = await renderApp(dispatcher);
+  await startMoveForm();
+  await pressButton(/^Class/);
+  await pressButton('Aircraft');
+  await fillField('Tail number', 'N172SP');
+
+  await pressButton('Save move');
+  await phone.syncNow();
+  await pressButton(/Dallas → Atlanta/);
+
+  expect(await screen.findByText('Straight line')).toBeOnTheScreen();
+  expect((await dispatcher.pullChanges()).moves).toMatchObject([{ routeSource: 'great_circle' }]);
+  expect(phone.services.requests).toContain('POST /sync/push');
+  expect(phone.services.requests).not.toContain('POST /geo/route');
+});

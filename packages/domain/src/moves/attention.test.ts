@@ -1,0 +1,106 @@
+import {
+  ACCORD,
+  applyEdit,
+  applyItems,
+  applyVisit,
+  buildCancelItem,
+  buildCheckInItem,
+  buildExceptionItem,
+  buildExpenseItem,
+  buildId,
+  buildItem,
+  buildMove,
+  DISPATCHER,
+  DROPOFF_STOP_ID,
+  MOVE_ID,
+  NOW,
+  OTHER_DRIVER,
+  PICKUP_STOP_ID,
+} from '@tiedown/dev/builders';
+import { expect, test } from 'vitest';
+
+import { listAttentionItems } from './attention';
+
+const checkedInMove = applyItems(buildMove(), [buildCheckInItem()]);
+const missingItem = buildExceptionItem({
+  reasonCode: 'vehicle_unavailable',
+  vehicleId: ACCORD.id,
+  stopId: PICKUP_STOP_ID,
+});
+const missingVehicleMove = applyItems(checkedInMove, [missingItem]);
+
+function listTypes(move, context = {}) {
+  const items = listAttentionItems(move, { moves: [move], isPastWindow: false, ...context });
+  return items.map(({ type }) => type);
+}
+
+test('a move that goes to plan needs no attention', () => {
+  expect(listTypes(checkedInMove)).toEqual([]);
+});
+
+test('counts each kind, the most urgent first', () => {
+  const move = applyItems(checkedInMove, [
+    buildExpenseItem(),
+    buildExpenseItem(),
+    buildExceptionItem(),
+  ]);
+
+  expect(listAttentionItems(move, { moves: [move], isPastWindow: true })).toEqual([
+    { type: 'open_exception', count: 1 },
+    { type: 'past_window', count: 1 },
+    { type: 'expense_to_review', count: 2 },
+  ]);
+});
+
+test('marks an assignment until the phone acknowledges it', () => {
+  expect(listTypes(buildMove())).toEqual(['assignment_unacknowledged']);
+  expect(listTypes({ ...buildMove(), assignmentAcknowledgedAt: NOW })).toEqual([]);
+});
+
+test('marks an off-site check-in', () => {
+  const move = applyItems(buildMove(), [buildCheckInItem({ lat: 33, lon: -96.8 })]);
+
+  expect(listTypes(move)).toEqual(['off_site']);
+});
+
+test('marks the records of a driver who was replaced', () => {
+  const reassignedMove = applyEdit(buildMove(), { driverId: OTHER_DRIVER.id });
+
+  expect(listTypes(applyItems(reassignedMove, [buildCheckInItem()]))).toContain('conflict');
+});
+
+test('asks for a new drop-off after a refused delivery', () => {
+  const refusalItem = buildExceptionItem({
+    reasonCode: 'delivery_refused',
+    vehicleId: ACCORD.id,
+    stopId: DROPOFF_STOP_ID,
+  });
+  const move = applyItems(applyVisit(buildMove(), PICKUP_STOP_ID), [refusalItem]);
+
+  expect(listTypes(move)).toContain('dropoff_needed');
+});
+
+test('asks for a follow-up until another move has the missing vehicle', () => {
+  const moves = [buildMove({ id: buildId(101) })];
+
+  expect(listTypes(missingVehicleMove)).toContain('follow_up_needed');
+  expect(listTypes(missingVehicleMove, { moves })).not.toContain('follow_up_needed');
+});
+
+test('a cancelled move is no follow-up', () => {
+  const followUp = buildMove({ id: buildId(101) });
+  const moves = [applyItems(followUp, [buildCancelItem(followUp.id)], DISPATCHER)];
+
+  expect(listTypes(missingVehicleMove, { moves })).toContain('follow_up_needed');
+});
+
+test('resolving the report of a missing vehicle declines its follow-up', () => {
+  const resolution = { id: missingItem.payload.id, moveId: MOVE_ID, status: 'resolved' };
+  const move = applyItems(
+    missingVehicleMove,
+    [buildItem('exception', 'update', resolution)],
+    DISPATCHER,
+  );
+
+  expect(listTypes(move)).toEqual([]);
+});
