@@ -134,7 +134,12 @@ export default [
         navigate('Condition', { moveId: move.id, stopId: PICKUP_STOP_ID, vehicleId: VEHICLE_ID }),
     }),
   ),
-  defineDropoffScene('condition-dropoff', 'Condition'),
+  defineDropoffScene('condition-dropoff', 'Condition', async ({ page }) => {
+    await pressButton(page, /^Zones/);
+    await pressButton(page, 'Windshield');
+    await pressButton(page, 'Crack');
+    await page.getByText('Type of damage').waitFor({ state: 'hidden' });
+  }),
   defineDropoffScene('condition-new-mark', 'Condition', async ({ page }) => {
     await page.getByRole('img', { name: /^Vehicle diagram/ }).click();
     await chooseOption(page, 'Minor');

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { useZodForm } from '@/components/Form';
+import { showToast } from '@/components/Toast';
 import { useDraft } from '@/hooks/useDraft';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 
@@ -35,6 +37,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   initialValues,
   saveRecord,
 }: DraftFormOptions<Values, Output>) {
+  const { t } = useTranslation('capture');
   const navigation = useNavigation();
   const handleSaveError = useSaveErrorHandler();
   const { draft, saveDraft, deleteDraft } = useDraft(draftKey, draftSchema);
@@ -86,5 +89,8 @@ export function useDraftForm<Values extends FieldValues, Output>({
 
   const draftStatus: DraftStatus = { isRestored, isAtRisk, discardDraft };
 
-  return { form, draftStatus, saveForm: form.handleSubmit(saveValues) };
+  // The field with the error may be scrolled out of view.
+  const saveForm = form.handleSubmit(saveValues, () => showToast(t('invalidForm'), 'error'));
+
+  return { form, draftStatus, saveForm };
 }

@@ -1,5 +1,6 @@
 export const capture = {
   description: 'Description',
+  invalidForm: 'Not saved yet. Check the marked fields.',
   optional: 'Optional',
   draft: {
     restored: 'Draft restored. Not saved yet.',
@@ -24,6 +25,7 @@ export const capture = {
     fuelLevel: 'Fuel: {{level}}',
     notes: 'Notes',
     locked: 'Locked by the signature or departure. Report anything new as an exception.',
+    unsaved: '{{vehicle}} has changes that aren’t saved. Save or discard them first.',
     noReport: 'No report at this stop',
   },
   damage: {
@@ -78,8 +80,7 @@ export const capture = {
     },
     undetermined: 'Take photos as proof',
     denied: 'The camera is off for Tiedown',
-    permissionMessage:
-      'Photos need access to the camera. Everything else on this form saves without it.',
+    permissionMessage: 'Photos need camera access. The rest of this form saves without it.',
     skip: 'Go on without photos',
     unavailable: 'The camera didn’t start. Close other apps that use it, or go on without photos.',
     failed: 'That photo didn’t come out. Take it again.',

@@ -2,6 +2,7 @@ import type { capture as english } from '../en/capture';
 
 export const capture: typeof english = {
   description: 'Descripción',
+  invalidForm: 'Aún sin guardar. Revisa los campos marcados.',
   optional: 'Opcional',
   draft: {
     restored: 'Borrador recuperado. Aún sin guardar.',
@@ -27,6 +28,7 @@ export const capture: typeof english = {
     fuelLevel: 'Combustible: {{level}}',
     notes: 'Notas',
     locked: 'Bloqueado por la firma o la salida. Reporta cualquier novedad como incidencia.',
+    unsaved: '{{vehicle}} tiene cambios sin guardar. Guárdalos o descártalos primero.',
     noReport: 'Sin informe en esta parada',
   },
   damage: {

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import {
   ACCORD,
   buildCapturedPhoto,
@@ -222,6 +222,50 @@ describe('Condition', () => {
     await pressButton('Report exception');
 
     expect(await screen.findByRole('radio', { name: 'Damage' })).toBeChecked();
+  });
+});
+
+describe('Drafts', () => {
+  const withReport = { buildItems: (key) => [buildReportItem(key)] };
+  const UNSAVED_WARNING = /has changes that aren’t saved/;
+
+  test('keeps no draft of a form that was only opened', async () => {
+    const { phone, openScreen } = await startAtStop(PICKUP_STOP_ID, withReport);
+    await openScreen('Condition');
+    await fireEventAsync(screen.getByLabelText('Notes'), 'blur');
+
+    await phone.restartApp();
+    await openScreen('Condition');
+
+    expect(screen.queryByText(/Draft restored/)).not.toBeOnTheScreen();
+  });
+
+  test('warns the signer of an unsaved mark until its draft is discarded', async () => {
+    const { phone, openScreen } = await startAtStop(PICKUP_STOP_ID, withReport);
+    await openScreen('Condition');
+    await addMark(ROOF, 'Dent');
+    await phone.goBack();
+    await openScreen('Signature');
+
+    await pressButton(UNSAVED_WARNING);
+    await pressButton(/Draft restored/);
+    await pressButton('Discard draft');
+    expect(screen.queryByText('Dent · Roof')).not.toBeOnTheScreen();
+    await phone.goBack();
+
+    await waitFor(() => expect(screen.queryByText(UNSAVED_WARNING)).not.toBeOnTheScreen());
+  });
+
+  test('says so when the draft cannot be stored', async () => {
+    const { phone, openScreen } = await startAtStop(PICKUP_STOP_ID);
+    const { drafts } = phone.getSession().store.getState().runtime;
+    jest.spyOn(drafts, 'saveDraft').mockRejectedValue(new Error('database or disk is full'));
+    await openScreen('Condition');
+
+    await addMark(ROOF, 'Dent');
+
+    expect(await screen.findByText(/can’t store your latest changes/)).toBeOnTheScreen();
+    expect(screen.getByText('Dent · Roof')).toBeOnTheScreen();
   });
 });
 
