@@ -1,20 +1,16 @@
 import { Children, isValidElement, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-const MIN_BUTTON_WIDTH = 130;
-
-/** Sets buttons side by side at equal widths, and stacks them when their text is too large. */
+/** Sets buttons side by side, and stacks them when their labels do not fit on one line. */
 export function ButtonRow({ children }: PropsWithChildren) {
-  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
-
   return (
     <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((button) => (
-          <View key={button.key} style={[styles.cell, { flexBasis }]}>
+          <View key={button.key} style={styles.cell}>
             {button}
           </View>
         ))}
@@ -24,5 +20,5 @@ export function ButtonRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });

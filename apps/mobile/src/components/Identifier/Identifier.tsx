@@ -1,6 +1,9 @@
 import { Text, type TextProps } from '@/components/Text';
 import { getIdentifierSuffix } from '@/formatting';
 
+/** At a larger scale a VIN would wrap in the middle of its last six characters. */
+const MAX_IDENTIFIER_FONT_SCALE = 1.5;
+
 interface IdentifierProps {
   /** A VIN, hull number or tail number. */
   value: string;
@@ -13,9 +16,19 @@ export function Identifier({ value, variant = 'detail' }: IdentifierProps) {
   const suffix = getIdentifierSuffix(value);
 
   return (
-    <Text variant={variant} color="textSecondary" isTabular>
+    <Text
+      variant={variant}
+      color="textSecondary"
+      isTabular
+      maxFontSizeMultiplier={MAX_IDENTIFIER_FONT_SCALE}
+    >
       {value.slice(0, -suffix.length)}
-      <Text variant={variant} weight="bold" isTabular>
+      <Text
+        variant={variant}
+        weight="bold"
+        isTabular
+        maxFontSizeMultiplier={MAX_IDENTIFIER_FONT_SCALE}
+      >
         {suffix}
       </Text>
     </Text>

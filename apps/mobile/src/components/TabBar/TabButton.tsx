@@ -11,6 +11,7 @@ import {
   RADIUS,
   SIZE,
   SPACING,
+  useIsNarrow,
   useStyles,
 } from '@/constants/theme';
 
@@ -24,6 +25,7 @@ interface TabButtonProps {
 
 export function TabButton({ label, icon, badgeCount, isSelected, onPress }: TabButtonProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const styles = useStyles(createStyles);
 
   return (
@@ -42,7 +44,7 @@ export function TabButton({ label, icon, badgeCount, isSelected, onPress }: TabB
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
-        style={styles.label}
+        style={isNarrow && styles.narrowLabel}
       >
         {label}
       </Text>
@@ -64,6 +66,6 @@ const createStyles = (palette: Palette) =>
       borderRadius: RADIUS.card,
     },
     selectedTab: { borderColor: palette.primary, backgroundColor: palette.primaryContainer },
-    label: { letterSpacing: -0.2 },
+    narrowLabel: { fontSize: 11, letterSpacing: -0.2 },
     badge: { position: 'absolute', top: 2, left: '50%', marginLeft: SPACING.xs },
   });

@@ -10,7 +10,7 @@ import { IconTile } from '@/components/IconTile';
 import { Identifier } from '@/components/Identifier';
 import { Text } from '@/components/Text';
 import { type PressHandler, Touchable } from '@/components/Touchable';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsNarrow } from '@/constants/theme';
 import { formatVehicleTitle, joinDetails } from '@/formatting';
 
 export const VEHICLE_ICONS: Record<VehicleClass, IconName> = {
@@ -32,12 +32,13 @@ interface VehicleCardProps {
 
 export function VehicleCard({ vehicle, onPress, trailing, children }: VehicleCardProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { colour, stockNumber, isInoperable } = vehicle;
   const details = joinDetails([colour, stockNumber && t('format.stockNumber', { stockNumber })]);
 
   const summary = (
     <>
-      <IconTile icon={VEHICLE_ICONS[vehicle.class]} />
+      {!isNarrow && <IconTile icon={VEHICLE_ICONS[vehicle.class]} />}
       <View style={styles.content}>
         <View>
           <Text variant="bodyStrong">{formatVehicleTitle(vehicle)}</Text>
@@ -81,8 +82,9 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.md,
     padding: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  content: { flex: 1, gap: 6, marginLeft: SPACING.md },
+  content: { flex: 1, gap: 6 },
 });

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { PressHandler } from '@/components/Touchable';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+
+const MIN_CARD_WIDTH = 128;
 
 export interface MenuItem {
   icon: IconName;
@@ -12,12 +14,19 @@ export interface MenuItem {
   onPress: PressHandler;
 }
 
-/** Two columns of cards. An odd last card takes the whole row. */
+/** Two columns of cards, or one where large text needs the width. An odd last card takes the whole row. */
 export function MenuGrid({ items }: { items: MenuItem[] }) {
+  const minWidth = MIN_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+
   return (
     <View style={styles.grid}>
       {items.map(({ icon, label, onPress }) => (
-        <Card key={label} accessibilityLabel={label} onPress={onPress} style={styles.card}>
+        <Card
+          key={label}
+          accessibilityLabel={label}
+          onPress={onPress}
+          style={[styles.card, { minWidth }]}
+        >
           <Icon name={icon} size={26} color="primary" />
           <Text variant="bodyStrong" align="center">
             {label}

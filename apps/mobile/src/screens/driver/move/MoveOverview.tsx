@@ -1,7 +1,7 @@
 import { findNextStop, isMoveOpen, type Move } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExpenseList } from '@/components/ExpenseList';
 import { Header } from '@/components/Header';
@@ -21,7 +21,7 @@ import { MoveStats } from './MoveStats';
 import { StopsTab } from './StopsTab';
 import { VehiclesTab } from './VehiclesTab';
 
-const MAP_HEIGHT = 216;
+const MAP_HEIGHT_FRACTION = 0.26;
 const TABS = ['stops', 'vehicles', 'expenses'] as const;
 
 /** The content of both Move detail and the Active move tab. */
@@ -30,6 +30,7 @@ export function MoveOverview({ move }: { move: Move }) {
   const { syncNow } = useSyncStatus();
   const [tab, setTab] = useState<(typeof TABS)[number]>('stops');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
   const nextStop = isMoveOpen(move) ? findNextStop(move) : undefined;
 
   const header = (
@@ -54,7 +55,7 @@ export function MoveOverview({ move }: { move: Move }) {
       isPadded={false}
       onRefresh={syncNow}
     >
-      <RouteMap move={move} height={MAP_HEIGHT} />
+      <RouteMap move={move} height={mapHeight} />
       <MoveStats move={move} />
       <UnderlinedTabs
         options={TABS.map((value) => ({ value, label: t(`move.${value}`) }))}

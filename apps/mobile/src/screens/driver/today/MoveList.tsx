@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
@@ -29,37 +29,46 @@ function MoveListRow({ row }: { row: Row }) {
   return row.status === 'in_progress' ? <InProgressMoveCard move={row} /> : <MoveCard move={row} />;
 }
 
-export function MoveList() {
+/** Before the first pull an empty list means nothing, so the state of that pull is shown. */
+function EmptyMoveList({ onRefresh }: { onRefresh: () => void }) {
   const { t } = useTranslation('driver');
-  const { hasPulled, isOnline, isSyncing, syncNow } = useSyncStatus();
+  const { hasPulled, isOnline, isSyncing } = useSyncStatus();
+
+  if (!hasPulled && isSyncing) return <SkeletonList />;
+  if (!hasPulled)
+    return <ErrorState variant={isOnline ? 'unavailable' : 'offline'} onRetry={onRefresh} />;
+
+  return (
+    <EmptyState
+      illustration="truck"
+      title={t('today.empty.title')}
+      message={t('today.empty.message')}
+      action={{ label: t('today.empty.action'), icon: 'refresh', onPress: onRefresh }}
+    />
+  );
+}
+
+export function MoveList() {
+  const { syncNow } = useSyncStatus();
   const refreshProps = usePullToRefresh(syncNow);
   const groups = useMoveGroups();
   const rows = GROUP_NAMES.flatMap((name): Row[] =>
     groups[name].length > 0 ? [name, ...groups[name]] : [],
   );
 
-  if (!hasPulled && rows.length === 0) {
-    return isSyncing ? (
-      <SkeletonList />
-    ) : (
-      <ErrorState variant={isOnline ? 'error' : 'offline'} onRetry={syncNow} />
+  if (rows.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}
+        contentContainerStyle={styles.empty}
+      >
+        <View style={[styles.content, styles.notices]}>
+          <MoveNotices />
+        </View>
+        <EmptyMoveList onRefresh={refreshProps.onRefresh} />
+      </ScrollView>
     );
   }
-
-  const emptyState = (
-    <View style={styles.empty}>
-      <EmptyState
-        illustration="truck"
-        title={t('today.empty.title')}
-        message={t('today.empty.message')}
-        action={{
-          label: t('today.empty.action'),
-          icon: 'refresh',
-          onPress: refreshProps.onRefresh,
-        }}
-      />
-    </View>
-  );
 
   return (
     <FlashList
@@ -74,7 +83,6 @@ export function MoveList() {
       )}
       ListHeaderComponent={<MoveNotices />}
       ListHeaderComponentStyle={styles.notices}
-      ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
@@ -85,5 +93,5 @@ const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.sm },
   notices: { gap: SPACING.sm },
   row: { paddingTop: SPACING.sm },
-  empty: { paddingTop: 2 * SPACING.xxl },
+  empty: { flexGrow: 1 },
 });
