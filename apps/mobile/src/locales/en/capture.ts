@@ -1,6 +1,6 @@
 export const capture = {
   description: 'Description',
-  invalidForm: 'Not saved yet. Check the marked fields.',
+  invalidForm: 'Check the marked fields.',
   optional: 'Optional',
   draft: {
     restored: 'Draft restored. Not saved yet.',

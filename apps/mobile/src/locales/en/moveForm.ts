@@ -3,7 +3,6 @@ export const moveForm = {
   editTitle: 'Edit move',
   save: 'Save move',
   saved: 'Move saved',
-  invalid: 'Check the marked fields.',
   sections: {
     route: 'Route',
     customer: 'Customer',

@@ -2,7 +2,7 @@ import type { capture as english } from '../en/capture';
 
 export const capture: typeof english = {
   description: 'Descripción',
-  invalidForm: 'Aún sin guardar. Revisa los campos marcados.',
+  invalidForm: 'Revisa los campos marcados.',
   optional: 'Opcional',
   draft: {
     restored: 'Borrador recuperado. Aún sin guardar.',

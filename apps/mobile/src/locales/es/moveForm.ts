@@ -5,7 +5,6 @@ export const moveForm: typeof english = {
   editTitle: 'Editar traslado',
   save: 'Guardar traslado',
   saved: 'Traslado guardado',
-  invalid: 'Revisa los campos marcados.',
   sections: {
     route: 'Ruta',
     customer: 'Cliente',

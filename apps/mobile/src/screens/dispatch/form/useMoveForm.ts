@@ -60,7 +60,6 @@ export function useMoveForm(source: MoveFormSource) {
   async function saveMove() {
     if (mergeChanges()) return;
 
-    if (!(await form.trigger())) showToast(t('invalid'), 'error');
     await saveForm();
   }
 
