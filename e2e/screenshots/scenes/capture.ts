@@ -170,6 +170,36 @@ export default [
   defineDropoffScene('condition-locked', 'Condition', ({ navigate }, { key }) =>
     navigate('Condition', { ...key, stopId: PICKUP_STOP_ID }),
   ),
+  defineDropoffScene(
+    'condition-uploading',
+    'Condition',
+    async ({ page, navigate, syncNow }, { key, driver }) => {
+      const photos = GUIDED_PHOTO_ANGLES.map((angle) => buildCapturedPhoto({ angle }));
+      const otherKey = { ...key, vehicleId: ODYSSEY.id };
+      await driver.applyItems([
+        buildReportItem({ ...otherKey, photos, photoIds: photos.map(({ id }) => id) }),
+      ]);
+      await syncNow();
+      await navigate('Condition', otherKey);
+      await page.getByText('Uploading').first().waitFor();
+
+      for (const { id } of photos.slice(0, 1)) {
+        await driver.uploadFile({ ...key, id, content: await renderJpeg(drawPhoto('front')) });
+      }
+      await page
+        .getByRole('button', { name: /: Front$/ })
+        .locator('img')
+        .waitFor();
+    },
+  ),
+  defineDropoffScene(
+    'photo-viewer-zoomed',
+    'Condition',
+    async ({ page, navigate }, { key, photoIds }) => {
+      await navigate('PhotoViewer', { moveId: key.moveId, photoIds, index: 1 });
+      await page.getByTestId('child-1').locator('img').dblclick({ force: true });
+    },
+  ),
   defineDropoffScene('photo-viewer', 'Condition', async ({ page, navigate }, { key, photoIds }) => {
     await navigate('PhotoViewer', { moveId: key.moveId, photoIds, index: 0 });
     await pressButton(page, 'Next photo');

@@ -25,7 +25,7 @@ interface ImageSize {
 }
 
 /** A path is stroked with round caps and joins, and not filled. A text starts at `x` on baseline `y`. */
-export type AnnotationGeometry =
+type AnnotationGeometry =
   | { type: 'path'; colour: string; data: string; strokeWidth: number }
   | { type: 'text'; colour: string; text: string; x: number; y: number; fontSize: number };
 

@@ -14,7 +14,7 @@ export const ANNOTATION_COLOURS = [
 /** A shorter drag, as a fraction of the image, is an accidental touch. */
 const MIN_DRAG_LENGTH = 0.02;
 
-export type DrawnShapeType = Exclude<AnnotationShape['type'], 'text'>;
+type DrawnShapeType = Exclude<AnnotationShape['type'], 'text'>;
 
 /** Builds the shape that a finger draws along `points`, or none if it has barely moved. */
 export function buildDrawnShape(

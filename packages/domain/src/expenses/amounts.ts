@@ -3,7 +3,7 @@ import { getCurrencyDecimalPlaces } from '../model/currency';
 import { getMaxAmountMinor } from '../model/expense';
 import { listNumberReadings } from '../numbers/numberReadings';
 
-export type AmountRefusal =
+type AmountRefusal =
   | 'amount_empty'
   | 'amount_malformed'
   | 'amount_other_currency'
@@ -12,7 +12,7 @@ export type AmountRefusal =
   | 'amount_not_positive'
   | 'amount_too_large';
 
-export type ParsedAmount =
+type ParsedAmount =
   { status: 'valid'; amountMinor: number } | { status: 'refused'; reason: AmountRefusal };
 
 /** A number with an optional minus sign, and an optional currency code or symbol on either side. */

@@ -1,6 +1,6 @@
 import type { Expense } from '../model/expense';
 
-export type CurrencyTotal = Pick<Expense, 'amountMinor' | 'currency'>;
+type CurrencyTotal = Pick<Expense, 'amountMinor' | 'currency'>;
 
 /** Sums per currency, in order of first appearance. Rejected expenses are left out. */
 export function calculateExpenseTotals(expenses: Expense[]): CurrencyTotal[] {

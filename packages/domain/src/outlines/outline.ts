@@ -15,7 +15,7 @@ export interface OutlinePath {
 
 export type Rectangle = [left: number, top: number, right: number, bottom: number];
 
-export interface Zone {
+interface Zone {
   id: ZoneId;
   /** Where the drawing shows the zone, the main view first. Empty for a zone that no view shows. */
   areas: Rectangle[];

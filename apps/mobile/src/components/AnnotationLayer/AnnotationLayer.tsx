@@ -43,8 +43,7 @@ export function AnnotationLayer({ annotation, isCropped }: AnnotationLayerProps)
           <SvgText
             key={index}
             testID={testID}
-            x={geometry.x}
-            y={geometry.y}
+            transform={`translate(${geometry.x} ${geometry.y})`}
             fill={geometry.colour}
             fontFamily={FONT_FAMILIES.bold}
             fontSize={geometry.fontSize}

@@ -40,8 +40,7 @@ export const OutlineDrawing = memo(function OutlineDrawing({
         CAPTIONS.map(({ side, y }) => (
           <SvgText
             key={side}
-            x={2}
-            y={y}
+            transform={`translate(2 ${y})`}
             fontFamily={FONT_FAMILIES.medium}
             fontSize={12}
             fill={palette.textSecondary}

@@ -44,6 +44,8 @@ function PhotoView({ ref, isTorchOn, onReady, onError, style }: PhotoViewProps) 
       ref={cameraRef}
       style={style}
       enableTorch={isTorchOn}
+      // The app is locked to portrait, but a whole side of a car needs the phone turned sideways.
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onError}
     />

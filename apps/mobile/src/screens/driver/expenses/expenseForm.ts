@@ -28,6 +28,7 @@ const moneySchema = expenseDraftSchema.shape.money.transform(({ amount, currency
     path: ['amount'],
     ...describeIssue(parsedAmount.reason, `${amount} is not a valid amount of ${currency}`),
   });
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod ends a failed transform with this value.
   return z.NEVER;
 });
 
