@@ -1,0 +1,122 @@
+import { allowPreviewOrigin } from '@tiedown/dev/start/allowPreviewOrigin';
+import { launchChromium, openPhone } from '@tiedown/dev/testing/browser';
+import { drawSignature } from '@tiedown/dev/testing/browser/capture';
+import { swipeToDepart } from '@tiedown/dev/testing/browser/swipeToDepart';
+import { createTestOrganisation, startTestServer } from '@tiedown/dev/testing/server';
+import { expect, onTestFinished, test } from 'vitest';
+
+const VINS = ['1HGCM82633A004352', '5FNRL38488B411196'];
+/** Most door labels carry a leading I. */
+const BARCODES = [VINS[0], `I${VINS[1]}`];
+
+async function startServer(environment) {
+  const server = await startTestServer({
+    environment,
+    configureApp: (app) => allowPreviewOrigin(app, process.env.PREVIEW_URL),
+  });
+  onTestFinished(server.close);
+
+  return server;
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+async function pickAddress(page, label, town) {
+  const searchField = page.getByLabel('Address, town or coordinates', { exact: true });
+
+  await pressButton(page, label);
+  await searchField.fill(town);
+  await pressButton(page, town);
+  await searchField.waitFor({ state: 'detached' });
+}
+
+async function createMove({ page }) {
+  await pressButton(page, 'Create move');
+  await page.getByLabel('Customer name').fill('Lakeside Auto Group');
+  await pickAddress(page, 'Pick-up address', 'Dallas, TX');
+  await pickAddress(page, 'Drop-off address', 'Atlanta, GA');
+  for (const vin of VINS) {
+    await pressButton(page, 'Add vehicle');
+    await page.getByRole('textbox', { name: 'VIN', exact: true }).fill(vin);
+  }
+  await pressButton(page, /^Driver/);
+  await pressButton(page, 'Luis Ortega');
+  await pressButton(page, 'Save move');
+  await page.getByText(/^TD-\d+/).waitFor();
+}
+
+/** Checks in, then scans each vehicle and saves its condition with one photo. */
+async function inspectVehicles({ page, showBarcode }) {
+  await pressButton(page, 'Check in');
+
+  for (const barcode of BARCODES) {
+    await pressButton(page, 'Scan next vehicle');
+    await page.getByText('Point at the door label').waitFor();
+    await showBarcode(barcode);
+    await pressButton(page, 'Add photo: Front');
+    await pressButton(page, 'Take photo');
+    await pressButton(page, 'Done');
+    await page.getByRole('button', { name: /Photo taken at/ }).waitFor();
+    await pressButton(page, 'Save condition');
+  }
+}
+
+async function expectProofOfDelivery({ page }) {
+  const countLoadedImages = (locator) =>
+    locator.evaluateAll(
+      (elements) => elements.filter((element) => element.querySelector('img')?.naturalWidth).length,
+    );
+  const photos = page.getByRole('button', { name: /Photo taken at/ });
+  const signature = page.getByRole('img', { name: 'Signature of Dana Whitfield' });
+
+  await pressButton(page, /Dallas → Atlanta.*Completed/);
+
+  await signature.scrollIntoViewIfNeeded();
+  await expect.poll(() => countLoadedImages(signature), { timeout: 30_000 }).toBe(1);
+  await expect.poll(() => countLoadedImages(photos), { timeout: 30_000 }).toBe(4);
+}
+
+test('a move goes from the form to signed delivery offline, and its proof survives a server restart', async () => {
+  const server = await startServer();
+  const browser = await launchChromium();
+  onTestFinished(() => browser.close());
+  const { dispatcher, driver } = await createTestOrganisation(server);
+  const dispatcherPhone = await openPhone(browser, dispatcher, { apiUrl: server.url });
+  await createMove(dispatcherPhone);
+
+  const driverPhone = await openPhone(browser, driver, { apiUrl: server.url });
+  const { page } = driverPhone;
+  await pressButton(page, 'Dallas, TX → Atlanta, GA');
+  await driverPhone.setNetworkState('offline');
+  // A restart resets the phone's fake network, so the server's address is blocked too.
+  await page.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
+  await pressButton(page, 'Start move');
+  await inspectVehicles(driverPhone);
+  await swipeToDepart(page);
+
+  await driverPhone.restartApp();
+  await driverPhone.setNetworkState('offline');
+  await pressButton(page, 'Continue to Atlanta');
+  await inspectVehicles(driverPhone);
+  await pressButton(page, 'Get customer signature');
+  await page.getByLabel('Signer name').fill('Dana Whitfield');
+  await drawSignature(page);
+  await pressButton(page, /^Save$/);
+  await swipeToDepart(page);
+  await page.getByText('Move completed').waitFor();
+  expect((await dispatcher.pullChanges()).moves).toMatchObject([{ status: 'assigned' }]);
+
+  await page.unrouteAll();
+  await driverPhone.setNetworkState('online');
+  await expectProofOfDelivery(dispatcherPhone);
+  expect([...dispatcherPhone.errors, ...driverPhone.errors]).toEqual([]);
+
+  await Promise.all([page.close(), dispatcherPhone.page.close()]);
+  await server.app.close();
+  const restartedServer = await startServer(server.environment);
+  await expectProofOfDelivery(
+    await openPhone(browser, dispatcher, { apiUrl: restartedServer.url }),
+  );
+});
