@@ -75,7 +75,7 @@ export async function sampleTypedAddresses(pbfPath: string, sampleSize: number) 
   const addresses = await readAddresses(pbfPath);
   const [sample = []] = fc.sample(
     fc.shuffledSubarray(addresses, { minLength: sampleSize, maxLength: sampleSize }),
-    { seed: 1, numRuns: 1, unbiased: true },
+    { seed: 1, numRuns: 1 },
   );
 
   return Object.entries(TYPING_STYLES).flatMap(([style, typeAddress], styleIndex, styles) =>

@@ -56,7 +56,7 @@ test('is within a median of 8% of the surveyed network on pairs over 600 km apar
   const distantPairs = cityPairs.filter((pair) => calculateDistanceM(...pair) > 600_000);
   const [sample] = fc.sample(
     fc.shuffledSubarray(distantPairs, { minLength: SAMPLE_SIZE, maxLength: SAMPLE_SIZE }),
-    { seed: 1, numRuns: 1, unbiased: true },
+    { seed: 1, numRuns: 1 },
   );
 
   const differences = [];

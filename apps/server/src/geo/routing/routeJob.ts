@@ -1,4 +1,4 @@
-import { getRouteKey, idSchema, listActiveStops, type Move, toMoveRoute } from '@tiedown/domain';
+import { getRouteKey, idSchema, listActiveStops, toMoveRoute } from '@tiedown/domain';
 import { z } from 'zod';
 
 import type { AppDependencies } from '../../dependencies';

@@ -95,7 +95,7 @@ function listSimilarTowns({ townsByKey }: Gazetteer, words: string[]): Town[] {
 
 /** Reads the last word as a region that is still being typed: "Dallas, Tex". */
 function matchPartialRegion(gazetteer: Gazetteer, segments: Segments): TownMatch | null {
-  const [{ words = [], remainder = [] } = {}] = listSuffixes(segments, 1);
+  const { words = [], remainder = [] } = listSuffixes(segments, 1)[0] ?? {};
 
   return matchSuffix(remainder, (suffix) =>
     listNamedTowns(gazetteer, suffix.isWholeSegment ? suffix.words : []).filter((town) =>
