@@ -11,10 +11,13 @@ export function useSaveErrorHandler(): (error: unknown) => void {
   const { reportError } = useServices();
 
   return (error) => {
-    if (error instanceof RejectionError) return showToast(t(`rejection.${error.code}`), 'error');
-    if (error instanceof StorageFullError) return showToast(t('storageFull'), 'error');
-
-    reportError(error);
-    showToast(t('saveFailed'), 'error');
+    if (error instanceof RejectionError) {
+      showToast(t(`rejection.${error.code}`), 'error');
+    } else if (error instanceof StorageFullError) {
+      showToast(t('storageFull'), 'error');
+    } else {
+      reportError(error);
+      showToast(t('saveFailed'), 'error');
+    }
   };
 }

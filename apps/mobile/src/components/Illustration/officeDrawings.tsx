@@ -14,8 +14,8 @@ function PlusBadge({ palette }: DrawingProps) {
 export function BoardDrawing({ palette }: DrawingProps) {
   return (
     <>
-      <Rect x={72} y={28} width={92} height={110} rx={10} />
-      <Rect x={100} y={20} width={36} height={16} rx={6} fill={palette.accent} />
+      <Rect transform="translate(72 28)" width={92} height={110} rx={10} />
+      <Rect transform="translate(100 20)" width={36} height={16} rx={6} fill={palette.accent} />
       <Path fill="none" d="M92 60v52" strokeWidth={1.5} />
       {[60, 86, 112].map((y) => (
         <G key={y}>
@@ -49,13 +49,11 @@ export function ReceiptsDrawing({ palette }: DrawingProps) {
   return (
     <>
       <Rect
-        x={62}
-        y={40}
         width={60}
         height={84}
         rx={6}
         fill={palette.accent}
-        transform="rotate(-12 92 82)"
+        transform="translate(62 40) rotate(-12 30 42)"
       />
       <Path d="M88 30q0-6 6-6h64q6 0 6 6v106l-12.7-8-12.6 8-12.7-8-12.7 8-12.6-8-12.7 8Z" />
       <Path fill="none" d="M112 42h28M102 62h26m14 0h8m-48 14h20m20 0h8m-48 30h16" />
@@ -83,7 +81,7 @@ export function PeopleDrawing({ palette }: DrawingProps) {
 export function SearchDrawing({ palette }: DrawingProps) {
   return (
     <>
-      <Rect x={58} y={30} width={96} height={100} rx={10} />
+      <Rect transform="translate(58 30)" width={96} height={100} rx={10} />
       <Path fill="none" d="M74 52h50M74 70h26M74 88h20m-20 18h26" />
       <Path fill="none" strokeWidth={9} d="m164 110 22 22" />
       <Circle cx={142} cy={88} r={31} fill={palette.accent} />

@@ -25,7 +25,7 @@ export function TruckDrawing({ palette }: DrawingProps) {
       <Car x={99} y={45} fill={palette.card} />
       <Car x={35} y={81} fill={palette.card} />
       <Car x={97} y={81} fill={palette.accent} />
-      <Rect x={24} y={108} width={142} height={9} rx={3} />
+      <Rect transform="translate(24 108)" width={142} height={9} rx={3} />
       <Path d="M165 120V76q0-6 6-6h19q4 0 6 4l8 19 9 3q4 2 4 6v18Z" />
       <Path fill={palette.accent} d="M174 78h15l6 15h-21Z" />
       <Path fill="none" d="M174 101h6m31 4h6" />
@@ -84,7 +84,7 @@ export function ConeDrawing({ palette }: DrawingProps) {
       <Path fill="none" d="M48 134h132m8 0h10" />
       <Path fill={palette.accent} d="m82 124 25-88q1-4 5-4h4q4 0 5 4l25 88Z" />
       <Path d="m100 60-5 18h38l-5-18Zm-9 33-4 15h54l-4-15Z" />
-      <Rect x={70} y={124} width={88} height={10} rx={3} />
+      <Rect transform="translate(70 124)" width={88} height={10} rx={3} />
       <Circle cx={170} cy={56} r={19} fill={palette.warningContainer} stroke={palette.warning} />
       <Path fill="none" stroke={palette.warning} strokeWidth={3.5} d="M170 46v12m0 8v.1" />
     </>

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useContext, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -50,7 +50,7 @@ export function Screen({
   const styles = useStyles(createStyles);
   const isDarkTheme = useIsDarkTheme();
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height;
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
 

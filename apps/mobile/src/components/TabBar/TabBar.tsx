@@ -1,7 +1,4 @@
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +18,7 @@ export function createTabIcon(name: IconName) {
 /** The bar of a bottom-tabs navigator. It reads `title`, `tabBarIcon` and a numeric `tabBarBadge`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(createStyles);
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
 
   function selectTab(route: (typeof state.routes)[number], isSelected: boolean) {
     void selectionAsync();
@@ -32,7 +29,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
   return (
     <View
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >
       <View role="tablist" style={styles.tabs}>

@@ -3,7 +3,6 @@ import {
   ACCORD,
   ATLANTA_DROPOFF,
   buildEditItem,
-  buildExceptionItem,
   buildLoad,
   DALLAS_PICKUP,
   DROPOFF_STOP_ID,
