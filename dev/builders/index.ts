@@ -2,5 +2,6 @@ export * from './ids';
 export * from './items';
 export * from './load';
 export * from './moves';
+export * from './pings';
 export * from './plans';
 export * from './visits';

@@ -16,6 +16,7 @@ import { createHttpServer } from './http/httpServer';
 import { organisationRoutes } from './organisations/organisationRoutes';
 import { socketRoutes } from './realtime/socketRoutes';
 import { syncRoutes } from './sync/syncRoutes';
+import { trackingRoutes } from './tracking/trackingRoutes';
 
 /** Registers every feature's routes and job handlers. */
 export async function registerFeatures(
@@ -38,6 +39,7 @@ export async function registerFeatures(
   await app.register(fileRoutes, fileOptions);
   await app.register(routingRoutes, dependencies);
   await app.register(addressSearchRoutes, dependencies);
+  await app.register(trackingRoutes, dependencies);
   await app.register(socketRoutes, authOptions);
   await scheduleAuthRetention(dependencies);
 }

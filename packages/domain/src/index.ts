@@ -12,3 +12,4 @@ export * from './outlines';
 export * from './routes';
 export * from './stopOrder';
 export * from './sync';
+export * from './tracking';

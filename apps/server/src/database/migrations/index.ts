@@ -4,6 +4,7 @@ import * as organisations from './001_organisations';
 import * as auth from './002_auth';
 import * as moves from './003_moves';
 import * as geo from './004_geo';
+import * as tracking from './005_tracking';
 
 /** Imported statically so that the bundle contains them. They run in the order of their keys. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002_auth': auth,
   '003_moves': moves,
   '004_geo': geo,
+  '005_tracking': tracking,
 };

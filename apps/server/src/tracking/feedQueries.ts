@@ -1,0 +1,84 @@
+import {
+  FEED_EVENT_TYPES,
+  type FeedEvent,
+  type FeedPage,
+  type FeedQuery,
+  getFeedEventKey,
+  sortFeedEvents,
+  type StopEventType,
+  toExceptionEvent,
+} from '@tiedown/domain';
+import { sql, type SqlBool } from 'kysely';
+
+import type { Database } from '../database/database';
+
+const PAGE_SIZE = 50;
+
+/** The columns that a feed event has beside those of its row, whose alias is `record`. */
+const CONTEXT_COLUMNS = [
+  sql<string>`(SELECT reference FROM moves WHERE id = record.move_id)`.as('reference'),
+  sql<FeedEvent['stop']>`(
+    SELECT json_build_object(
+      'name', name, 'address', address,
+      'coordinatePrecision', coordinate_precision, 'timeZone', time_zone
+    )
+    FROM stops WHERE move_id = record.move_id AND id = record.stop_id
+  )`.as('stop'),
+] as const;
+
+function matchQuery(orgId: string, { moveId, cursor }: FeedQuery, timeColumn: string) {
+  const conditions = [sql`org_id = ${orgId}`];
+  if (moveId) conditions.push(sql`move_id = ${moveId}`);
+  if (cursor) conditions.push(sql`(${sql.ref(timeColumn)}, move_id, id) < (${sql.join(cursor)})`);
+
+  return sql<SqlBool>`${sql.join(conditions, sql` AND `)}`;
+}
+
+function listStopEvents(database: Database, orgId: string, query: FeedQuery, type: StopEventType) {
+  return database
+    .selectFrom('stopEvents as record')
+    .selectAll()
+    .select(CONTEXT_COLUMNS)
+    .where(matchQuery(orgId, query, 'at'))
+    .where('type', '=', type)
+    .orderBy(sql`at DESC, move_id DESC, id DESC`)
+    .limit(PAGE_SIZE + 1)
+    .execute();
+}
+
+async function listExceptionEvents(database: Database, orgId: string, query: FeedQuery) {
+  const exceptions = await database
+    .selectFrom('exceptions as record')
+    .selectAll()
+    .select(CONTEXT_COLUMNS)
+    .where(matchQuery(orgId, query, 'createdAt'))
+    .orderBy(sql`created_at DESC, move_id DESC, id DESC`)
+    .limit(PAGE_SIZE + 1)
+    .execute();
+
+  return exceptions.map(toExceptionEvent);
+}
+
+/** Reads a page of each event type from its own index range, and keeps the newest of them all. */
+export async function readFeedPage(
+  database: Database,
+  orgId: string,
+  query: FeedQuery,
+): Promise<FeedPage> {
+  const types = query.type ? [query.type] : FEED_EVENT_TYPES;
+  const eventsByType = await Promise.all(
+    types.map((type): Promise<FeedEvent[]> =>
+      type === 'exception'
+        ? listExceptionEvents(database, orgId, query)
+        : listStopEvents(database, orgId, query, type),
+    ),
+  );
+
+  const events = sortFeedEvents(eventsByType.flat());
+  const cursorEvent = events.length > PAGE_SIZE ? events[PAGE_SIZE - 1] : undefined;
+
+  return {
+    events: events.slice(0, PAGE_SIZE),
+    nextCursor: cursorEvent ? getFeedEventKey(cursorEvent) : null,
+  };
+}

@@ -1,0 +1,106 @@
+import type { Actor, DriverPosition, LocationPing, TrackingMode } from '@tiedown/domain';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+
+import { executePrepared } from '../database/database';
+import type { AppDependencies } from '../dependencies';
+
+/** The valid content of one `POST /locations`. */
+export interface LocationReport {
+  driver: Pick<Actor, 'id' | 'orgId'>;
+  trackingMode: TrackingMode;
+  pings: LocationPing[];
+}
+
+export type PositionRow = DriverPosition & { orgId: string };
+
+const CLOCK_TOLERANCE = `interval '5 minutes'`;
+const NEW_PHONE_TIME = `(excluded.fix ->> 'phoneTime')::timestamptz`;
+const STORED_PHONE_TIME = `(stored.fix ->> 'phoneTime')::timestamptz`;
+const STORED_TIME = `(stored.fix ->> 'recordedAt')::timestamptz`;
+
+// Fixes are ordered by `phoneTime`, and shown with `recordedAt`, which is capped at their arrival.
+// A fix from the future would block all others once the phone's clock is set back. So it yields
+// to a fix with a plausible time at once, and to one that is still ahead after the tolerance.
+const IS_NEWER_FIX = `
+  stored.fix IS NULL
+  OR ${NEW_PHONE_TIME} > ${STORED_PHONE_TIME}
+  OR (
+    ${STORED_PHONE_TIME} > $3 + ${CLOCK_TOLERANCE}
+    AND ${NEW_PHONE_TIME} >= ${STORED_TIME}
+    AND (${NEW_PHONE_TIME} <= $3 + ${CLOCK_TOLERANCE} OR ${STORED_TIME} < $3 - ${CLOCK_TOLERANCE})
+  )`;
+
+/** Null for a move that was never assigned to the driver. */
+const ASSIGNED_MOVE_ID = `
+  (SELECT moves.id FROM moves WHERE moves.id = "moveId" AND "driverId" = ANY (assignee_ids))`;
+
+// $1: pings, $2: one row per driver, $3: the time of arrival.
+const SAVE_REPORTS = {
+  name: 'save_location_reports',
+  text: `
+    WITH inserted_pings AS (
+      INSERT INTO location_pings
+        (id, driver_id, move_id, lat, lon, accuracy_m, recorded_at, received_at)
+      SELECT id, "driverId", ${ASSIGNED_MOVE_ID}, lat, lon, "accuracyM", "recordedAt", $3::timestamptz
+      FROM jsonb_to_recordset($1) ping (
+        id uuid, "driverId" uuid, "moveId" uuid,
+        lat float8, lon float8, "accuracyM" float8, "recordedAt" timestamptz
+      )
+      ON CONFLICT DO NOTHING
+    )
+    INSERT INTO driver_positions AS stored (driver_id, org_id, tracking_mode, fix)
+    SELECT "driverId", "orgId", "trackingMode", fix || jsonb_build_object('moveId', ${ASSIGNED_MOVE_ID})
+    FROM jsonb_to_recordset($2) latest (
+      "driverId" uuid, "orgId" uuid, "moveId" uuid, "trackingMode" text, fix jsonb
+    )
+    -- A fixed lock order prevents a deadlock between server processes.
+    ORDER BY "driverId"
+    ON CONFLICT (org_id, driver_id) DO UPDATE SET
+      tracking_mode = excluded.tracking_mode,
+      fix = CASE WHEN ${IS_NEWER_FIX} THEN excluded.fix ELSE stored.fix END
+    RETURNING driver_id AS "driverId", org_id AS "orgId", tracking_mode AS "trackingMode",
+      fix - 'phoneTime' AS fix`,
+};
+
+function buildFix({ lat, lon, accuracyM, recordedAt }: LocationPing, now: string) {
+  const cappedTime = recordedAt < now ? recordedAt : now;
+
+  return { lat, lon, accuracyM, recordedAt: cappedTime, phoneTime: recordedAt };
+}
+
+/** Returns one row per driver, because a statement cannot update a row twice. */
+function listLatestRows(reports: LocationReport[], now: string) {
+  const reportsByDriver = groupBy(reports, (report) => report.driver.id);
+
+  return Object.entries(reportsByDriver).map(([driverId, driverReports]) => {
+    const lastReport = driverReports.at(-1);
+    const pings = driverReports.flatMap((report) => report.pings);
+    const newestPing = maxBy(pings, (ping) => ping.recordedAt);
+
+    return {
+      driverId,
+      orgId: lastReport?.driver.orgId,
+      trackingMode: lastReport?.trackingMode,
+      moveId: newestPing?.moveId,
+      fix: newestPing && buildFix(newestPing, now),
+    };
+  });
+}
+
+/** Stores `reports` in one statement, and returns the resulting position of each driver. */
+export function saveReports(
+  { database, clock }: Pick<AppDependencies, 'database' | 'clock'>,
+  reports: LocationReport[],
+): Promise<PositionRow[]> {
+  const now = clock.getCurrentTime().toISOString();
+  const pingRows = reports.flatMap(({ driver, pings }) =>
+    pings.map((ping) => ({ driverId: driver.id, ...ping })),
+  );
+
+  return executePrepared<PositionRow>(database, SAVE_REPORTS, [
+    JSON.stringify(pingRows),
+    JSON.stringify(listLatestRows(reports, now)),
+    now,
+  ]);
+}

@@ -1,0 +1,115 @@
+import {
+  feedPageSchema,
+  feedQuerySchema,
+  idSchema,
+  locationsRequestSchema,
+  locationsResponseSchema,
+  moveSchema,
+  positionsResponseSchema,
+  trailSchema,
+} from '@tiedown/domain';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import type { Database } from '../database/database';
+import type { AppDependencies } from '../dependencies';
+import { ApiError } from '../errors';
+import { loadMoves } from '../moves/loadMoves';
+import { readFeedPage } from './feedQueries';
+import { parsePings } from './parsePings';
+import { schedulePingRetention } from './pingRetention';
+import { listLivePositions, listTrailPoints } from './positionQueries';
+import { createReportWriter } from './reportWriter';
+
+type TrackingOptions = Pick<
+  AppDependencies,
+  'changeNotifier' | 'clock' | 'database' | 'jobQueue' | 'logger'
+>;
+
+const DISPATCH_CONFIG = { roles: ['dispatcher', 'admin'] } as const;
+const moveParamsSchema = z.object({ id: idSchema });
+
+const locationsRoute = {
+  config: { roles: ['driver', 'admin'] } as const,
+  schema: {
+    summary: "Store a driver's tracking mode and pings",
+    body: locationsRequestSchema,
+    response: { 200: locationsResponseSchema },
+  },
+};
+
+const positionsRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'List the latest position of each driver with a move in progress',
+    response: { 200: positionsResponseSchema },
+  },
+};
+
+const feedRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'List check-ins, departures and exceptions, newest first',
+    querystring: feedQuerySchema,
+    response: { 200: feedPageSchema },
+  },
+};
+
+const moveRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'Get a move of any age',
+    params: moveParamsSchema,
+    response: { 200: moveSchema },
+  },
+};
+
+const trailRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'Get the path that was driven on a move',
+    params: moveParamsSchema,
+    response: { 200: trailSchema },
+  },
+};
+
+async function assertMoveExists(database: Database, orgId: string, moveId: string): Promise<void> {
+  await database
+    .selectFrom('moves')
+    .select('id')
+    .where('id', '=', moveId)
+    .where('orgId', '=', orgId)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `move ${moveId} does not exist`));
+}
+
+export const trackingRoutes: FastifyPluginAsyncZod<TrackingOptions> = async (app, options) => {
+  const { database } = options;
+  const { writeReport, flushPositions } = createReportWriter(options);
+
+  app.addHook('onClose', flushPositions);
+  await schedulePingRetention(options);
+
+  app.post('/locations', locationsRoute, async ({ actor, body }) => {
+    const { pings, rejectedPings } = parsePings(body.pings);
+    await writeReport({ driver: actor, trackingMode: body.trackingMode, pings });
+
+    return { rejectedPings };
+  });
+
+  app.get('/positions', positionsRoute, ({ actor }) => listLivePositions(database, actor.orgId));
+
+  app.get('/events', feedRoute, ({ actor, query }) => readFeedPage(database, actor.orgId, query));
+
+  app.get('/moves/:id', moveRoute, async ({ actor, params }) => {
+    await assertMoveExists(database, actor.orgId, params.id);
+    const [move] = await loadMoves(database, [params.id]);
+
+    return move;
+  });
+
+  app.get('/moves/:id/trail', trailRoute, async ({ actor, params }) => {
+    await assertMoveExists(database, actor.orgId, params.id);
+
+    return listTrailPoints(database, params.id);
+  });
+};

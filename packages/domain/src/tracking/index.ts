@@ -1,0 +1,3 @@
+export * from './feed';
+export * from './positions';
+export * from './protocol';
