@@ -81,6 +81,9 @@ export function createMemorySyncReader(state: MemoryState): SyncReader {
     listMessagePositions: (scope, range) =>
       Promise.resolve(listPositions(listMessages(state, scope), range)),
 
+    findMessageCutoff: (scope, count) =>
+      Promise.resolve(listMessages(state, scope).sort(comparePositions).reverse()[count]),
+
     listChangedUsers: (scope, afterChangeCounter) =>
       Promise.resolve(
         listUsers(state, scope)

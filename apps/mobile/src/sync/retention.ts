@@ -1,4 +1,6 @@
+import { MAX_SYNCED_MESSAGE_COUNT } from '@tiedown/domain';
 import difference from 'lodash/difference';
+import sortBy from 'lodash/sortBy';
 
 import { listIds, listRows } from '@/database/documentTable';
 
@@ -35,6 +37,15 @@ export function listUnneededMoveIds(replica: Replica, scope: MoveSnapshot['scope
   );
 }
 
+/** Lists the read messages that are older than the latest `MAX_SYNCED_MESSAGE_COUNT`. */
+function listExpiredMessageIds({ messages }: Replica): string[] {
+  if (messages.size <= MAX_SYNCED_MESSAGE_COUNT) return [];
+
+  const olderMessages = sortBy(listRows(messages), 'sentAt').slice(0, -MAX_SYNCED_MESSAGE_COUNT);
+
+  return listIds(olderMessages.filter((message) => message.readAt !== null));
+}
+
 /** Runs only after a complete pull, which shows that the server still has what it acknowledged. */
 export function buildRetentionPatch(replica: Replica, now: string): ReplicaPatch {
   const expiredEntries = listRows(replica.outbox).filter(
@@ -50,6 +61,7 @@ export function buildRetentionPatch(replica: Replica, now: string): ReplicaPatch
   return {
     ...buildEntryDeletionPatch(replica, expiredEntries),
     moves: { deletedIds: listUnneededMoveIds(replica, 'withdrawn') },
+    messages: { deletedIds: listExpiredMessageIds(replica) },
     notices: { deletedIds: listIds(expiredNotices) },
   };
 }

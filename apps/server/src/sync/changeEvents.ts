@@ -52,10 +52,13 @@ function listMoveNotifications({ previous, current }: Change<Move>): Notificatio
 }
 
 function listMessageNotifications(change: Change<Message>, sender: User): Notification[] {
-  const { id: messageId, channel, fromUserId, toUserId, body } = change.current;
+  const { id: messageId, channel, fromUserId, toUserId, body, deliveryStatus } = change.current;
+
+  const isRetry = change.previous?.deliveryStatus === 'failed' && deliveryStatus === 'queued';
+  if (change.previous && !isRetry) return [];
 
   // An SMS or an email raises its own notification on the phone.
-  if (change.previous || channel === 'sms' || channel === 'email') return [];
+  if (channel === 'sms' || channel === 'email') return [];
 
   const preview = truncate(body, { length: MAX_PREVIEW_LENGTH, omission: '…' });
   const content = { messageId, fromUserId, senderName: sender.displayName, preview };

@@ -136,6 +136,15 @@ export function createPostgresSyncReader(database: Database): SyncReader {
         .limit(limit)
         .execute(),
 
+    findMessageCutoff: (scope, count) =>
+      selectMessages(database, scope)
+        .select(['changeCounter', 'id'])
+        .orderBy('changeCounter', 'desc')
+        .orderBy('id', 'desc')
+        .offset(count)
+        .limit(1)
+        .executeTakeFirst(),
+
     listChangedUsers: (scope, afterChangeCounter) =>
       selectUsers(database, scope)
         .select(USER_COLUMNS)

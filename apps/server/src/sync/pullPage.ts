@@ -1,6 +1,7 @@
 import {
   canDispatch,
   CLOSED_MOVE_RETENTION_DAYS,
+  MAX_SYNCED_MESSAGE_COUNT,
   type Member,
   type PullResponse,
   redactMove,
@@ -64,8 +65,11 @@ export async function readPullPage(
     after: cursor?.lastMove ?? start,
     limit: MOVE_PAGE_SIZE,
   });
+  const messageCutoff = cursor
+    ? undefined
+    : await snapshot.findMessageCutoff(scope, MAX_SYNCED_MESSAGE_COUNT);
   const messagePage = await selectPage((range) => snapshot.listMessagePositions(scope, range), {
-    after: cursor?.lastMessage ?? start,
+    after: cursor?.lastMessage ?? messageCutoff ?? start,
     limit: MESSAGE_PAGE_SIZE,
   });
   const moves = await snapshot.loadMoves(movePage.ids);

@@ -10,7 +10,8 @@ import type { SyncReader } from './syncRepository';
 
 type UpdateDependencies = Pick<SyncDependencies, 'syncRepository'>;
 
-function commitChanges(
+/** Saves the changes that `buildChanges` derives from the latest rows. */
+export function commitChanges(
   dependencies: UpdateDependencies,
   orgId: string,
   buildChanges: (reader: SyncReader) => Promise<ChangeSet>,

@@ -40,6 +40,8 @@ export interface SyncReader {
   listMoveIds(scope: SyncScope): Promise<string[]>;
   listMovePositions(scope: SyncScope, range: PageRange): Promise<RowPosition[]>;
   listMessagePositions(scope: SyncScope, range: PageRange): Promise<RowPosition[]>;
+  /** Returns the position of the message that precedes the `count` most recently changed ones. */
+  findMessageCutoff(scope: SyncScope, count: number): Promise<RowPosition | undefined>;
   /** In a driver's scope, lists only the users who can dispatch or once could. */
   listChangedUsers(scope: SyncScope, afterChangeCounter: number): Promise<User[]>;
 }

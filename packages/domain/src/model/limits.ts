@@ -10,6 +10,10 @@ export const MAX_EXPENSE_CATEGORY_COUNT = 50;
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 5_000;
+export const MAX_SMS_LENGTH = 600;
+
+/** How many of the latest messages a full pull returns, and a phone keeps. */
+export const MAX_SYNCED_MESSAGE_COUNT = 5_000;
 
 export const MAX_PUSH_ITEM_COUNT = 500;
 export const MAX_PING_BATCH_SIZE = 500;

@@ -30,6 +30,7 @@ function createMessage(
     sentAt: payload.sentAt && payload.sentAt < now ? payload.sentAt : now,
     deliveryStatus: isInApp ? 'sent' : 'queued',
     failureReason: null,
+    fallbackChannel: null,
     readAt: null,
   };
 }

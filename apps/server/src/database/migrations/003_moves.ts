@@ -236,6 +236,7 @@ const SYNC_TABLES = sql`
     sent_at timestamptz NOT NULL,
     delivery_status text NOT NULL CHECK (delivery_status IN ('queued', 'sent', 'failed')),
     failure_reason text,
+    fallback_channel text CHECK (fallback_channel IN ('sms', 'email')),
     read_at timestamptz,
     change_counter bigint NOT NULL,
     FOREIGN KEY (org_id, from_user_id) REFERENCES users (org_id, id),
