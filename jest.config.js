@@ -21,7 +21,10 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/dev/testing/app', '<rootDir>/e2e/acceptance'],
     // Vitest runs the data layer's tests.
-    testPathIgnorePatterns: ['/node_modules/', '/apps/mobile/src/(database|session|sync)/'],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      '/apps/mobile/src/(database|session|sync|tracking)/',
+    ],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',

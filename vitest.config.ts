@@ -31,7 +31,7 @@ export default defineConfig({
         test: {
           name: 'sync',
           include: [
-            'apps/mobile/src/{database,session,sync}/**/*.test.ts',
+            'apps/mobile/src/{database,session,sync,tracking}/**/*.test.ts',
             'e2e/sync/**/*.test.ts',
           ],
           exclude,

@@ -1,6 +1,8 @@
 import type { Services } from '@/device/services';
+import { restoreLanguage } from '@/locales/languagePreference';
 import { buildNotification } from '@/notifications/buildNotification';
 import { createSession } from '@/session/createSession';
+import { startTracking } from '@/tracking/startTracking';
 
 /**
  * Starts what runs with or without a React tree. An entry point calls it once, at module scope,
@@ -8,6 +10,8 @@ import { createSession } from '@/session/createSession';
  */
 export function startProcess(services: Services) {
   const session = createSession(services);
+  const detachTracking = startTracking(services, session);
+  restoreLanguage(services.preferences).catch(services.reportError);
 
   const stopNotifications = services.pushChannel.onMessage((message) => {
     services.notifications.show(buildNotification(message)).catch(services.reportError);
@@ -15,6 +19,7 @@ export function startProcess(services: Services) {
 
   async function stopProcess() {
     stopNotifications();
+    await detachTracking();
     await session.close();
   }
 

@@ -12,3 +12,7 @@ const appConfigSchema = z.object({
 export function readAppConfig() {
   return appConfigSchema.parse(Constants.expoConfig?.extra);
 }
+
+export function readAppVersion(): string {
+  return Constants.expoConfig?.version ?? '';
+}

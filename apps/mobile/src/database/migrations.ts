@@ -17,4 +17,9 @@ export const USER_DATABASE_MIGRATIONS = [
   `
   CREATE TABLE notices (sequence INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, document TEXT NOT NULL);
   `,
+  `
+  CREATE TABLE pings (sequence INTEGER PRIMARY KEY, document TEXT NOT NULL);
+  CREATE TABLE tracking_state (is_enabled INTEGER NOT NULL, latest_ping TEXT);
+  INSERT INTO tracking_state (is_enabled) VALUES (1);
+  `,
 ];

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { createTabIcon } from '@/components/TabBar';
 import { BoardScreen } from '@/screens/dispatch/board/BoardScreen';
+import { EventFeedScreen } from '@/screens/dispatch/events/EventFeedScreen';
+import { LiveMapScreen } from '@/screens/dispatch/liveMap/LiveMapScreen';
 
-import { BlankScreen } from './BlankScreen';
 import { Tab } from './navigators';
 import { TabNavigator } from './TabNavigator';
 
@@ -19,12 +20,12 @@ export function DispatchTabs() {
       />
       <Tab.Screen
         name="LiveMap"
-        component={BlankScreen}
+        component={LiveMapScreen}
         options={{ title: t('tabs.liveMap'), tabBarIcon: createTabIcon('map-marker-radius') }}
       />
       <Tab.Screen
         name="Events"
-        component={BlankScreen}
+        component={EventFeedScreen}
         options={{ title: t('tabs.events'), tabBarIcon: createTabIcon('timeline-clock') }}
       />
     </TabNavigator>

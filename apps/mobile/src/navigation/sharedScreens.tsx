@@ -1,5 +1,7 @@
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { ScannerHelpScreen } from '@/screens/more/scanner/ScannerHelpScreen';
+import { SettingsScreen } from '@/screens/more/settings/SettingsScreen';
 import { SyncStatusScreen } from '@/screens/more/sync/SyncStatusScreen';
 import { PhotoViewerScreen } from '@/screens/photos/PhotoViewerScreen';
 
@@ -9,6 +11,8 @@ import { Stack } from './navigators';
 export const sharedScreens = (
   <Stack.Group>
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="ScannerHelp" component={ScannerHelpScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen

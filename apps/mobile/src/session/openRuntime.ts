@@ -11,6 +11,9 @@ import { createOutbox, type Outbox } from '@/sync/createOutbox';
 import { type ImageFiles, openImageFiles } from '@/sync/openImageFiles';
 import { listUnneededMoveIds } from '@/sync/retention';
 import { startSyncEngine, type SyncEngine } from '@/sync/startSyncEngine';
+import { createPositionStore, type PositionStore } from '@/tracking/createPositionStore';
+import { type PingRecorder, startPingRecorder } from '@/tracking/startPingRecorder';
+import { readTrackingState } from '@/tracking/trackingTables';
 
 import { createCredentials, type Credentials } from './createCredentials';
 import type { DataServices } from './dataServices';
@@ -23,6 +26,8 @@ export interface Runtime {
   drafts: Drafts;
   images: ImageFiles;
   sync: SyncEngine;
+  pings: PingRecorder;
+  positions: PositionStore;
   api: AxiosInstance;
   credentials: Credentials;
   /** Stops syncing and closes the database. It deletes nothing. */
@@ -44,6 +49,7 @@ async function startRuntime(
 ): Promise<Runtime> {
   const store = await openDataStore(database, user);
   const images = await openImageFiles(services, user.id, store.getState().replica);
+  const trackingState = await readTrackingState(database);
 
   // A full disk must not keep the app from starting.
   await store
@@ -63,8 +69,17 @@ async function startRuntime(
     onQueued: () => void sync.syncNow(),
   });
 
+  const pings = startPingRecorder(
+    { ...services, database, dataStore: store, api, sync },
+    trackingState,
+  );
+  const positions = createPositionStore();
+  const unsubscribePositions = services.pushChannel.onPositions(positions.mergePositions);
+
   async function close(): Promise<void> {
     credentials.detachTokenStore();
+    unsubscribePositions();
+    pings.stop();
     await sync.stop();
     await store.waitForCommits();
     await database.close();
@@ -77,6 +92,8 @@ async function startRuntime(
     drafts: createDrafts(store),
     images,
     sync,
+    pings,
+    positions,
     api,
     credentials,
     close,

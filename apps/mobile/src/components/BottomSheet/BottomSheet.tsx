@@ -47,11 +47,11 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-function Background() {
+export function SheetBackground() {
   return <View style={useStyles(createStyles).background} />;
 }
 
-function Handle() {
+export function SheetHandle() {
   return <View style={useStyles(createStyles).handle} />;
 }
 
@@ -104,8 +104,8 @@ function OpenSheet({
       topInset={insets.top + SIZE.touchTarget}
       enableContentPanningGesture={isContentDraggable}
       backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       style={{ marginHorizontal: sideMargin }}
       onDismiss={handleDismiss}
     >

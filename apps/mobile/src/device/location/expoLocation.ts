@@ -22,6 +22,8 @@ function buildUpdateOptions(intervalSec: number): Location.LocationOptions {
     accuracy: Location.Accuracy.High,
     timeInterval: intervalSec * 1000,
     distanceInterval: 0,
+    // Tracking starts without a user's action, so it must not open a system dialog.
+    mayShowUserSettingsDialog: false,
   };
 }
 

@@ -6,11 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { updateProfile } from '@/api/accountRequests';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { pickChangedFields, useZodForm } from '@/components/Form';
 import { Header } from '@/components/Header';
-import { ListRow } from '@/components/ListRow';
 import { ProfileFields } from '@/components/ProfileFields';
 import { RequestError } from '@/components/RequestError';
 import { Screen } from '@/components/Screen';
@@ -20,11 +18,10 @@ import { UserSummary } from '@/components/UserSummary';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import type { ScreenProps } from '@/navigation/routes';
 
-import { BiometricLockToggle } from '../lock/BiometricLockToggle';
+import { SecuritySection } from './SecuritySection';
 
-export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
+export function ProfileScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const user = useCurrentUser();
   const { syncNow } = useSyncStatus();
@@ -60,19 +57,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       <FormProvider {...form}>
         <ProfileFields />
       </FormProvider>
-      <SectionHeader title={t('profile.security')} />
-      <Card isPadded={false}>
-        <ListRow
-          icon="lock-outline"
-          title={t('fields.password')}
-          subtitle={t('profile.passwordHint')}
-          hasChevron
-          onPress={() => navigation.navigate('ChangePassword')}
-        />
-      </Card>
-      <Card>
-        <BiometricLockToggle />
-      </Card>
+      <SecuritySection />
       <DiscardGuard hasChanges={form.formState.isDirty} isSaved={update.isSuccess} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { i18n } from '@/locales';
 import type { BoardRow } from './boardRows';
 
 /** Returns "Stop 2 of 3 · ETA 1:25 PM", or the date on which the move is planned or was closed. */
-export function describeProgress({ move, eta }: BoardRow): string | null {
+export function describeProgress({ move, eta }: Pick<BoardRow, 'move' | 'eta'>): string | null {
   if (move.closedAt) return formatRelativeDate(move.closedAt);
 
   const stops = listActiveStops(move);

@@ -11,6 +11,7 @@ import { SyncBanner } from '@/components/SyncBanner';
 import { UnderlinedTabs } from '@/components/UnderlinedTabs';
 import { SPACING } from '@/constants/theme';
 import { formatMoveReference } from '@/formatting';
+import { useOwnFix } from '@/hooks/useOwnFix';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { DropoffNeededBanner } from '../shared/DropoffNeededBanner';
@@ -28,6 +29,7 @@ const TABS = ['stops', 'vehicles', 'expenses'] as const;
 export function MoveOverview({ move }: { move: Move }) {
   const { t } = useTranslation(['driver', 'common']);
   const { syncNow } = useSyncStatus();
+  const ownFix = useOwnFix();
   const [tab, setTab] = useState<(typeof TABS)[number]>('stops');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
@@ -55,7 +57,11 @@ export function MoveOverview({ move }: { move: Move }) {
       isPadded={false}
       onRefresh={syncNow}
     >
-      <RouteMap move={move} height={mapHeight} />
+      <RouteMap
+        move={move}
+        position={ownFix?.moveId === move.id ? ownFix : null}
+        height={mapHeight}
+      />
       <MoveStats move={move} />
       <UnderlinedTabs
         options={TABS.map((value) => ({ value, label: t(`move.${value}`) }))}

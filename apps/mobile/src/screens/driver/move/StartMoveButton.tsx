@@ -5,19 +5,12 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { PERMISSION_ICONS } from '@/constants/permissionIcons';
 
 import type { MoveStop } from '../shared/useDriverMove';
 import { type MovePermissionName, useMovePermissions } from './useMovePermissions';
-
-const PERMISSION_ICONS: Record<MovePermissionName, IconName> = {
-  location: 'map-marker-outline',
-  backgroundLocation: 'truck-fast-outline',
-  camera: 'camera-outline',
-  notifications: 'bell-outline',
-};
 
 /** Explains and requests the permissions that are still undecided, then opens `stop`. */
 export function StartMoveButton({ move, stop }: MoveStop) {

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { type FeedEvent, getFeedEventKey } from '@tiedown/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePullToRefresh } from '@/components/Screen';
+import { SkeletonList } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { type Palette, SPACING, useStyles } from '@/constants/theme';
+import { formatRelativeDate } from '@/formatting';
+
+import { EventRow } from './EventRow';
+import type { EventFeed } from './useEventFeed';
+
+/** The events under a heading for each day. */
+export function EventList({ feed, emptyState }: { feed: EventFeed; emptyState: ReactElement }) {
+  const styles = useStyles(createStyles);
+  const refreshProps = usePullToRefresh(feed.refreshFeed);
+
+  function renderEvent({ item, index }: { item: FeedEvent; index: number }) {
+    const day = formatRelativeDate(item.at);
+    const previousEvent = feed.events[index - 1];
+    const isFirstOfDay = !previousEvent || formatRelativeDate(previousEvent.at) !== day;
+
+    return (
+      <>
+        {isFirstOfDay && (
+          <Text role="heading" variant="label" color="textSecondary" style={styles.day}>
+            {day}
+          </Text>
+        )}
+        <EventRow event={item} />
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      {...refreshProps}
+      testID="event-list"
+      data={feed.events}
+      keyExtractor={getFeedEventKey}
+      renderItem={renderEvent}
+      onEndReached={feed.loadNextPage}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={feed.isLoading ? <SkeletonList /> : emptyState}
+      ListFooterComponent={feed.hasMore ? <SkeletonList rowCount={1} /> : null}
+      // By default the list keeps its position even at the top, which hides each new event.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    day: {
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.sm,
+      backgroundColor: palette.surface,
+    },
+  });

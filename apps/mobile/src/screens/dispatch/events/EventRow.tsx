@@ -1,0 +1,81 @@
+import { type FeedEvent, getFeedEventKey } from '@tiedown/domain';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipRow } from '@/components/Chip';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { type Palette, SPACING, useStyles } from '@/constants/theme';
+import { formatMoveReference, formatTime, joinDetails } from '@/formatting';
+import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+
+import { useMemberName } from '../shared/useMemberName';
+import { describeEvent, findExactPosition } from './describeEvent';
+import { SavePositionButton } from './SavePositionButton';
+import { useOpenMove } from './useOpenMove';
+
+const ICON_SIZE = 40;
+
+export function EventRow({ event }: { event: FeedEvent }) {
+  const styles = useStyles(createStyles);
+  const getMemberName = useMemberName();
+  const openMove = useOpenMove();
+  const { icon, tone, title, note, flags } = describeEvent(event, useDistanceUnit());
+  const exactPosition = findExactPosition(event);
+
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={() => openMove(event.moveId)} style={styles.summary}>
+        <IconTile icon={icon} tone={tone} size={ICON_SIZE} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="detail" color="textSecondary">
+            {joinDetails([
+              formatTime(event.at, event.stop?.timeZone),
+              getMemberName(event.authorId),
+              formatMoveReference(event),
+            ])}
+          </Text>
+          {note ? (
+            <Text variant="detail" numberOfLines={3}>
+              {note}
+            </Text>
+          ) : null}
+          {flags.length > 0 && (
+            <View style={styles.flags}>
+              <ChipRow>
+                {flags.map((flag) => (
+                  <Chip key={flag.label} {...flag} />
+                ))}
+              </ChipRow>
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {exactPosition && (
+        <View style={styles.action}>
+          {/* The key resets the button when the list recycles this row. */}
+          <SavePositionButton key={getFeedEventKey(event)} position={exactPosition} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    row: { borderBottomWidth: 1, borderBottomColor: palette.border },
+    summary: {
+      flexDirection: 'row',
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.md,
+    },
+    texts: { flex: 1, gap: 2 },
+    flags: { paddingTop: SPACING.xs },
+    action: {
+      paddingLeft: SPACING.lg + ICON_SIZE + SPACING.md,
+      paddingRight: SPACING.lg,
+      paddingBottom: SPACING.md,
+    },
+  });

@@ -1,0 +1,42 @@
+import type { AddressPosition } from '@tiedown/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { saveAddressPosition } from '@/api/trackingRequests';
+import { translateRequestError } from '@/api/translateRequestError';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { showToast } from '@/components/Toast';
+import { useApiMutation } from '@/hooks/useApiMutation';
+
+/** Saves where a driver checked in as the position that address search gives for the address. */
+export function SavePositionButton({ position }: { position: AddressPosition }) {
+  const { t } = useTranslation(['tracking', 'common']);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { mutate, isPending, isSuccess } = useApiMutation(saveAddressPosition, {
+    onError: (error) => showToast(translateRequestError(error), 'error'),
+  });
+
+  if (isSuccess) return <Chip tone="success" icon="check" label={t('feed.positionSaved')} />;
+
+  return (
+    <>
+      <Button
+        isCompact
+        variant="outline"
+        label={t('feed.savePosition')}
+        isLoading={isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('feed.saveTitle')}
+        message={t('feed.saveMessage', { address: position.address })}
+        confirmLabel={t('common:actions.save')}
+        onConfirm={() => mutate(position)}
+      />
+    </>
+  );
+}

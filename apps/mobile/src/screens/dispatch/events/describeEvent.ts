@@ -1,0 +1,85 @@
+import type { AddressPosition, FeedEvent, Organisation } from '@tiedown/domain';
+import compact from 'lodash/compact';
+
+import type { IconName } from '@/components/Icon';
+import type { Tone } from '@/constants/theme';
+import { formatDistance, formatStopTitle, joinDetails } from '@/formatting';
+import { i18n } from '@/locales';
+
+const t = i18n.getFixedT(null, ['tracking', 'common']);
+
+interface Flag {
+  label: string;
+  tone: Tone;
+}
+
+interface EventDescription {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  note?: string;
+  flags: Flag[];
+}
+
+type ExceptionEvent = Extract<FeedEvent, { type: 'exception' }>;
+type DistanceUnit = Organisation['distanceUnit'];
+
+/** Returns a check-in's position if it can stand in for a stop's approximate coordinates. */
+export function findExactPosition(event: FeedEvent): AddressPosition | undefined {
+  if (event.type !== 'check_in' || event.undoneAt !== null) return undefined;
+
+  const { stop, lat, lon } = event;
+  if (!stop || stop.coordinatePrecision === 'exact' || lat === null || lon === null)
+    return undefined;
+
+  return { address: stop.address, lat, lon };
+}
+
+function describeException(event: ExceptionEvent): EventDescription {
+  const { exceptionType, reasonCode, description, status } = event;
+  const tone = status === 'open' ? 'danger' : 'neutral';
+
+  return {
+    icon: 'alert-outline',
+    tone,
+    title: joinDetails([
+      t(`common:exceptionType.${exceptionType}`),
+      reasonCode && t(`common:reasonCode.${reasonCode}`),
+    ]),
+    note: description,
+    flags: [{ label: t(`common:exceptionStatus.${status}`), tone }],
+  };
+}
+
+function describeStopEvent(
+  event: Exclude<FeedEvent, ExceptionEvent>,
+  distanceUnit: DistanceUnit,
+): EventDescription {
+  const { type, stop, isOffSite, distanceM, undoneAt } = event;
+  const isCheckIn = type === 'check_in';
+
+  return {
+    icon: isCheckIn ? 'map-marker-check-outline' : 'truck-fast-outline',
+    tone: isCheckIn && undoneAt === null ? 'primary' : 'neutral',
+    title: t(`feed.${type}`, { stop: stop ? formatStopTitle(stop) : '' }),
+    note: findExactPosition(event) && t('feed.approximate'),
+    flags: compact<Flag>([
+      undoneAt !== null && { label: t('feed.undone'), tone: 'neutral' },
+      isCheckIn &&
+        distanceM === null && { label: t('common:locationUnavailable'), tone: 'warning' },
+      isOffSite &&
+        distanceM !== null && {
+          label: joinDetails([t('common:offSite'), formatDistance(distanceM, distanceUnit)]),
+          tone: 'warning',
+        },
+    ]),
+  };
+}
+
+export function describeEvent(event: FeedEvent, distanceUnit: DistanceUnit): EventDescription {
+  const description =
+    event.type === 'exception' ? describeException(event) : describeStopEvent(event, distanceUnit);
+  if (event.isConflict) description.flags.push({ label: t('feed.conflict'), tone: 'danger' });
+
+  return description;
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { findNextStop, findNextStopEta } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { StopTimeline } from '@/components/StopTimeline';
+import { SPACING } from '@/constants/theme';
+import { formatMoveTitle } from '@/formatting';
+import { useDialPhone } from '@/hooks/useDialPhone';
+import { useMembers } from '@/hooks/useMembers';
+
+import { describeProgress } from '../board/describeProgress';
+import { useMessageDriverAction } from '../review/useMessageDriverAction';
+import { DriverRow } from './DriverRow';
+import type { LiveDriver } from './liveDrivers';
+
+export function DriverDetail({ driver, onClose }: { driver: LiveDriver; onClose: () => void }) {
+  const { t } = useTranslation(['tracking', 'common']);
+  const { move, fix, restriction, now } = driver;
+  const navigation = useNavigation();
+  const dialPhone = useDialPhone();
+  const messageAction = useMessageDriverAction(move);
+  const phone = useMembers().find((member) => member.id === driver.id)?.phone;
+
+  const stopEta = findNextStopEta(move, { now, position: fix });
+  const eta = stopEta?.stopId === findNextStop(move)?.id ? stopEta?.eta : undefined;
+
+  return (
+    <>
+      <DriverRow
+        driver={driver}
+        trailing={<IconButton icon="close" label={t('common:actions.close')} onPress={onClose} />}
+      />
+      <View style={styles.content}>
+        <Card isPadded={false}>
+          <ListRow
+            hasChevron
+            title={formatMoveTitle(move)}
+            subtitle={describeProgress({ move, eta: eta ?? null })}
+            onPress={() => navigation.navigate('MoveReview', { moveId: move.id })}
+          />
+        </Card>
+        {messageAction && (
+          <ButtonRow>
+            <Button {...messageAction} isCompact label={t('map.message')} />
+            {phone ? (
+              <Button
+                isCompact
+                variant="outline"
+                icon="phone-outline"
+                label={t('map.call')}
+                onPress={() => dialPhone(phone)}
+              />
+            ) : null}
+          </ButtonRow>
+        )}
+        {restriction && (
+          <Banner isInline tone="warning" message={t(`map.modeReason.${restriction}`)} />
+        )}
+        <StopTimeline move={move} titleKind="name" eta={eta} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});
