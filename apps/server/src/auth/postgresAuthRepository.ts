@@ -19,13 +19,15 @@ const FIND_SESSION = {
 
 type SessionRow = Actor & Omit<Session, 'actor' | 'tokenHash'>;
 
+function isTransaction(database: Database): database is DatabaseTransaction {
+  return database.isTransaction;
+}
+
 function joinTransaction<Result>(
   database: Database,
   run: (transaction: DatabaseTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return database.isTransaction
-    ? run(database as DatabaseTransaction)
-    : database.transaction().execute(run);
+  return isTransaction(database) ? run(database) : database.transaction().execute(run);
 }
 
 async function acceptInvitation(
