@@ -6,6 +6,7 @@ import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
 import { listIds, listRows } from '@/database/documentTable';
+import { deriveDataState } from '@/stores/dataState';
 import { listChanges } from '@/sync/changes';
 import { isMoveEdit } from '@/sync/outboxEntry';
 import { readReplica } from '@/sync/replica';
@@ -40,6 +41,13 @@ export function assertSavedRecordsAreShown(phone: Phone): void {
 
     assert(!isMoveShown || shownIds.includes(id), `${phone.user.displayName} hides record ${id}`);
   }
+}
+
+/** Holds at every moment: incremental replay gives what a restart would show. */
+export function assertStateMatchesFullReplay(phone: Phone): void {
+  const state = phone.getState();
+
+  assert.deepEqual(state, deriveDataState(state.replica, state.account));
 }
 
 /** A driver's edit may lose to a review or a signature, but a new record is always accepted. */

@@ -15,6 +15,7 @@ import {
   assertNoEditIsOverwritten,
   assertRecordsAreStoredOnce,
   assertSavedRecordsAreShown,
+  assertStateMatchesFullReplay,
   readServerState,
 } from './invariants';
 import { performAction } from './performAction';
@@ -45,10 +46,12 @@ async function runStep(server: SimulationServer, users: User[], phone: Phone, st
     case 'deliver_late_request':
       return phone.network.deliverLateRequest(step.choice);
     case 'kill':
-      return phone.killAfterWrites(step.afterWriteCount);
+      phone.killAfterWrites(step.afterWriteCount);
+      return;
     case 'skew_clock':
       server.countEvent('fault: clock skew');
-      return phone.clock.setSkew(step.skewMs);
+      phone.clock.setSkew(step.skewMs);
+      return;
     case 'time_out':
       if (phone.network.hasWaitingRequest()) server.countEvent('fault: timeout');
       phone.clock.advanceTime(REQUEST_TIMEOUT_MS);
@@ -139,6 +142,7 @@ export async function runSchedule(server: SimulationServer, steps: Step[]): Prom
       assert(phone);
 
       await runStep(server, users, phone, step);
+      if (phone.findRuntime()) assertStateMatchesFullReplay(phone);
     }
 
     await recoverFromFaults(phones);

@@ -25,6 +25,13 @@ export function isPatchEmpty({ upserts = [], deletedIds = [] }: TablePatch<Docum
   return upserts.length === 0 && deletedIds.length === 0;
 }
 
+export function isInsertOnly(
+  table: Table<Document>,
+  { upserts = [], deletedIds = [] }: TablePatch<Document> = {},
+): boolean {
+  return deletedIds.length === 0 && upserts.every((row) => !table.has(row.id));
+}
+
 export async function readTable<Row extends Document>(
   executor: SqlExecutor,
   tableName: string,

@@ -1,26 +1,13 @@
 import type { Member, Message, Move, Organisation, User } from '@tiedown/domain';
-import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { listRows, type Table } from '@/database/documentTable';
 import { countChanges } from '@/sync/changes';
 import { isUnreconciled, type OutboxEntry } from '@/sync/outboxEntry';
-import {
-  applyMessageEntry,
-  applyMoveEntry,
-  applyOrganisationEntry,
-  type Replay,
-  replayEntries,
-} from '@/sync/replay';
 import type { Account, Replica } from '@/sync/replica';
 
-/** The replay of each target that has unreconciled entries, by target id. */
-interface Replays {
-  moves: Map<string, Replay<Move>>;
-  messages: Map<string, Replay<Message>>;
-  organisations: Map<string, Replay<Organisation>>;
-}
+import { extendReplays, listResults, type Replays, replayTargets } from './replays';
 
 /** The replica, and what screens show of it. A value keeps its identity while it is unchanged. */
 export interface DataState {
@@ -38,34 +25,6 @@ export interface DataState {
   messages: Message[];
   pendingCount: number;
   failedCount: number;
-}
-
-function replayOutbox(replica: Replica, account: Account, previous?: Replays): Replays {
-  const replays: Replays = { moves: new Map(), messages: new Map(), organisations: new Map() };
-  const entriesByTargetId = groupBy(listRows(replica.outbox).filter(isUnreconciled), 'targetId');
-
-  for (const [id, entries] of Object.entries(entriesByTargetId)) {
-    const actor = account.user;
-    const entity = entries[0]?.item.entity;
-
-    if (entity === 'message') {
-      const input = { actor, entries, snapshot: replica.messages.get(id) };
-      replays.messages.set(id, replayEntries(applyMessageEntry, input, previous?.messages.get(id)));
-    } else if (entity === 'organisation') {
-      const input = { actor, entries, snapshot: account.organisation ?? undefined };
-      const replay = replayEntries(applyOrganisationEntry, input, previous?.organisations.get(id));
-      replays.organisations.set(id, replay);
-    } else {
-      const input = { actor, entries, snapshot: replica.moves.get(id)?.move };
-      replays.moves.set(id, replayEntries(applyMoveEntry, input, previous?.moves.get(id)));
-    }
-  }
-
-  return replays;
-}
-
-function listResults<Target>(replays: Map<string, Replay<Target>>): Target[] {
-  return listRows(replays).flatMap(({ result }) => (result ? [result] : []));
 }
 
 /** Later rows replace earlier ones with the same id. */
@@ -98,12 +57,26 @@ function deriveMessages(replica: Replica, replays: Replays, previous?: DataState
   return sortBy(listRows(indexById([...listRows(replica.messages), ...results])), 'sentAt');
 }
 
+function deriveReplayedValues(
+  replica: Replica,
+  account: Account,
+  replays: Replays,
+  previous?: DataState,
+) {
+  return {
+    ...deriveMoves(replica, replays, previous),
+    messages: deriveMessages(replica, replays, previous),
+    organisation: listResults(replays.organisations)[0] ?? account.organisation,
+  };
+}
+
 export function deriveDataState(
   replica: Replica,
   account: Account,
   previous?: DataState,
 ): DataState {
-  const replays = replayOutbox(replica, account, previous?.replays);
+  const unreconciledEntries = listRows(replica.outbox).filter(isUnreconciled);
+  const replays = replayTargets({ replica, account }, unreconciledEntries, previous?.replays);
   const hasSameMembers = previous?.replica.members === replica.members;
 
   return {
@@ -111,11 +84,26 @@ export function deriveDataState(
     replays,
     account,
     user: account.user,
-    organisation: listResults(replays.organisations)[0] ?? account.organisation,
     members: hasSameMembers ? previous.members : listRows(replica.members),
-    ...deriveMoves(replica, replays, previous),
-    messages: deriveMessages(replica, replays, previous),
+    ...deriveReplayedValues(replica, account, replays, previous),
     pendingCount: countChanges(replica, 'pending'),
     failedCount: countChanges(replica, 'failed'),
+  };
+}
+
+/** Equals `deriveDataState` after a save, but does not read the rest of the outbox. */
+export function extendDataState(
+  previous: DataState,
+  replica: Replica,
+  newEntries: OutboxEntry[],
+): DataState {
+  const replays = extendReplays(previous, previous.replays, newEntries);
+
+  return {
+    ...previous,
+    replica,
+    replays,
+    ...deriveReplayedValues(replica, previous.account, replays, previous),
+    pendingCount: previous.pendingCount + new Set(newEntries.map((entry) => entry.changeId)).size,
   };
 }

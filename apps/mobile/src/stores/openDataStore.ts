@@ -2,7 +2,7 @@ import type { User } from '@tiedown/domain';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isPatchEmpty } from '@/database/documentTable';
+import { isInsertOnly, isPatchEmpty } from '@/database/documentTable';
 import type { SqlDatabase } from '@/device/database/types';
 import {
   type Account,
@@ -13,7 +13,7 @@ import {
   writeReplicaPatch,
 } from '@/sync/replica';
 
-import { type DataState, deriveDataState } from './dataState';
+import { type DataState, deriveDataState, extendDataState } from './dataState';
 
 export interface DataStore extends Omit<StoreApi<DataState>, 'setState'> {
   /**
@@ -31,6 +31,18 @@ function getAccount({ accounts }: Replica, user: User): Account {
   return accounts.get(user.id) ?? { id: user.id, user, hasMore: false, ...unsyncedFields };
 }
 
+/** True if `patch` only queues new items and files or changes drafts, as a form's save does. */
+function isSave(
+  replica: Replica,
+  { outbox, uploads, drafts, ...otherTables }: ReplicaPatch,
+): boolean {
+  return (
+    isInsertOnly(replica.outbox, outbox) &&
+    isInsertOnly(replica.uploads, uploads) &&
+    Object.values(otherTables).every(isPatchEmpty)
+  );
+}
+
 /** Loads the user's replica into memory, where screens read it synchronously. */
 export async function openDataStore(database: SqlDatabase, user: User): Promise<DataStore> {
   const storedReplica = await readReplica(database);
@@ -45,7 +57,9 @@ export async function openDataStore(database: SqlDatabase, user: User): Promise<
     if (Object.values(patch).every(isPatchEmpty)) return;
 
     const replica = applyReplicaPatch(state.replica, patch);
-    const nextState = deriveDataState(replica, getAccount(replica, user), state);
+    const nextState = isSave(state.replica, patch)
+      ? extendDataState(state, replica, patch.outbox?.upserts ?? [])
+      : deriveDataState(replica, getAccount(replica, user), state);
 
     await writeReplicaPatch(database, patch);
     setState(nextState);

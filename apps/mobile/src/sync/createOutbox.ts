@@ -7,10 +7,11 @@ import {
   toMoveEdit,
 } from '@tiedown/domain';
 
-import { listIds, listRows } from '@/database/documentTable';
+import { listIds } from '@/database/documentTable';
 import type { DataServices } from '@/session/dataServices';
 import type { DataState } from '@/stores/dataState';
 import type { DataStore } from '@/stores/openDataStore';
+import { listTargetEntries } from '@/stores/replays';
 
 import type { Change } from './changes';
 import {
@@ -62,7 +63,7 @@ interface OutboxOptions extends Pick<DataServices, 'clock' | 'createId'> {
 }
 
 function buildEntry(
-  { user, replica, movesById }: DataState,
+  { user, replays, movesById }: DataState,
   item: OutboxItem,
   change: Pick<OutboxEntry, 'changeId' | 'createdAt'>,
 ): OutboxEntry {
@@ -70,22 +71,22 @@ function buildEntry(
   const editedMove = isMoveEdit(item) ? movesById.get(targetId) : undefined;
 
   // An item behind one that waits for a resend may depend on the same lost work.
-  const waitingEntry = listRows(replica.outbox).find(
-    (entry) => entry.resendStartedAt !== null && entry.targetId === targetId,
+  const precedingEntry = listTargetEntries(replays, targetId).findLast(
+    (entry) => entry.status === 'pending',
   );
 
   return {
     ...change,
     id: item.id,
     item,
-    basePlan: editedMove && toMoveEdit(editedMove),
+    ...(editedMove && { basePlan: toMoveEdit(editedMove) }),
     targetId,
     fileIds: listItemFileIds(item),
     status: 'pending',
     attempts: 0,
     lastError: null,
     reconciledAt: null,
-    resendStartedAt: waitingEntry?.resendStartedAt ?? null,
+    resendStartedAt: precedingEntry?.resendStartedAt ?? null,
   };
 }
 

@@ -8,6 +8,7 @@ import { TokenUnavailableError } from '@/session/createCredentials';
 import { createRetryLoop } from './createRetryLoop';
 import { pullChanges } from './pull/pullChanges';
 import { pushOutbox } from './push/pushOutbox';
+import { sendAcknowledgements } from './sendAcknowledgements';
 import type { SyncContext } from './syncContext';
 import { uploadFiles } from './upload/uploadFiles';
 
@@ -123,7 +124,7 @@ export function startSyncEngine(
 
     try {
       await registerPushChannel();
-      await runSteps([runPush, ...addedSteps, runPull]);
+      await runSteps([runPush, ...addedSteps, runPull, () => sendAcknowledgements(context)]);
       store.setState({ isSyncing: false, isOnline: true, isStorageFull: false });
     } catch (error) {
       store.setState({

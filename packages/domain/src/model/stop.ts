@@ -63,6 +63,8 @@ export type StopPlan = z.infer<typeof stopPlanSchema>;
 
 export const stopSchema = stopPlanSchema.extend({
   moveId: idSchema,
+  // A phone with older time zone data than the server must still be able to pull the move.
+  timeZone: timeZoneSchema.nullable().catch(null),
   status: z.enum(STOP_STATUSES),
   arrivedAt: timestampSchema.nullable(),
   departedAt: timestampSchema.nullable(),

@@ -58,6 +58,21 @@ describe('replay', () => {
     expect(phone.getMove(moveId).expenses).toHaveLength(1);
   });
 
+  test('adds no revision when it repeats the return of a move to its driver', async () => {
+    const { move, moveId, dispatcher, driver, otherDriver, pullServerMove } =
+      await startAssignedDriver(server);
+    await dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]);
+    const phone = await startTestPhone(server, dispatcher);
+    const payload = { moveId, authorId: driver.id, returnToAuthor: true };
+    phone.interceptRequests('/sync/push', loseResponse);
+    await phone.submitItems([buildItem('conflict', 'update', payload)]);
+
+    phone.interceptRequests('/sync/push', failWithServerError);
+    await phone.syncNow();
+
+    expect(phone.getMove(moveId).revision).toBe((await pullServerMove()).revision);
+  });
+
   test('keeps the identity of a move when another one changes', async () => {
     const { phone, moveId, dispatcher, driver } = await startAssignedDriver(server);
     const otherMove = await createTestMove(dispatcher, { driverId: driver.id });
@@ -174,6 +189,20 @@ test('replaces what the phone holds when a dispatcher becomes a driver', async (
 
   expect(phone.getState()).toMatchObject({ user: { role: 'driver' }, moves: [], messages: [] });
   expect(phone.getState().members.map(({ id }) => id)).toEqual([dispatcher.id, admin.id]);
+});
+
+test('pulls a stop whose time zone the phone does not know', async () => {
+  const { driver, moveId } = await startAssignedDriver(server);
+  const timeZone = 'America/Newly_Defined';
+  await server.database
+    .updateTable('stops')
+    .set({ timeZone })
+    .where('moveId', '=', moveId)
+    .execute();
+
+  const phone = await startTestPhone(server, driver);
+
+  expect(phone.getMove(moveId).stops[0].timeZone).toBeNull();
 });
 
 test('keeps a notice and its seen state through a restart', async () => {

@@ -43,7 +43,10 @@ export function acceptConflict(
   }
 
   const acceptedMove = acceptRecords(move, authorId);
-  if (!returnToAuthor) return acceptedMove;
+
+  // A phone can replay this item over a move that already has it, which must not add a revision.
+  const isWithAuthor = move.driverId === authorId && move.status !== 'cancelled';
+  if (!returnToAuthor || isWithAuthor) return acceptedMove;
 
   // Any open status reverts a cancellation; deriveProgress then computes the actual one.
   const reopenedMove: Move = { ...acceptedMove, status: 'assigned', revision: move.revision + 1 };

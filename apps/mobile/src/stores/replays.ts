@@ -1,0 +1,82 @@
+import type { Message, Move, Organisation } from '@tiedown/domain';
+import groupBy from 'lodash/groupBy';
+
+import { listRows, type Table } from '@/database/documentTable';
+import type { OutboxEntry } from '@/sync/outboxEntry';
+import {
+  applyMessageEntry,
+  applyMoveEntry,
+  applyOrganisationEntry,
+  type Replay,
+  replayEntries,
+} from '@/sync/replay';
+import type { Account, Replica } from '@/sync/replica';
+
+/** The replay of each target that has unreconciled entries, by target id. */
+export interface Replays {
+  moves: Map<string, Replay<Move>>;
+  messages: Map<string, Replay<Message>>;
+  organisations: Map<string, Replay<Organisation>>;
+}
+
+interface Snapshots {
+  replica: Replica;
+  account: Account;
+}
+
+export function listResults<Target>(replays: Table<Replay<Target>>): Target[] {
+  return listRows(replays).flatMap(({ result }) => (result ? [result] : []));
+}
+
+/** Lists the target's unreconciled entries, in order. */
+export function listTargetEntries(replays: Replays, targetId: string): OutboxEntry[] {
+  const { moves, messages, organisations } = replays;
+  const replay = moves.get(targetId) ?? messages.get(targetId) ?? organisations.get(targetId);
+
+  return replay?.entries ?? [];
+}
+
+/** Replays each target of `unreconciledEntries` over its snapshot. */
+export function replayTargets(
+  { replica, account }: Snapshots,
+  unreconciledEntries: OutboxEntry[],
+  previous?: Replays,
+): Replays {
+  const replays: Replays = { moves: new Map(), messages: new Map(), organisations: new Map() };
+  const actor = account.user;
+
+  for (const [id, entries] of Object.entries(groupBy(unreconciledEntries, 'targetId'))) {
+    const entity = entries[0]?.item.entity;
+
+    if (entity === 'message') {
+      const input = { actor, entries, snapshot: replica.messages.get(id) };
+      replays.messages.set(id, replayEntries(applyMessageEntry, input, previous?.messages.get(id)));
+    } else if (entity === 'organisation') {
+      const input = { actor, entries, snapshot: account.organisation ?? undefined };
+      const replay = replayEntries(applyOrganisationEntry, input, previous?.organisations.get(id));
+      replays.organisations.set(id, replay);
+    } else {
+      const input = { actor, entries, snapshot: replica.moves.get(id)?.move };
+      replays.moves.set(id, replayEntries(applyMoveEntry, input, previous?.moves.get(id)));
+    }
+  }
+
+  return replays;
+}
+
+/** Continues the replays that `newEntries` belong to, and touches no other target's entries. */
+export function extendReplays(
+  snapshots: Snapshots,
+  replays: Replays,
+  newEntries: OutboxEntry[],
+): Replays {
+  const targetIds = new Set(newEntries.map((entry) => entry.targetId));
+  const earlierEntries = [...targetIds].flatMap((id) => listTargetEntries(replays, id));
+  const extended = replayTargets(snapshots, [...earlierEntries, ...newEntries], replays);
+
+  return {
+    moves: new Map([...replays.moves, ...extended.moves]),
+    messages: new Map([...replays.messages, ...extended.messages]),
+    organisations: new Map([...replays.organisations, ...extended.organisations]),
+  };
+}
