@@ -7,6 +7,7 @@ import type { AppDependencies } from '@tiedown/server/src/dependencies';
 import { ApiError } from '@tiedown/server/src/errors';
 import { fileRoutes } from '@tiedown/server/src/files/fileRoutes';
 import { healthRoutes } from '@tiedown/server/src/health/healthRoutes';
+import { acknowledgementRoutes } from '@tiedown/server/src/messages/acknowledgementRoutes';
 import { socketRoutes } from '@tiedown/server/src/realtime/socketRoutes';
 import { syncRoutes } from '@tiedown/server/src/sync/syncRoutes';
 import type { FastifyInstance } from 'fastify';
@@ -69,6 +70,7 @@ export async function registerMemoryFeatures(
   await app.register(healthRoutes, { checkDatabase: () => Promise.resolve() });
   await app.register(authRoutes, dependencies);
   await app.register(syncRoutes, dependencies);
+  await app.register(acknowledgementRoutes, dependencies);
   await app.register(fileRoutes, dependencies);
   await app.register(socketRoutes, dependencies);
 }

@@ -13,6 +13,8 @@ import { routingRoutes } from './geo/routing/routingRoutes';
 import { addressSearchRoutes } from './geo/search/addressSearchRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { createHttpServer } from './http/httpServer';
+import { acknowledgementRoutes } from './messages/acknowledgementRoutes';
+import { messageRoutes } from './messages/messageRoutes';
 import { organisationRoutes } from './organisations/organisationRoutes';
 import { socketRoutes } from './realtime/socketRoutes';
 import { syncRoutes } from './sync/syncRoutes';
@@ -40,6 +42,8 @@ export async function registerFeatures(
   await app.register(routingRoutes, dependencies);
   await app.register(addressSearchRoutes, dependencies);
   await app.register(trackingRoutes, dependencies);
+  await app.register(messageRoutes, dependencies);
+  await app.register(acknowledgementRoutes, dependencies);
   await app.register(socketRoutes, authOptions);
   await scheduleAuthRetention(dependencies);
 }

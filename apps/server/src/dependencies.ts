@@ -15,6 +15,10 @@ import { openPgBossJobQueue } from './jobs/pgBossJobQueue';
 import { createLogger, type Logger } from './logger';
 import type { Mailer } from './mail/mailer';
 import { createSmtpMailer } from './mail/smtpMailer';
+import { assignmentJobPlanner } from './messages/assignmentJob';
+import { createKannelSmsGateway } from './messages/kannelSmsGateway';
+import { messageJobPlanner } from './messages/messageJob';
+import type { SmsGateway } from './messages/smsGateway';
 import type { ChangeNotifier } from './realtime/changeNotifier';
 import { openPostgresChangeNotifier } from './realtime/postgresChangeNotifier';
 import type { JobPlanner } from './sync/jobPlanner';
@@ -22,7 +26,12 @@ import { createPostgresSyncRepository } from './sync/postgresSyncRepository';
 import type { SyncRepository } from './sync/syncRepository';
 
 /** The planner of every feature for which a push causes jobs. */
-const JOB_PLANNERS: JobPlanner[] = [routeJobPlanner, earlierStopJobPlanner];
+const JOB_PLANNERS: JobPlanner[] = [
+  messageJobPlanner,
+  assignmentJobPlanner,
+  routeJobPlanner,
+  earlierStopJobPlanner,
+];
 
 export interface AppDependencies {
   config: Config;
@@ -35,6 +44,8 @@ export interface AppDependencies {
   syncRepository: SyncRepository;
   fileStore: FileStore;
   mailer: Mailer;
+  /** Undefined if the operator runs none. */
+  smsGateway: SmsGateway | undefined;
   routingEngine: RoutingEngine;
 }
 
@@ -59,6 +70,7 @@ export async function openDependencies(config: Config): Promise<AppDependencies>
     syncRepository: createPostgresSyncRepository({ database, jobQueue, changeNotifier }),
     fileStore: await openDirectoryFileStore(path.join(config.dataDirectory, 'files')),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    smsGateway: config.smsGatewayUrl ? createKannelSmsGateway(config.smsGatewayUrl) : undefined,
     routingEngine: createValhallaEngine({ database, dataDirectory: config.dataDirectory, logger }),
   };
 }

@@ -5,6 +5,7 @@ export * from './expenses';
 export * from './geo';
 export * from './geometry';
 export * from './identifiers';
+export * from './messages';
 export * from './model';
 export * from './moves';
 export * from './numbers';

@@ -1,0 +1,33 @@
+import { availableChannelsSchema, DISPATCH_CHANNELS } from '@tiedown/domain';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import type { AppDependencies } from '../dependencies';
+import { ASSIGNMENT_JOB, sendAssignmentFallback } from './assignmentJob';
+import type { DeliveryDependencies } from './sendDelivery';
+import { deliverMessage, MESSAGE_JOB } from './messageJob';
+
+type Dependencies = DeliveryDependencies & Pick<AppDependencies, 'jobQueue'>;
+
+/** Delivers messages. They are written and read through sync. */
+export const messageRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dependencies) => {
+  const { jobQueue, smsGateway } = dependencies;
+
+  await jobQueue.registerHandler(MESSAGE_JOB, ({ messageId }, { isLastAttempt }) =>
+    deliverMessage(dependencies, messageId, isLastAttempt),
+  );
+  await jobQueue.registerHandler(ASSIGNMENT_JOB, (assignment) =>
+    sendAssignmentFallback(dependencies, assignment),
+  );
+
+  app.get(
+    '/messages/channels',
+    {
+      config: { roles: ['dispatcher', 'admin'] },
+      schema: {
+        summary: 'List the channels by which this server can send a message',
+        response: { 200: availableChannelsSchema },
+      },
+    },
+    () => ({ channels: DISPATCH_CHANNELS.filter((channel) => channel !== 'sms' || smsGateway) }),
+  );
+};
