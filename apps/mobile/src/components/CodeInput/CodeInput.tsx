@@ -14,7 +14,7 @@ import {
 
 const CODE_LENGTH = 6;
 
-export interface CodeInputProps {
+interface CodeInputProps {
   /** What a screen reader announces. */
   label: string;
   value: string;

@@ -1,7 +1,6 @@
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { CodeInput, type CodeInputProps } from '@/components/CodeInput';
 import {
   DateField,
   type DateFieldProps,
@@ -52,16 +51,6 @@ export function FormNumberField<Values extends FieldValues, Output>({
   const { onChangeText, ...binding } = useTextBinding(control, name);
 
   return <NumberField {...binding} onChange={onChangeText} {...props} />;
-}
-
-export function FormCodeInput<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Controlled<CodeInputProps, Values, Output>) {
-  const { onChange, ...binding } = useValueBinding(control, name);
-
-  return <CodeInput {...binding} onChangeText={onChange} {...props} />;
 }
 
 export function FormSelectField<Values extends FieldValues, Output>({
