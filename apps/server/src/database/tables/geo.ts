@@ -1,6 +1,6 @@
 import type { Coordinates, GeoBounds, StopPlan } from '@tiedown/domain';
 
-export interface EarlierStopRow extends Pick<
+interface EarlierStopRow extends Pick<
   StopPlan,
   | 'address'
   | 'lat'

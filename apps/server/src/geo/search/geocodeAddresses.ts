@@ -24,7 +24,7 @@ const BATCH_SIZE = 200;
 const MAX_CANDIDATE_COUNT = 5;
 const MAX_SAME_HOUSE_DISTANCE_M = 500;
 
-export type GeocodingOutcome =
+type GeocodingOutcome =
   | { status: 'found'; result: GeoSearchResult }
   /** The text can be read in several ways, or its ZIP code contradicts the rest. */
   | { status: 'ambiguous'; candidates: string[] }
