@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '@/components/TabBar';
 import { useNotificationTaps } from '@/notifications/useNotificationTaps';
+import { MessagesScreen } from '@/screens/messages/MessagesScreen';
+import { useUnreadMessageCount } from '@/screens/messages/shared/useThreads';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 
-import { BlankScreen } from './BlankScreen';
 import { SCREEN_OPTIONS, Tab } from './navigators';
 
 /** Shows a role's own tabs, passed as `children`, and then the two that every role has. */
 export function TabNavigator({ children }: PropsWithChildren) {
   const { t } = useTranslation('shell');
+  const unreadCount = useUnreadMessageCount();
   useNotificationTaps();
 
   return (
@@ -18,8 +20,12 @@ export function TabNavigator({ children }: PropsWithChildren) {
       {children}
       <Tab.Screen
         name="Messages"
-        component={BlankScreen}
-        options={{ title: t('tabs.messages'), tabBarIcon: createTabIcon('message-text') }}
+        component={MessagesScreen}
+        options={{
+          title: t('tabs.messages'),
+          tabBarIcon: createTabIcon('message-text'),
+          tabBarBadge: unreadCount,
+        }}
       />
       <Tab.Screen
         name="More"

@@ -1,5 +1,6 @@
 import { MoveFormScreen } from '@/screens/dispatch/form/MoveFormScreen';
 import { MoveReviewScreen } from '@/screens/dispatch/review/MoveReviewScreen';
+import { ComposeScreen } from '@/screens/messages/compose/ComposeScreen';
 
 import { Stack } from './navigators';
 
@@ -8,5 +9,6 @@ export const dispatchScreens = (
   <Stack.Group>
     <Stack.Screen name="MoveForm" component={MoveFormScreen} />
     <Stack.Screen name="MoveReview" component={MoveReviewScreen} />
+    <Stack.Screen name="Compose" component={ComposeScreen} />
   </Stack.Group>
 );

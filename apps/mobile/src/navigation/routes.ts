@@ -25,7 +25,7 @@ export type StackParamList = {
   // Every role
   PhotoViewer: { moveId: string; photoIds: string[]; index: number };
   SyncStatus: undefined;
-  Thread: { userId: string };
+  Thread: { userId: string; messageId?: string };
   Notifications: undefined;
   Profile: undefined;
   Settings: undefined;

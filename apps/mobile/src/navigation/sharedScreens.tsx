@@ -2,6 +2,8 @@ import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { ScannerHelpScreen } from '@/screens/more/scanner/ScannerHelpScreen';
 import { SettingsScreen } from '@/screens/more/settings/SettingsScreen';
+import { NotificationsScreen } from '@/screens/messages/notifications/NotificationsScreen';
+import { ThreadScreen } from '@/screens/messages/thread/ThreadScreen';
 import { SyncStatusScreen } from '@/screens/more/sync/SyncStatusScreen';
 import { PhotoViewerScreen } from '@/screens/photos/PhotoViewerScreen';
 
@@ -13,6 +15,8 @@ export const sharedScreens = (
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="ScannerHelp" component={ScannerHelpScreen} />
+    <Stack.Screen name="Thread" component={ThreadScreen} />
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen

@@ -12,7 +12,7 @@ export function useNotificationTaps(): void {
   const openSubject = useEffectEvent((message: PushMessage) => {
     switch (message.kind) {
       case 'message':
-        navigation.navigate('Thread', { userId: message.fromUserId });
+        navigation.navigate('Thread', { userId: message.fromUserId, messageId: message.messageId });
         break;
       case 'move_withdrawn':
         // The phone no longer holds the move, only the notice about it.

@@ -10,7 +10,8 @@ import { SPACING } from '@/constants/theme';
 interface RadioCardsProps<Value> {
   /** The group's name for screen readers. */
   label: string;
-  options: readonly Option<Value>[];
+  /** The `description` of a disabled option says why it is unavailable. */
+  options: readonly (Option<Value> & { isDisabled?: boolean })[];
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
@@ -27,6 +28,7 @@ export function RadioCards<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         const tone = isSelected ? 'primary' : 'neutral';
+        const radioIcon = isSelected ? 'radiobox-marked' : 'radiobox-blank';
 
         return (
           <Touchable
@@ -35,6 +37,7 @@ export function RadioCards<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             accessibilityHint={option.description}
+            disabled={option.isDisabled}
             onPress={() => onChange(option.value)}
           >
             <Card tone={tone} isPadded={false}>
@@ -46,7 +49,7 @@ export function RadioCards<Value extends string>({
                 isTinted={isSelected}
                 trailing={
                   <Icon
-                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+                    name={option.isDisabled ? 'lock-outline' : radioIcon}
                     color={isSelected ? 'primary' : 'textSecondary'}
                   />
                 }

@@ -2,7 +2,6 @@ export const driver = {
   today: {
     title: 'Today',
     myMoves: 'My moves',
-    notifications: 'Notifications',
     groups: { inProgress: 'In progress', assigned: 'Assigned', done: 'Done' },
     new: 'New',
     empty: {

@@ -5,6 +5,7 @@ export { capture } from './capture';
 export { common } from './common';
 export { driver } from './driver';
 export { map } from './map';
+export { messages } from './messages';
 export { more } from './more';
 export { moveForm } from './moveForm';
 export { review } from './review';

@@ -4,7 +4,6 @@ export const driver: typeof english = {
   today: {
     title: 'Hoy',
     myMoves: 'Mis traslados',
-    notifications: 'Notificaciones',
     groups: { inProgress: 'En curso', assigned: 'Asignados', done: 'Terminados' },
     new: 'Nuevo',
     empty: {

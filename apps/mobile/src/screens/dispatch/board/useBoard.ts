@@ -14,7 +14,7 @@ import {
   sortRows,
 } from './boardRows';
 
-function useBoardRows(): BoardRow[] {
+export function useBoardRows(): BoardRow[] {
   const moves = useMoves();
   const getMemberName = useMemberName();
   const listEtas = useMoveEtas();

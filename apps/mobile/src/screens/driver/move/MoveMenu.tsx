@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { formatMoveTitle } from '@/formatting';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSupportCall } from '@/hooks/useSupportCall';
 
 interface MoveMenuProps {
@@ -16,6 +17,7 @@ interface MoveMenuProps {
 export function MoveMenu({ move, ...sheetProps }: MoveMenuProps) {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
+  const user = useCurrentUser();
   const supportCall = useSupportCall();
 
   const actions = compact<SheetAction>([
@@ -32,7 +34,7 @@ export function MoveMenu({ move, ...sheetProps }: MoveMenuProps) {
     {
       icon: 'message-text-outline',
       label: t('move.messageDispatch'),
-      onPress: () => navigation.navigate('Tabs', { screen: 'Messages' }, { pop: true }),
+      onPress: () => navigation.navigate('Thread', { userId: user.id }),
     },
     supportCall,
   ]);

@@ -1,0 +1,77 @@
+export const messages = {
+  title: 'Messages',
+  dispatch: 'Dispatch',
+  you: 'You',
+  unreadCount: '{{unreadCount}} unread',
+  preview: '{{name}}: {{body}}',
+  search: 'Search by name',
+  noMatches: {
+    title: 'No conversations match',
+    message: 'Try another name, or start a new message.',
+  },
+  empty: {
+    title: 'No messages yet',
+    dispatcher: 'Reach a driver by push, SMS or email. Their replies arrive here.',
+    driver: 'Everything dispatch sends you appears here. You can reply without signal.',
+  },
+  thread: {
+    field: 'Message',
+    send: 'Send',
+    channelButton: 'Send by {{channel}}',
+    call: 'Call {{name}}',
+    noDispatcher: 'Your organisation has no other dispatcher to write to.',
+  },
+  quickReplies: {
+    ok: 'Got it',
+    onMyWay: 'On my way',
+    late: 'Running late',
+    call: 'Please call me',
+  },
+  delivery: {
+    waiting: 'Waiting to send',
+    read: 'Read',
+    sentBy: { sms: 'Sent by SMS', email: 'Sent by email' },
+  },
+  failure: {
+    recipient_deactivated: 'This driver’s account is deactivated.',
+    phone_missing: 'SMS needs a phone number on the driver’s profile.',
+    sms_not_configured: 'SMS isn’t set up on your server.',
+    sms_rejected: 'The SMS gateway refused it.',
+    sms_unavailable: 'The SMS gateway didn’t answer.',
+    email_rejected: 'The mail server refused it.',
+    email_unavailable: 'The mail server wasn’t available.',
+    unknown: 'It couldn’t be sent.',
+  },
+  compose: {
+    title: 'New message',
+    recipient: 'Driver',
+    channel: 'Send by',
+    send: 'Send message',
+    length: '{{length}} of {{maxLength}} characters',
+    noDrivers: {
+      title: 'No drivers yet',
+      message: 'Drivers appear here once they accept an administrator’s invitation.',
+      action: 'Invite a driver',
+    },
+  },
+  channelHint: {
+    push: 'Shows in the app. If their phone hasn’t received it in 2 minutes, it also goes by SMS or email.',
+    sms: 'A text to their phone. It also shows in the app.',
+    email: 'An email to their inbox. It also shows in the app.',
+  },
+  notifications: {
+    title: 'Notifications',
+    tabs: { all: 'All', moves: 'Moves', messages: 'Messages' },
+    markAllRead: 'Mark all as read',
+    unread: 'Unread',
+    empty: {
+      title: 'You’re all caught up',
+      driver: 'New moves, changes and messages from dispatch appear here.',
+      dispatcher: 'Moves that need attention and drivers’ replies appear here.',
+    },
+    permission: {
+      undetermined: 'Turn on alerts for new moves and messages',
+      denied: 'Alerts are off, but everything still appears here. Open Settings to turn them on.',
+    },
+  },
+};

@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Thread } from '@tiedown/domain';
+import deburr from 'lodash/deburr';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { FLOATING_ACTION_CLEARANCE } from '@/components/FloatingActionButton';
+import { usePullToRefresh } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { SPACING } from '@/constants/theme';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { useThreadTitle } from './shared/useThreadTitle';
+import { ThreadRow } from './ThreadRow';
+
+function normaliseName(name: string): string {
+  return deburr(name).trim().toLowerCase();
+}
+
+export function ThreadList({ threads }: { threads: Thread[] }) {
+  const { t } = useTranslation('messages');
+  const getThreadTitle = useThreadTitle();
+  const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
+  const [searchText, setSearchText] = useState('');
+
+  const query = normaliseName(searchText);
+  const matchingThreads = query
+    ? threads.filter(({ driverId }) => normaliseName(getThreadTitle(driverId)).includes(query))
+    : threads;
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField placeholder={t('search')} value={searchText} onChangeText={setSearchText} />
+      </View>
+      <FlashList
+        {...refreshProps}
+        data={matchingThreads}
+        keyExtractor={(thread) => thread.driverId}
+        renderItem={({ item }) => <ThreadRow thread={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="search"
+            title={t('noMatches.title')}
+            message={t('noMatches.message')}
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  content: { paddingBottom: FLOATING_ACTION_CLEARANCE },
+});

@@ -1,0 +1,42 @@
+import { canDrive } from '@tiedown/domain';
+import sortBy from 'lodash/sortBy';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useMembers } from '@/hooks/useMembers';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ComposeForm } from './ComposeForm';
+
+export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
+  const { t } = useTranslation('messages');
+  const user = useCurrentUser();
+  const drivers = useMembers().filter(
+    ({ id, role, active }) => active && canDrive(role) && id !== user.id,
+  );
+
+  if (drivers.length > 0) {
+    return (
+      <ComposeForm drivers={sortBy(drivers, 'displayName')} initialUserId={route.params?.userId} />
+    );
+  }
+
+  const inviteAction = {
+    label: t('compose.noDrivers.action'),
+    onPress: () => navigation.navigate('InviteUser'),
+  };
+
+  return (
+    <Screen header={<Header title={t('compose.title')} />}>
+      <EmptyState
+        illustration="people"
+        title={t('compose.noDrivers.title')}
+        message={t('compose.noDrivers.message')}
+        action={user.role === 'admin' ? inviteAction : undefined}
+      />
+    </Screen>
+  );
+}
