@@ -30,7 +30,7 @@ type OpenStorage = (
   app: FastifyInstance,
   config: Config,
   logger: Logger,
-) => Promise<SeedTarget & { close?: () => Promise<void> }>;
+) => Promise<SeedTarget & { onSeeded?: () => Promise<void>; close?: () => Promise<void> }>;
 
 function printTable(rows: Record<string, string>): void {
   const lines = Object.entries(rows).map(([label, value]) => `  ${label.padEnd(20)}${value}`);
@@ -90,6 +90,7 @@ async function startServers(openStorage: OpenStorage): Promise<() => Promise<voi
     'Development build': `http://${lanAddress}:${phoneMetroPort}`,
   });
   printTable(mapValues(LOGINS, ({ email, password }) => `${email.padEnd(28)}${password}`));
+  storage.onSeeded?.().catch((error: unknown) => logger.warn(error, 'onSeeded failed'));
 
   return async () => {
     await Promise.all([phoneMetro.close(), previewMetro.close(), app.close()]);

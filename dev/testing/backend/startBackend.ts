@@ -3,6 +3,7 @@ import { fastify } from 'fastify';
 
 import { startInbox } from '../../inbox/startInbox';
 import { seedDemoData } from '../../seed';
+import { seedTrails } from '../../seed/demoFleet';
 import { createPostgresSeedTarget } from '../../seed/postgresSeedTarget';
 import { allowPreviewOrigin } from '../../start/allowPreviewOrigin';
 import { createTestOrganisation, startTestServer, waitForJobs } from '../server';
@@ -23,6 +24,7 @@ export async function startBackend(previewUrl?: string) {
   controlServer.post('/demo-carrier', async (_request, reply) => {
     await seedDemoData(createPostgresSeedTarget(server));
     await waitForJobs(server);
+    await seedTrails(server);
 
     return reply.code(204).send();
   });

@@ -19,6 +19,8 @@ export interface MapDriver extends Coordinates {
   name: string;
   initials: string;
   tone: 'active' | 'warning' | 'stale';
+  /** A status under the marker. The selected marker shows `name` there instead. */
+  caption?: string;
 }
 
 /** The edges of the map that other views cover, in points. */

@@ -18,7 +18,7 @@ export function listLivePositions(database: Database, orgId: string): Promise<Dr
 
   return database
     .selectFrom('driverPositions')
-    .select(['driverId', 'trackingMode', 'fix'])
+    .select(['driverId', 'trackingMode', sql<DriverPosition['fix']>`fix - 'phoneTime'`.as('fix')])
     .where('orgId', '=', orgId)
     .where('driverId', 'in', driverIds)
     .execute();

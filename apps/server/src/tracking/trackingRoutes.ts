@@ -44,6 +44,8 @@ const positionsRoute = {
     summary: 'List the latest position of each driver with a move in progress',
     response: { 200: positionsResponseSchema },
   },
+  // Every dispatcher polls this route, and its rows were validated on arrival.
+  serializerCompiler: () => JSON.stringify,
 };
 
 const feedRoute = {

@@ -33,10 +33,10 @@ function describeDriver(driver: MapDriver, isSelected: boolean): MarkerState {
   const className = `driver ${driver.tone} ${isSelected ? 'selected' : ''}`;
 
   return {
-    key: [driver.id, className, driver.initials, driver.name].join(),
+    key: [driver.id, className, driver.initials, driver.name, driver.caption].join(),
     position: toLatLng(driver),
     options: {
-      icon: createMarkerIcon(className, driver.initials, isSelected ? driver.name : ''),
+      icon: createMarkerIcon(className, driver.initials, isSelected ? driver.name : driver.caption),
       title: driver.name,
       zIndexOffset: isSelected ? SELECTED_Z_OFFSET : DRIVER_Z_OFFSET,
     },
