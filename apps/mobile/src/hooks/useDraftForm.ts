@@ -21,7 +21,7 @@ interface DraftFormOptions<Values, Output> {
   saveRecord: (values: Output, options: { draftKey: string }) => Promise<void>;
 }
 
-/** What `CaptureScreen` shows about a form's draft. */
+/** What `DraftBanner` shows about a form's draft. */
 export interface DraftStatus {
   isRestored: boolean;
   /** The last write failed, so the latest changes exist in memory only. */

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-
 import type { DraftStatus } from '@/hooks/useDraftForm';
 
 export function DraftBanner({ isRestored, isAtRisk, discardDraft }: DraftStatus) {

@@ -45,7 +45,7 @@ export function BoardScreen() {
         header={<BoardHeader />}
         banner={<SyncBanner />}
         floatingAction={
-          board.hasMoves && (
+          board.rows.length > 0 && (
             <FloatingActionButton icon="plus" label={t('createMove')} onPress={createMove} />
           )
         }

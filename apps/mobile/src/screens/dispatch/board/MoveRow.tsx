@@ -44,5 +44,5 @@ const createStyles = (palette: Palette) =>
       borderBottomWidth: 1,
       borderBottomColor: palette.border,
     },
-    selected: { backgroundColor: palette.primaryContainer },
+    selected: { backgroundColor: palette.surface },
   });

@@ -5,10 +5,10 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { DraftBanner } from '@/components/DraftBanner';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { formatMoveReference } from '@/formatting';
-import { DraftBanner } from '@/components/DraftBanner';
 
 import { CancelMoveSheet } from '../shared/CancelMoveSheet';
 import { AssignmentFields } from './AssignmentFields';

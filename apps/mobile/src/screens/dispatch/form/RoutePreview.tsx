@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { RouteMap } from '@/components/RouteMap';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useRoutePreview } from '@/hooks/useRoutePreview';
-import { MoveStats } from '@/screens/driver/move/MoveStats';
+import { MoveStats } from '@/components/MoveStats';
 
 import { useMoveFormContext } from './moveFormValues';
 import { hasAddress } from './planRows';

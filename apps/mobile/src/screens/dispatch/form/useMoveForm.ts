@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toast';
 import { useChanges } from '@/hooks/useChanges';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useMoves } from '@/hooks/useMoves';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useDraftForm } from '@/hooks/useDraftForm';
 
 import { useMemberName } from '../shared/useMemberName';
 import { type ChangeLine, describeChanges } from './describeChanges';

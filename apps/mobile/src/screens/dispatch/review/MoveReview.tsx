@@ -11,7 +11,7 @@ import { SyncBanner } from '@/components/SyncBanner';
 import { SPACING } from '@/constants/theme';
 import { formatMoveReference } from '@/formatting';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { MoveStats } from '@/screens/driver/move/MoveStats';
+import { MoveStats } from '@/components/MoveStats';
 
 import { CancelMoveSheet } from '../shared/CancelMoveSheet';
 import { AssignDriverSheet } from './AssignDriverSheet';

@@ -12,7 +12,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { formatMoveTitle, formatRelativeDate, joinDetails } from '@/formatting';
-import { ContactRow } from '@/screens/driver/shared/ContactRow';
+import { ContactRow } from '@/components/ContactRow';
 
 import { useMemberName } from '../shared/useMemberName';
 import { useMessageDriverAction } from './useMessageDriverAction';

@@ -1,9 +1,8 @@
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/components/Screen';
-
 import { DraftBanner } from '@/components/DraftBanner';
+import { Screen } from '@/components/Screen';
 import type { DraftStatus } from '@/hooks/useDraftForm';
 
 interface CaptureScreenProps extends Pick<

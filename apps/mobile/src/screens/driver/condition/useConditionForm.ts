@@ -1,10 +1,10 @@
 import { DEFAULT_ORGANISATION_SETTINGS, listMeterUnits, listRecordPhotos } from '@tiedown/domain';
 
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { useDraftForm } from '@/hooks/useDraftForm';
 import { buildPhotoFields } from '../photos/photoList';
 import { conditionDraftSchema, conditionFormSchema, getConditionDraftKey } from './conditionForm';
 import type { Inspection } from './inspection';

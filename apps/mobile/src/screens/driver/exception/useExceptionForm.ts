@@ -8,10 +8,10 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toast';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { StackParamList } from '@/navigation/routes';
 
-import { useDraftForm } from '@/hooks/useDraftForm';
 import { buildPhotoFields } from '../photos/photoList';
 import { createExceptionFormSchema, exceptionDraftSchema, getReasonCode } from './exceptionForm';
 

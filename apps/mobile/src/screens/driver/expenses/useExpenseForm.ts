@@ -12,11 +12,11 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toast';
 import { toIsoDate } from '@/formatting';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { useDraftForm } from '@/hooks/useDraftForm';
 import { expenseDraftSchema, expenseFormSchema } from './expenseForm';
 
 /** @param expense The expense to edit, or undefined for a new one. */

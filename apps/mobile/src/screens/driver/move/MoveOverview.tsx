@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExpenseList } from '@/components/ExpenseList';
 import { Header } from '@/components/Header';
+import { MoveStats } from '@/components/MoveStats';
 import { RouteMap } from '@/components/RouteMap';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -18,7 +19,6 @@ import { DropoffNeededBanner } from '../shared/DropoffNeededBanner';
 import { MoveNotices } from '../shared/MoveNotices';
 import { MoveFooter } from './MoveFooter';
 import { MoveMenu } from './MoveMenu';
-import { MoveStats } from './MoveStats';
 import { StopsTab } from './StopsTab';
 import { VehiclesTab } from './VehiclesTab';
 

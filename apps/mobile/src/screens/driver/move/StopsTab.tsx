@@ -3,12 +3,12 @@ import { isMoveOpen, type Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { ContactRow } from '@/components/ContactRow';
 import { ListRow } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import { StopTimeline } from '@/components/StopTimeline';
 import { formatRelativeDate, joinDetails } from '@/formatting';
 
-import { ContactRow } from '../shared/ContactRow';
 import { useNextStopEta } from '../shared/useNextStopEta';
 
 export function StopsTab({ move }: { move: Move }) {

@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { showToast } from '@/components/Toast';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { useDraftForm } from '@/hooks/useDraftForm';
 import { buildPhotoFields } from '../photos/photoList';
 
 const serviceDraftSchema = z.object({

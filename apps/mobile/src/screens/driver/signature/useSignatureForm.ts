@@ -4,10 +4,10 @@ import type { View } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useImageFiles } from '@/hooks/useImageFiles';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { useDraftForm } from '@/hooks/useDraftForm';
 import { getReviewKey, signatureDraftSchema, signatureFormSchema } from './signatureForm';
 
 export function useSignatureForm(move: Move, stop: Stop, signerRole: SignerRole) {
