@@ -1,4 +1,3 @@
-// The two channels that reach a driver outside the app. Each throws a DeliveryError on failure.
 import { MAX_SMS_LENGTH, type User } from '@tiedown/domain';
 import truncate from 'lodash/truncate.js';
 import { z } from 'zod';
@@ -74,7 +73,11 @@ async function sendEmail(
   return 'email';
 }
 
-/** Resolves to the channel that accepted `delivery`. */
+/**
+ * Resolves to the channel that accepted `delivery`.
+ *
+ * @throws {DeliveryError} If none did.
+ */
 export async function sendDelivery(
   dependencies: DeliveryDependencies,
   delivery: Delivery,

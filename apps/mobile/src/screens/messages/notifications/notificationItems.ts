@@ -66,7 +66,7 @@ export function listAttentionNotifications(rows: BoardRow[]): NotificationItem[]
         icon: 'alert-outline',
         tone: ATTENTION_TONES[mostUrgent.type],
         title: formatMoveTitle(move),
-        preview: joinDetails([...summaries, formatMoveReference(move), driverName]),
+        preview: [summaries, [formatMoveReference(move), driverName]].map(joinDetails).join('\n'),
         timestamp: move.updatedAt,
         isUnread: false,
       },

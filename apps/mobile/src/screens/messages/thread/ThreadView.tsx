@@ -20,16 +20,19 @@ const NO_MESSAGES: Omit<Thread, 'driverId'> = { messages: [], unreadMessages: []
 export function ThreadView({ driverId }: { driverId: string }) {
   const { t } = useTranslation('messages');
   const isOwnThread = useCurrentUser().id === driverId;
-  const { hasPulled } = useSyncStatus();
+  const { hasPulled, isOnline, failedCount } = useSyncStatus();
   const storedThread = useThreads().find((candidate) => candidate.driverId === driverId);
   const thread = storedThread ?? { ...NO_MESSAGES, driverId };
 
   useMarkReadWhileVisible(thread.unreadMessages);
 
+  // Each bubble shows its own progress, and the banner would flash with every message sent or read.
+  const hasSyncProblem = !isOnline || failedCount > 0;
+
   return (
     <Screen
       header={<ThreadHeader driverId={driverId} />}
-      banner={<SyncBanner />}
+      banner={hasSyncProblem && <SyncBanner />}
       footer={hasPulled && <ThreadFooter thread={thread} />}
       isScrollable={false}
     >
