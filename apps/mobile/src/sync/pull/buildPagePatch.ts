@@ -1,8 +1,8 @@
-import type { Move, PullResponse } from '@tiedown/domain';
+import type { Actor, Move, PullResponse } from '@tiedown/domain';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 
-import { type Document, listRows, type Table } from '@/database/documentTable';
+import { applyTablePatch, type Document, listRows, type Table } from '@/database/documentTable';
 import type { DataState } from '@/stores/dataState';
 
 import { listNoticeContents, type Notice, type NoticeContent } from '../notices';
@@ -47,17 +47,18 @@ function listWithdrawnSnapshots({ moves }: Replica, page: PullResponse): MoveSna
     .map((snapshot) => ({ ...snapshot, scope: 'withdrawn' }));
 }
 
-/** No pull returns a move that was fetched by search, so its snapshot takes over applied items. */
-function listFetchedSnapshots(
-  { replica, user }: DataState,
+/** No pull returns a withdrawn or fetched move, so its snapshot takes over the applied items. */
+function listUnsyncedSnapshots(
+  moves: Table<MoveSnapshot>,
+  actor: Actor,
   appliedEntries: OutboxEntry[],
 ): MoveSnapshot[] {
   return Object.entries(groupBy(appliedEntries, 'targetId')).flatMap(([id, entries]) => {
-    const snapshot = replica.moves.get(id);
-    if (snapshot?.scope !== 'fetched') return [];
+    const snapshot = moves.get(id);
+    if (!snapshot || snapshot.scope === 'synced') return [];
 
-    const input = { actor: user, snapshot: snapshot.move, entries };
-    return { ...snapshot, move: replayEntries(applyMoveEntry, input).result ?? snapshot.move };
+    const { result } = replayEntries(applyMoveEntry, { actor, snapshot: snapshot.move, entries });
+    return { ...snapshot, move: result ?? snapshot.move };
   });
 }
 
@@ -119,12 +120,14 @@ export function buildPagePatch(
     status: 'reconciled',
     reconciledAt: context.now,
   }));
+  const nextMoves = applyTablePatch(replica.moves, { upserts: snapshots });
+  const unsyncedSnapshots = listUnsyncedSnapshots(nextMoves, account.user, appliedEntries);
 
   return {
     accounts: { upserts: [advanceAccount(account, page, context.now)] },
     members: { upserts: listChangedRows(replica.members, page.users) },
     messages: { upserts: listChangedRows(replica.messages, page.messages) },
-    moves: { upserts: [...listFetchedSnapshots(state, appliedEntries), ...snapshots] },
+    moves: { upserts: [...snapshots, ...unsyncedSnapshots] },
     notices: { upserts: listNotices(state, snapshots, context) },
     outbox: { upserts: reconciledEntries },
   };

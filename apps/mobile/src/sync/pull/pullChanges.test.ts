@@ -167,6 +167,18 @@ describe('a reassigned move', () => {
     expect(phone.getState().moves).toEqual([]);
   });
 
+  test('still shows its reconciled records while a later one is pending', async () => {
+    const { phone, moveId } = await reassignMove();
+    phone.interceptRequests('/sync/pull', dropRequest);
+    await phone.submitItems([buildExceptionItem({ moveId })]);
+    phone.clearInterceptors();
+    phone.interceptRequests('/sync/push', failWithServerError);
+
+    await phone.submitItems([buildExceptionItem({ moveId })]);
+
+    expect(phone.getMove(moveId).exceptions).toHaveLength(2);
+  });
+
   test('is unlisted but still opens while it has a failed item', async () => {
     const { phone, moveId } = await reassignMove();
     phone.interceptRequests('/sync/push', respondWith(403, { code: 'forbidden', message: 'no' }));

@@ -15,9 +15,10 @@ import {
   startSyncServer,
   startTestPhone,
 } from '@tiedown/dev/testing/phone';
+import { createTestOrganisation, startTestServer, waitForJobs } from '@tiedown/dev/testing/server';
 import { MAX_BODY_BYTES, MAX_PUSH_ITEM_COUNT, MAX_TEXT_LENGTH } from '@tiedown/domain';
 import times from 'lodash/times';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 const REFUSAL = { code: 'forbidden', message: 'refused' };
 
@@ -220,6 +221,22 @@ describe('the response to a push', () => {
     expect(await files.execute()).toEqual([{ sha256: expect.any(String) }]);
     expect((await pullServerMove()).exceptions).toHaveLength(1);
     expect(phone.getState()).toMatchObject({ pendingCount: 0, failedCount: 0 });
+  });
+
+  test('sends one email when it is lost after the commit', async () => {
+    const serverWithJobs = await startTestServer();
+    onTestFinished(serverWithJobs.close);
+    const { dispatcher, driver } = await createTestOrganisation(serverWithJobs);
+    const phone = await startTestPhone(serverWithJobs, dispatcher);
+    const payload = { id: randomUUID(), toUserId: driver.id, channel: 'email', body: 'Call me' };
+    phone.interceptRequests('/sync/push', loseResponse);
+    await phone.submitItems([buildItem('message', 'create', payload)]);
+
+    phone.clearInterceptors();
+    await phone.syncNow();
+    await waitForJobs(serverWithJobs);
+
+    expect(serverWithJobs.smtp.listMail(driver.email)).toHaveLength(1);
   });
 });
 
