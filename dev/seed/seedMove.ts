@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Actor, MovePlan } from '@tiedown/domain';
 import { uploadImage } from '@tiedown/server/src/files/uploadImage';
+import { updateMove } from '@tiedown/server/src/sync/serverUpdates';
 import { addHours, addMinutes, formatISO, min } from 'date-fns';
 
 import { buildCancelItem, buildExceptionItem, buildExpenseItem, buildItem } from '../builders';
@@ -52,6 +53,12 @@ export async function seedMove(
     ...(scenario.isCancelled ? [buildCancelItem(plan.id)] : []),
   ]);
   if (!driver) return;
+
+  // A demo driver has no phone that could acknowledge the assignment.
+  await updateMove(target, { orgId: driver.orgId, moveId: plan.id }, (move) => ({
+    ...move,
+    assignmentAcknowledgedAt: move.assignedAt,
+  }));
 
   for (const stop of plan.stops.slice(0, scenario.departedStopCount ?? 0)) {
     const arrivalTime = addMinutes(
