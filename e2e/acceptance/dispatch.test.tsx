@@ -1,5 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { ACCORD } from '@tiedown/dev/builders';
+import { ACCORD, buildCheckInItem, DALLAS_PICKUP } from '@tiedown/dev/builders';
 import { createCarrier, fillField, pressButton, renderApp } from '@tiedown/dev/testing/app';
 import { startMoveForm } from '@tiedown/dev/testing/app/moveForm';
 
@@ -43,6 +43,29 @@ test('3. VIN format', async () => {
   await pressButton('Save move');
   await phone.syncNow();
   expect((await dispatcher.pullChanges()).moves).toEqual([]);
+});
+
+test('9. Background permission denied', async () => {
+  const { dispatcher, driver, createMove } = await createCarrier();
+  const move = await createMove();
+  const driverPhone = await renderApp(driver);
+  await driverPhone.setPermission('backgroundLocation', 'denied');
+
+  await driver.applyItems([buildCheckInItem({ moveId: move.id })]);
+  await waitFor(() =>
+    expect(driverPhone.services.location.getRunningUpdates()?.mode).toBe('foreground'),
+  );
+  await driverPhone.setPosition(DALLAS_PICKUP);
+  const { navigate, services } = await renderApp(dispatcher);
+  await navigate('Tabs', { screen: 'LiveMap' });
+
+  expect(await screen.findByText('limited tracking')).toBeOnTheScreen();
+  await waitFor(() => {
+    const markers = services.webViewMessages.flatMap(
+      (text) => JSON.parse(text).changedDrivers ?? [],
+    );
+    expect(markers.at(-1)).toMatchObject({ id: driver.id, caption: 'limited tracking' });
+  });
 });
 
 test('11. Aircraft route', async () => {
