@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { type Palette, useStyles } from '@/constants/theme';
+import { FIXED_LAYOUT_FONT_SCALE, type Palette, useStyles } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 /** While the server answers, a file that it lacks is still on the phone that captured it. */
@@ -19,7 +19,13 @@ export function MissingImage() {
         size={20}
         color="textSecondary"
       />
-      <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+      >
         {t(isOnline ? 'photos.uploading' : 'photos.offline')}
       </Text>
     </View>
