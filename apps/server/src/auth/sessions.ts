@@ -1,18 +1,11 @@
-import { hash, randomBytes } from 'node:crypto';
-
 import { addDays } from 'date-fns/addDays';
 import { isBefore } from 'date-fns/isBefore';
 
 import type { SessionOptions } from './authOptions';
 import type { Session, SessionRecord } from './authRepository';
+import { createToken, hashToken } from './tokens';
 
-const TOKEN_BYTE_COUNT = 32;
 const SESSION_IDLE_TIMEOUT_DAYS = 90;
-
-/** A token has 256 random bits, so a fast hash without a salt protects it. */
-function hashToken(token: string): string {
-  return hash('sha256', token, 'base64url');
-}
 
 /** Returns the token of a new session. Only its hash is stored. */
 export async function startSession(
@@ -20,7 +13,7 @@ export async function startSession(
   userId: string,
   signInMethod: SessionRecord['signInMethod'] = 'password',
 ): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = createToken();
   const now = clock.getCurrentTime();
 
   await authRepository.insertSession({

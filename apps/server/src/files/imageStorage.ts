@@ -7,6 +7,8 @@ export type ImageSize = (typeof IMAGE_SIZES)[number];
 export interface FileDependencies {
   fileRepository: FileRepository;
   fileStore: FileStore;
+  /** Runs before each upload is acknowledged, so a phone's retry repeats it if it fails. */
+  onFileStored?: (moveId: string) => Promise<void>;
 }
 
 export interface StoredImage {

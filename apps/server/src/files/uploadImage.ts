@@ -37,7 +37,7 @@ async function assertNoConflict(repository: FileRepository, claim: FileClaim, sh
 
 /** Stores an image once. Uploading the same bytes again succeeds, and repairs a lost copy. */
 export async function uploadImage(
-  { fileRepository, fileStore }: FileDependencies,
+  { fileRepository, fileStore, onFileStored }: FileDependencies,
   actor: Actor,
   { id, moveId, file: content }: Upload,
 ): Promise<void> {
@@ -55,4 +55,5 @@ export async function uploadImage(
 
   // A concurrent upload of other bytes may have been saved first.
   await assertNoConflict(fileRepository, claim, sha256);
+  await onFileStored?.(moveId);
 }

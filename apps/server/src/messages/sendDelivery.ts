@@ -1,19 +1,13 @@
 import { MAX_SMS_LENGTH, type User } from '@tiedown/domain';
 import truncate from 'lodash/truncate.js';
-import { z } from 'zod';
 
 import type { AppDependencies } from '../dependencies';
+import { getEmailFailureReason } from '../mail/emailFailure';
 import { renderEmail } from '../mail/renderEmail';
 import { DeliveryError } from './DeliveryError';
 
 /** With this prefix, a text of `MAX_SMS_LENGTH` fits in 10 UCS-2 parts of 67 characters. */
 const MAX_SMS_PREFIX_LENGTH = 40;
-
-/** A permanent SMTP reply to this mail's addresses or content, as nodemailer reports it. */
-const smtpRejectionSchema = z.object({
-  code: z.enum(['EENVELOPE', 'EMESSAGE']),
-  responseCode: z.number().min(500),
-});
 
 export type DeliveryDependencies = Pick<
   AppDependencies,
@@ -65,8 +59,7 @@ async function sendEmail(
   try {
     await mailer.sendMail({ to: recipient.email, replyTo, subject, messageId, ...content });
   } catch (cause) {
-    const isRejected = smtpRejectionSchema.safeParse(cause).success;
-    const reason = isRejected ? 'email_rejected' : 'email_unavailable';
+    const reason = getEmailFailureReason(cause);
     throw new DeliveryError(reason, `email to user ${recipient.id} failed`, { cause });
   }
 
