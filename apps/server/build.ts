@@ -6,7 +6,7 @@ import { dependencies } from './package.json';
 const external = Object.keys(dependencies).filter((name) => name !== '@tiedown/domain');
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', spreadsheetWorker: 'src/imports/reading/workerMain.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

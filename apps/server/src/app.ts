@@ -12,7 +12,9 @@ import { createPostgresFileRepository } from './files/postgresFileRepository';
 import { routingRoutes } from './geo/routing/routingRoutes';
 import { addressSearchRoutes } from './geo/search/addressSearchRoutes';
 import { healthRoutes } from './health/healthRoutes';
+import { historyRoutes } from './history/historyRoutes';
 import { createHttpServer } from './http/httpServer';
+import { importRoutes } from './imports/importRoutes';
 import { acknowledgementRoutes } from './messages/acknowledgementRoutes';
 import { messageRoutes } from './messages/messageRoutes';
 import { organisationRoutes } from './organisations/organisationRoutes';
@@ -44,6 +46,8 @@ export async function registerFeatures(
   await app.register(trackingRoutes, dependencies);
   await app.register(messageRoutes, dependencies);
   await app.register(acknowledgementRoutes, dependencies);
+  await app.register(importRoutes, dependencies);
+  await app.register(historyRoutes, dependencies);
   await app.register(socketRoutes, authOptions);
   await scheduleAuthRetention(dependencies);
 }

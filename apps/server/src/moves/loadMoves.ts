@@ -8,7 +8,11 @@ import { type Database, runInSnapshot } from '../database/database';
 import { MOVE_COLUMNS, type MoveList } from './moveLists';
 
 /** Loads one list of all the moves, grouped by move id. */
-async function loadList<List extends MoveList>(database: Database, list: List, moveIds: string[]) {
+export async function loadList<List extends MoveList>(
+  database: Database,
+  list: List,
+  moveIds: string[],
+) {
   const columns = Object.keys(moveSchema.shape[list].element.shape).map((field) => sql.ref(field));
 
   const { rows } = await sql<Move[List][number]>`

@@ -7,6 +7,7 @@ import pick from 'lodash/pick.js';
 
 import { insertRows, updateRows, upsertRows } from '../database/batchQueries';
 import type { DatabaseTransaction } from '../database/database';
+import { saveSearchTerms } from '../history/searchTerms';
 import type { Change } from '../sync/changeSet';
 import { MOVE_COLUMNS, MOVE_LISTS, type MoveList } from './moveLists';
 
@@ -72,4 +73,6 @@ export async function saveMoves(
     await upsertRows(transaction, list, changedRows);
     await deleteRows(transaction, list, deletedRows);
   }
+
+  await saveSearchTerms(transaction, changes);
 }

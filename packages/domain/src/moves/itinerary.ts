@@ -48,7 +48,7 @@ export function findNextStop(move: Pick<Move, 'stops'>): Stop | undefined {
   );
 }
 
-export function isDryRun(move: Move): boolean {
+export function isDryRun(move: Pick<Move, 'status' | 'vehicles'>): boolean {
   return move.status === 'completed' && listActiveVehicles(move).length === 0;
 }
 

@@ -5,6 +5,7 @@ import * as auth from './002_auth';
 import * as moves from './003_moves';
 import * as geo from './004_geo';
 import * as tracking from './005_tracking';
+import * as history from './006_history';
 
 /** Imported statically so that the bundle contains them. They run in the order of their keys. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '003_moves': moves,
   '004_geo': geo,
   '005_tracking': tracking,
+  '006_history': history,
 };

@@ -1,8 +1,14 @@
 import type { AuthTables } from './auth';
 import type { GeoTables } from './geo';
+import type { HistoryTables } from './history';
 import type { MoveTables } from './moves';
 import type { OrganisationTables } from './organisations';
 import type { TrackingTables } from './tracking';
 
 /** Every table. A feature declares its tables in its own file of this directory. */
-export type Tables = OrganisationTables & AuthTables & MoveTables & GeoTables & TrackingTables;
+export type Tables = OrganisationTables &
+  AuthTables &
+  MoveTables &
+  GeoTables &
+  HistoryTables &
+  TrackingTables;

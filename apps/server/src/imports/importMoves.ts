@@ -1,0 +1,88 @@
+import {
+  type Actor,
+  findOpenQuestion,
+  type ImportChoices,
+  type ImportResult,
+} from '@tiedown/domain';
+import { sql } from 'kysely';
+import chunk from 'lodash/chunk.js';
+import pLimit from 'p-limit';
+
+import type { DatabaseTransaction } from '../database/database';
+import type { AppDependencies } from '../dependencies';
+import { ApiError } from '../errors';
+import { pushItems } from '../sync/pushItems';
+import type { SyncDependencies } from '../sync/syncDependencies';
+import type { MoveDraft } from './buildMoveDrafts';
+import { planImport } from './planImport';
+import type { Spreadsheet } from './reading/readSpreadsheet';
+import { saveMapping } from './savedMappings';
+
+/** Each batch commits by itself, so that a driver's push never waits for a whole import. */
+const BATCH_VEHICLE_COUNT = 100;
+
+/** An import holds one connection for its lock while it takes others, which could drain the pool. */
+const limitImportCount = pLimit(2);
+
+export type ImportDependencies = SyncDependencies & Pick<AppDependencies, 'database'>;
+
+async function lockImports(transaction: DatabaseTransaction, orgId: string): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtext('imports'), hashtext(${orgId}))`.execute(
+    transaction,
+  );
+}
+
+async function createMoves(dependencies: SyncDependencies, actor: Actor, moves: MoveDraft[]) {
+  const items = moves.map((payload) => ({ id: payload.id, entity: 'move', op: 'create', payload }));
+
+  for (const result of await pushItems(dependencies, actor, items)) {
+    if (result.status === 'applied') continue;
+
+    const { code, message } = result.error;
+    throw new ApiError(
+      code === 'forbidden' ? code : 'invalid_request',
+      `move was rejected: ${message}`,
+    );
+  }
+}
+
+/**
+ * Creates draft moves from the lines without an error. An organisation's imports run one at a time,
+ * so each sees what the one before it created. Repeating an interrupted import adds the rest.
+ */
+export function importMoves(
+  dependencies: ImportDependencies,
+  actor: Actor,
+  spreadsheet: Spreadsheet,
+  choices: ImportChoices,
+): Promise<ImportResult> {
+  const { database } = dependencies;
+  const { orgId } = actor;
+
+  async function runImport(transaction: DatabaseTransaction): Promise<ImportResult> {
+    await lockImports(transaction, orgId);
+    const plan = await planImport(
+      { ...dependencies, database: transaction },
+      orgId,
+      spreadsheet,
+      choices,
+    );
+    const { moves, moveCount, vehicleCount } = plan;
+
+    const question = findOpenQuestion(plan, choices);
+    if (question)
+      throw new ApiError('invalid_request', `body.choices.${question} is required for this source`);
+
+    for (const batch of chunk(moves, Math.ceil((BATCH_VEHICLE_COUNT * moveCount) / vehicleCount))) {
+      // Fails if the lock was lost with its connection, and restarts the idle transaction timeout.
+      await lockImports(transaction, orgId);
+      await createMoves(dependencies, actor, batch);
+    }
+    if (choices.mapping)
+      await saveMapping(transaction, orgId, spreadsheet.columnNames, choices.mapping);
+
+    return { moveCount, vehicleCount };
+  }
+
+  return limitImportCount(() => database.transaction().execute(runImport));
+}

@@ -1,0 +1,98 @@
+import {
+  type ColumnMapping,
+  type ImportChoices,
+  type ImportPreview,
+  type ImportProblem,
+  type ImportQuestion,
+  isImportError,
+  STOP_KINDS,
+} from '@tiedown/domain';
+import compact from 'lodash/compact.js';
+import truncate from 'lodash/truncate.js';
+
+import type { AppDependencies } from '../dependencies';
+import { buildMoveDrafts, type MoveDraft } from './buildMoveDrafts';
+import { reportRepeatedVehicles, reportSavedOrders, separateDuplicates } from './duplicates';
+import { type Line, readLines } from './lines/readLines';
+import { locateStops } from './locateStops';
+import { mapInBatches } from './mapInBatches';
+import { fillOrderLines, groupIntoOrders, reportMissingReferences } from './orders';
+import type { Spreadsheet } from './reading/readSpreadsheet';
+import { findSavedMapping } from './savedMappings';
+
+const MAX_LABEL_LENGTH = 60;
+
+interface ImportPlan extends ImportPreview {
+  moves: MoveDraft[];
+}
+
+function isImportable({ problems }: Line): boolean {
+  return !problems.some(isImportError);
+}
+
+/** Once the cells have shifted, the line's other problems are only symptoms. */
+function listProblems({ problems }: Line): ImportProblem[] {
+  const shift = problems.find(({ code }) => code === 'extra_cells');
+
+  return shift ? [shift] : problems;
+}
+
+function listQuestions(lines: Line[], needsDateOrder: boolean): ImportQuestion[] {
+  return compact<ImportQuestion>([
+    lines.some(({ customerName }) => !customerName) && 'customerName',
+    ...STOP_KINDS.filter((kind) => lines.some((line) => !line[kind].addressText)),
+    needsDateOrder && 'dateOrder',
+  ]);
+}
+
+function describeColumns({ columnNames, rows }: Spreadsheet, mapping: ColumnMapping) {
+  const toLabel = (text = '') => truncate(text, { length: MAX_LABEL_LENGTH });
+
+  return columnNames.map((name, index) => ({
+    name: toLabel(name),
+    sample: toLabel(rows.find(({ cells }) => cells[index])?.cells[index]),
+    field: mapping[index] ?? null,
+  }));
+}
+
+/** Works out what importing `spreadsheet` would create, and writes nothing. */
+export async function planImport(
+  { database, clock }: Pick<AppDependencies, 'database' | 'clock'>,
+  orgId: string,
+  spreadsheet: Spreadsheet,
+  choices: ImportChoices,
+): Promise<ImportPlan> {
+  const { sheetNames, sheetIndex, columnNames, recognisedMapping, rows } = spreadsheet;
+  const mapping =
+    choices.mapping ?? (await findSavedMapping(database, orgId, columnNames)) ?? recognisedMapping;
+
+  const { lines, needsDateOrder } = await readLines(rows, mapping, choices, clock.getCurrentTime());
+  reportMissingReferences(lines);
+  reportRepeatedVehicles(lines);
+
+  const { duplicates, newLines } = await separateDuplicates(database, orgId, fillOrderLines(lines));
+  await reportSavedOrders(database, orgId, newLines);
+
+  const importableLines = (await locateStops(database, orgId, newLines, choices)).filter(
+    isImportable,
+  );
+  const orders = await groupIntoOrders(
+    importableLines.map((line) => ({
+      ...line,
+      customerName: line.customerName ?? choices.customerName,
+    })),
+  );
+  const moves = (await mapInBatches(orders, (order) => buildMoveDrafts(order))).flat();
+
+  return {
+    sheetNames,
+    sheetIndex,
+    columns: describeColumns(spreadsheet, mapping),
+    questions: listQuestions(importableLines, needsDateOrder),
+    problems: newLines.flatMap(listProblems),
+    duplicates,
+    moves,
+    moveCount: moves.length,
+    vehicleCount: importableLines.length,
+  };
+}

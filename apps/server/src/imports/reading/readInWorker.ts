@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+import {
+  type ImportRequest,
+  MAX_SPREADSHEET_BYTES,
+  MAX_SPREADSHEET_COLUMN_COUNT,
+  MAX_SPREADSHEET_ROW_COUNT,
+  MAX_UNPACKED_SPREADSHEET_BYTES,
+  type SpreadsheetRefusal,
+} from '@tiedown/domain';
+import pLimit from 'p-limit';
+
+import { ApiError, type ErrorCode } from '../../errors';
+import type { Spreadsheet, SpreadsheetInput } from './readSpreadsheet';
+
+const WORKER_URL = new URL('./spreadsheetWorker.js', import.meta.url);
+const MAX_HEAP_MB = 256;
+const TIMEOUT_MS = 30_000;
+
+const limitWorkerCount = pLimit(2);
+
+const API_ERRORS: Record<SpreadsheetRefusal['reason'], [ErrorCode, string]> = {
+  file_too_large: ['payload_too_large', `must be at most ${MAX_SPREADSHEET_BYTES} bytes`],
+  unpacked_too_large: [
+    'payload_too_large',
+    `must unpack to at most ${MAX_UNPACKED_SPREADSHEET_BYTES} bytes`,
+  ],
+  too_many_rows: ['payload_too_large', `must have at most ${MAX_SPREADSHEET_ROW_COUNT} rows`],
+  too_many_columns: [
+    'payload_too_large',
+    `must have at most ${MAX_SPREADSHEET_COLUMN_COUNT} columns`,
+  ],
+  unsupported_format: ['unsupported_media_type', 'must be CSV, TSV or an intact xlsx workbook'],
+  unclosed_quote: ['invalid_request', 'has a quoted cell that is not closed'],
+  no_rows: ['invalid_request', 'has no rows of data'],
+};
+
+type WorkerResult = Spreadsheet | SpreadsheetRefusal;
+
+async function runWorker(workerData: SpreadsheetInput): Promise<WorkerResult> {
+  const resourceLimits = { maxOldGenerationSizeMb: MAX_HEAP_MB };
+  const worker = new Worker(WORKER_URL, { workerData, resourceLimits, execArgv: [] });
+
+  try {
+    const messages = await once(worker, 'message', { signal: AbortSignal.timeout(TIMEOUT_MS) });
+    return messages[0] as WorkerResult;
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code !== 'ERR_WORKER_OUT_OF_MEMORY' && code !== 'ABORT_ERR') throw error;
+
+    return { reason: 'unpacked_too_large' };
+  } finally {
+    await worker.terminate();
+  }
+}
+
+/** Reads a spreadsheet in a thread with bounded memory and time, so that no file stalls the server. */
+export async function readInWorker({ source, choices }: ImportRequest): Promise<Spreadsheet> {
+  const content = source.type === 'text' ? source.text : Buffer.from(source.base64, 'base64');
+  const result: WorkerResult =
+    Buffer.byteLength(content) > MAX_SPREADSHEET_BYTES
+      ? { reason: 'file_too_large' }
+      : await limitWorkerCount(runWorker, { content, sheetIndex: choices.sheetIndex });
+  if (!('reason' in result)) return result;
+
+  const [code, message] = API_ERRORS[result.reason];
+  throw new ApiError(code, `source ${message}`, { details: result });
+}

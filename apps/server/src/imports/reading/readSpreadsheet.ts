@@ -1,0 +1,57 @@
+import { text as readText } from 'node:stream/consumers';
+
+import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+
+import { isVin, type Sheet } from './cells';
+import { findTable, type Table } from './findTable';
+import { parseDelimitedText } from './parseDelimitedText';
+import { readWorkbook } from './readWorkbook';
+import { SpreadsheetError } from './SpreadsheetError';
+
+const ZIP_SIGNATURE = '504b0304';
+
+/** The first bytes of .xls and password-protected workbooks, PDF, PNG and JPEG. */
+const UNSUPPORTED_SIGNATURE_PATTERN = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
+
+export interface SpreadsheetInput {
+  /** A file's bytes, or pasted text. */
+  content: Uint8Array | string;
+  /** Null chooses the first sheet with a VIN. */
+  sheetIndex: number | null;
+}
+
+export interface Spreadsheet extends Table {
+  sheetNames: string[];
+  sheetIndex: number;
+}
+
+async function readSheets(content: SpreadsheetInput['content']): Promise<Sheet[]> {
+  if (typeof content === 'string') return [{ name: '', rows: parseDelimitedText(content) }];
+
+  const bytes = Buffer.from(content);
+  const signature = bytes.toString('hex', 0, 4);
+  if (signature === ZIP_SIGNATURE) return readWorkbook(bytes);
+  if (UNSUPPORTED_SIGNATURE_PATTERN.test(signature))
+    throw new SpreadsheetError('unsupported_format');
+
+  return readSheets(await readText(new AutoDetectDecoderStream().end(bytes)));
+}
+
+/** @throws {SpreadsheetError} If the content is no table, or is past a limit. */
+export async function readSpreadsheet({
+  content,
+  sheetIndex,
+}: SpreadsheetInput): Promise<Spreadsheet> {
+  const sheets = (await readSheets(content)).filter(({ rows }) => rows.length > 0);
+  const sheet =
+    sheetIndex === null
+      ? (sheets.find(({ rows }) => rows.some(({ cells }) => cells.some(isVin))) ?? sheets[0])
+      : sheets[sheetIndex];
+  if (!sheet) throw new SpreadsheetError('no_rows');
+
+  return {
+    ...findTable(sheet.rows),
+    sheetNames: sheets.map(({ name }) => name),
+    sheetIndex: sheets.indexOf(sheet),
+  };
+}

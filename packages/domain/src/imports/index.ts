@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './preview';
+export * from './problems';
+export * from './request';

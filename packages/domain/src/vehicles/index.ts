@@ -1,0 +1,5 @@
+export * from './idKinds';
+export * from './indexOpenMoves';
+export { findMake } from './makes';
+export * from './parseVinList';
+export * from './suggestVehicleDetails';
