@@ -64,7 +64,7 @@ test('9. Background permission denied', async () => {
     const markers = services.webViewMessages.flatMap(
       (text) => JSON.parse(text).changedDrivers ?? [],
     );
-    expect(markers.at(-1)).toMatchObject({ id: driver.id, caption: 'limited tracking' });
+    expect(markers.at(-1)).toMatchObject({ id: driver.id, caption: 'limited tracking\njust now' });
   });
 });
 

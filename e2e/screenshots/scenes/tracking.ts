@@ -73,7 +73,7 @@ export default [
     async runSteps(phone) {
       await openDemoMap(phone);
       await phone.setNetworkState('offline');
-      await phone.page.getByText(/last known positions/).waitFor();
+      await phone.page.getByText(/Positions aren’t being updated/).waitFor();
     },
   }),
   defineScene({
@@ -97,7 +97,10 @@ export default [
     ...EMPTY_CARRIER,
     name: 'live-map-error',
     networkState: 'failing',
-    runSteps: (phone) => openLiveMap(phone, /Tap to retry/),
+    async runSteps({ page, navigate }) {
+      await navigate('Tabs', { screen: 'LiveMap' });
+      await page.getByRole('heading', { name: 'Not available right now' }).last().waitFor();
+    },
   }),
 
   defineScene({ ...DISPATCHER, name: 'events', runSteps: (phone) => openFeed(phone, /^Departed/) }),
@@ -145,6 +148,6 @@ export default [
     ...EMPTY_CARRIER,
     name: 'events-error',
     networkState: 'failing',
-    runSteps: (phone) => openFeed(phone, /Tap to retry/),
+    runSteps: (phone) => openFeed(phone, 'Not available right now'),
   }),
 ];

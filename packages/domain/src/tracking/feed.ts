@@ -72,7 +72,7 @@ export function toExceptionEvent({
   return { ...fields, type: 'exception', exceptionType: type, at: createdAt };
 }
 
-function listMoveEvents(move: Move): FeedEvent[] {
+function buildMoveEvents(move: Move): FeedEvent[] {
   const addContext = <Row extends { stopId: string | null }>(record: Row) => ({
     ...record,
     reference: move.reference,
@@ -83,6 +83,16 @@ function listMoveEvents(move: Move): FeedEvent[] {
     ...move.stopEvents.map(addContext),
     ...move.exceptions.map(addContext).map(toExceptionEvent),
   ];
+}
+
+// A pull changes few of a phone's moves, and the others keep their identity.
+const eventsByMove = new WeakMap<Move, FeedEvent[]>();
+
+function listMoveEvents(move: Move): FeedEvent[] {
+  const events = eventsByMove.get(move) ?? buildMoveEvents(move);
+  eventsByMove.set(move, events);
+
+  return events;
 }
 
 /**

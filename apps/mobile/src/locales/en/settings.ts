@@ -52,7 +52,7 @@ export const settings = {
       'A connected scanner can hide the on-screen keyboard. Switch the scanner off to type.',
     testTitle: 'Test a scan',
     field: 'Tap here, then scan',
-    hint: 'Nothing is saved. If the text stays in the field, repeat step 3.',
+    hint: 'If the text stays in the field, repeat step 3.',
     result: {
       vin: 'Your scanner works. It read this VIN:',
       other:

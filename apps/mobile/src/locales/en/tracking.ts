@@ -22,7 +22,7 @@ export const tracking = {
     },
     message: 'Message',
     call: 'Call',
-    offline: 'Offline. These are the last known positions.',
+    offline: 'Offline. Positions aren’t being updated.',
     unavailable: 'Positions can’t be updated. Tap to retry.',
     empty: {
       title: 'No drivers on the road',

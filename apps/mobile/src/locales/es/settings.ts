@@ -54,7 +54,7 @@ export const settings: typeof english = {
       'Un escáner conectado puede ocultar el teclado en pantalla. Apágalo para escribir.',
     testTitle: 'Prueba una lectura',
     field: 'Toca aquí y escanea',
-    hint: 'No se guarda nada. Si el texto se queda en el campo, repite el paso 3.',
+    hint: 'Si el texto se queda en el campo, repite el paso 3.',
     result: {
       vin: 'Tu escáner funciona. Leyó este VIN:',
       other:

@@ -24,7 +24,7 @@ export const tracking: typeof english = {
     },
     message: 'Mensaje',
     call: 'Llamar',
-    offline: 'Sin conexión. Estas son las últimas posiciones conocidas.',
+    offline: 'Sin conexión. Las posiciones no se están actualizando.',
     unavailable: 'No se pueden actualizar las posiciones. Toca para reintentar.',
     empty: {
       title: 'No hay conductores en ruta',

@@ -121,6 +121,11 @@
   --discColor: var(--warning);
 }
 
+.driver .title {
+  text-align: center;
+  white-space: pre;
+}
+
 .driver.selected .disc {
   box-shadow: 0 0 0 3px var(--accent);
 }

@@ -3,10 +3,27 @@ import type { FeedFilter } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { SkeletonList } from '@/components/Skeleton';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-export function EmptyFeed({ filter, onClear }: { filter: FeedFilter; onClear: () => void }) {
+import type { EventFeed } from './useEventFeed';
+
+interface EmptyFeedProps {
+  feed: EventFeed;
+  filter: FeedFilter;
+  onClear: () => void;
+}
+
+export function EmptyFeed({ feed, filter, onClear }: EmptyFeedProps) {
   const { t } = useTranslation('tracking');
   const navigation = useNavigation();
+  const { hasPulled, isOnline } = useSyncStatus();
+
+  if (feed.isLoading) return <SkeletonList />;
+  if (!hasPulled && (feed.isError || !isOnline)) {
+    return <ErrorState variant={isOnline ? 'unavailable' : 'offline'} onRetry={feed.refreshFeed} />;
+  }
 
   if (filter.type ?? filter.moveId) {
     return (

@@ -78,7 +78,7 @@ export function EventFeedScreen() {
       <EventList
         key={JSON.stringify(filter)}
         feed={feed}
-        emptyState={<EmptyFeed filter={filter} onClear={() => setFilter({})} />}
+        emptyState={<EmptyFeed feed={feed} filter={filter} onClear={() => setFilter({})} />}
       />
       <FullScreenModal isOpen={isPickingMove} onClose={() => setIsPickingMove(false)}>
         <MovePicker onSelect={filterByMove} onClose={() => setIsPickingMove(false)} />

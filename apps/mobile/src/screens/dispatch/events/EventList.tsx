@@ -43,7 +43,7 @@ export function EventList({ feed, emptyState }: { feed: EventFeed; emptyState: R
       renderItem={renderEvent}
       onEndReached={feed.loadNextPage}
       onEndReachedThreshold={1}
-      ListEmptyComponent={feed.isLoading ? <SkeletonList /> : emptyState}
+      ListEmptyComponent={emptyState}
       ListFooterComponent={feed.hasMore ? <SkeletonList rowCount={1} /> : null}
       // By default the list keeps its position even at the top, which hides each new event.
       maintainVisibleContentPosition={{ disabled: true }}

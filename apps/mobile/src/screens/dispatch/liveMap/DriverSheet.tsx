@@ -1,14 +1,32 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
 import { type ReactNode, type Ref, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SheetBackground, SheetHandle } from '@/components/BottomSheet';
-import { type Palette, RADIUS, useStyles } from '@/constants/theme';
+import { Touchable } from '@/components/Touchable';
+import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
 
 interface DriverSheetProps {
   ref: Ref<BottomSheet>;
   collapsedHeight: number;
   children: ReactNode;
+}
+
+/** Also a button, because a screen reader's user cannot drag. */
+function ResizeHandle() {
+  const { t } = useTranslation('tracking');
+  const { animatedIndex, expand, collapse } = useBottomSheet();
+
+  return (
+    <Touchable
+      aria-label={t('map.resizeList')}
+      hitSlop={SPACING.md}
+      onPress={() => (animatedIndex.get() > 0 ? collapse() : expand())}
+    >
+      <SheetHandle />
+    </Touchable>
+  );
 }
 
 /** A sheet that stays over the map. It can be dragged up, but not closed. */
@@ -24,7 +42,7 @@ export function DriverSheet({ ref, collapsedHeight, children }: DriverSheetProps
       enableDynamicSizing={false}
       snapPoints={snapPoints}
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
+      handleComponent={ResizeHandle}
       style={styles.sheet}
     >
       {children}

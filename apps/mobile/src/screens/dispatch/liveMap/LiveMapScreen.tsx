@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ErrorState } from '@/components/ErrorState';
 import { Header } from '@/components/Header';
 import type { MapViewHandle } from '@/components/MapView';
 import { Screen } from '@/components/Screen';
@@ -28,7 +29,7 @@ export function LiveMapScreen() {
   const styles = useStyles(createStyles);
   const isTablet = useIsTablet();
   const windowHeight = useWindowDimensions().height;
-  const { hasPulled, isOnline } = useSyncStatus();
+  const { hasPulled, isOnline, syncNow } = useSyncStatus();
   const { isPending, isError, refetch } = usePositionsQuery();
   const drivers = useLiveDrivers();
   const [selectedDriverId, setSelectedDriverId] = useState<string | null>(null);
@@ -45,12 +46,23 @@ export function LiveMapScreen() {
     mapRef.current?.fitTo(listMarkers(drivers));
   }
 
+  if (!hasPulled && isError) {
+    return (
+      <Screen header={<Header title={t('map.title')} />}>
+        <ErrorState
+          variant={isOnline ? 'unavailable' : 'offline'}
+          onRetry={() => Promise.all([syncNow(), refetch()])}
+        />
+      </Screen>
+    );
+  }
+
   const selection = {
     drivers,
     selectedDriver: drivers.find((driver) => driver.id === selectedDriverId),
     onSelectDriver: selectDriver,
   };
-  const isLoading = isOnline && (isPending || (!hasPulled && !isError));
+  const isLoading = !hasPulled || (isOnline && isPending);
   const panel = <DriverPanel {...selection} isLoading={isLoading} isInSheet={!isTablet} />;
   const sheetHeight = Math.min(
     MAX_COLLAPSED_SHEET_HEIGHT,

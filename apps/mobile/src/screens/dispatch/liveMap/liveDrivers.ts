@@ -36,6 +36,8 @@ export function listMarkers(drivers: LiveDriver[]): MapDriver[] {
     const { id, name, fix, restriction } = driver;
     if (!fix) return [];
 
+    const age = formatRelativeTime(fix.recordedAt, Date.parse(driver.now));
+
     return {
       id,
       name,
@@ -43,7 +45,7 @@ export function listMarkers(drivers: LiveDriver[]): MapDriver[] {
       lon: fix.lon,
       initials: formatInitials(name),
       tone: getMarkerTone(driver),
-      caption: restriction ? t(`common:trackingMode.${restriction}`) : undefined,
+      caption: restriction ? `${t(`common:trackingMode.${restriction}`)}\n${age}` : age,
     };
   });
 }

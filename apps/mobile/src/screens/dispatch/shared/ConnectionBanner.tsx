@@ -12,7 +12,7 @@ interface ConnectionBannerProps {
 /** Says why a screen shows only what the phone holds, and repeats `query` on reconnecting. */
 export function ConnectionBanner({ query, offlineMessage, errorMessage }: ConnectionBannerProps) {
   const { isError, refetch } = query;
-  const { isOnline } = useSyncStatus();
+  const { hasPulled, isOnline } = useSyncStatus();
   const wasOnlineRef = useRef(isOnline);
 
   useEffect(() => {
@@ -20,6 +20,8 @@ export function ConnectionBanner({ query, offlineMessage, errorMessage }: Connec
     wasOnlineRef.current = isOnline;
   }, [isOnline, refetch]);
 
+  // Before the first pull, the screen's error state says it.
+  if (!hasPulled) return null;
   if (!isOnline) return <Banner tone="warning" icon="cloud-off-outline" message={offlineMessage} />;
 
   return isError ? <Banner tone="danger" message={errorMessage} onPress={() => refetch()} /> : null;
