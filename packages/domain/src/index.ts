@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './annotations';
 export * from './design';
+export * from './documents';
 export * from './expenses';
 export * from './geo';
 export * from './geometry';

@@ -6,6 +6,7 @@ import * as moves from './003_moves';
 import * as geo from './004_geo';
 import * as tracking from './005_tracking';
 import * as history from './006_history';
+import * as documents from './007_documents';
 
 /** Imported statically so that the bundle contains them. They run in the order of their keys. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '004_geo': geo,
   '005_tracking': tracking,
   '006_history': history,
+  '007_documents': documents,
 };

@@ -1,4 +1,5 @@
 import type { AuthTables } from './auth';
+import type { DocumentTables } from './documents';
 import type { GeoTables } from './geo';
 import type { HistoryTables } from './history';
 import type { MoveTables } from './moves';
@@ -9,6 +10,7 @@ import type { TrackingTables } from './tracking';
 export type Tables = OrganisationTables &
   AuthTables &
   MoveTables &
+  DocumentTables &
   GeoTables &
   HistoryTables &
   TrackingTables;
