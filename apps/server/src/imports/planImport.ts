@@ -38,11 +38,11 @@ function listProblems({ problems }: Line): ImportProblem[] {
 }
 
 function listQuestions(lines: Line[], needsDateOrder: boolean): ImportQuestion[] {
-  return compact<ImportQuestion>([
+  return compact([
     lines.some(({ customerName }) => !customerName) && 'customerName',
     ...STOP_KINDS.filter((kind) => lines.some((line) => !line[kind].addressText)),
     needsDateOrder && 'dateOrder',
-  ]);
+  ] as const);
 }
 
 function describeColumns({ columnNames, rows }: Spreadsheet, mapping: ColumnMapping) {

@@ -13,7 +13,7 @@ const STATUS_TONES: Record<MoveStatus, Tone> = {
 };
 
 /** A move's status. A completed move that carried nothing reads "Dry run". */
-export function StatusChip({ move }: { move: Move }) {
+export function StatusChip({ move }: { move: Pick<Move, 'status' | 'vehicles'> }) {
   const { t } = useTranslation();
 
   if (isDryRun(move)) return <Chip label={t('dryRun')} tone="warning" />;

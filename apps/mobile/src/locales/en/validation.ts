@@ -22,6 +22,7 @@ export const validation = {
     amount_too_many_decimals: 'That’s too many decimals for this currency.',
     coordinates_format: 'Enter the latitude, then the longitude, like 32.7767, -96.7970.',
     currency_unknown: 'Choose a currency from the list.',
+    date_range_order: 'The end date can’t be before the start date.',
     description_required: 'Say what happened.',
     dropoff_before_pickup: 'The drop-off must come after the pick-up.',
     dropoff_stop_required: 'Choose a drop-off stop.',

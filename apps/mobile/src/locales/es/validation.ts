@@ -24,6 +24,7 @@ export const validation: typeof english = {
     amount_too_many_decimals: 'Son demasiados decimales para esta moneda.',
     coordinates_format: 'Escribe la latitud y luego la longitud, como 32.7767, -96.7970.',
     currency_unknown: 'Elige una moneda de la lista.',
+    date_range_order: 'La fecha final no puede ser anterior a la inicial.',
     description_required: 'Cuenta qué pasó.',
     dropoff_before_pickup: 'La entrega debe ir después de la recogida.',
     dropoff_stop_required: 'Elige una parada de entrega.',

@@ -7,6 +7,8 @@ import { FLOATING_ACTION_CLEARANCE } from '@/components/FloatingActionButton';
 import { usePullToRefresh } from '@/components/Screen';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
+import { HistoryResults } from '../search/HistoryResults';
+import { useHistorySearch } from '../search/useHistorySearch';
 import { CLEARED_FILTERS } from './boardRows';
 import { BoardToolbar } from './BoardToolbar';
 import { MoveRow } from './MoveRow';
@@ -24,6 +26,7 @@ interface BoardListProps {
 export function BoardList({ board, hasColumns, selectedMoveId, onOpenMove }: BoardListProps) {
   const { t } = useTranslation('board');
   const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
+  const history = useHistorySearch(board.filters);
 
   return (
     <FlashList
@@ -45,16 +48,19 @@ export function BoardList({ board, hasColumns, selectedMoveId, onOpenMove }: Boa
         </>
       }
       ListEmptyComponent={
-        <EmptyState
-          illustration="search"
-          title={t('noMatches.title')}
-          message={t('noMatches.message')}
-          action={{
-            label: t('noMatches.action'),
-            onPress: () => board.updateFilters(CLEARED_FILTERS),
-          }}
-        />
+        history.isEmpty ? (
+          <EmptyState
+            illustration="search"
+            title={t('noMatches.title')}
+            message={t('noMatches.message')}
+            action={{
+              label: t('noMatches.action'),
+              onPress: () => board.updateFilters(CLEARED_FILTERS),
+            }}
+          />
+        ) : null
       }
+      ListFooterComponent={<HistoryResults history={history} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -27,8 +27,10 @@ export function BoardScreen() {
   const { width, fontScale } = useWindowDimensions();
   const board = useBoard();
   const [selectedMoveId, setSelectedMoveId] = useState<string | null>(null);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const selectedMove = useMove(isTablet ? selectedMoveId : null);
 
+  const showsList = board.hasMoves || isSearchOpen;
   const listWidth = selectedMove ? width - DETAIL_PANE_WIDTH : width;
   const createMove = () => navigation.navigate('MoveForm');
   const openMove = useCallback(
@@ -49,10 +51,10 @@ export function BoardScreen() {
             <FloatingActionButton icon="plus" label={t('createMove')} onPress={createMove} />
           )
         }
-        isScrollable={!board.hasMoves}
-        isFullWidth={board.hasMoves}
+        isScrollable={!showsList}
+        isFullWidth={showsList}
       >
-        {board.hasMoves ? (
+        {showsList ? (
           <BoardList
             board={board}
             hasColumns={listWidth >= MIN_TABLE_WIDTH * fontScale}
@@ -60,7 +62,7 @@ export function BoardScreen() {
             onOpenMove={openMove}
           />
         ) : (
-          <EmptyBoard onCreateMove={createMove} />
+          <EmptyBoard onCreateMove={createMove} onOpenSearch={() => setIsSearchOpen(true)} />
         )}
       </Screen>
       {selectedMove && (

@@ -1,9 +1,8 @@
 import {
+  DEFAULT_ID_KINDS,
   ID_KINDS,
-  type IdKind,
   STOP_KINDS,
   VEHICLE_CLASSES,
-  type VehicleClass,
   type VehiclePlan,
 } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
@@ -20,14 +19,6 @@ import { useMoveFormContext } from './moveFormValues';
 import { RemoveButton } from './RemoveButton';
 import { RowHeading } from './RowHeading';
 import { type StopChoices, VehicleStopField } from './VehicleStopField';
-
-const DEFAULT_ID_KINDS: Record<VehicleClass, IdKind> = {
-  car: 'vin',
-  truck: 'vin',
-  boat: 'hull',
-  aircraft: 'tail',
-  other: 'other',
-};
 
 interface VehicleEditorProps extends StopChoices {
   vehicle: VehiclePlan;

@@ -18,6 +18,9 @@ import { VehicleCard } from '@/components/VehicleCard';
 import { formatTown, formatVehicleCount } from '@/formatting';
 import { useSubmit } from '@/hooks/useSubmit';
 
+import { useOtherOpenMoves } from '../vinList/useOtherOpenMoves';
+import { VehicleWarnings } from '../vinList/VehicleWarnings';
+import { VinListButton } from '../vinList/VinListButton';
 import { LockedVehicle } from './LockedVehicle';
 import { buildBlankVehicle, hasAddress } from './planRows';
 import { useItinerary } from './useItinerary';
@@ -27,6 +30,7 @@ export function VehiclesSection({ move }: { move: Move | undefined }) {
   const { t } = useTranslation('moveForm');
   const { createId } = useSubmit();
   const { stops, openStops, vehicles, errors, setVehicles } = useItinerary(move);
+  const otherMoves = useOtherOpenMoves();
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
 
   // A vehicle that an error expanded stays expanded while the error is corrected.
@@ -38,6 +42,14 @@ export function VehiclesSection({ move }: { move: Move | undefined }) {
     const vehicle = buildBlankVehicle(createId(), { stops: openStops, vehicles });
     setVehicles([...vehicles, vehicle]);
     setExpandedIds([vehicle.id]);
+  }
+
+  function addVehicles(newVehicles: Partial<VehiclePlan>[]) {
+    const itinerary = { stops: openStops, vehicles };
+    setVehicles([
+      ...vehicles,
+      ...newVehicles.map((fields) => ({ ...buildBlankVehicle(createId(), itinerary), ...fields })),
+    ]);
   }
 
   function renderVehicle(vehicle: VehiclePlan, index: number) {
@@ -68,6 +80,7 @@ export function VehiclesSection({ move }: { move: Move | undefined }) {
     return (
       <VehicleCard vehicle={vehicle} onPress={() => setExpandedIds([vehicle.id])}>
         {stops.length > 2 && towns.length > 0 && <Chip label={towns.join(' → ')} />}
+        <VehicleWarnings vehicle={vehicle} otherMove={otherMoves.get(vehicle.identifier)} />
       </VehicleCard>
     );
   }
@@ -83,13 +96,16 @@ export function VehiclesSection({ move }: { move: Move | undefined }) {
         <Fragment key={`${index}:${vehicle.id}`}>{renderVehicle(vehicle, index)}</Fragment>
       ))}
       {vehicles.length < MAX_VEHICLE_COUNT ? (
-        <Button
-          variant="outline"
-          isCompact
-          icon="plus"
-          label={t('vehicles.add')}
-          onPress={addVehicle}
-        />
+        <>
+          <Button
+            variant="outline"
+            isCompact
+            icon="plus"
+            label={t('vehicles.add')}
+            onPress={addVehicle}
+          />
+          <VinListButton vehicles={vehicles} onAdd={addVehicles} />
+        </>
       ) : (
         <Banner
           isInline

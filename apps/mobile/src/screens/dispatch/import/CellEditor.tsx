@@ -1,0 +1,66 @@
+import {
+  type ImportChoices,
+  type ImportField,
+  type ImportProblem,
+  textSchema,
+} from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/Button';
+import { FormTextField, FormToggle, useZodForm } from '@/components/Form';
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+
+import { describeProblem } from './describeProblem';
+
+const cellFormSchema = z.object({ value: textSchema, isOtherIdKind: z.boolean() });
+
+interface CellEditorProps {
+  problem: ImportProblem;
+  field: ImportField;
+  onApply: (corrections: ImportChoices['corrections']) => void;
+  onClose: () => void;
+}
+
+/** Corrects one cell. The next preview checks the new value. */
+export function CellEditor({ problem, field, onApply, onClose }: CellEditorProps) {
+  const { t } = useTranslation('imports');
+  const { line, code } = problem;
+  const { control, handleSubmit } = useZodForm(cellFormSchema, {
+    defaultValues: { value: problem.value, isOtherIdKind: false },
+  });
+
+  const applyCorrection = handleSubmit(({ value, isOtherIdKind }) => {
+    const correction = { line, field, value };
+
+    onClose();
+    onApply(isOtherIdKind ? [correction, { line, field: 'idKind', value: 'other' }] : [correction]);
+  });
+
+  return (
+    <Screen
+      header={<Header title={t('line', { line })} backIcon="close" onBack={onClose} />}
+      footer={<Button label={t('actions.apply')} onPress={applyCorrection} />}
+    >
+      <FormTextField
+        control={control}
+        name="value"
+        label={t(`fields.${field}`)}
+        hint={describeProblem(problem)}
+        multiline={code === 'text_too_long'}
+        autoCapitalize={field === 'identifier' ? 'characters' : 'none'}
+        autoCorrect={false}
+        autoFocus
+      />
+      {code.startsWith('vin_') && (
+        <FormToggle
+          control={control}
+          name="isOtherIdKind"
+          label={t('actions.notVin')}
+          description={t('actions.notVinHint')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { findOpenQuestion, type ImportPreview, type ImportRequest } from '@tiedown/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { importMoves } from '@/api/importRequests';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { RequestError } from '@/components/RequestError';
+import { showToast } from '@/components/Toast';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { countErrorLines, hasIdentifierColumn } from './previewItems';
+
+interface ImportButtonProps {
+  preview: ImportPreview;
+  request: ImportRequest;
+  /** True while `preview` does not yet reflect the choices in `request`. */
+  isOutdated: boolean;
+  onImported: () => void;
+}
+
+function findMissingInput(preview: ImportPreview, { choices }: ImportRequest) {
+  if (!hasIdentifierColumn(preview)) return 'identifier';
+
+  return findOpenQuestion(preview, choices) ?? (preview.moveCount === 0 ? 'moves' : undefined);
+}
+
+export function ImportButton({ preview, request, isOutdated, onImported }: ImportButtonProps) {
+  const { t } = useTranslation('imports');
+  const { syncNow } = useSyncStatus();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { mutate, isPending, error } = useApiMutation(importMoves, {
+    onSuccess({ moveCount }) {
+      showToast(
+        moveCount > 0 ? t('submit.done', { count: moveCount }) : t('submit.alreadyDone'),
+        'success',
+      );
+      void syncNow();
+      onImported();
+    },
+  });
+
+  const errorLineCount = countErrorLines(preview);
+  const missingInput = findMissingInput(preview, request);
+
+  return (
+    <>
+      <RequestError error={error} />
+      <Button
+        label={
+          preview.moveCount > 0
+            ? t('submit.label', { count: preview.moveCount })
+            : t('submit.empty')
+        }
+        disabledReason={missingInput && t(`missing.${missingInput}`)}
+        isLoading={isOutdated || isPending}
+        onPress={() => (errorLineCount > 0 ? setIsConfirming(true) : mutate(request))}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('submit.confirmTitle', { count: errorLineCount })}
+        message={t('submit.confirmMessage')}
+        confirmLabel={t('submit.confirm')}
+        onConfirm={() => mutate(request)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { listActiveVehicles, type MoveSummary } from '@tiedown/domain';
+
+import { Divider } from '@/components/Divider';
+import { ListRow } from '@/components/ListRow';
+import { StatusChip } from '@/components/StatusChip';
+import {
+  formatDate,
+  formatMoveReference,
+  formatMoveTitle,
+  formatVehicleCount,
+  joinDetails,
+} from '@/formatting';
+
+import { useOpenMove } from '../events/useOpenMove';
+
+export function HistoryRow({ move }: { move: MoveSummary }) {
+  const openMove = useOpenMove();
+  const lines = [
+    joinDetails([formatMoveReference(move), move.customerName, move.externalReference]),
+    joinDetails([
+      move.closedAt && formatDate(move.closedAt),
+      formatVehicleCount(listActiveVehicles(move)),
+    ]),
+  ];
+
+  return (
+    <>
+      <ListRow
+        title={formatMoveTitle(move)}
+        subtitle={lines.join('\n')}
+        trailing={<StatusChip move={move} />}
+        onPress={() => openMove(move.id)}
+      />
+      <Divider />
+    </>
+  );
+}
