@@ -10,6 +10,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Config } from '../config';
 import type { Logger } from '../logger';
 import { handleError } from './errorHandler';
+import { limitJsonBodies } from './jsonLimits';
 import { registerOpenApi } from './openApi';
 
 const MIN_COMPRESSED_BYTES = 4_096;
@@ -39,6 +40,7 @@ export async function createHttpServer({
     return503OnClosing: false,
   });
 
+  limitJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

@@ -20,10 +20,18 @@ export const PHOTO_OWNER_TYPES = [
 ] as const;
 export type PhotoOwnerType = (typeof PHOTO_OWNER_TYPES)[number];
 
-export const fractionSchema = z.number().min(0).max(1);
+export const fractionSchema = z.number().min(0, { abort: true }).max(1, { abort: true });
 
 /** `[x, y]` as fractions of the image's width and height. */
 const pointSchema = z.tuple([fractionSchema, fractionSchema]);
+const pointListSchema = z.array(pointSchema).min(1).max(MAX_ANNOTATION_POINT_COUNT);
+
+/** Reports one issue for the whole list, because an item can have tens of thousands of points. */
+const freehandPointsSchema = z.custom<z.infer<typeof pointListSchema>>(
+  (points) => pointListSchema.validate(points),
+  `must be 1 to ${MAX_ANNOTATION_POINT_COUNT} pairs of numbers from 0 to 1`,
+);
+
 const colourSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
 
 const annotationShapeSchema = z.discriminatedUnion('type', [
@@ -36,7 +44,7 @@ const annotationShapeSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('freehand'),
     colour: colourSchema,
-    points: z.array(pointSchema).min(1).max(MAX_ANNOTATION_POINT_COUNT),
+    points: freehandPointsSchema,
   }),
   z.object({ type: z.literal('text'), colour: colourSchema, start: pointSchema, text: nameSchema }),
 ]);
