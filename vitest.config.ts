@@ -20,7 +20,11 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['apps/server/**/*.test.ts', 'dev/memory/**/*.test.ts'],
+          include: [
+            'apps/server/**/*.test.ts',
+            'dev/memory/**/*.test.ts',
+            'e2e/server/**/*.test.ts',
+          ],
           exclude,
           ...SERVER_TEST_OPTIONS,
         },

@@ -68,6 +68,10 @@ export function createApiUser(apiUrl: string, user: SignedInUser) {
       await api.post('/files', form);
     },
 
+    async downloadFile(id: string): Promise<Buffer> {
+      return (await api.get<Buffer>(`/files/${id}`, { responseType: 'arraybuffer' })).data;
+    },
+
     async sendPings(pings: LocationPing[], trackingMode: TrackingMode = 'background') {
       await api.post('/locations', { trackingMode, pings });
     },

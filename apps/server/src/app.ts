@@ -2,7 +2,6 @@ import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 
 import { addAuthentication } from './auth/authentication';
-import { scheduleAuthRetention } from './auth/authRetention';
 import { authRoutes } from './auth/authRoutes';
 import { createPostgresAuthRepository } from './auth/postgresAuthRepository';
 import type { AppDependencies } from './dependencies';
@@ -19,6 +18,7 @@ import { acknowledgementRoutes } from './messages/acknowledgementRoutes';
 import { messageRoutes } from './messages/messageRoutes';
 import { organisationRoutes } from './organisations/organisationRoutes';
 import { socketRoutes } from './realtime/socketRoutes';
+import { scheduleRetention } from './retention';
 import { syncRoutes } from './sync/syncRoutes';
 import { trackingRoutes } from './tracking/trackingRoutes';
 
@@ -49,7 +49,7 @@ export async function registerFeatures(
   await app.register(importRoutes, dependencies);
   await app.register(historyRoutes, dependencies);
   await app.register(socketRoutes, authOptions);
-  await scheduleAuthRetention(dependencies);
+  await scheduleRetention(dependencies);
 }
 
 export async function createApp(dependencies: AppDependencies): Promise<FastifyInstance> {

@@ -31,6 +31,12 @@ test('names a missing variable', () => {
   expect(() => loadConfig({})).toThrow('Invalid configuration: DATABASE_URL: is required');
 });
 
+test('requires every S3 variable once one is set', () => {
+  expect(() => loadConfig({ DATABASE_URL, S3_BUCKET: 'images' })).toThrow(
+    /S3_ENDPOINT: is required.*S3_ACCESS_KEY_ID.*S3_SECRET_ACCESS_KEY/,
+  );
+});
+
 test.each([
   ['DATABASE_URL', 'mysql://tiedown:secret@localhost/tiedown'],
   ['PORT', 'eighty'],

@@ -39,11 +39,45 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
-/** @throws {Error} With one line that names each missing or malformed variable. */
-export function loadConfig(environment: Record<string, string | undefined>) {
+const s3EnvironmentSchema = z.object({
+  S3_ENDPOINT: buildUrlSchema(['http', 'https']),
+  S3_BUCKET: z.string('is required'),
+  S3_ACCESS_KEY_ID: z.string('is required'),
+  S3_SECRET_ACCESS_KEY: z.string('is required'),
+  S3_REGION: z.string().default('us-east-1'),
+});
+
+type Environment = Record<string, string | undefined>;
+
+function parseVariables<Variables>(schema: z.ZodType<Variables>, environment: Environment) {
   // An empty variable, as `.env.example` has them, counts as unset.
-  const { data: variables, error } = environmentSchema.safeParse(pickBy(environment));
+  const { data: variables, error } = schema.safeParse(pickBy(environment));
   if (error) throw new Error(`Invalid configuration: ${formatIssues(error.issues)}`);
+
+  return variables;
+}
+
+/** One S3 variable makes the others required, so that a typo never sends images to the disk. */
+function loadS3Config(environment: Environment) {
+  const isConfigured = s3EnvironmentSchema.keyof().options.some((name) => environment[name]);
+  if (!isConfigured) return undefined;
+
+  const variables = parseVariables(s3EnvironmentSchema, environment);
+
+  return {
+    endpoint: variables.S3_ENDPOINT,
+    bucket: variables.S3_BUCKET,
+    region: variables.S3_REGION,
+    credentials: {
+      accessKeyId: variables.S3_ACCESS_KEY_ID,
+      secretAccessKey: variables.S3_SECRET_ACCESS_KEY,
+    },
+  };
+}
+
+/** @throws {Error} With one line that names each missing or malformed variable. */
+export function loadConfig(environment: Environment) {
+  const variables = parseVariables(environmentSchema, environment);
 
   return {
     databaseUrl: variables.DATABASE_URL,
@@ -52,6 +86,8 @@ export function loadConfig(environment: Record<string, string | undefined>) {
     /** Without a trailing slash. */
     publicUrl: (variables.PUBLIC_URL ?? `http://localhost:${variables.PORT}`).replace(/\/$/, ''),
     dataDirectory: path.resolve(variables.DATA_DIRECTORY),
+    /** Undefined if images are stored in `dataDirectory`. */
+    s3: loadS3Config(environment),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     smsGatewayUrl: variables.SMS_GATEWAY_URL,

@@ -6,6 +6,7 @@ import { createDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrateDatabase';
 import { openDirectoryFileStore } from './files/directoryFileStore';
 import type { FileStore } from './files/fileStore';
+import { openS3FileStore } from './files/s3FileStore';
 import { routeJobPlanner } from './geo/routing/routeJob';
 import type { RoutingEngine } from './geo/routing/routingEngine';
 import { createValhallaEngine } from './geo/routing/valhallaEngine';
@@ -68,7 +69,9 @@ export async function openDependencies(config: Config): Promise<AppDependencies>
     jobQueue,
     jobPlanners: JOB_PLANNERS,
     syncRepository: createPostgresSyncRepository({ database, jobQueue, changeNotifier }),
-    fileStore: await openDirectoryFileStore(path.join(config.dataDirectory, 'files')),
+    fileStore: config.s3
+      ? await openS3FileStore(config.s3)
+      : await openDirectoryFileStore(path.join(config.dataDirectory, 'files')),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     smsGateway: config.smsGatewayUrl ? createKannelSmsGateway(config.smsGatewayUrl) : undefined,
     routingEngine: createValhallaEngine({ database, dataDirectory: config.dataDirectory, logger }),

@@ -1,18 +1,9 @@
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
-
 import { buildMoveItem } from '@tiedown/dev/builders';
 import { takeCode } from '@tiedown/dev/testing/server/oneTimeCodes';
 import { spawnServerProcess } from '@tiedown/dev/testing/server/serverProcess';
-import { shareDefaultGraphs } from '@tiedown/dev/testing/server/shareDefaultGraphs';
-import { startSmtpListener } from '@tiedown/dev/testing/server/smtpListener';
-import { createTestDatabase } from '@tiedown/dev/testing/server/testDatabase';
+import { createTestDeployment } from '@tiedown/dev/testing/server/testDeployment';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
-
-import { createDatabase } from './database/database';
-import { createLogger } from './logger';
 
 test.each([
   ['DATABASE_URL', {}],
@@ -30,28 +21,16 @@ describe('on an empty database', () => {
   let serverProcess, url, smtp, database, initialUsers;
 
   beforeAll(async () => {
-    const testDatabase = await createTestDatabase('template0');
-    const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'tiedown-test-'));
-    await shareDefaultGraphs(dataDirectory);
-    smtp = await startSmtpListener();
-    database = createDatabase(testDatabase.url, createLogger('silent'));
-
-    serverProcess = spawnServerProcess({
-      DATABASE_URL: testDatabase.url,
-      DATA_DIRECTORY: dataDirectory,
-      SMTP_URL: smtp.url,
+    const deployment = await createTestDeployment('template0');
+    serverProcess = await deployment.startServer({
       SIGNUP_ALLOWED_EMAILS: 'owner@first.example,owner@second.example',
-      PORT: '0',
       LOG_LEVEL: 'debug',
     });
-    url = await serverProcess.waitUntilListening();
+    ({ smtp, database } = deployment);
+    url = serverProcess.url;
     initialUsers = await database.selectFrom('users').selectAll().execute();
 
-    return async () => {
-      await serverProcess.stopProcess();
-      await Promise.all([smtp.close(), database.destroy()]);
-      await Promise.all([testDatabase.drop(), fs.rm(dataDirectory, { recursive: true })]);
-    };
+    return deployment.close;
   });
 
   async function sendRequest(method, route, { token, body }) {

@@ -24,9 +24,10 @@ function buildUser(orgId: string, role: Role, displayName: string, phone: string
   return { id: randomUUID(), orgId, role, displayName, email, phone, active: true };
 }
 
-/** Creates an organisation with signed-in users. Only `driver` has a phone number. */
-export async function createTestOrganisation(
-  server: Server,
+/** Like `createTestOrganisation`, with each user's client built by `createClient`. */
+export async function createSignedInOrganisation<Client>(
+  server: Omit<Server, 'app'>,
+  createClient: (user: User, token: string) => Client,
   settings: Partial<OrganisationSettings> = {},
 ) {
   const organisation: Organisation = {
@@ -46,8 +47,7 @@ export async function createTestOrganisation(
     [admin, dispatcher, driver, otherDriver].map((user) => ({ ...user, passwordHash: null })),
   );
 
-  const signIn = async (user: User) =>
-    createTestUser(server.app, user, await startSession(server, user.id));
+  const signIn = async (user: User) => createClient(user, await startSession(server, user.id));
 
   return {
     organisation,
@@ -56,6 +56,13 @@ export async function createTestOrganisation(
     driver: await signIn(driver),
     otherDriver: await signIn(otherDriver),
   };
+}
+
+/** Creates an organisation with signed-in users. Only `driver` has a phone number. */
+export function createTestOrganisation(server: Server, settings?: Partial<OrganisationSettings>) {
+  const createClient = (user: User, token: string) => createTestUser(server.app, user, token);
+
+  return createSignedInOrganisation(server, createClient, settings);
 }
 
 /** Creates the move of `buildMovePlan` under a new id. Without `plan.driverId` it is a draft. */

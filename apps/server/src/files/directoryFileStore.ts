@@ -5,6 +5,9 @@ import path from 'node:path';
 import { ApiError } from '../errors';
 import type { FileStore } from './fileStore';
 
+/** A younger temporary file may belong to a running write of any process. */
+export const ABANDONED_WRITE_AGE_MS = 60 * 60_000;
+
 function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof Error && 'code' in error && codes.includes(String(error.code));
 }
@@ -30,7 +33,7 @@ export async function openDirectoryFileStore(rootDirectory: string): Promise<Fil
   return {
     async writeFile(key, content) {
       const filePath = path.join(rootDirectory, key);
-      const temporaryPath = path.join(temporaryDirectory, randomUUID());
+      const temporaryPath = path.join(temporaryDirectory, `${Date.now()}-${randomUUID()}`);
 
       try {
         await fs.writeFile(temporaryPath, content, { flush: true });
@@ -51,6 +54,15 @@ export async function openDirectoryFileStore(rootDirectory: string): Promise<Fil
       } catch (error) {
         if (hasErrorCode(error, 'ENOENT')) return undefined;
         throw error;
+      }
+    },
+
+    async deleteAbandonedWrites() {
+      for (const name of await fs.readdir(temporaryDirectory)) {
+        const [startTimeMs] = name.split('-');
+        const isRecent = Date.now() - Number(startTimeMs) < ABANDONED_WRITE_AGE_MS;
+
+        if (!isRecent) await fs.rm(path.join(temporaryDirectory, name), { force: true });
       }
     },
   };

@@ -7,4 +7,6 @@ export interface FileStore {
   writeFile(key: string, content: Buffer): Promise<void>;
   /** Resolves to undefined if nothing is stored under `key`. */
   readFile(key: string): Promise<Buffer | undefined>;
+  /** Deletes the temporary files of killed processes. Absent in a store that has none. */
+  deleteAbandonedWrites?(): Promise<void>;
 }

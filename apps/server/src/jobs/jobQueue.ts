@@ -29,8 +29,8 @@ export interface JobQueue {
     definition: JobDefinition<Data>,
     handler: JobHandler<Data>,
   ): Promise<void>;
-  /** Enqueues `job` at each time of the UTC cron expression, once across all server processes. */
-  scheduleJob(job: JobRequest, cronExpression: string): Promise<void>;
+  /** Runs `handler` as a job once in each hour, across all server processes. */
+  registerHourlyJob(name: string, handler: () => Promise<void>): Promise<void>;
   /** Waits for the running jobs and starts no more. */
   close(): Promise<void>;
 }

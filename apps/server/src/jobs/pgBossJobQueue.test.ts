@@ -3,10 +3,12 @@ import { once } from 'node:events';
 import { startTestServer, waitForJobs } from '@tiedown/dev/testing/server';
 import times from 'lodash/times.js';
 import uniqueId from 'lodash/uniqueId.js';
-import { beforeAll, expect, test, vi } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 
+import { LEASE_RENEWAL_INTERVAL_MS } from './jobLease';
 import { buildJob } from './jobQueue';
+import { openPgBossJobQueue, SCHEDULING_INTERVAL_MS } from './pgBossJobQueue';
 
 let server;
 
@@ -26,7 +28,16 @@ async function registerJob(options = {}) {
     return server.jobQueue.enqueueJobs(database, jobs);
   }
 
-  return { handler, enqueueJobs };
+  return { name: definition.name, handler, enqueueJobs };
+}
+
+function listJobs(name) {
+  return server.database.selectFrom('pgboss.job').selectAll().where('name', '=', name).execute();
+}
+
+function useFakeIntervals() {
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  onTestFinished(() => vi.useRealTimers());
 }
 
 test('runs enqueued jobs without waiting for the polling interval', async () => {
@@ -83,6 +94,36 @@ test('runs as many jobs at a time as the concurrency allows', async () => {
   gate.dispatchEvent(new Event('release'));
 
   await expect.poll(() => handler.mock.calls).toHaveLength(5);
+});
+
+test('renews the lease of a running job', async () => {
+  const { name, handler, enqueueJobs } = await registerJob();
+  const gate = new EventTarget();
+  handler.mockReturnValue(once(gate, 'release'));
+  onTestFinished(() => gate.dispatchEvent(new Event('release')));
+  useFakeIntervals();
+  await enqueueJobs(1);
+  await expect.poll(() => handler.mock.calls).toHaveLength(1);
+  const [{ startedOn }] = await listJobs(name);
+
+  vi.advanceTimersByTime(LEASE_RENEWAL_INTERVAL_MS);
+
+  await expect.poll(() => listJobs(name)).not.toMatchObject([{ startedOn }]);
+});
+
+test('runs an hourly job once, although two servers schedule it', async () => {
+  const handler = vi.fn();
+  const peerQueue = await openPgBossJobQueue(server);
+  onTestFinished(peerQueue.close);
+  useFakeIntervals();
+  await server.jobQueue.registerHourlyJob('hourly_job', handler);
+  await peerQueue.registerHourlyJob('hourly_job', handler);
+
+  vi.advanceTimersByTime(SCHEDULING_INTERVAL_MS);
+
+  await expect.poll(() => listJobs('hourly_job')).not.toEqual([]);
+  await waitForJobs(server);
+  expect(handler).toHaveBeenCalledOnce();
 });
 
 test('refuses a job that has no handler', async () => {

@@ -1,11 +1,14 @@
+import { secondsInHour } from 'date-fns/constants';
 import { CompiledQuery, sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
 import PgBoss from 'pg-boss';
+import { z } from 'zod';
 
 import type { Config } from '../config';
 import type { Database } from '../database/database';
 import type { Logger } from '../logger';
 import type { ChangeNotifier } from '../realtime/changeNotifier';
+import { JOB_LEASE_S, LEASE_RENEWAL_INTERVAL_MS, startLeaseRenewal } from './jobLease';
 import type { JobDefinition, JobHandler, JobQueue, JobRequest } from './jobQueue';
 import { type JobWorker, startJobWorker } from './jobWorker';
 
@@ -13,8 +16,8 @@ const MAX_CONNECTION_COUNT = 3;
 const DEFAULT_RETRY_LIMIT = 14;
 const FIRST_RETRY_DELAY_S = 5;
 
-/** A job that is still active after this time is retried, because its process may have died. */
-const JOB_TIMEOUT_S = 300;
+/** How often each process tries to enqueue the hourly jobs. pg-boss keeps one per hour. */
+export const SCHEDULING_INTERVAL_MS = 10 * 60_000;
 
 interface PgBossOptions {
   config: Pick<Config, 'databaseUrl'>;
@@ -42,10 +45,24 @@ function runSetupExclusively(database: Database, runSetup: () => Promise<unknown
 export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQueue> {
   const { config, changeNotifier, logger } = options;
   const workersByName = new Map<string, JobWorker>();
+  const timers: NodeJS.Timeout[] = [];
+  const logError = (error: unknown) => logger.warn(error, 'pg-boss reported an error');
 
-  const boss = new PgBoss({ connectionString: config.databaseUrl, max: MAX_CONNECTION_COUNT });
-  boss.on('error', (error) => logger.warn(error, 'pg-boss reported an error'));
+  function repeatTask(runTask: () => Promise<unknown>, intervalMs: number): void {
+    timers.push(setInterval(() => void runTask().catch(logError), intervalMs));
+  }
+
+  // pg-boss's scheduler runs on its own worker, which can end the process: see `startJobWorker`.
+  const boss = new PgBoss({
+    connectionString: config.databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    schedule: false,
+  });
+  boss.on('error', logError);
   await runSetupExclusively(options.database, () => boss.start());
+
+  // pg-boss itself looks for expired leases only every two minutes.
+  repeatTask(() => boss.expire(), LEASE_RENEWAL_INTERVAL_MS);
 
   changeNotifier.subscribe((event) => {
     if (event.type === 'jobs_enqueued') workersByName.get(event.name)?.pollQueue();
@@ -75,7 +92,7 @@ export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQue
       retryLimit,
       retryDelay: FIRST_RETRY_DELAY_S,
       retryBackoff: true,
-      expireInSeconds: JOB_TIMEOUT_S,
+      expireInSeconds: JOB_LEASE_S,
     };
     await runSetupExclusively(options.database, async () => {
       await boss.createQueue(name, queue);
@@ -88,6 +105,8 @@ export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQue
     }
 
     async function runJob(job: PgBoss.JobWithMetadata) {
+      const stopLeaseRenewal = startLeaseRenewal(options, job);
+
       try {
         const isLastAttempt = job.retryCount >= job.retryLimit;
         await handler(dataSchema.parse(job.data), { isLastAttempt });
@@ -95,17 +114,25 @@ export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQue
       } catch (error) {
         logger.warn({ err: error, jobName: name, jobId: job.id }, 'Job failed');
         await boss.fail(name, job.id, { message: String(error) });
+      } finally {
+        stopLeaseRenewal();
       }
     }
 
     workersByName.set(name, startJobWorker({ concurrency, fetchJob, runJob, logger }));
   }
 
+  async function registerHourlyJob(name: string, handler: () => Promise<void>): Promise<void> {
+    await registerHandler({ name, dataSchema: z.object({}), retryLimit: 0 }, handler);
+    repeatTask(() => boss.sendThrottled(name, {}, {}, secondsInHour), SCHEDULING_INTERVAL_MS);
+  }
+
   return {
     enqueueJobs,
     registerHandler,
-    scheduleJob: ({ name, data }, cronExpression) => boss.schedule(name, cronExpression, data),
+    registerHourlyJob,
     async close() {
+      for (const timer of timers) clearInterval(timer);
       await Promise.all([...workersByName.values()].map((worker) => worker.close()));
       await boss.stop();
     },

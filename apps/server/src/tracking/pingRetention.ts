@@ -1,12 +1,8 @@
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
-import { z } from 'zod';
 
 import type { AppDependencies } from '../dependencies';
-import { buildJob } from '../jobs/jobQueue';
 
-const RETENTION_JOB = { name: 'delete_expired_pings', dataSchema: z.object({}) };
-const HOURLY_SCHEDULE = '43 * * * *';
 const RETENTION_DAYS = 90;
 const DELETE_BATCH_SIZE = 50_000n;
 
@@ -32,13 +28,4 @@ export async function deleteExpiredPings({
     .set({ fix: null })
     .where(sql`(fix ->> 'recordedAt')::timestamptz`, '<', cutoff)
     .execute();
-}
-
-export async function schedulePingRetention(
-  dependencies: Pick<AppDependencies, 'database' | 'clock' | 'jobQueue'>,
-): Promise<void> {
-  const { jobQueue } = dependencies;
-
-  await jobQueue.registerHandler(RETENTION_JOB, () => deleteExpiredPings(dependencies));
-  await jobQueue.scheduleJob(buildJob(RETENTION_JOB, {}), HOURLY_SCHEDULE);
 }

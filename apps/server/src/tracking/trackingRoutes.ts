@@ -8,7 +8,7 @@ import {
   positionsResponseSchema,
   trailSchema,
 } from '@tiedown/domain';
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { Database } from '../database/database';
@@ -17,14 +17,10 @@ import { ApiError } from '../errors';
 import { loadMoves } from '../moves/loadMoves';
 import { readFeedPage } from './feedQueries';
 import { parsePings } from './parsePings';
-import { schedulePingRetention } from './pingRetention';
 import { listLivePositions, listTrailPoints } from './positionQueries';
 import { createReportWriter } from './reportWriter';
 
-type TrackingOptions = Pick<
-  AppDependencies,
-  'changeNotifier' | 'clock' | 'database' | 'jobQueue' | 'logger'
->;
+type TrackingOptions = Pick<AppDependencies, 'changeNotifier' | 'clock' | 'database' | 'logger'>;
 
 const DISPATCH_CONFIG = { roles: ['dispatcher', 'admin'] } as const;
 const moveParamsSchema = z.object({ id: idSchema });
@@ -84,12 +80,11 @@ async function assertMoveExists(database: Database, orgId: string, moveId: strin
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `move ${moveId} does not exist`));
 }
 
-export const trackingRoutes: FastifyPluginAsyncZod<TrackingOptions> = async (app, options) => {
+export const trackingRoutes: FastifyPluginCallbackZod<TrackingOptions> = (app, options, done) => {
   const { database } = options;
   const { writeReport, flushPositions } = createReportWriter(options);
 
   app.addHook('onClose', flushPositions);
-  await schedulePingRetention(options);
 
   app.post('/locations', locationsRoute, async ({ actor, body }) => {
     const { pings, rejectedPings } = parsePings(body.pings);
@@ -114,4 +109,6 @@ export const trackingRoutes: FastifyPluginAsyncZod<TrackingOptions> = async (app
 
     return listTrailPoints(database, params.id);
   });
+
+  done();
 };
