@@ -17,7 +17,7 @@ const PART_PATTERN = /Got message \d+: <\S+ (?<to>\S+) udh \S+ data (?<payload>\
 
 type Ports = Record<'admin' | 'smsbox' | 'smsc' | 'sendsms', number>;
 
-/** The fake SMSC has no setting for its interface, so `connect-allow-ip` limits it to loopback. */
+/** Binds every listener to loopback, where Kannel would use all interfaces by default. */
 function buildConfiguration(ports: Ports): string {
   return `group = core
 admin-port = ${ports.admin}

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { FloatingActionButton } from '@/components/FloatingActionButton';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
 
-import { FirstPullGate } from './shared/FirstPullGate';
 import { useThreads } from './shared/useThreads';
 import { ThreadList } from './ThreadList';
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { Header, type HeaderAction } from '@/components/Header';
 import { IconTile } from '@/components/IconTile';
 import { Screen, usePullToRefresh } from '@/components/Screen';
@@ -12,7 +13,6 @@ import { UnderlinedTabs } from '@/components/UnderlinedTabs';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-import { FirstPullGate } from '../shared/FirstPullGate';
 import { InboxRow } from '../shared/InboxRow';
 import type { NotificationItem } from './notificationItems';
 import { PermissionBanner } from './PermissionBanner';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-import { FirstPullGate } from '../shared/FirstPullGate';
 import { useThreads } from '../shared/useThreads';
 import { MessageList } from './MessageList';
 import { ThreadFooter } from './ThreadFooter';
