@@ -5,5 +5,6 @@ export * from './evidence';
 export * from './formatInitials';
 export * from './joinDetails';
 export * from './moves';
+export * from './normalizeText';
 export * from './numbers';
 export * from './vehicles';

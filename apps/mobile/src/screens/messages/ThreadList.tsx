@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Thread } from '@tiedown/domain';
-import deburr from 'lodash/deburr';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,14 +9,11 @@ import { FLOATING_ACTION_CLEARANCE } from '@/components/FloatingActionButton';
 import { usePullToRefresh } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { SPACING } from '@/constants/theme';
+import { normalizeText } from '@/formatting';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { useThreadTitle } from './shared/useThreadTitle';
 import { ThreadRow } from './ThreadRow';
-
-function normaliseName(name: string): string {
-  return deburr(name).trim().toLowerCase();
-}
 
 export function ThreadList({ threads }: { threads: Thread[] }) {
   const { t } = useTranslation('messages');
@@ -25,9 +21,9 @@ export function ThreadList({ threads }: { threads: Thread[] }) {
   const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
   const [searchText, setSearchText] = useState('');
 
-  const query = normaliseName(searchText);
+  const query = normalizeText(searchText.trim());
   const matchingThreads = query
-    ? threads.filter(({ driverId }) => normaliseName(getThreadTitle(driverId)).includes(query))
+    ? threads.filter(({ driverId }) => normalizeText(getThreadTitle(driverId)).includes(query))
     : threads;
 
   return (

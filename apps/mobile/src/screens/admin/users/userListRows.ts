@@ -1,7 +1,8 @@
 import { type Invitation, type Member, type Role, ROLES } from '@tiedown/domain';
-import deburr from 'lodash/deburr';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+
+import { normalizeText } from '@/formatting';
 
 type SectionName = Role | 'invited' | 'deactivated';
 type Person = Member | Invitation;
@@ -10,10 +11,6 @@ export type UserListRow =
   | { type: 'header'; id: SectionName; rowCount: number }
   | { type: 'member'; id: string; member: Member }
   | { type: 'invitation'; id: string; invitation: Invitation };
-
-function normalizeText(text: string): string {
-  return deburr(text).toLowerCase();
-}
 
 function searchPeople<Item extends Person>(people: Item[], query: string): Item[] {
   const terms = normalizeText(query).split(/\s+/);

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
-import { SkeletonList } from '@/components/Skeleton';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useNow } from '@/hooks/useNow';
 import { useOrganisation } from '@/hooks/useOrganisation';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { SetupChecklist } from '@/screens/admin/SetupChecklist';
 
 interface EmptyBoardProps {
@@ -21,22 +19,13 @@ interface EmptyBoardProps {
 export function EmptyBoard({ onCreateMove, onOpenSearch }: EmptyBoardProps) {
   const { t } = useTranslation(['board', 'history']);
   const { role } = useCurrentUser();
-  const { hasPulled, isOnline, isSyncing, syncNow } = useSyncStatus();
   const organisation = useOrganisation();
   const now = useNow();
   const mayHaveOlderMoves =
     organisation && differenceInDays(now, organisation.createdAt) >= CLOSED_MOVE_RETENTION_DAYS;
 
-  if (!hasPulled) {
-    return isSyncing ? (
-      <SkeletonList />
-    ) : (
-      <ErrorState variant={isOnline ? 'error' : 'offline'} onRetry={syncNow} />
-    );
-  }
-
   return (
-    <>
+    <FirstPullGate>
       <EmptyState
         illustration="board"
         title={t('empty.title')}
@@ -52,6 +41,6 @@ export function EmptyBoard({ onCreateMove, onOpenSearch }: EmptyBoardProps) {
         />
       )}
       {role === 'admin' && <SetupChecklist />}
-    </>
+    </FirstPullGate>
   );
 }

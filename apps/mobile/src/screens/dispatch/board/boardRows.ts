@@ -1,6 +1,7 @@
 import type { AttentionItem, Move, MoveStatus } from '@tiedown/domain';
-import deburr from 'lodash/deburr';
 import orderBy from 'lodash/orderBy';
+
+import { normalizeText } from '@/formatting';
 
 export interface BoardRow {
   move: Move;
@@ -37,10 +38,6 @@ const STATUS_RANKS: Record<MoveStatus, number> = {
   completed: 3,
   cancelled: 3,
 };
-
-function normalizeText(text: string): string {
-  return deburr(text).toLowerCase();
-}
 
 function buildSearchText({ move, driverName }: BoardRow): string {
   const stopTexts = move.stops.flatMap(({ name, address }) => [name, address]);

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { usePullToRefresh } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SkeletonList } from '@/components/Skeleton';
 import { SPACING } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -32,19 +31,16 @@ function MoveListRow({ row }: { row: Row }) {
 /** Before the first pull an empty list means nothing, so the state of that pull is shown. */
 function EmptyMoveList({ onRefresh }: { onRefresh: () => void }) {
   const { t } = useTranslation('driver');
-  const { hasPulled, isOnline, isSyncing } = useSyncStatus();
-
-  if (!hasPulled && isSyncing) return <SkeletonList />;
-  if (!hasPulled)
-    return <ErrorState variant={isOnline ? 'unavailable' : 'offline'} onRetry={onRefresh} />;
 
   return (
-    <EmptyState
-      illustration="truck"
-      title={t('today.empty.title')}
-      message={t('today.empty.message')}
-      action={{ label: t('today.empty.action'), icon: 'refresh', onPress: onRefresh }}
-    />
+    <FirstPullGate>
+      <EmptyState
+        illustration="truck"
+        title={t('today.empty.title')}
+        message={t('today.empty.message')}
+        action={{ label: t('today.empty.action'), icon: 'refresh', onPress: onRefresh }}
+      />
+    </FirstPullGate>
   );
 }
 
