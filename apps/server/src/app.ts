@@ -5,6 +5,8 @@ import { addAuthentication } from './auth/authentication';
 import { authRoutes } from './auth/authRoutes';
 import { createPostgresAuthRepository } from './auth/postgresAuthRepository';
 import type { AppDependencies } from './dependencies';
+import { documentRoutes } from './documents/documentRoutes';
+import { createUploadListener } from './documents/issueJob';
 import { ApiError } from './errors';
 import { fileRoutes } from './files/fileRoutes';
 import { createPostgresFileRepository } from './files/postgresFileRepository';
@@ -29,7 +31,11 @@ export async function registerFeatures(
 ): Promise<void> {
   const { database } = dependencies;
   const authOptions = { ...dependencies, authRepository: createPostgresAuthRepository(database) };
-  const fileOptions = { ...dependencies, fileRepository: createPostgresFileRepository(database) };
+  const fileOptions = {
+    ...dependencies,
+    fileRepository: createPostgresFileRepository(database),
+    onFileStored: createUploadListener(dependencies),
+  };
 
   addAuthentication(app, authOptions);
   app.setNotFoundHandler(({ method, url }) => {
@@ -48,6 +54,7 @@ export async function registerFeatures(
   await app.register(acknowledgementRoutes, dependencies);
   await app.register(importRoutes, dependencies);
   await app.register(historyRoutes, dependencies);
+  await app.register(documentRoutes, dependencies);
   await app.register(socketRoutes, authOptions);
   await scheduleRetention(dependencies);
 }

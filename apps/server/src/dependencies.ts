@@ -4,6 +4,7 @@ import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
 import { createDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrateDatabase';
+import { issueJobPlanner } from './documents/issueJob';
 import { openDirectoryFileStore } from './files/directoryFileStore';
 import type { FileStore } from './files/fileStore';
 import { openS3FileStore } from './files/s3FileStore';
@@ -32,6 +33,7 @@ const JOB_PLANNERS: JobPlanner[] = [
   assignmentJobPlanner,
   routeJobPlanner,
   earlierStopJobPlanner,
+  issueJobPlanner,
 ];
 
 export interface AppDependencies {

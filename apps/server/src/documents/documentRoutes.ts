@@ -1,0 +1,125 @@
+import {
+  type Actor,
+  documentEmailRequestSchema,
+  idSchema,
+  stopDocumentsSchema,
+} from '@tiedown/domain';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import type { Database } from '../database/database';
+import { ApiError } from '../errors';
+import { binarySchema } from '../http/uploads';
+import type { DocumentDependencies } from './documentDependencies';
+import { listDrafts } from './documentDraft';
+import { PDF_CONTENT_TYPE, readDocument, setDocumentHeaders } from './documentStorage';
+import { EMAIL_JOB, queueDocumentEmail, runEmailJob } from './emailJob';
+import { issueDocuments } from './issueDocuments';
+import { ISSUE_JOB } from './issueJob';
+import { linkRoutes } from './links/linkRoutes';
+import { assertMoveVisible, isMoveVisible, loadMoveEvidence } from './moveEvidence';
+import { customerPageRoutes } from './page/customerPageRoutes';
+
+const DISPATCH_CONFIG = { roles: ['dispatcher', 'admin'] } as const;
+const paramsSchema = z.object({ id: idSchema });
+
+const listRoute = {
+  schema: {
+    summary: 'List the documents of each departed stop of a move',
+    params: paramsSchema,
+    response: { 200: z.array(stopDocumentsSchema) },
+  },
+};
+
+const issueRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: "Issue a departed stop's document now, unless its latest version is up to date",
+    params: paramsSchema.extend({ stopId: idSchema }),
+    response: { 200: stopDocumentsSchema },
+  },
+};
+
+const downloadRoute = {
+  schema: {
+    summary: 'Download a version of a document',
+    produces: [PDF_CONTENT_TYPE],
+    params: paramsSchema,
+    response: { 200: binarySchema },
+  },
+};
+
+const emailRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'Email a version of a document, unless its email is queued or sent',
+    params: paramsSchema,
+    body: documentEmailRequestSchema,
+  },
+};
+
+async function getVisibleDocument(database: Database, actor: Actor, documentId: string) {
+  const document = await database
+    .selectFrom('documents')
+    .selectAll()
+    .where('id', '=', documentId)
+    .executeTakeFirst();
+  if (document && (await isMoveVisible(database, actor, document.moveId))) return document;
+
+  throw new ApiError('not_found', `document ${documentId} does not exist`);
+}
+
+export const documentRoutes: FastifyPluginAsyncZod<DocumentDependencies> = async (
+  app,
+  dependencies,
+) => {
+  const { database, fileStore, jobQueue } = dependencies;
+
+  await jobQueue.registerHandler(EMAIL_JOB, (data) => runEmailJob(dependencies, data));
+  await jobQueue.registerHandler(ISSUE_JOB, ({ moveId }) =>
+    issueDocuments(dependencies, moveId, (draft) => draft.isDue),
+  );
+  await app.register(linkRoutes, dependencies);
+  await app.register(customerPageRoutes, dependencies);
+
+  app.get('/moves/:id/documents', listRoute, async ({ actor, params }) => {
+    await assertMoveVisible(database, actor, params.id);
+
+    return listDrafts(await loadMoveEvidence(database, params.id));
+  });
+
+  app.post('/moves/:id/stops/:stopId/documents', issueRoute, async ({ actor, params }) => {
+    const { id: moveId, stopId } = params;
+    await assertMoveVisible(database, actor, moveId);
+
+    await issueDocuments(
+      dependencies,
+      moveId,
+      (draft) => draft.stopId === stopId && draft.canIssue,
+    );
+
+    const drafts = listDrafts(await loadMoveEvidence(database, moveId));
+    const stopDraft = drafts.find((draft) => draft.stopId === stopId);
+    if (!stopDraft)
+      throw new ApiError('not_found', `move ${moveId} has no departed stop ${stopId}`);
+
+    return stopDraft;
+  });
+
+  app.get('/documents/:id', downloadRoute, async ({ actor, params }, reply) => {
+    const document = await getVisibleDocument(database, actor, params.id);
+    const content = await readDocument(fileStore, document);
+
+    setDocumentHeaders(reply, document);
+    return content;
+  });
+
+  app.post('/documents/:id/email', emailRoute, async ({ actor, params, body }, reply) => {
+    const { id } = await getVisibleDocument(database, actor, params.id);
+    await database
+      .transaction()
+      .execute((transaction) => queueDocumentEmail(jobQueue, transaction, id, body.recipient));
+
+    return reply.code(204).send();
+  });
+};

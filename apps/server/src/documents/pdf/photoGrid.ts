@@ -1,0 +1,81 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { type Annotation, getAnnotationGeometry, LIGHT_PALETTE as palette } from '@tiedown/domain';
+import chunk from 'lodash/chunk.js';
+
+import { type CaptionedPhoto, formatDateTime } from '../formatting';
+import { type Box, ensureSpace, getColumn, insetFrame, type Pdf, type PdfInput } from './layout';
+import { drawCentredText, drawText } from './text';
+
+const COLUMN_COUNT = 4;
+const COLUMN_GAP = 8;
+const PHOTO_HEIGHT = 96.75;
+const STAMP_HEIGHT = 38;
+
+/** Draws over an image that is fitted to `box` and centred in it. */
+async function drawAnnotation(pdf: Pdf, { aspectRatio, shapes }: Annotation, box: Box) {
+  const width = Math.min(box.width, box.height * aspectRatio);
+  const height = width / aspectRatio;
+
+  pdf.save().translate(box.x + (box.width - width) / 2, box.y + (box.height - height) / 2);
+  pdf.lineJoin('round').lineCap('round');
+
+  for (const shape of shapes) {
+    const geometry = getAnnotationGeometry(shape, { width, height });
+
+    if (geometry.type === 'path') {
+      pdf.lineWidth(geometry.strokeWidth).path(geometry.data).stroke(geometry.colour);
+    } else {
+      pdf.font('bold').fontSize(geometry.fontSize).fillColor(geometry.colour);
+      pdf.text(geometry.text, geometry.x, geometry.y, { lineBreak: false, baseline: 'alphabetic' });
+    }
+    await setImmediate();
+  }
+
+  pdf.restore();
+}
+
+async function drawPhoto(pdf: Pdf, photo: CaptionedPhoto, image: Buffer | undefined, box: Box) {
+  const { x, y, width, height } = box;
+
+  pdf.save().roundedRect(x, y, width, height, 4).clip();
+  pdf.rect(x, y, width, height).fill(palette.neutralContainer);
+
+  if (image) {
+    pdf.image(image, x, y, { fit: [width, height], align: 'center', valign: 'center' });
+    if (photo.annotationJson) await drawAnnotation(pdf, photo.annotationJson, box);
+  } else {
+    drawCentredText(pdf, { text: 'Photo not received', style: 'detail' }, box);
+  }
+
+  pdf.restore();
+}
+
+function drawStamp(pdf: Pdf, { caption, takenAt, timeZone, lat, lon }: CaptionedPhoto, box: Box) {
+  const position = lat !== null && lon !== null && `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+
+  drawText(
+    pdf,
+    [
+      { text: caption, style: 'label', color: 'textPrimary' },
+      { text: formatDateTime(takenAt, timeZone), style: 'caption' },
+      { text: position || 'Location unavailable', style: 'caption' },
+    ],
+    insetFrame(box, 0, box.height + 3),
+  );
+}
+
+export async function drawPhotoGrid(pdf: Pdf, { readImage }: PdfInput, photos: CaptionedPhoto[]) {
+  for (const rowPhotos of chunk(photos, COLUMN_COUNT)) {
+    const images = await Promise.all(rowPhotos.map((photo) => readImage(photo.id)));
+    const frame = await ensureSpace(pdf, PHOTO_HEIGHT + STAMP_HEIGHT);
+
+    for (const [index, photo] of rowPhotos.entries()) {
+      const box = { ...getColumn(frame, index, COLUMN_COUNT, COLUMN_GAP), height: PHOTO_HEIGHT };
+
+      await drawPhoto(pdf, photo, images[index], box);
+      drawStamp(pdf, photo, box);
+    }
+    pdf.y = frame.y + PHOTO_HEIGHT + STAMP_HEIGHT;
+  }
+}
