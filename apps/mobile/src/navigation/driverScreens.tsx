@@ -1,3 +1,4 @@
+import { DocumentsScreen } from '@/screens/documents/DocumentsScreen';
 import { ConditionScreen } from '@/screens/driver/condition/ConditionScreen';
 import { ExceptionScreen } from '@/screens/driver/exception/ExceptionScreen';
 import { ExpenseScreen } from '@/screens/driver/expenses/ExpenseScreen';
@@ -19,6 +20,7 @@ export const driverScreens = (
       <Stack.Screen name="Stop" component={StopScreen} />
       <Stack.Screen name="Signature" component={SignatureScreen} />
       <Stack.Screen name="Exception" component={ExceptionScreen} />
+      <Stack.Screen name="Documents" component={DocumentsScreen} />
     </Stack.Group>
     <Stack.Screen name="Scan" component={ScanScreen} options={{ animation: 'fade' }} />
     <Stack.Screen name="Condition" component={ConditionScreen} />

@@ -49,6 +49,7 @@ export type StackParamList = {
   ServiceRecord: { moveId: string; vehicleId: string; recordId?: string };
   Expense: { moveId?: string; expenseId?: string } | undefined;
   Expenses: undefined;
+  Documents: { moveId: string };
 
   // Dispatchers and administrators
   MoveForm:

@@ -3,6 +3,7 @@ export { auth } from './auth';
 export { board } from './board';
 export { capture } from './capture';
 export { common } from './common';
+export { documents } from './documents';
 export { driver } from './driver';
 export { history } from './history';
 export { imports } from './imports';

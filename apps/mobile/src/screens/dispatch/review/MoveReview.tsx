@@ -11,6 +11,8 @@ import { SyncBanner } from '@/components/SyncBanner';
 import { SPACING } from '@/constants/theme';
 import { formatMoveReference } from '@/formatting';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { CustomerLinksSection } from '@/screens/documents/CustomerLinksSection';
+import { DocumentsSection } from '@/screens/documents/DocumentsSection';
 import { MoveStats } from '@/components/MoveStats';
 
 import { CancelMoveSheet } from '../shared/CancelMoveSheet';
@@ -87,6 +89,8 @@ export function MoveReview({ move, onClosePane }: MoveReviewProps) {
         <ExceptionsSection move={move} />
         <ExpensesSection move={move} />
         <StopsSection move={move} />
+        <DocumentsSection move={move} />
+        <CustomerLinksSection move={move} />
         <VehiclesSection move={move} />
       </View>
       <MoveActionSheet

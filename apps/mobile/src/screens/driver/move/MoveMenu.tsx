@@ -15,7 +15,7 @@ interface MoveMenuProps {
 }
 
 export function MoveMenu({ move, ...sheetProps }: MoveMenuProps) {
-  const { t } = useTranslation('driver');
+  const { t } = useTranslation(['driver', 'documents']);
   const navigation = useNavigation();
   const user = useCurrentUser();
   const supportCall = useSupportCall();
@@ -30,6 +30,11 @@ export function MoveMenu({ move, ...sheetProps }: MoveMenuProps) {
       icon: 'receipt-text-plus-outline',
       label: t('move.addExpense'),
       onPress: () => navigation.navigate('Expense', { moveId: move.id }),
+    },
+    {
+      icon: 'share-variant-outline',
+      label: t('documents:documents.share'),
+      onPress: () => navigation.navigate('Documents', { moveId: move.id }),
     },
     {
       icon: 'message-text-outline',

@@ -37,7 +37,7 @@ function useOutcome(move: Move): { title: string; message?: string } {
 
 /** Confirms a departure, and leads on to the next stop or back to the driver's moves. */
 export function DepartureSummary({ move }: { move: Move }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'documents']);
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const { title, message } = useOutcome(move);
@@ -79,6 +79,12 @@ export function DepartureSummary({ move }: { move: Move }) {
           <StopTimeline move={move} eta={eta} maxStopCount={MAX_VISIBLE_STOP_COUNT} />
         </Card>
         <DropoffNeededBanner move={move} />
+        <Button
+          variant="text"
+          icon="share-variant-outline"
+          label={t('documents:documents.share')}
+          onPress={() => navigation.navigate('Documents', { moveId: move.id })}
+        />
       </View>
     </Screen>
   );

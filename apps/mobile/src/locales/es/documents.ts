@@ -1,0 +1,62 @@
+import type { documents as english } from '../en/documents';
+
+export const documents: typeof english = {
+  kind: { pickup: 'Carta de porte', dropoff: 'Comprobante de entrega' },
+  documents: {
+    title: 'Documentos',
+    share: 'Compartir documentos',
+    emptyTitle: 'Aún no hay documentos',
+    emptyMessage: 'Cada parada recibe su carta de porte o comprobante de entrega cuando sales.',
+    version: 'Versión {{version}}',
+    omitted_one: 'sin {{count}} foto',
+    omitted_other: 'sin {{count}} fotos',
+    waitingForSync: 'Esperando a que se sincronice la salida',
+    waitingForPhotos_one: 'Esperando a que se suba {{count}} foto',
+    waitingForPhotos_other: 'Esperando a que se suban {{count}} fotos',
+    preparing: 'Preparando el documento',
+    downloadFailed: 'No se pudo descargar el documento. Revisa tu conexión e inténtalo de nuevo.',
+    offline: 'Los documentos necesitan conexión. Toca para reintentar.',
+    unavailable: 'Los documentos no están disponibles ahora. Toca para reintentar.',
+  },
+  issue: {
+    now: 'Emitir ahora',
+    again: 'Emitir una nueva versión',
+    outdated: 'Los datos cambiaron desde la última versión.',
+    question: '¿Emitir la versión {{version}}?',
+    complete: 'No se podrá modificar y se enviará al correo del contacto, si lo tiene.',
+    incomplete_one:
+      'Se emitirá sin {{count}} foto. Si llega más tarde, se emitirá sola una versión completa.',
+    incomplete_other:
+      'Se emitirá sin {{count}} fotos. Si llegan más tarde, se emitirá sola una versión completa.',
+    confirm: 'Emitir documento',
+  },
+  email: {
+    none: 'No enviado: el contacto no tiene correo',
+    queued: 'Enviando a {{recipient}}',
+    sent: 'Enviado a {{recipient}}',
+    rejected: 'No enviado: el servidor de correo rechazó el envío a {{recipient}}',
+    unavailable: 'No enviado a {{recipient}}: el servidor de correo no responde',
+    address: 'Correo electrónico',
+    addAddress: 'Enviar por correo',
+    changeAddress: 'Cambiar correo',
+    send: 'Enviar',
+  },
+  links: {
+    title: 'Enlaces para clientes',
+    explanation:
+      'Un enlace muestra el avance de una parada y luego sus fotos y documentos. No requiere iniciar sesión.',
+    create: 'Compartir un enlace nuevo',
+    chooseStop: '¿Para qué parada es?',
+    dates: 'Creado: {{created}} · vence: {{expires}}',
+    share: 'Compartir el enlace de {{name}}',
+    shareText: 'Sigue el envío {{reference}}: {{url}}',
+    revoke: 'Revocar enlace',
+    revokeLabel: 'Revocar el enlace de {{name}}',
+    revokeQuestion: '¿Revocar este enlace?',
+    revokeMessage: 'El enlace de {{name}} dejará de funcionar para todos los que lo tengan.',
+    revoked: 'Enlace revocado',
+    limit: 'Una parada puede tener {{limit}} enlaces. Revoca uno primero.',
+    offline: 'Los enlaces necesitan conexión. Toca para reintentar.',
+    unavailable: 'Los enlaces no están disponibles ahora. Toca para reintentar.',
+  },
+};

@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { SkeletonList } from '@/components/Skeleton';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+interface SectionFallbackProps {
+  section: 'documents' | 'links';
+  query: UseQueryResult;
+}
+
+/** Stands in for one section of a screen while `query` has no data. */
+export function SectionFallback({ section, query }: SectionFallbackProps) {
+  const { t } = useTranslation('documents');
+  const { isOnline } = useSyncStatus();
+
+  // Each poll clears `error`, which would bring the skeleton back.
+  if (query.errorUpdateCount === 0) return <SkeletonList rowCount={1} />;
+
+  return (
+    <Banner
+      isInline
+      tone="neutral"
+      icon={isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'}
+      message={t(`${section}.${isOnline ? 'unavailable' : 'offline'}`)}
+      onPress={() => query.refetch()}
+    />
+  );
+}
