@@ -43,5 +43,11 @@ export async function createCarrier(settings: Partial<OrganisationSettings> = {}
     return users.dispatcher.getMove(item.payload.id);
   }
 
-  return { organisation, ...users, createMove, inbox: createInboxClient(inboxUrl) };
+  /** Creates a move that was completed too long ago for a phone to pull it. */
+  async function createOldMove(overrides: Partial<MovePlan> = {}): Promise<void> {
+    const { id } = await createMove(overrides);
+    await axios.post(`${controlUrl}/closed-moves`, { id, closedAt: '2025-06-12T18:00:00Z' });
+  }
+
+  return { organisation, ...users, createMove, createOldMove, inbox: createInboxClient(inboxUrl) };
 }

@@ -9,7 +9,7 @@ import { allowPreviewOrigin } from '../../start/allowPreviewOrigin';
 import { createTestOrganisation, startTestServer, waitForJobs } from '../server';
 import type { BackendUrls } from './backendClient';
 
-/** Starts a test server, its inbox, and a control server that creates organisations in it. */
+/** Starts a test server, its inbox, and a control server that creates test data in it. */
 export async function startBackend(previewUrl?: string) {
   const inbox = await startInbox();
   const server = await startTestServer({
@@ -28,6 +28,18 @@ export async function startBackend(previewUrl?: string) {
 
     return reply.code(204).send();
   });
+  controlServer.post<{ Body: { id: string; closedAt: string } }>(
+    '/closed-moves',
+    async ({ body }, reply) => {
+      await server.database
+        .updateTable('moves')
+        .set({ status: 'completed', closedAt: body.closedAt })
+        .where('id', '=', body.id)
+        .execute();
+
+      return reply.code(204).send();
+    },
+  );
   const controlUrl = await controlServer.listen({ host: '127.0.0.1', port: 0 });
 
   const urls: BackendUrls = { apiUrl: server.url, inboxUrl: inbox.url, controlUrl };
