@@ -5,7 +5,7 @@ import type { MessageChannel } from '@tiedown/domain';
 
 import { defineScene, type Scene } from '../scene';
 
-type Carrier = Parameters<Required<Scene<unknown>>['createData']>[0];
+type Carrier = Parameters<Required<Scene>['createData']>[0];
 type UserKey = 'admin' | 'dispatcher' | 'driver' | 'otherDriver';
 type SceneMessage = [
   ageMinutes: number,

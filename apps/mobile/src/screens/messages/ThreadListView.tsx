@@ -29,6 +29,7 @@ export function ThreadListView() {
       banner={<SyncBanner />}
       floatingAction={hasThreads && <FloatingActionButton {...composeAction} />}
       isScrollable={!hasThreads}
+      isPadded={false}
     >
       {hasThreads ? (
         <ThreadList threads={threads} />

@@ -42,7 +42,6 @@ export function NotificationsScreen() {
   const banner = (
     <>
       <SyncBanner />
-      <PermissionBanner />
       <UnderlinedTabs
         label={t('title')}
         options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
@@ -57,9 +56,11 @@ export function NotificationsScreen() {
       header={<Header title={t('title')} actions={actions} />}
       banner={banner}
       isScrollable={tabItems.length === 0}
+      isPadded={false}
     >
       {tabItems.length === 0 ? (
         <FirstPullGate>
+          <PermissionBanner />
           <EmptyState
             illustration="messages"
             title={t('empty.title')}
@@ -82,6 +83,7 @@ export function NotificationsScreen() {
               onPress={() => openItem(item)}
             />
           )}
+          ListHeaderComponent={PermissionBanner}
           maintainVisibleContentPosition={{ disabled: true }}
         />
       )}

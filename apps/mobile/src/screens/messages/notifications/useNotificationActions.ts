@@ -34,11 +34,14 @@ export function useNotificationActions() {
   function openItem({ id, subject }: NotificationItem): void {
     switch (subject.type) {
       case 'message':
-        return navigation.navigate('Thread', { userId: subject.driverId, messageId: id });
+        navigation.navigate('Thread', { userId: subject.driverId, messageId: id });
+        break;
       case 'attention':
-        return navigation.navigate('MoveReview', { moveId: subject.moveId });
+        navigation.navigate('MoveReview', { moveId: subject.moveId });
+        break;
       case 'notice':
-        return openNotice(id, subject.moveId);
+        openNotice(id, subject.moveId);
+        break;
     }
   }
 
