@@ -9,16 +9,14 @@ import {
 import compact from 'lodash/compact.js';
 import { z } from 'zod';
 
+import type { AppDependencies } from '../dependencies';
 import { buildJob, type JobDefinition } from '../jobs/jobQueue';
 import type { JobPlanner } from '../sync/jobPlanner';
 import { type DeliveryDependencies, sendDelivery } from './sendDelivery';
 import { DeliveryError } from './DeliveryError';
 
-const jobDataSchema = z.object({
-  moveId: idSchema,
-  driverId: idSchema,
-  assignedAt: timestampSchema,
-});
+/** The moves that one push assigns to a driver share `assignedAt`, and so one job and one SMS. */
+const jobDataSchema = z.object({ driverId: idSchema, assignedAt: timestampSchema });
 type Assignment = z.infer<typeof jobDataSchema>;
 
 export const ASSIGNMENT_JOB: JobDefinition<Assignment> = {
@@ -28,22 +26,21 @@ export const ASSIGNMENT_JOB: JobDefinition<Assignment> = {
 };
 
 export const assignmentJobPlanner: JobPlanner = {
-  planMoveJobs({ previous, current: { id: moveId, driverId, assignedAt } }, actor) {
+  planMoveJobs({ previous, current: { driverId, assignedAt } }, actor) {
     const isUnchanged = driverId === previous?.driverId && assignedAt === previous.assignedAt;
     if (isUnchanged || !driverId || !assignedAt || driverId === actor.id) return [];
 
-    return [
-      buildJob(ASSIGNMENT_JOB, { moveId, driverId, assignedAt }, { delayS: FALLBACK_DELAY_S }),
-    ];
+    return [buildJob(ASSIGNMENT_JOB, { driverId, assignedAt }, { delayS: FALLBACK_DELAY_S })];
   },
 };
 
-function describeAssignment(move: Move) {
+function describeAssignment(move: Move, otherMoveCount: number) {
   const subject = `New move ${move.reference ?? ''} for ${move.customerName}`;
   const nextStop = findNextStop(move);
   const lines = [
     `${subject}.`,
     nextStop && `Next stop: ${nextStop.address}.`,
+    otherMoveCount > 0 && `Other new moves: ${otherMoveCount}.`,
     'Open Tiedown for the details.',
   ];
 
@@ -52,24 +49,32 @@ function describeAssignment(move: Move) {
 
 /** Tells the driver by SMS or email, unless the assignment has reached the phone or was replaced. */
 export async function sendAssignmentFallback(
-  dependencies: DeliveryDependencies,
-  { moveId, driverId, assignedAt }: Assignment,
+  dependencies: DeliveryDependencies & Pick<AppDependencies, 'database'>,
+  { driverId, assignedAt }: Assignment,
 ): Promise<void> {
-  const [move] = await dependencies.syncRepository.loadMoves([moveId]);
-  const isCurrent = move?.driverId === driverId && move.assignedAt === assignedAt;
-  if (!isCurrent || !isAssignmentUnacknowledged(move)) return;
+  const rows = await dependencies.database
+    .selectFrom('moves')
+    .select('id')
+    .where('driverId', '=', driverId)
+    .where('assignedAt', '=', assignedAt)
+    .orderBy('reference')
+    .execute();
+  const moves = await dependencies.syncRepository.loadMoves(rows.map(({ id }) => id));
+
+  const [move, ...otherMoves] = moves.filter(isAssignmentUnacknowledged);
+  if (!move) return;
 
   try {
     await sendDelivery(dependencies, {
-      id: `${moveId}.${Date.parse(assignedAt)}`,
+      id: `${driverId}.${Date.parse(assignedAt)}`,
       recipientId: driverId,
       channel: 'fallback',
-      ...describeAssignment(move),
+      ...describeAssignment(move, otherMoves.length),
     });
   } catch (error) {
     if (!(error instanceof DeliveryError) || error.isRetryable) throw error;
 
     // The Board keeps showing the assignment as not received.
-    dependencies.logger.warn({ err: error, moveId }, 'Assignment fallback failed');
+    dependencies.logger.warn({ err: error, driverId }, 'Assignment fallback failed');
   }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildEditItem, buildItem, buildMessageItem } from '@tiedown/dev/builders';
+import { buildEditItem, buildItem, buildMessageItem, buildMoveItem } from '@tiedown/dev/builders';
 import {
   createTestMove,
   createTestOrganisation,
@@ -257,6 +257,17 @@ describe('an assignment', () => {
 
     expect(sms.acceptedQueries).toMatchObject([
       { text: expect.stringContaining(`New move ${move.reference} for ${move.customerName}`) },
+    ]);
+  });
+
+  test('of several moves at once falls back to one SMS', async () => {
+    const moveIds = [randomUUID(), randomUUID(), randomUUID()];
+    await dispatcher.applyItems(moveIds.map((id) => buildMoveItem({ id, driverId: driver.id })));
+
+    await runDelayedJobs();
+
+    expect(sms.acceptedQueries).toMatchObject([
+      { text: expect.stringContaining('Other new moves: 2') },
     ]);
   });
 

@@ -1,4 +1,5 @@
 import type { Actor, Message, Move } from '@tiedown/domain';
+import uniqBy from 'lodash/uniqBy.js';
 
 import type { JobRequest } from '../jobs/jobQueue';
 import type { Change, ChangeSet } from './changeSet';
@@ -9,9 +10,12 @@ export interface JobPlanner {
   planMessageJobs?: (change: Change<Message>, actor: Actor) => JobRequest[];
 }
 
+/** Equal jobs that several changes cause are returned once. */
 export function planJobs(planners: JobPlanner[], changes: ChangeSet, actor: Actor): JobRequest[] {
-  return planners.flatMap(({ planMoveJobs, planMessageJobs }) => [
+  const jobs = planners.flatMap(({ planMoveJobs, planMessageJobs }) => [
     ...changes.moves.flatMap((change) => planMoveJobs?.(change, actor) ?? []),
     ...changes.messages.flatMap((change) => planMessageJobs?.(change, actor) ?? []),
   ]);
+
+  return uniqBy(jobs, (job) => JSON.stringify(job));
 }
