@@ -66,7 +66,7 @@ export async function planImport(
   const mapping =
     choices.mapping ?? (await findSavedMapping(database, orgId, columnNames)) ?? recognisedMapping;
 
-  const { lines, needsDateOrder } = await readLines(rows, mapping, choices, clock.getCurrentTime());
+  const lines = await readLines(rows, mapping, choices, clock.getCurrentTime());
   reportMissingReferences(lines);
   reportRepeatedVehicles(lines);
 
@@ -88,7 +88,10 @@ export async function planImport(
     sheetNames,
     sheetIndex,
     columns: describeColumns(spreadsheet, mapping),
-    questions: listQuestions(importableLines, needsDateOrder),
+    questions: listQuestions(
+      importableLines,
+      newLines.some((line) => line.needsDateOrder),
+    ),
     problems: newLines.flatMap(listProblems),
     duplicates,
     moves,

@@ -2,7 +2,7 @@ import { decodeVIN } from 'universal-vin-decoder';
 
 import { normalizeIdentifier, validateIdentifier } from '../identifiers/validateIdentifier';
 import type { VehiclePlan } from '../model/vehicle';
-import { listMentionedMakes } from './makes';
+import { hasModelYear, listMentionedMakes } from './makes';
 
 // 49 CFR 565.15: the tenth character is the model year, in a cycle that began in 1980.
 const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
@@ -31,11 +31,15 @@ function decodeModelYear(vin: string, currentYear: number): number | null {
 
 /** Reads a WMI description such as "Mazda truck made by Ford" or "Dodge car 1981-2011". */
 function parseMake(description: string, year: number | null): string | null {
+  if (description.includes('brands')) return null;
+
   // Outside the described years, the WMI belongs to other makes.
   const [, firstYear, lastYear] = /(\d{4})-(\d{4})/.exec(description) ?? [];
   if (year !== null && (year < Number(firstYear) || year > Number(lastYear))) return null;
 
-  const [make, otherMake] = listMentionedMakes(description.replace(/ (made|built) by .*/, ''));
+  const [make, otherMake] = listMentionedMakes(
+    description.replace(/ (made|built) by .*/, ''),
+  ).filter((candidate) => year === null || hasModelYear(candidate, year));
 
   return make && !otherMake ? make : null;
 }

@@ -3,7 +3,7 @@ export const imports = {
   source: {
     title: 'Bring in a spreadsheet',
     message:
-      'Use the file as your broker or auction sent it: Excel, CSV or TSV, with one vehicle per row. You check everything before it’s saved.',
+      'Excel, CSV or TSV, just as your broker or auction sent it, with one vehicle per row. You check it before anything is saved.',
     chooseFile: 'Choose a file',
     pasteTitle: 'Or paste from a spreadsheet',
     pastedRows: 'Pasted rows',
@@ -112,7 +112,7 @@ export const imports = {
     date_ambiguous: 'The month or the day could be first. Choose the date order above.',
     address_not_found: 'This address wasn’t found. Choose it for every line that has it.',
     address_ambiguous:
-      'This address is unclear. Is it in {{detail}}? Choose it for every line that has it.',
+      'This address is unclear. Choose the right one below. Closest matches: {{detail}}',
     vin_check_digit:
       'The check digit doesn’t match, so look for a typo. That can be normal outside North America.',
     class_unknown: 'This is imported as a car. Otherwise write truck, boat, aircraft or other.',

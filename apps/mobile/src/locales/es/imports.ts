@@ -116,7 +116,7 @@ export const imports: typeof english = {
     address_not_found:
       'No se encontró esta dirección. Elígela para todas las líneas que la tengan.',
     address_ambiguous:
-      'Esta dirección no está clara. ¿Está en {{detail}}? Elígela para todas las líneas que la tengan.',
+      'Esta dirección no está clara. Elige abajo la correcta. Las más parecidas: {{detail}}',
     vin_check_digit:
       'El dígito de control no coincide: busca una errata. Puede ser normal fuera de Norteamérica.',
     class_unknown: 'Se importa como auto. Si no lo es, escribe camión, barco, aeronave u otro.',

@@ -20,6 +20,14 @@ const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 /** A character that could not be decoded, or the error of a formula. */
 const UNREADABLE_TEXT_PATTERN = /\uFFFD|^#(REF!|VALUE!|NAME\?|DIV\/0!|#+)$/;
 
+/** Undoes "2003.0" and "40,112,233". A single separator stays: "100,101" may be two numbers. */
+function removeNumberFormat(text: string): string {
+  return text
+    .replace(/\p{Decimal_Number}/gu, (digit) => digit.normalize('NFKC'))
+    .replace(/^(\d+)[.,]00?$/, '$1')
+    .replace(/^\d{1,3}([., ]\d{3}){2,}$/, (number) => number.replace(/\D/g, ''));
+}
+
 export type LineReader = ReturnType<typeof createLineReader>;
 
 /** Reads a row's cells by field, and collects their problems. An empty or invalid cell gives null. */
@@ -72,7 +80,8 @@ export function createLineReader(
     if (SCIENTIFIC_NOTATION_PATTERN.test(getCell(field)))
       return reportProblem('number_truncated', field);
 
-    return readName(field)?.replace(/^(\d+)[.,]00?$/, '$1') ?? null;
+    const text = readName(field);
+    return text && removeNumberFormat(text);
   }
 
   function readEmail(field: ImportField): string | null {

@@ -24,6 +24,9 @@ const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun|lun|martes|mie|jue|vie|sa
 const FILLER_PATTERN = /(?<=\d)(st|nd|rd|th)\b|\b(of|del?)\b/g;
 const MAX_DATE_LENGTH = 60;
 
+/** In "Feb 25-27" and "2/25-27" the last number is a day, and not the year. */
+const DAY_RANGE_PATTERN = /[ /]\d{1,2} ?[-–&] ?\d\d$/;
+
 /** A spreadsheet stores a date as days since 1899-12-30. These cover the years 2009 to 2064. */
 const SERIAL_NUMBER_PATTERN = /^[45]\d{4}([.,]\d+)?$/;
 
@@ -47,7 +50,7 @@ function splitDate(text: string): string[] {
     .replace(FILLER_PATTERN, '')
     .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');
 
-  return dateText.match(/\d+|[a-z]+/g) ?? [];
+  return DAY_RANGE_PATTERN.test(dateText) ? [] : (dateText.match(/\d+|[a-z]+/g) ?? []);
 }
 
 /** Returns the month's number, or "0" for another word. */

@@ -14,7 +14,7 @@ import { inferDateOrder, isDateAmbiguous, parseDate } from './parseDate';
 import { readStop } from './readStop';
 import { readVehicle } from './readVehicle';
 
-export type Line = ReturnType<typeof readLine>;
+export type Line = ReturnType<typeof readLine> & { needsDateOrder: boolean };
 
 function readPlannedDate(
   { getCell, reportProblem }: LineReader,
@@ -30,8 +30,8 @@ function readPlannedDate(
   const date = (order && readings[order]) ?? readings.month_first ?? readings.day_first;
   if (!date) return reportProblem('date_invalid', 'plannedDate');
 
-  // This also catches 27-02-15 for 2027-02-15, which is a valid date in 2015.
-  if (differenceInYears(date, now) !== 0)
+  // A two-digit year can also come first: 27-02-15 reads as a day in 2015.
+  if (!/\d{4}/.test(text) && differenceInYears(date, now) !== 0)
     reportProblem('date_unlikely', 'plannedDate', { detail: date });
   return date;
 }
@@ -61,7 +61,7 @@ export async function readLines(
   mapping: ColumnMapping,
   choices: ImportChoices,
   now: Date,
-) {
+): Promise<Line[]> {
   const correctionsByLine = groupBy(choices.corrections, 'line');
   const skippedLines = new Set(choices.skippedLines);
 
@@ -71,15 +71,13 @@ export async function readLines(
     await mapInBatches(rows, ({ cells }) => parseDate(cells[dateIndex] ?? '')),
   );
 
-  const readers = rows
-    .filter(({ line }) => !skippedLines.has(line))
-    .map((row) => createLineReader(row, mapping, correctionsByLine[row.line]));
-  const dateTexts = new Set(readers.map(({ getCell }) => getCell('plannedDate')));
+  const keptRows = rows.filter(({ line }) => !skippedLines.has(line));
 
-  return {
-    lines: await mapInBatches(readers, (reader) =>
-      readLine(reader, provenOrder ?? choices.dateOrder, now),
-    ),
-    needsDateOrder: !provenOrder && [...dateTexts].map(parseDate).some(isDateAmbiguous),
-  };
+  return mapInBatches(keptRows, (row) => {
+    const reader = createLineReader(row, mapping, correctionsByLine[row.line]);
+    const needsDateOrder =
+      !provenOrder && isDateAmbiguous(parseDate(reader.getCell('plannedDate')));
+
+    return { ...readLine(reader, provenOrder ?? choices.dateOrder, now), needsDateOrder };
+  });
 }

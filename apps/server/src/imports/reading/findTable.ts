@@ -6,7 +6,6 @@ import {
 import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
-import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
 
 import { isVin, type Row } from './cells';
@@ -77,11 +76,13 @@ export function findTable(sheetRows: Row[]): Table {
   if (rows.length === 0) throw new SpreadsheetError('no_rows');
   if (rows.length > MAX_SPREADSHEET_ROW_COUNT) throw new SpreadsheetError('too_many_rows');
 
-  const cellCounts = sortBy(rows.map(({ cells }) => cells.length));
-  const medianCellCount = cellCounts[Math.floor((rows.length - 1) / 2)] ?? 0;
-  const columnCount = header?.cells.length ?? Math.max(...cellCounts);
+  const columnCount = header?.cells.length ?? Math.max(...rows.map(({ cells }) => cells.length));
   if (columnCount > MAX_SPREADSHEET_COLUMN_COUNT) throw new SpreadsheetError('too_many_columns');
 
+  // Some programs end each line but the header with a separator. One line cannot show that.
+  const hasTrailingSeparators =
+    rows.length > 1 && rows.every(({ cells }) => cells.length > columnCount);
+  const maxCellCount = hasTrailingSeparators ? columnCount + 1 : columnCount;
   const columnNames = header?.cells ?? times(columnCount, () => '');
   const mapping = recogniseColumns(columnNames, sheetRows[headerIndex - 1]?.cells);
 
@@ -91,9 +92,7 @@ export function findTable(sheetRows: Row[]): Table {
     rows: rows.map(({ line, cells }) => ({
       line,
       cells: cells.slice(0, columnCount),
-      hasExtraCells:
-        cells.length > Math.max(columnCount, medianCellCount) ||
-        cells.slice(columnCount).some(Boolean),
+      hasExtraCells: cells.length > maxCellCount || cells.slice(columnCount).some(Boolean),
     })),
   };
 }

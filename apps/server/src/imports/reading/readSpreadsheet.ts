@@ -42,7 +42,11 @@ export async function readSpreadsheet({
   content,
   sheetIndex,
 }: SpreadsheetInput): Promise<Spreadsheet> {
-  const sheets = (await readSheets(content)).filter(({ rows }) => rows.length > 0);
+  const allSheets = await readSheets(content).catch((error: unknown) => {
+    throw error instanceof SpreadsheetError ? error : new SpreadsheetError('unsupported_format');
+  });
+
+  const sheets = allSheets.filter(({ rows }) => rows.length > 0);
   const sheet =
     sheetIndex === null
       ? (sheets.find(({ rows }) => rows.some(({ cells }) => cells.some(isVin))) ?? sheets[0])

@@ -53,15 +53,11 @@ function listRows(data: SheetData): Row[] {
 }
 
 export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
-  try {
-    const sheets = await readExcelFile(await inflateArchive(content));
+  const sheets = await readExcelFile(await inflateArchive(content));
 
-    // A workbook stores a repeated text once, so its cells can be far larger than its files.
-    if (sumBy(sheets, ({ data }) => countCharacters(data)) > MAX_UNPACKED_SPREADSHEET_BYTES)
-      throw new SpreadsheetError('unpacked_too_large');
+  // A workbook stores a repeated text once, so its cells can be far larger than its files.
+  if (sumBy(sheets, ({ data }) => countCharacters(data)) > MAX_UNPACKED_SPREADSHEET_BYTES)
+    throw new SpreadsheetError('unpacked_too_large');
 
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: listRows(data) }));
-  } catch (error) {
-    throw error instanceof SpreadsheetError ? error : new SpreadsheetError('unsupported_format');
-  }
+  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: listRows(data) }));
 }

@@ -16,10 +16,11 @@ import { useOpenMove } from '../events/useOpenMove';
 export function HistoryRow({ move }: { move: MoveSummary }) {
   const openMove = useOpenMove();
   const lines = [
-    joinDetails([formatMoveReference(move), move.customerName, move.externalReference]),
+    joinDetails([formatMoveReference(move), move.customerName]),
     joinDetails([
       move.closedAt && formatDate(move.closedAt),
       formatVehicleCount(listActiveVehicles(move)),
+      move.externalReference,
     ]),
   ];
 
