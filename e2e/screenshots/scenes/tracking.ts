@@ -69,6 +69,20 @@ export default [
   }),
   defineScene({
     ...DISPATCHER,
+    name: 'live-map-limited',
+    async runSteps(phone) {
+      await openDemoMap(phone);
+      // A real click on a half-hidden row would scroll the sheet's clipped container.
+      await phone.page.getByRole('button', { name: /Tanya Brooks.*seen/ }).dispatchEvent('click');
+      if (phone.width !== 'tablet') {
+        await phone.page.getByRole('button', { name: 'Resize the driver list' }).click();
+      }
+      // A trial click waits until the sheet has stopped moving.
+      await phone.page.getByRole('button', { name: 'Close' }).click({ trial: true });
+    },
+  }),
+  defineScene({
+    ...DISPATCHER,
     name: 'live-map-offline',
     async runSteps(phone) {
       await openDemoMap(phone);

@@ -86,7 +86,10 @@ export const trackingRoutes: FastifyPluginCallbackZod<TrackingOptions> = (app, o
 
   app.addHook('onClose', flushPositions);
 
-  app.post('/locations', locationsRoute, async ({ actor, body }) => {
+  // Two lines per request on this route would be most of the default log.
+  const logLevel = app.log.level === 'info' ? 'warn' : undefined;
+
+  app.post('/locations', { ...locationsRoute, logLevel }, async ({ actor, body }) => {
     const { pings, rejectedPings } = parsePings(body.pings);
     await writeReport({ driver: actor, trackingMode: body.trackingMode, pings });
 

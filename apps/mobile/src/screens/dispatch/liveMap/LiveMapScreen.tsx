@@ -64,10 +64,9 @@ export function LiveMapScreen() {
   };
   const isLoading = !hasPulled || (isOnline && isPending);
   const panel = <DriverPanel {...selection} isLoading={isLoading} isInSheet={!isTablet} />;
-  const sheetHeight = Math.min(
-    MAX_COLLAPSED_SHEET_HEIGHT,
-    windowHeight * MAX_COLLAPSED_SHEET_FRACTION,
-  );
+  const sheetHeight = selection.selectedDriver
+    ? MAX_COLLAPSED_SHEET_HEIGHT
+    : Math.min(MAX_COLLAPSED_SHEET_HEIGHT, windowHeight * MAX_COLLAPSED_SHEET_FRACTION);
 
   return (
     <Screen
