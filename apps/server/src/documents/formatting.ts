@@ -96,22 +96,27 @@ export function formatAbsenceReason({ reasonCode }: NonNullable<Handover['absenc
 /** Lists what a reader must not miss: new damage, irregular outcomes and a missing signature. */
 export function listAlerts({ vehicles, absence }: StopRecord): Alert[] {
   const damagedCount = vehicles.filter((vehicle) => countNewMarks(vehicle) > 0).length;
+  const alerts: Alert[] = [];
 
-  const outcomeAlerts = IRREGULAR_OUTCOMES.map((outcome) => {
+  if (damagedCount > 0) {
+    alerts.push({ text: `New damage on ${formatCount(damagedCount, 'vehicle')}`, tone: 'danger' });
+  }
+
+  for (const outcome of IRREGULAR_OUTCOMES) {
     const count = vehicles.filter((vehicle) => vehicle.outcome === outcome).length;
     const { label, tone } = OUTCOME_CHIPS[outcome];
+    const text = `${formatCount(count, 'vehicle')} ${label.toLowerCase()}`;
+    if (count > 0) alerts.push({ text, tone });
+  }
 
-    return count > 0 && { text: `${formatCount(count, 'vehicle')} ${label.toLowerCase()}`, tone };
-  });
+  if (absence) {
+    alerts.push({
+      text: `Subject to inspection: ${formatAbsenceReason(absence)}`,
+      tone: 'warning',
+    });
+  }
 
-  return compact<Alert>([
-    damagedCount > 0 && {
-      text: `New damage on ${formatCount(damagedCount, 'vehicle')}`,
-      tone: 'danger',
-    },
-    ...outcomeAlerts,
-    absence && { text: `Subject to inspection: ${formatAbsenceReason(absence)}`, tone: 'warning' },
-  ]);
+  return alerts;
 }
 
 /** `site` is the stop at which the remarks were made. */

@@ -27,7 +27,7 @@ import { requireById } from '../sync/reducers/collections';
 export type VehicleOutcome =
   'due' | 'picked_up' | 'not_picked_up' | 'delivered' | 'refused' | 'not_delivered';
 
-/** A vehicle's origin or destination. */
+/** A vehicle's origin or destination. Without a business name, `name` is its contact's. */
 export interface Site extends Pick<Stop, 'id' | 'kind' | 'name' | 'address'> {
   timeZone: string;
 }
@@ -77,7 +77,7 @@ export interface StopRecord
 function toSite(stop: Stop): Site {
   const timeZone = stop.timeZone ?? findTimeZone(stop);
 
-  return { ...pick(stop, 'id', 'kind', 'name', 'address'), timeZone };
+  return { ...pick(stop, 'id', 'kind', 'address'), name: stop.name ?? stop.contactName, timeZone };
 }
 
 function toRemark(move: Move, exception: Exception): Remark {

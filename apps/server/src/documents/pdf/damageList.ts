@@ -1,15 +1,28 @@
 import type { DamageMark, Inspection } from '@tiedown/domain';
 import chunk from 'lodash/chunk.js';
+import sumBy from 'lodash/sumBy.js';
 import zip from 'lodash/zip.js';
 
 import { formatMark, joinDetails } from '../formatting';
 import { PHASE_LABELS } from '../labels';
 import { DOT_RADIUS, drawMarkDot } from './diagram';
-import { ensureSpace, GAP, getColumn, HALF_WIDTH, insetFrame, PADDING, type Pdf } from './layout';
+import {
+  type Box,
+  ensureSpace,
+  type Frame,
+  GAP,
+  getColumn,
+  HALF_WIDTH,
+  insetFrame,
+  PADDING,
+  type Pdf,
+} from './layout';
 import { drawText, measureText, type Paragraph } from './text';
 
 const TEXT_INDENT = 22;
 const ROW_GAP = 3;
+const MIN_ROW_HEIGHT = 14;
+const NOTE_TITLE_WIDTH = 124;
 
 /** A row cannot break across pages, so a longer note is printed below the list. */
 const MAX_INLINE_NOTE_LENGTH = 300;
@@ -39,56 +52,71 @@ function describeEntry(entry: Entry): Paragraph[] {
   ];
 }
 
-async function drawRow(pdf: Pdf, entries: (Entry | undefined)[]): Promise<void> {
-  const textHeights = entries.map((entry) =>
-    entry ? measureText(pdf, describeEntry(entry), HALF_WIDTH - 2 * TEXT_INDENT) : 0,
-  );
-  const height = Math.max(...textHeights) + ROW_GAP;
-  const frame = await ensureSpace(pdf, height);
+function measureEntry(pdf: Pdf, entry: Entry): number {
+  return measureText(pdf, describeEntry(entry), HALF_WIDTH - 2 * TEXT_INDENT) + ROW_GAP;
+}
 
-  for (const [index, entry] of entries.entries()) {
-    if (!entry) continue;
+function drawEntry(pdf: Pdf, entry: Entry, frame: Frame): void {
+  drawMarkDot(pdf, entry.inspection, entry.mark, {
+    x: frame.x + PADDING,
+    y: frame.y + DOT_RADIUS - 1,
+  });
+  drawText(pdf, describeEntry(entry), insetFrame(frame, TEXT_INDENT, 0));
+  pdf.y += ROW_GAP;
+}
 
-    const column = getColumn(frame, index, 2);
-    drawMarkDot(pdf, entry.inspection, entry.mark, {
-      x: column.x + PADDING,
-      y: column.y + DOT_RADIUS - 1,
-    });
-    drawText(pdf, describeEntry(entry), insetFrame(column, TEXT_INDENT, 0));
+async function drawRows(pdf: Pdf, rows: (Entry | undefined)[][]): Promise<void> {
+  for (const entries of rows) {
+    const height = Math.max(...entries.map((entry) => (entry ? measureEntry(pdf, entry) : 0)));
+    const frame = await ensureSpace(pdf, height);
+
+    for (const [index, entry] of entries.entries()) {
+      if (entry) drawEntry(pdf, entry, getColumn(frame, index, 2));
+    }
+    pdf.y = frame.y + height;
   }
+}
 
-  pdf.y = frame.y + height;
+/** Lists each inspection's marks in the column under its diagram. */
+export function drawMarkComparison(pdf: Pdf, inspections: Inspection[]): Promise<void> {
+  return drawRows(pdf, zip(...inspections.map(listEntries)));
+}
+
+/** Lists the marks in `box` if they fit, and otherwise in two columns from `pdf.y`. */
+export async function drawMarkList(pdf: Pdf, inspection: Inspection, box: Box): Promise<void> {
+  const { y } = pdf;
+  const entries = listEntries(inspection);
+  const isInBox =
+    entries.length * MIN_ROW_HEIGHT <= box.height &&
+    sumBy(entries, (entry) => measureEntry(pdf, entry)) <= box.height;
+  const placeholder = isInBox ? entries.length === 0 && 'No damage marked' : 'Listed below';
+
+  drawText(pdf, [{ text: placeholder, style: 'detail' }], insetFrame(box, PADDING - DOT_RADIUS, 0));
+  if (isInBox) for (const entry of entries) drawEntry(pdf, entry, { ...box, y: pdf.y });
+
+  pdf.y = y;
+  if (!isInBox) await drawRows(pdf, chunk(entries, 2));
 }
 
 export async function drawNote(pdf: Pdf, title: string, text: string): Promise<void> {
-  const frame = await ensureSpace(pdf, 3 * GAP);
+  const { x, y, width } = await ensureSpace(pdf, 2 * GAP);
 
-  drawText(
-    pdf,
-    [
-      { text: title, style: 'strong' },
-      { text, style: 'body' },
-    ],
-    frame,
-  );
-  pdf.y += GAP / 2;
+  drawText(pdf, [{ text: title, style: 'strong' }], { x, y, width });
+  if (text)
+    drawText(pdf, [{ text, style: 'body' }], {
+      x: x + NOTE_TITLE_WIDTH,
+      y,
+      width: width - NOTE_TITLE_WIDTH,
+    });
+  pdf.y += ROW_GAP;
 }
 
-/** Lists each inspection's marks under its diagram. A single inspection uses both columns. */
-export async function drawDamageList(pdf: Pdf, inspections: Inspection[]): Promise<void> {
-  const columns = inspections.map(listEntries);
-  const rows = columns.length === 1 ? chunk(columns.flat(), 2) : zip(...columns);
+export async function drawInspectionNotes(pdf: Pdf, inspection: Inspection): Promise<void> {
+  const { site, report } = inspection;
+  const phase = PHASE_LABELS[site.kind];
 
-  for (const entries of rows) await drawRow(pdf, entries);
-  if (rows.length > 0) pdf.y += GAP / 2;
-
-  for (const inspection of inspections) {
-    const { site, report } = inspection;
-    const phase = PHASE_LABELS[site.kind];
-
-    for (const { mark } of listEntries(inspection).filter(hasLongNote)) {
-      await drawNote(pdf, `${phase} mark ${report.marks.indexOf(mark) + 1}`, mark.note);
-    }
-    if (report.notes) await drawNote(pdf, `${phase} notes`, report.notes);
+  for (const { mark } of listEntries(inspection).filter(hasLongNote)) {
+    await drawNote(pdf, `${phase} mark ${report.marks.indexOf(mark) + 1}`, mark.note);
   }
+  if (report.notes) await drawNote(pdf, `${phase} notes`, report.notes);
 }

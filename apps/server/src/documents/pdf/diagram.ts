@@ -20,6 +20,9 @@ export const DIAGRAM_WIDTH = OUTLINE_WIDTH * SCALE;
 export const DIAGRAM_HEIGHT = OUTLINE_HEIGHT * SCALE;
 export const DOT_RADIUS = 6;
 
+/** Beyond this, full-size dots would hide the outline. */
+const MAX_FULL_SIZE_DOT_COUNT = 30;
+
 /** In the units of the outline, between the top view and each side view. */
 const SIDE_CAPTIONS = [
   { text: 'Right', y: 78 },
@@ -68,12 +71,20 @@ export async function drawDiagram(
   inspection: Inspection,
   frame: Frame,
 ) {
+  const { marks } = inspection.report;
+  const dotScale = marks.length > MAX_FULL_SIZE_DOT_COUNT ? 0.45 : 1;
+
   drawOutline(pdf, vehicleClass, frame);
 
-  for (const mark of inspection.report.marks) {
+  for (const mark of marks) {
     const { x, y } = getMarkPosition(vehicleClass, mark);
 
-    drawMarkDot(pdf, inspection, mark, { x: frame.x + x * SCALE, y: frame.y + y * SCALE });
+    pdf
+      .save()
+      .translate(frame.x + x * SCALE, frame.y + y * SCALE)
+      .scale(dotScale);
+    drawMarkDot(pdf, inspection, mark, { x: 0, y: 0 });
+    pdf.restore();
     await setImmediate();
   }
 }

@@ -5,12 +5,13 @@ import chunk from 'lodash/chunk.js';
 
 import { type CaptionedPhoto, formatDateTime } from '../formatting';
 import { type Box, ensureSpace, getColumn, insetFrame, type Pdf, type PdfInput } from './layout';
-import { drawCentredText, drawText } from './text';
+import { drawCentredText, drawText, measureLineWidth, type Paragraph } from './text';
 
 const COLUMN_COUNT = 4;
 const COLUMN_GAP = 8;
 const PHOTO_HEIGHT = 96.75;
-const STAMP_HEIGHT = 38;
+const STAMP_HEIGHT = 27;
+const CAPTION_HEIGHT = 11;
 
 /** Draws over an image that is fitted to `box` and centred in it. */
 async function drawAnnotation(pdf: Pdf, { aspectRatio, shapes }: Annotation, box: Box) {
@@ -48,21 +49,34 @@ async function drawPhoto(pdf: Pdf, photo: CaptionedPhoto, image: Buffer | undefi
     drawCentredText(pdf, { text: 'Photo not received', style: 'detail' }, box);
   }
 
+  const caption: Paragraph = { text: photo.caption, style: 'label', color: 'onSolid' };
+  const captionBox = {
+    x,
+    y,
+    width: measureLineWidth(pdf, caption) + COLUMN_GAP,
+    height: CAPTION_HEIGHT,
+  };
+  pdf.rect(x, y, captionBox.width, CAPTION_HEIGHT).fill(palette.textPrimary);
+  drawCentredText(pdf, caption, captionBox);
+
   pdf.restore();
 }
 
-function drawStamp(pdf: Pdf, { caption, takenAt, timeZone, lat, lon }: CaptionedPhoto, box: Box) {
+function drawStamp(pdf: Pdf, { takenAt, timeZone, lat, lon }: CaptionedPhoto, box: Box) {
   const position = lat !== null && lon !== null && `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
   drawText(
     pdf,
     [
-      { text: caption, style: 'label', color: 'textPrimary' },
       { text: formatDateTime(takenAt, timeZone), style: 'caption' },
       { text: position || 'Location unavailable', style: 'caption' },
     ],
     insetFrame(box, 0, box.height + 3),
   );
+}
+
+export function measurePhotoGrid(photoCount: number): number {
+  return Math.ceil(photoCount / COLUMN_COUNT) * (PHOTO_HEIGHT + STAMP_HEIGHT);
 }
 
 export async function drawPhotoGrid(pdf: Pdf, { readImage }: PdfInput, photos: CaptionedPhoto[]) {

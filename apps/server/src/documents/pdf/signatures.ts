@@ -25,16 +25,17 @@ import { drawCentredText, drawText, measureText, type Paragraph } from './text';
 
 const LABEL_HEIGHT = 12;
 const IMAGE_HEIGHT = 42;
-const CAPTION_TOP = LABEL_HEIGHT + IMAGE_HEIGHT + 8;
+const IMAGE_WIDTH = 92;
+const CAPTION_WIDTH = HALF_WIDTH - IMAGE_WIDTH - 3 * PADDING;
 
 const STATEMENTS = {
   pickup: {
-    customer: 'Released the vehicles in the condition shown.',
-    driver: 'Picked up the vehicles in the condition shown.',
+    customer: 'Released in the condition shown',
+    driver: 'Picked up in the condition shown',
   },
   dropoff: {
-    customer: 'Received the delivered vehicles in the condition shown.',
-    driver: 'Delivered the vehicles in the condition shown.',
+    customer: 'Received as listed, in the condition shown',
+    driver: 'Delivered as listed, in the condition shown',
   },
 };
 
@@ -50,26 +51,25 @@ function buildField({ site, signatures, absence }: Handover, role: SignerRole) {
 }
 
 function buildCaption({ site, role, signature, absence }: SignatureField): Paragraph[] {
-  if (!signature) {
-    return [
-      { text: absence && formatAbsenceReason(absence), style: 'strong' },
-      { text: formatSiteTitle(site), style: 'caption' },
-    ];
-  }
-
-  const time = formatDateTime(signature.signedAt, site.timeZone);
-
   return [
-    { text: signature.signerName, style: 'strong' },
-    { text: `${time} · ${formatSiteTitle(site)}`, style: 'caption' },
-    { text: STATEMENTS[site.kind][role], style: 'caption' },
+    { text: absence && 'Subject to inspection', style: 'subheading', color: 'warning' },
+    { text: absence && formatAbsenceReason(absence), style: 'strong' },
+    { text: signature?.signerName, style: 'strong' },
+    { text: signature && STATEMENTS[site.kind][role], style: 'caption' },
+    { text: formatSiteTitle(site), style: 'caption' },
+    { text: signature && formatDateTime(signature.signedAt, site.timeZone), style: 'caption' },
   ];
 }
 
 async function drawField(pdf: Pdf, { readImage }: PdfInput, field: SignatureField, box: Box) {
   const { site, role, signature, absence } = field;
   const frame = insetFrame(box);
-  const imageBox = { ...frame, y: frame.y + LABEL_HEIGHT, height: IMAGE_HEIGHT };
+  const imageBox = {
+    x: frame.x,
+    y: frame.y + LABEL_HEIGHT,
+    width: IMAGE_WIDTH,
+    height: IMAGE_HEIGHT,
+  };
   const image = signature && (await readImage(signature.imageFileId));
 
   drawBox(pdf, box);
@@ -78,20 +78,17 @@ async function drawField(pdf: Pdf, { readImage }: PdfInput, field: SignatureFiel
 
   if (image) {
     pdf.image(image, imageBox.x, imageBox.y, { fit: [imageBox.width, IMAGE_HEIGHT] });
-  } else if (absence) {
-    drawBox(pdf, imageBox, palette.warningContainer);
+  } else {
+    drawBox(pdf, imageBox, absence ? palette.warningContainer : palette.surface);
     drawCentredText(
       pdf,
-      { text: 'Subject to inspection', style: 'heading', color: 'warning' },
+      { text: signature ? 'Image not received' : 'Not signed', style: 'detail' },
       imageBox,
     );
-  } else {
-    const text = signature ? 'Signature image not received' : 'Not signed';
-    drawCentredText(pdf, { text, style: 'detail' }, imageBox);
   }
 
-  drawRule(pdf, insetFrame(frame, 0, CAPTION_TOP - 4));
-  drawText(pdf, buildCaption(field), insetFrame(frame, 0, CAPTION_TOP));
+  const captionX = imageBox.x + IMAGE_WIDTH + PADDING;
+  drawText(pdf, buildCaption(field), { x: captionX, y: imageBox.y, width: CAPTION_WIDTH });
 }
 
 /** Of the fields that nobody signed, only that of this stop's customer is printed. */
@@ -106,9 +103,9 @@ export async function drawSignatures(pdf: Pdf, input: PdfInput): Promise<void> {
 
   for (const rowFields of chunk(fields, 2)) {
     const captionHeights = rowFields.map((field) =>
-      measureText(pdf, buildCaption(field), HALF_WIDTH - 2 * PADDING),
+      measureText(pdf, buildCaption(field), CAPTION_WIDTH),
     );
-    const height = CAPTION_TOP + Math.max(...captionHeights) + 2 * PADDING;
+    const height = LABEL_HEIGHT + Math.max(IMAGE_HEIGHT, ...captionHeights) + 2 * PADDING;
     const frame = await ensureSpace(pdf, height);
 
     for (const [index, field] of rowFields.entries()) {

@@ -74,8 +74,7 @@ function describeParty(record: StopRecord, site: Site | undefined): Paragraph[] 
 
   return [
     { text: PARTY_LABELS[site.kind], style: 'label', color: 'primary' },
-    // A stop without a business name is the customer's own address.
-    { text: site.name ?? record.customerName, style: 'subheading' },
+    { text: site.name, style: 'subheading' },
     { text: site.address, style: 'body' },
     {
       text: handover === record && joinDetails([record.contactName, record.contactPhone]),

@@ -43,6 +43,10 @@ function getPrintedText({ text }: Paragraph): string {
   return text.normalize().replace(/\s+/g, ' ').replace(LONG_WORD_PATTERN, '$&\u200B');
 }
 
+export function measureLineWidth(pdf: Pdf, paragraph: Paragraph): number {
+  return applyStyle(pdf, paragraph).widthOfString(getPrintedText(paragraph));
+}
+
 export function measureText(pdf: Pdf, paragraphs: Paragraph[], width: number): number {
   return sumBy(
     paragraphs.filter(({ text }) => text),
@@ -73,8 +77,8 @@ export function drawText(
 /** Draws one unwrapped line in the middle of `box`. */
 export function drawCentredText(pdf: Pdf, paragraph: Paragraph, box: Box): void {
   const text = getPrintedText(paragraph);
-  const x = box.x + (box.width - applyStyle(pdf, paragraph).widthOfString(text)) / 2;
-  const y = box.y + (box.height - pdf.currentLineHeight()) / 2;
+  const x = box.x + (box.width - measureLineWidth(pdf, paragraph)) / 2;
+  const y = box.y + (box.height - applyStyle(pdf, paragraph).currentLineHeight()) / 2;
 
   pdf.fillColor(getColor(paragraph)).text(text, x, y, { lineBreak: false });
 }
@@ -82,7 +86,7 @@ export function drawCentredText(pdf: Pdf, paragraph: Paragraph, box: Box): void 
 /** Draws a status pill at the right end of `frame`. */
 export function drawChip(pdf: Pdf, { label, tone }: { label: string; tone: Tone }, frame: Frame) {
   const paragraph: Paragraph = { text: label, style: 'label', color: tone };
-  const width = applyStyle(pdf, paragraph).widthOfString(label) + 2 * CHIP_PADDING;
+  const width = measureLineWidth(pdf, paragraph) + 2 * CHIP_PADDING;
   const box = { x: frame.x + frame.width - width, y: frame.y, width, height: CHIP_HEIGHT };
 
   pdf

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import {
   type Inspection,
   LIGHT_PALETTE as palette,
@@ -15,7 +17,7 @@ import {
   listCaptionedPhotos,
 } from '../formatting';
 import { ID_KIND_LABELS, OUTCOME_CHIPS, PHASE_LABELS } from '../labels';
-import { drawDamageList, drawNote } from './damageList';
+import { drawInspectionNotes, drawMarkComparison, drawMarkList, drawNote } from './damageList';
 import { DIAGRAM_HEIGHT, DIAGRAM_WIDTH, drawDiagram } from './diagram';
 import {
   CONTENT_WIDTH,
@@ -25,11 +27,12 @@ import {
   GAP,
   getColumn,
   insetFrame,
+  MARGIN,
   PADDING,
   type Pdf,
   type PdfInput,
 } from './layout';
-import { drawPhotoGrid } from './photoGrid';
+import { drawPhotoGrid, measurePhotoGrid } from './photoGrid';
 import { drawChip, drawText, measureText, type Paragraph } from './text';
 
 const TITLE_WIDTH = CONTENT_WIDTH - 100;
@@ -52,6 +55,16 @@ function listReadings({ site, report, newMarks }: Inspection): Paragraph[][] {
   ]);
 }
 
+/** Draws a titled box, and returns the frame of its title. */
+function drawPanel(pdf: Pdf, title: string, panel: Frame): Frame {
+  const frame = insetFrame(panel);
+
+  drawBox(pdf, { ...panel, height: PANEL_HEIGHT });
+  drawText(pdf, [{ text: title.toUpperCase(), style: 'label', color: 'primary' }], frame);
+
+  return frame;
+}
+
 async function drawInspectionPanel(
   pdf: Pdf,
   vehicleClass: VehicleClass,
@@ -59,11 +72,8 @@ async function drawInspectionPanel(
   panel: Frame,
 ) {
   const { site, report } = inspection;
-  const frame = insetFrame(panel);
-  const title = `Condition at ${PHASE_LABELS[site.kind]}`.toUpperCase();
+  const frame = drawPanel(pdf, `Condition at ${PHASE_LABELS[site.kind]}`, panel);
 
-  drawBox(pdf, { ...panel, height: PANEL_HEIGHT });
-  drawText(pdf, [{ text: title, style: 'label', color: 'primary' }], frame);
   drawText(
     pdf,
     [{ text: formatDateTime(report.createdAt, site.timeZone), style: 'caption' }],
@@ -84,6 +94,44 @@ async function drawInspectionPanel(
   await drawDiagram(pdf, vehicleClass, inspection, { x, y, width: DIAGRAM_WIDTH });
 }
 
+/** Draws two diagrams side by side, or one beside its marks. */
+async function drawInspections(pdf: Pdf, { vehicle, inspections }: VehicleRecord): Promise<void> {
+  const [first, second] = inspections;
+  if (!first) return;
+
+  const frame = await ensureSpace(pdf, PANEL_HEIGHT);
+  const rightColumn = getColumn(frame, 1, 2);
+
+  await drawInspectionPanel(pdf, vehicle.class, first, getColumn(frame, 0, 2));
+  if (second) await drawInspectionPanel(pdf, vehicle.class, second, rightColumn);
+  else drawPanel(pdf, 'Damage', rightColumn);
+  pdf.y = frame.y + PANEL_HEIGHT + PADDING;
+
+  const listFrame = {
+    ...rightColumn,
+    x: rightColumn.x + GAP / 3,
+    y: frame.y + PADDING + PANEL_TITLE_HEIGHT,
+  };
+  if (second) await drawMarkComparison(pdf, inspections);
+  else await drawMarkList(pdf, first, { ...listFrame, height: DIAGRAM_HEIGHT });
+
+  for (const inspection of inspections) await drawInspectionNotes(pdf, inspection);
+}
+
+/** Names the vehicle at the top of each page after `firstPageIndex`. */
+async function drawContinuationHeaders(pdf: Pdf, text: string, firstPageIndex: number) {
+  const { y } = pdf;
+
+  for (let index = firstPageIndex + 1; index < pdf.bufferedPageRange().count; index++) {
+    pdf.switchToPage(index);
+    drawText(pdf, [{ text, style: 'label' }], { x: MARGIN, y: MARGIN / 2, width: CONTENT_WIDTH });
+    await setImmediate();
+  }
+
+  pdf.y = y;
+}
+
+/** Starts a new page unless the vehicle's diagrams and photos fit on this one. */
 async function drawHeading(
   pdf: Pdf,
   { vehicle, outcome, inspections }: VehicleRecord,
@@ -95,9 +143,10 @@ async function drawHeading(
     { text: joinDetails([identifier, formatVehicleDetails(vehicle)]), style: 'detail' },
   ];
   const height = measureText(pdf, paragraphs, TITLE_WIDTH) + GAP;
-  const firstBlockHeight = inspections.length > 0 ? PANEL_HEIGHT : 3 * GAP;
+  const photoCount = inspections.flatMap(({ photos }) => photos).length;
+  const bodyHeight = inspections.length > 0 ? PANEL_HEIGHT + measurePhotoGrid(photoCount) : GAP;
 
-  const frame = await ensureSpace(pdf, height + GAP + firstBlockHeight);
+  const frame = await ensureSpace(pdf, height + 2 * GAP + bodyHeight);
   drawBox(pdf, { ...frame, height }, palette.surface);
   drawText(pdf, paragraphs, { ...insetFrame(frame, PADDING, GAP / 2), width: TITLE_WIDTH });
   drawChip(pdf, OUTCOME_CHIPS[outcome], insetFrame(frame, PADDING, GAP));
@@ -113,29 +162,24 @@ export async function drawRemarksAndPhotos(
   for (const remark of subject.remarks)
     await drawNote(pdf, formatRemarkTitle(remark), remark.description);
 
+  pdf.y += GAP / 4;
   await drawPhotoGrid(pdf, input, listCaptionedPhotos(subject, input.record.site));
+  pdf.y += GAP / 4;
 }
 
 export async function drawVehicleSection(pdf: Pdf, input: PdfInput, vehicleRecord: VehicleRecord) {
   const { vehicle, inspections, remarks } = vehicleRecord;
   if (inspections.length === 0 && remarks.length === 0) return;
 
-  await drawHeading(pdf, vehicleRecord, input.record.vehicles.indexOf(vehicleRecord) + 1);
+  const number = input.record.vehicles.indexOf(vehicleRecord) + 1;
+  await drawHeading(pdf, vehicleRecord, number);
+  const firstPageIndex = pdf.bufferedPageRange().count - 1;
 
-  if (inspections.length > 0) {
-    const frame = await ensureSpace(pdf, PANEL_HEIGHT);
-    for (const [index, inspection] of inspections.entries()) {
-      await drawInspectionPanel(
-        pdf,
-        vehicle.class,
-        inspection,
-        getColumn(frame, index, inspections.length),
-      );
-    }
-    pdf.y = frame.y + PANEL_HEIGHT + PADDING;
-  }
-
-  await drawDamageList(pdf, inspections);
+  await drawInspections(pdf, vehicleRecord);
   await drawRemarksAndPhotos(pdf, input, vehicleRecord);
-  pdf.y += GAP / 2;
+  await drawContinuationHeaders(
+    pdf,
+    `Vehicle ${number}, continued · ${vehicle.identifier}`,
+    firstPageIndex,
+  );
 }

@@ -12,7 +12,7 @@ import { OUTCOME_CHIPS } from '../labels';
 import { drawRule, ensureSpace, type Frame, GAP, MARGIN, type Pdf } from './layout';
 import { drawChip, drawSectionTitle, drawText, measureText, type Paragraph } from './text';
 
-const CELL_PADDING = 4;
+const CELL_PADDING = 3;
 const HEADER_HEIGHT = 13;
 
 /** The status chip takes the remaining width. */
@@ -91,7 +91,7 @@ export async function drawVehicleTable(pdf: Pdf, record: StopRecord): Promise<vo
     for (const [index, cell] of cells.entries()) {
       drawText(pdf, cell, getCellFrame(index, frame.y + CELL_PADDING + 1));
     }
-    drawChip(pdf, OUTCOME_CHIPS[row.outcome], { ...frame, y: frame.y + CELL_PADDING - 1 });
+    drawChip(pdf, OUTCOME_CHIPS[row.outcome], { ...frame, y: frame.y + CELL_PADDING });
     drawRule(pdf, { ...frame, y: frame.y + height });
     pdf.y = frame.y + height;
   }
