@@ -22,6 +22,7 @@ import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove'
 import { createManualClock } from '@tiedown/dev/testing/phone/manualClock';
 import { findNextStopEta } from '@tiedown/domain';
 import escapeRegExp from 'lodash/escapeRegExp';
+import times from 'lodash/times';
 
 import { formatDayTime } from '@/formatting';
 import { applyLanguage } from '@/locales';
@@ -229,6 +230,24 @@ describe('the event feed', () => {
     await waitFor(() =>
       expect(phone.getRoute()).toMatchObject({ name: 'MoveReview', params: { moveId } }),
     );
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    const { id: moveId } = await carrier.createMove();
+    await driver.applyItems(times(51, () => buildExceptionItem({ moveId })));
+    const phone = await openTab('Events');
+    const nativeEvent = {
+      contentOffset: { x: 0, y: 5_000 },
+      contentSize: { width: 390, height: 5_000 },
+      layoutMeasurement: { width: 390, height: 800 },
+    };
+
+    await waitFor(() => {
+      fireEvent.scroll(screen.getByTestId('event-list'), { nativeEvent });
+      expect(phone.services.requests.filter((request) => request === 'GET /events')).toHaveLength(
+        2,
+      );
+    });
   });
 
   test('keeps an undone check-in that had no position', async () => {
