@@ -6,7 +6,7 @@ import { ASSIGNMENT_JOB, sendAssignmentFallback } from './assignmentJob';
 import type { DeliveryDependencies } from './sendDelivery';
 import { deliverMessage, MESSAGE_JOB } from './messageJob';
 
-type Dependencies = DeliveryDependencies & Pick<AppDependencies, 'jobQueue'>;
+type Dependencies = DeliveryDependencies & Pick<AppDependencies, 'database' | 'jobQueue'>;
 
 /** Delivers messages. They are written and read through sync. */
 export const messageRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dependencies) => {
