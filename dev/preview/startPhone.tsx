@@ -1,11 +1,13 @@
 import type { SignInResponse } from '@tiedown/domain';
 
 import { App } from '@/App';
+import { applyLanguage } from '@/locales';
 import { startProcess } from '@/startProcess';
 
 import { createPhoneControls } from '../fakes/createPhoneControls';
 import { createBrowserServices } from './device/createBrowserServices';
 import { setPhotoSubject } from './device/drawnCamera';
+import { overrideFontScale, setFontScale } from './device/fontScale';
 
 export type PreviewPhone = Awaited<ReturnType<typeof createPhone>>;
 
@@ -25,7 +27,7 @@ async function createPhone(apiUrl: string) {
     session,
     navigationRef,
     permissions,
-    controls: { ...controls, signIn, setPhotoSubject, foregroundApp },
+    controls: { ...controls, signIn, setPhotoSubject, foregroundApp, applyLanguage, setFontScale },
   };
 }
 
@@ -33,6 +35,7 @@ async function createPhone(apiUrl: string) {
 export async function startPhone() {
   const phone = await createPhone(window.testApiUrl ?? String(process.env.EXPO_PUBLIC_API_URL));
   window.phone = phone;
+  overrideFontScale();
 
   const { services, session, navigationRef } = phone;
 

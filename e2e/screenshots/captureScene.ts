@@ -1,16 +1,25 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import { createCarrier, openPhone, type ScreenWidth } from '@tiedown/dev/testing/browser';
+import {
+  type BrowserDevice,
+  type BrowserPhone,
+  createCarrier,
+  type ScreenWidth,
+  startApp,
+} from '@tiedown/dev/testing/browser';
 import uniq from 'lodash/uniq.js';
-import type { Browser, Page } from 'playwright-core';
 
+import { captureSettledImage } from './captureSettledImage';
 import { signInDemoUser } from './demoCarrier';
 import type { ScreenshotOptions } from './parseOptions';
 import type { Scene } from './scene';
 
-/** A spinner never settles, so the attempts are limited. */
-const MAX_CAPTURE_COUNT = 6;
+/** One start of the app. The scene's steps run at the first of `widths`. */
+export interface SceneRun {
+  scene: Scene;
+  widths: ScreenWidth[];
+}
 
 async function prepareScene({ role, settings, createData }: Scene) {
   if (!createData) return { user: role && (await signInDemoUser(role)) };
@@ -20,43 +29,53 @@ async function prepareScene({ role, settings, createData }: Scene) {
   return { user: role && carrier[role], data: await createData(carrier) };
 }
 
-/** Captures until two images in a row are equal, so that no transition is half done. */
-async function captureSettledImage(page: Page): Promise<Buffer> {
-  await page
-    .getByTestId('map-skeleton')
-    .filter({ visible: true })
-    .first()
-    .waitFor({ state: 'hidden' });
-  await page.waitForFunction(
-    '[...document.images].every((image) => image.complete || image.loading === "lazy")',
-  );
+/** Writes each width in each theme. Large text and a language add an image to the first of those. */
+async function writeImages(
+  { page, setTheme, setWidth }: BrowserDevice,
+  { setFontScale, applyLanguage }: BrowserPhone,
+  { scene, widths }: SceneRun,
+  { outputDirectory, themes, hasLargeText, language }: ScreenshotOptions,
+): Promise<void> {
+  const displays = widths.flatMap((width) => themes.map((theme) => ({ width, theme })));
 
-  let image = await page.screenshot({ animations: 'disabled' });
-  for (let captureCount = 1; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
-    const nextImage = await page.screenshot({ animations: 'disabled' });
-    if (nextImage.equals(image)) break;
+  for (const [index, { width, theme }] of displays.entries()) {
+    async function writeImage(variant = ''): Promise<void> {
+      const fileName = `${scene.name}.${width}${variant}.${theme}.png`;
+      await fs.writeFile(path.join(outputDirectory, fileName), await captureSettledImage(page));
+    }
 
-    image = nextImage;
+    await setWidth(width);
+    await setTheme(theme);
+    await setFontScale(1);
+    await writeImage();
+
+    if (index === 0 && language) {
+      await applyLanguage(language);
+      await writeImage(`-${language}`);
+      await applyLanguage('en');
+    }
+    if (index === 0 && hasLargeText) {
+      await setFontScale(2);
+      await writeImage('-large-text');
+    }
   }
-
-  return image;
 }
 
-/** Runs `scene` at `width`, and writes one image per theme. An error in the app fails the scene. */
+/** Runs the scene and writes its images. An error in the app fails the scene. */
 export async function captureScene(
-  browser: Browser,
-  scene: Scene,
-  width: ScreenWidth,
+  device: BrowserDevice,
+  { scene, widths }: SceneRun,
   options: ScreenshotOptions,
 ): Promise<void> {
-  const { outputDirectory, themes, hasLargeText, pixelRatio } = options;
-  const baseName = `${scene.name}.${width}${hasLargeText ? '-large-text' : ''}`;
-  const getImagePath = (suffix: string) => path.join(outputDirectory, `${baseName}.${suffix}.png`);
+  const { page, errors } = device;
+  const [firstWidth = '390'] = widths;
+  const [firstTheme = 'light'] = options.themes;
+  const failurePath = path.join(options.outputDirectory, `${scene.name}.${firstWidth}.failed.png`);
 
-  const { user, data } = await prepareScene(scene);
-  const { networkState } = scene;
-  const phone = await openPhone(browser, user, { width, hasLargeText, networkState, pixelRatio });
-  const { page, errors } = phone;
+  const [{ user, data }] = await Promise.all([prepareScene(scene), device.eraseApp()]);
+  await device.setWidth(firstWidth);
+  await device.setTheme(firstTheme);
+  const phone = await startApp(device, user, scene.networkState);
 
   function getUser() {
     if (!user) throw new Error('getUser requires a scene whose role is not null');
@@ -65,18 +84,12 @@ export async function captureScene(
   }
 
   try {
-    await fs.rm(getImagePath('failed'), { force: true });
-    await scene.runSteps?.({ ...phone, width, getUser }, data);
-
-    for (const theme of themes) {
-      await page.emulateMedia({ colorScheme: theme });
-      await fs.writeFile(getImagePath(theme), await captureSettledImage(page));
-    }
+    await fs.rm(failurePath, { force: true });
+    await scene.runSteps?.({ ...phone, width: firstWidth, getUser }, data);
+    await writeImages(device, phone, { scene, widths }, options);
   } catch (error) {
     errors.unshift(String(error));
-    await page.screenshot({ path: getImagePath('failed') });
-  } finally {
-    await page.close();
+    await page.screenshot({ path: failurePath });
   }
 
   if (errors.length > 0) throw new Error(uniq(errors).join('\n'));

@@ -1,16 +1,33 @@
 import fs from 'node:fs/promises';
 
-import { launchChromium } from '@tiedown/dev/testing/browser';
+import { launchChromium, openDevice } from '@tiedown/dev/testing/browser';
 import startPreview from '@tiedown/dev/testing/browser/startPreview';
-import pLimit from 'p-limit';
+import times from 'lodash/times.js';
+import type { Browser } from 'playwright-core';
 
-import { captureScene } from './captureScene';
+import { captureScene, type SceneRun } from './captureScene';
 import { loadScenes } from './loadScenes';
-import { parseOptions } from './parseOptions';
+import { parseOptions, type ScreenshotOptions } from './parseOptions';
 
 function reportFailure(label: string, error: unknown): void {
   console.error(`${label} failed: ${error instanceof Error ? error.message : String(error)}`);
   process.exitCode = 1;
+}
+
+/** Takes runs from the shared `queue` until it is empty. They share one device, which starts faster. */
+async function runWorker(browser: Browser, queue: SceneRun[], options: ScreenshotOptions) {
+  const device = await openDevice(browser, { pixelRatio: options.pixelRatio });
+
+  for (let run = queue.shift(); run; run = queue.shift()) {
+    const label = `${run.scene.name} (${run.widths.join(', ')})`;
+
+    try {
+      await captureScene(device, run, options);
+      console.log(label);
+    } catch (error) {
+      reportFailure(label, error);
+    }
+  }
 }
 
 async function captureScenes(): Promise<void> {
@@ -21,17 +38,11 @@ async function captureScenes(): Promise<void> {
   await fs.mkdir(options.outputDirectory, { recursive: true });
   const [stopPreview, browser] = await Promise.all([startPreview(), launchChromium()]);
 
-  const captures = scenes.flatMap((scene) => options.widths.map((width) => ({ scene, width })));
-  await pLimit(options.concurrency).map(captures, async ({ scene, width }) => {
-    const label = `${scene.name} (${width})`;
-
-    try {
-      await captureScene(browser, scene, width, options);
-      console.log(label);
-    } catch (error) {
-      reportFailure(label, error);
-    }
-  });
+  const { widths, concurrency } = options;
+  const queue = scenes.flatMap((scene) =>
+    scene.dependsOnWidth ? widths.map((width) => ({ scene, widths: [width] })) : { scene, widths },
+  );
+  await Promise.all(times(concurrency, () => runWorker(browser, queue, options)));
 
   await browser.close();
   await stopPreview();

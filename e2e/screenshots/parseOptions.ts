@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 const USAGE =
-  'Usage: npm run screenshots -- DIRECTORY [--scene REGEX] [--theme light,dark] [--width 320,390,430,tablet] [--large-text] [--pixel-ratio 2] [--concurrency 1]';
+  'Usage: npm run screenshots -- DIRECTORY [--scene REGEX] [--theme light,dark] [--width 320,390,430,tablet] [--large-text] [--language es] [--pixel-ratio 2] [--concurrency 1]';
 
 function buildListSchema<const Value extends string>(values: Value[], defaults: Value[]) {
   return z
@@ -20,6 +20,7 @@ const optionsSchema = z.object({
   theme: buildListSchema(['light', 'dark'], ['light', 'dark']),
   width: buildListSchema(['320', '390', '430', 'tablet'], ['320', '390', 'tablet']),
   'large-text': z.boolean().default(false),
+  language: z.enum(['es']).optional(),
   'pixel-ratio': z.coerce.number().min(1).max(3).default(2),
   concurrency: z.coerce.number().int().min(1).default(1),
 });
@@ -34,6 +35,7 @@ export function parseOptions() {
       theme: { type: 'string' },
       width: { type: 'string' },
       'large-text': { type: 'boolean' },
+      language: { type: 'string' },
       'pixel-ratio': { type: 'string' },
       concurrency: { type: 'string' },
     },
@@ -48,6 +50,7 @@ export function parseOptions() {
     themes: data.theme,
     widths: data.width,
     hasLargeText: data['large-text'],
+    language: data.language,
     pixelRatio: data['pixel-ratio'],
     concurrency: data.concurrency,
   };

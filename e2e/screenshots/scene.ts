@@ -4,6 +4,7 @@ import type { BrowserPhone, Carrier, ScreenWidth } from '@tiedown/dev/testing/br
 import type { OrganisationSettings, Role } from '@tiedown/domain';
 
 interface SceneContext extends BrowserPhone {
+  /** The width at which the steps run. */
   width: ScreenWidth;
   /** The signed-in user, whose `pullChanges` finds the demo carrier's moves. */
   getUser: () => ApiUser;
@@ -21,6 +22,8 @@ export interface Scene<Data = unknown> {
    * shows the demo carrier, which all such scenes share and therefore must not change.
    */
   createData?: (carrier: Carrier) => Data | Promise<Data>;
+  /** Runs the steps at each width. By default they run once, and the screen is then resized. */
+  dependsOnWidth?: boolean;
   /** The settings of the organisation that `createData` receives. */
   settings?: Partial<OrganisationSettings>;
   /** Brings the app to the state to capture, and waits until that is on screen. */

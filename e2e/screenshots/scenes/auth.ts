@@ -71,8 +71,9 @@ function defineLockScene(name: string, isUsingPassword: boolean) {
     role: 'driver',
     async runSteps({ page, getUser }) {
       await page.evaluate(`localStorage.setItem('biometricLock.${getUser().id}', 'true')`);
-      await page.addInitScript(REJECT_BIOMETRICS_SCRIPT);
+      const initScript = await page.addInitScript(REJECT_BIOMETRICS_SCRIPT);
       await page.reload();
+      await initScript.dispose();
       await page.getByText('Tiedown is locked').waitFor();
       if (isUsingPassword) await clickButton(page, 'Use password');
     },

@@ -70,6 +70,7 @@ export default [
   defineScene({
     ...DISPATCHER,
     name: 'live-map-limited',
+    dependsOnWidth: true,
     async runSteps(phone) {
       await openDemoMap(phone);
       // A real click on a half-hidden row would scroll the sheet's clipped container.
