@@ -32,7 +32,11 @@ async function createWaitingMove(carrier: Carrier) {
   await createLink(carrier, move);
   await carrier.driver.applyItems([
     buildCheckInItem(stopKey),
-    buildReportItem({ ...stopKey, photoIds: [randomUUID(), randomUUID()] }),
+    buildReportItem({
+      ...stopKey,
+      vehicleId: move.vehicles[0]?.id,
+      photoIds: [randomUUID(), randomUUID()],
+    }),
     buildDepartureItem(stopKey),
   ]);
 

@@ -19,6 +19,7 @@ import { ISSUE_JOB } from './issueJob';
 import { linkRoutes } from './links/linkRoutes';
 import { assertMoveVisible, isMoveVisible, loadMoveEvidence } from './moveEvidence';
 import { customerPageRoutes } from './page/customerPageRoutes';
+import { loadFonts } from './pdf/fonts';
 
 const DISPATCH_CONFIG = { roles: ['dispatcher', 'admin'] } as const;
 const paramsSchema = z.object({ id: idSchema });
@@ -75,6 +76,7 @@ export const documentRoutes: FastifyPluginAsyncZod<DocumentDependencies> = async
 ) => {
   const { database, fileStore, jobQueue } = dependencies;
 
+  loadFonts();
   await jobQueue.registerHandler(EMAIL_JOB, (data) => runEmailJob(dependencies, data));
   await jobQueue.registerHandler(ISSUE_JOB, ({ moveId }) =>
     issueDocuments(dependencies, moveId, (draft) => draft.isDue),

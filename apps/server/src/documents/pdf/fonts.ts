@@ -1,8 +1,23 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-const require = createRequire(import.meta.url);
+import * as fontkit from 'fontkit';
+import once from 'lodash/once.js';
 
-export const FONT_PATHS = {
-  regular: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  bold: require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-};
+function openFont(variant: string): PDFKit.Mixins.PDFFontSource {
+  const fontModule = `@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`;
+  const font = fontkit.create(readFileSync(createRequire(import.meta.url).resolve(fontModule)));
+  if (!('layout' in font)) throw new TypeError(`${fontModule} must hold a single font`);
+
+  // fontkit decodes the kerning tables at the first layout.
+  font.layout('Tiedown');
+
+  // pdfkit accepts a fontkit font, which @types/pdfkit does not declare.
+  return font as unknown as PDFKit.Mixins.PDFFontSource;
+}
+
+/** Decoding a font blocks the event loop, so the server does it once, before it listens. */
+export const loadFonts = once(() => ({
+  regular: openFont('400Regular'),
+  bold: openFont('600SemiBold'),
+}));

@@ -4,7 +4,7 @@ import PDFDocument from 'pdfkit';
 
 import { joinDetails } from '../formatting';
 import { DOCUMENT_TITLES } from '../labels';
-import { FONT_PATHS } from './fonts';
+import { loadFonts } from './fonts';
 import { MARGIN, type PdfInput } from './layout';
 import { drawFooters, drawLetterhead, FOOTER_HEIGHT } from './letterhead';
 import { drawSignatures } from './signatures';
@@ -29,7 +29,7 @@ export async function renderDocument(input: PdfInput): Promise<Buffer> {
       CreationDate: new Date(issuedAt),
     },
   });
-  for (const [name, font] of Object.entries(FONT_PATHS)) pdf.registerFont(name, font);
+  for (const [name, font] of Object.entries(loadFonts())) pdf.registerFont(name, font);
 
   await drawLetterhead(pdf, input);
   await drawOrderDetails(pdf, input);
