@@ -25,6 +25,7 @@ if (Platform.OS === 'ios') {
       NSFaceIDUsageDescription: expect.stringContaining('unlock'),
       NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('background'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('check in'),
+      NSMotionUsageDescription: expect.stringContaining('does not read'),
       // expo-dev-client removes this text from release builds.
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
     });
@@ -42,6 +43,14 @@ if (Platform.OS === 'ios') {
     expect(nativeFiles.entitlements).toEqual({});
   });
 } else {
+  test('the activity handles the configuration changes of a connecting scanner', () => {
+    const [activity] = nativeFiles.manifest.manifest.application[0].activity;
+
+    expect(activity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
   test('the manifest requests exactly the needed permissions', () => {
     const permissions = nativeFiles.manifest.manifest['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')

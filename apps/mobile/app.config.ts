@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 // Expo evaluates this file without a bundler, so it cannot import the palette.
 const BRAND_COLOR = '#00655D';
@@ -16,6 +22,8 @@ const ENGLISH_USAGE_TEXTS = {
     'Tiedown records where you check in and take photos, and shows dispatch your position during a move.',
   NSLocationAlwaysAndWhenInUseUsageDescription:
     'Tiedown shows dispatch your position during a move, also while the app is in the background.',
+  // expo-location links Core Motion, so App Store Connect refuses a build without this text.
+  NSMotionUsageDescription: 'Tiedown does not read your motion or fitness activity.',
 };
 
 const SPANISH_USAGE_TEXTS: typeof ENGLISH_USAGE_TEXTS = {
@@ -26,6 +34,7 @@ const SPANISH_USAGE_TEXTS: typeof ENGLISH_USAGE_TEXTS = {
     'Tiedown guarda dónde registras tu llegada y tomas fotos, y muestra tu posición a despacho durante un traslado.',
   NSLocationAlwaysAndWhenInUseUsageDescription:
     'Tiedown muestra tu posición a despacho durante un traslado, también con la app en segundo plano.',
+  NSMotionUsageDescription: 'Tiedown no lee tu movimiento ni tu actividad física.',
 };
 
 /** Removes remote push and background fetch, which two libraries' plugins always add. */
@@ -42,6 +51,17 @@ const withoutUnusedIosCapabilities: ConfigPlugin = (config) => {
     return mod;
   });
 };
+
+/** Connecting a Bluetooth scanner changes `navigation`, which by default restarts the activity. */
+const withNavigationConfigChange: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const { $: attributes } = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults);
+    const configChanges = new Set(attributes['android:configChanges']?.split('|'));
+
+    attributes['android:configChanges'] = [...configChanges.add('navigation')].join('|');
+
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: 'Tiedown',
@@ -80,6 +100,7 @@ const config: ExpoConfig = {
     ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -93,7 +114,6 @@ const config: ExpoConfig = {
         isAndroidBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
@@ -113,4 +133,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutUnusedIosCapabilities(config);
+export default withNavigationConfigChange(withoutUnusedIosCapabilities(config));
