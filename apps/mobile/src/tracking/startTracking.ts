@@ -48,7 +48,7 @@ export function startTracking({ location, reportError }: Services, session: Sess
       );
       recorder.setMode(mode);
     } catch (error) {
-      // iOS starts no updates while location is off for the whole phone. The next cycle retries.
+      // No updates start while location is off for the whole phone. The next cycle retries.
       recorder.setMode('permission_denied');
       if (previousMode !== 'permission_denied') throw error;
     }

@@ -29,6 +29,11 @@ async function startBackgroundUpdates() {
   return options;
 }
 
+beforeEach(() => {
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+});
+
 test('converts the current position to a fix', async () => {
   Location.getCurrentPositionAsync.mockResolvedValue(LOCATION);
 
@@ -39,6 +44,13 @@ test('has no fix when the position does not arrive within timeoutMs', async () =
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
   expect(await expoLocation.getCurrentFix(1)).toBeNull();
+});
+
+test('uses a recent position when the requested one does not arrive within timeoutMs', async () => {
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  Location.getLastKnownPositionAsync.mockResolvedValue(LOCATION);
+
+  expect(await expoLocation.getCurrentFix(1)).toEqual(FIX);
 });
 
 test('has no fix when the position request is rejected', async () => {
@@ -65,6 +77,12 @@ test('requests background updates that continue while the truck is parked', asyn
     distanceInterval: 0,
     pausesUpdatesAutomatically: false,
   });
+});
+
+test('refuses background updates while location services are disabled', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  await expect(startBackgroundUpdates()).rejects.toThrow('location services');
 });
 
 test('runs background updates in a foreground service', async () => {

@@ -6,6 +6,9 @@ import type { LocationFix, LocationService } from './types';
 
 const TASK_NAME = 'tiedown-location';
 
+/** Strict enough that a truck arriving at a stop is not flagged as off-site. The accuracy is in metres. */
+const RECENT_LOCATION_LIMITS = { maxAge: 15_000, requiredAccuracy: 100 };
+
 function toFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   return {
     lat: coords.latitude,
@@ -27,6 +30,20 @@ function buildUpdateOptions(intervalSec: number): Location.LocationOptions {
   };
 }
 
+/** Resolves to null on an error, or after `timeoutMs`. */
+function requestLocation(timeoutMs: number): Promise<Location.LocationObject | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), timeoutMs);
+
+    void Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: false,
+    })
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 export const expoLocation: LocationService = {
   foregroundPermission: createExpoPermission(
     Location.getForegroundPermissionsAsync,
@@ -37,18 +54,13 @@ export const expoLocation: LocationService = {
     Location.requestBackgroundPermissionsAsync,
   ),
 
-  getCurrentFix(timeoutMs) {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(null), timeoutMs);
+  async getCurrentFix(timeoutMs) {
+    // iOS withholds a position for several seconds while it tries to reach the requested accuracy.
+    const location =
+      (await requestLocation(timeoutMs)) ??
+      (await Location.getLastKnownPositionAsync(RECENT_LOCATION_LIMITS).catch(() => null));
 
-      void Location.getCurrentPositionAsync({
-        accuracy: Location.Accuracy.High,
-        mayShowUserSettingsDialog: false,
-      })
-        .then(toFix, () => null)
-        .then(resolve)
-        .finally(() => clearTimeout(timer));
-    });
+    return location && toFix(location);
   },
 
   defineBackgroundTask(handleFixes) {
@@ -61,8 +73,13 @@ export const expoLocation: LocationService = {
     );
   },
 
-  startBackgroundUpdates({ intervalSec, notification }) {
-    return Location.startLocationUpdatesAsync(TASK_NAME, {
+  async startBackgroundUpdates({ intervalSec, notification }) {
+    // Android would report success and request no updates, not even once the services are enabled.
+    if (!(await Location.hasServicesEnabledAsync())) {
+      throw new Error('startBackgroundUpdates requires enabled location services');
+    }
+
+    await Location.startLocationUpdatesAsync(TASK_NAME, {
       ...buildUpdateOptions(intervalSec),
       activityType: Location.ActivityType.AutomotiveNavigation,
       pausesUpdatesAutomatically: false,

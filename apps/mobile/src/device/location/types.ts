@@ -17,11 +17,14 @@ export interface LocationService {
   foregroundPermission: Permission;
   /** Can be granted only after `foregroundPermission`. */
   backgroundPermission: Permission;
-  /** Resolves to null without permission, on an error, or after `timeoutMs`. Never prompts. */
+  /** Resolves to null without permission, or with no recent fix after `timeoutMs`. Never prompts. */
   getCurrentFix: (timeoutMs: number) => Promise<LocationFix | null>;
   /** Call at module scope of the entry point: the system may run the task with no React tree. */
   defineBackgroundTask: (handleFixes: FixesHandler) => void;
-  /** Call while the app is in the foreground. A second call replaces the options. */
+  /**
+   * Call while the app is in the foreground. A second call replaces the options. Rejects while
+   * location services are disabled.
+   */
   startBackgroundUpdates: (options: BackgroundUpdateOptions) => Promise<void>;
   /** Does nothing if the updates are not running. */
   stopBackgroundUpdates: () => Promise<void>;
