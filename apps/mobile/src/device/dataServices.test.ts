@@ -117,6 +117,14 @@ describe('file uploader', () => {
     ]);
   });
 
+  test('uses a session that iOS does not defer', async () => {
+    const upload = jest.spyOn(File.prototype, 'upload');
+
+    await expoFileUploader.uploadFile(buildRequest());
+
+    expect(upload.mock.lastCall[1].sessionType).toBe('foreground');
+  });
+
   test('reports the bytes sent', async () => {
     jest.spyOn(File.prototype, 'upload').mockImplementationOnce(async (_url, { onProgress }) => {
       onProgress({ bytesSent: 20_000, totalBytes: 500_000 });
