@@ -6,10 +6,8 @@ import type { DatePickerProps } from '@/device/datePicker/types';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-export function BrowserDatePicker(props: DatePickerProps) {
-  const { mode, value, minimumDate, maximumDate, onConfirm, onDismiss } = props;
+export function BrowserDatePicker({ mode, value, onConfirm, onDismiss }: DatePickerProps) {
   const dialogRef = useRef<HTMLDialogElement>(null);
-  const formatInput = (date?: Date) => date && format(date, INPUT_FORMATS[mode]);
 
   useEffect(() => dialogRef.current?.showModal(), []);
 
@@ -25,9 +23,7 @@ export function BrowserDatePicker(props: DatePickerProps) {
           type={mode}
           name={mode}
           aria-label={mode}
-          defaultValue={formatInput(value)}
-          min={formatInput(minimumDate)}
-          max={formatInput(maximumDate)}
+          defaultValue={format(value, INPUT_FORMATS[mode])}
         />
         <button type="button" onClick={onDismiss}>
           Cancel

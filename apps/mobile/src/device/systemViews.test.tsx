@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { changePhoneTimeZone } from '@tiedown/dev/testing/jest/changePhoneTimeZone';
 import { useAssets } from 'expo-asset';
 import { createRef } from 'react';
 
@@ -120,5 +121,27 @@ describe('AndroidDatePicker', () => {
     screen.rerender(<AndroidDatePicker mode="date" value={CHOSEN_DATE} onConfirm={() => {}} />);
 
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a date picker after the phone changes its time zone', () => {
+  beforeAll(() => jest.useFakeTimers());
+  afterAll(() => jest.useRealTimers());
+  changePhoneTimeZone('Pacific/Honolulu');
+
+  test('opens on the day of its value', () => {
+    render(<IosDatePicker mode="date" value={INITIAL_DATE} />);
+
+    expect(screen.getByTestId('picker').props.value).toEqual(new Date('2027-01-08T00:00-10:00'));
+  });
+
+  test('confirms the day and time that it shows', () => {
+    const onConfirm = jest.fn();
+    render(<AndroidDatePicker mode="time" value={INITIAL_DATE} onConfirm={onConfirm} />);
+
+    const [{ onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
+    onValueChange({}, new Date('2027-01-08T23:30-10:00'));
+
+    expect(onConfirm).toHaveBeenCalledWith(new Date(2027, 0, 8, 23, 30));
   });
 });

@@ -1,9 +1,10 @@
 import type { StopPlan } from '@tiedown/domain';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import memoize from 'lodash/memoize';
 
 import { i18n } from '@/locales';
+
+import { getPhoneTimeZone } from './getPhoneTimeZone';
 
 /** An IANA time zone. Null or undefined means the phone's. */
 type TimeZone = string | null | undefined;
@@ -17,11 +18,10 @@ const TIME_FIELDS = { hour: 'numeric', minute: '2-digit' } as const;
 const MONTH_DAY_FIELDS = { month: 'short', day: 'numeric' } as const;
 const NUMERIC_DATE_FIELDS = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
 
-// Constructing an Intl formatter is slow on Hermes. A formatter keeps the phone's time zone of its
-// construction, so the key includes the UTC offset: drivers cross time zones with the app open.
+// Constructing an Intl formatter is slow on Hermes.
 const getDateTimeFormat = memoize(
   (locale: string, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options),
-  (locale, options) => JSON.stringify([locale, options, new Date().getTimezoneOffset()]),
+  (locale, options) => JSON.stringify([locale, options]),
 );
 
 function formatFields(
@@ -30,7 +30,14 @@ function formatFields(
   timeZone?: TimeZone,
   locale = i18n.language,
 ): string {
-  return getDateTimeFormat(locale, timeZone ? { ...fields, timeZone } : fields).format(date);
+  const options = { ...fields, timeZone: timeZone ?? getPhoneTimeZone() };
+
+  return getDateTimeFormat(locale, options).format(date);
+}
+
+/** An ISO date is the same day everywhere. It parses as midnight in UTC, so it is read in UTC. */
+function parseDateOrTimestamp(text: string, timeZone?: TimeZone) {
+  return { date: new Date(text), timeZone: text.includes('T') ? timeZone : 'UTC' };
 }
 
 function getEpochDay(date: Date, timeZone: TimeZone): number {
@@ -69,11 +76,9 @@ export function formatDayTime(timestamp: string, timeZone?: TimeZone): string {
 
 /** Returns "Jan 8, 2027" for an ISO date or timestamp. */
 export function formatDate(dateOrTimestamp: string, timeZone?: TimeZone): string {
-  return formatFields(
-    parseISO(dateOrTimestamp),
-    { ...MONTH_DAY_FIELDS, year: 'numeric' },
-    timeZone,
-  );
+  const parsed = parseDateOrTimestamp(dateOrTimestamp, timeZone);
+
+  return formatFields(parsed.date, { ...MONTH_DAY_FIELDS, year: 'numeric' }, parsed.timeZone);
 }
 
 /** Returns "Jan 8, 2027, 1:25 PM". */
@@ -83,14 +88,14 @@ export function formatDateTime(timestamp: string, timeZone?: TimeZone): string {
 
 /** Returns "Today", "Tomorrow", "Yesterday" or "Sat, Jan 9" for an ISO date or timestamp. */
 export function formatRelativeDate(dateOrTimestamp: string): string {
-  const date = parseISO(dateOrTimestamp);
-  const dayCount = countDaysFromToday(date);
+  const { date, timeZone } = parseDateOrTimestamp(dateOrTimestamp);
+  const dayCount = getEpochDay(date, timeZone) - getEpochDay(new Date(), getPhoneTimeZone());
 
   if (dayCount === 0) return i18n.t('format.today');
   if (dayCount === 1) return i18n.t('format.tomorrow');
   if (dayCount === -1) return i18n.t('format.yesterday');
 
-  return formatFields(date, { weekday: 'short', ...MONTH_DAY_FIELDS });
+  return formatFields(date, { weekday: 'short', ...MONTH_DAY_FIELDS }, timeZone);
 }
 
 /** Returns "Friday, January 8". */

@@ -1,4 +1,5 @@
 import { ACCORD, buildMove, DALLAS_PICKUP } from '@tiedown/dev/builders';
+import { changePhoneTimeZone } from '@tiedown/dev/testing/jest/changePhoneTimeZone';
 
 import {
   formatDate,
@@ -8,6 +9,7 @@ import {
   formatInitials,
   formatMoney,
   formatMoveTitle,
+  formatRelativeDate,
   formatRelativeTime,
   formatStopSequence,
   formatTime,
@@ -134,4 +136,22 @@ test.each([
 
 test('takes initials from the first and last name', () => {
   expect(formatInitials('ángel del Río')).toBe('ÁR');
+});
+
+describe('after the phone changes its time zone', () => {
+  changePhoneTimeZone(HONOLULU);
+
+  test('formats a time in the new time zone', () => {
+    expect(normalizeSpaces(formatTime(NOW))).toBe('10:00 AM');
+  });
+
+  test('keeps the day of an ISO date', () => {
+    expect(formatDate('2027-01-08')).toBe('Jan 8, 2027');
+  });
+
+  test("counts the days to an ISO date from the phone's day", () => {
+    jest.setSystemTime(new Date('2027-01-08T23:00-10:00'));
+
+    expect(formatRelativeDate('2027-01-09')).toBe('Tomorrow');
+  });
 });

@@ -3,6 +3,7 @@ export * from './dates';
 export * from './describeNotice';
 export * from './evidence';
 export * from './formatInitials';
+export * from './getPhoneTimeZone';
 export * from './joinDetails';
 export * from './moves';
 export * from './normalizeText';

@@ -1,15 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
+import { fromNativeDate, toNativeDate } from './nativeDates';
 import type { DatePickerProps } from './types';
 
 /** Uses the imperative API, because the component resets its selection when a callback changes. */
-export function AndroidDatePicker({ mode, onConfirm, onDismiss, ...dates }: DatePickerProps) {
+export function AndroidDatePicker({ mode, value, onConfirm, onDismiss }: DatePickerProps) {
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
-      ...dates,
       mode,
-      onValueChange: (_event, date) => onConfirm(date),
+      value: toNativeDate(value),
+      onValueChange: (_event, date) => onConfirm(fromNativeDate(date)),
       onDismiss,
     });
   });

@@ -1,56 +1,44 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
+import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { type Palette, RADIUS, SPACING, usePalette, useStyles } from '@/constants/theme';
+import { usePalette } from '@/constants/theme';
 
+import { fromNativeDate, toNativeDate } from './nativeDates';
 import type { DatePickerProps } from './types';
 
-/** The iOS picker is a plain view that reports every change, so this adds a dialog around it. */
-export function IosDatePicker({ mode, value, onConfirm, onDismiss, ...limits }: DatePickerProps) {
+/**
+ * The iOS picker is a plain view that reports every change, so this adds a sheet around it. A Modal
+ * would stay above the app lock, and would fail to open while the previous one is closing.
+ */
+export function IosDatePicker({ mode, value, onConfirm, onDismiss }: DatePickerProps) {
   const { t, i18n } = useTranslation('common');
-  const insets = useSafeAreaInsets();
   const palette = usePalette();
-  const styles = useStyles(createStyles);
-  const [selectedDate, setSelectedDate] = useState(value);
+  const [selectedDate, setSelectedDate] = useState(() => toNativeDate(value));
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onDismiss}>
-      <View style={styles.scrim}>
-        <View style={[styles.dialog, { paddingBottom: insets.bottom + SPACING.lg }]}>
-          <DateTimePicker
-            {...limits}
-            mode={mode}
-            display={mode === 'date' ? 'inline' : 'spinner'}
-            value={selectedDate}
-            onValueChange={(_event, date) => setSelectedDate(date)}
-            locale={i18n.language}
-            accentColor={palette.primary}
-            style={styles.picker}
-          />
-          <ButtonRow>
-            <Button variant="outline" label={t('actions.cancel')} onPress={onDismiss} />
-            <Button label={t('actions.done')} onPress={() => onConfirm(selectedDate)} />
-          </ButtonRow>
-        </View>
-      </View>
-    </Modal>
+    <BottomSheet isOpen isContentDraggable={false} onClose={onDismiss}>
+      <DateTimePicker
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        value={selectedDate}
+        onValueChange={(_event, date) => setSelectedDate(date)}
+        locale={i18n.language}
+        accentColor={palette.primary}
+        style={styles.picker}
+      />
+      <ButtonRow>
+        <Button variant="outline" label={t('actions.cancel')} onPress={onDismiss} />
+        <Button label={t('actions.done')} onPress={() => onConfirm(fromNativeDate(selectedDate))} />
+      </ButtonRow>
+    </BottomSheet>
   );
 }
 
-const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
-    dialog: {
-      padding: SPACING.lg,
-      gap: SPACING.md,
-      borderTopLeftRadius: RADIUS.sheet,
-      borderTopRightRadius: RADIUS.sheet,
-      backgroundColor: palette.card,
-    },
-    picker: { alignSelf: 'center' },
-  });
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});
