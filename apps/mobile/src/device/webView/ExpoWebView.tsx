@@ -43,6 +43,8 @@ export function ExpoWebView({ ref, htmlAsset, onMessage, onError, style }: WebVi
           onShouldStartLoadWithRequest={({ url }) => url.startsWith('file://')}
           setSupportMultipleWindows={false}
           setBuiltInZoomControls={false}
+          // Android would scale the page's text by the system font size, beyond its fixed markers.
+          textZoom={100}
           scrollEnabled={false}
           nestedScrollEnabled
           onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
