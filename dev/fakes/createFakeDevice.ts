@@ -1,3 +1,4 @@
+import { createFakeAppSwitcher } from './createFakeAppSwitcher';
 import { createFakeBiometrics } from './createFakeBiometrics';
 import { type CameraSource, createFakeCamera } from './createFakeCamera';
 import { createFakeLinks } from './createFakeLinks';
@@ -8,6 +9,7 @@ import { createFakeSharing } from './createFakeSharing';
 /** Builds the fakes that app tests and the browser preview share. */
 export function createFakeDevice(cameraSource: CameraSource) {
   return {
+    appSwitcher: createFakeAppSwitcher(),
     biometrics: createFakeBiometrics(),
     camera: createFakeCamera(cameraSource),
     links: createFakeLinks(),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { expoAppSwitcher } from './appSwitcher/expoAppSwitcher';
 import { expoBiometrics } from './biometrics/expoBiometrics';
 import { expoCamera } from './camera/expoCamera';
 import { reportError } from './crashReports/sentry';
@@ -20,6 +21,7 @@ export function createExpoServices(apiUrl: string): Services {
   return {
     ...createExpoDataServices(apiUrl),
     reportError,
+    appSwitcher: expoAppSwitcher,
     biometrics: expoBiometrics,
     camera: expoCamera,
     documentPicker: expoDocumentPicker,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { DataServices } from '@/session/dataServices';
 
+import type { AppSwitcher } from './appSwitcher/types';
 import type { Biometrics } from './biometrics/types';
 import type { Camera } from './camera/types';
 import type { DatePickerProps } from './datePicker/types';
@@ -16,6 +17,7 @@ import type { WebViewProps } from './webView/types';
 
 /** Everything that the app needs from the device. An entry point builds it and passes it to `App`. */
 export interface Services extends DataServices {
+  appSwitcher: AppSwitcher;
   biometrics: Biometrics;
   camera: Camera;
   documentPicker: DocumentPicker;

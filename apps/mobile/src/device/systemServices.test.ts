@@ -2,10 +2,12 @@ import * as Sentry from '@sentry/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import * as LocalAuthentication from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
 import { shareAsync } from 'expo-sharing';
 import { Linking, PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { expoAppSwitcher } from './appSwitcher/expoAppSwitcher';
 import { expoBiometrics } from './biometrics/expoBiometrics';
 import { startCrashReports } from './crashReports/sentry';
 import { expoDocumentPicker } from './documentPicker/expoDocumentPicker';
@@ -16,6 +18,7 @@ import { expoViewCapture } from './viewCapture/expoViewCapture';
 jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-local-authentication');
+jest.mock('expo-screen-capture');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-file-system', () => ({
@@ -127,6 +130,17 @@ describe('biometrics', () => {
   });
 });
 
+describe('app switcher', () => {
+  test.each([
+    [true, { ios: 'enableAppSwitcherProtectionAsync', android: 'preventScreenCaptureAsync' }],
+    [false, { ios: 'disableAppSwitcherProtectionAsync', android: 'allowScreenCaptureAsync' }],
+  ])("calls the platform's function for isHidden = %s", async (isHidden, functionNames) => {
+    await expoAppSwitcher.setPreviewHidden(isHidden);
+
+    expect(ScreenCapture[functionNames[Platform.OS]]).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('view capture', () => {
   test.each(['/tmp/view.png', 'file:///tmp/view.png'])('returns %s as a URI', async (location) => {
     captureRef.mockResolvedValue(location);
@@ -168,6 +182,10 @@ describe('crash reports', () => {
 
   test('omit console output', () => {
     expect(getSentryOptions().beforeBreadcrumb({ category: 'console' })).toBeNull();
+  });
+
+  test("omit the iOS SDK's own record of requests", () => {
+    expect(getSentryOptions().enableNetworkBreadcrumbs).toBe(false);
   });
 
   test('omit query strings', () => {

@@ -41,7 +41,6 @@ export function Banner({
     <>
       <Icon name={icon} size={20} color={foreground} />
       <Text
-        aria-live="polite"
         variant="label"
         weight={isInline ? 'medium' : 'semibold'}
         color={tone === 'neutral' ? 'textPrimary' : foreground}
@@ -53,12 +52,14 @@ export function Banner({
   );
 
   return onPress ? (
-    <Touchable aria-label={message} onPress={onPress} style={bannerStyle}>
+    <Touchable aria-label={message} aria-live="polite" onPress={onPress} style={bannerStyle}>
       {content}
       <Icon name="chevron-right" size={20} color={foreground} />
     </Touchable>
   ) : (
-    <View style={bannerStyle}>{content}</View>
+    <View aria-live="polite" style={bannerStyle}>
+      {content}
+    </View>
   );
 }
 

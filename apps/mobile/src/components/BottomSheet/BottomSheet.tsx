@@ -5,20 +5,21 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/Text';
 import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 export interface BottomSheetProps {
   isOpen: boolean;
@@ -44,6 +45,15 @@ function Backdrop(props: BottomSheetBackdropProps) {
       accessibilityLabel={t('actions.close')}
       accessibilityHint=""
     />
+  );
+}
+
+/** VoiceOver skips only the siblings of a modal view, and this one is a sibling of the navigator. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={useStyles(createStyles).container}>
+      {children}
+    </View>
   );
 }
 
@@ -77,16 +87,7 @@ function OpenSheet({
     return () => sheet?.dismiss();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   // A tapped notification can open another screen, which the sheet would otherwise cover.
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
@@ -103,18 +104,16 @@ function OpenSheet({
       stackBehavior="push"
       topInset={insets.top + SIZE.touchTarget}
       enableContentPanningGesture={isContentDraggable}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{ marginHorizontal: sideMargin }}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView>
-        <View
-          aria-modal
-          onAccessibilityEscape={onClose}
-          style={{ paddingBottom: insets.bottom + SPACING.lg }}
-        >
+      {/* By default a tap would only blur a focused input, such as the scanner's hidden one. */}
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View onAccessibilityEscape={onClose} style={{ paddingBottom: insets.bottom + SPACING.lg }}>
           {title ? (
             <Text role="heading" variant="title" style={styles.title}>
               {title}
@@ -134,6 +133,7 @@ export function BottomSheet(props: BottomSheetProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     background: {
       position: 'absolute',
       inset: 0,

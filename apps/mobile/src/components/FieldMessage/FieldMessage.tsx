@@ -20,9 +20,9 @@ export function FieldMessage({ error, warning, hint }: FieldMessageProps) {
     const color = error ? 'danger' : 'warning';
 
     return (
-      <View style={styles.row}>
+      <View aria-live="polite" collapsable={false} style={styles.row}>
         <Icon name={error ? 'alert-circle' : 'alert'} size={18} color={color} />
-        <Text role="alert" aria-live="polite" variant="detail" color={color} style={styles.text}>
+        <Text role="alert" variant="detail" color={color} style={styles.text}>
           {problem}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildExpenseItem } from '@tiedown/dev/builders';
+import { buildCheckInItem, buildExpenseItem, PICKUP_STOP_ID } from '@tiedown/dev/builders';
 import {
   createCarrier,
   expectAccessibleControls,
@@ -9,6 +9,7 @@ import {
   renderApp,
 } from '@tiedown/dev/testing/app';
 import { buildWrongCode, createUniqueEmail } from '@tiedown/dev/testing/server/oneTimeCodes';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { systemClock } from '@/device/clock/systemClock';
 
@@ -289,6 +290,12 @@ describe('Profile', () => {
     expect(await screen.findByText('Tiedown is locked')).toBeOnTheScreen();
   });
 
+  test('hides the preview in the app switcher once the lock is on', async () => {
+    await pressControl('switch', 'Unlock with your face');
+
+    await waitFor(() => expect(phone.services.appSwitcher.isPreviewHidden()).toBe(true));
+  });
+
   test('changes the password', async () => {
     await submitPasswordChange(PASSWORD);
     await screen.findByText('Password saved');
@@ -301,6 +308,24 @@ describe('Profile', () => {
 
     expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
   });
+});
+
+async function leaveApp(phone, minutes) {
+  await phone.setAppState('background');
+  clockOffsetMs += minutes * 60_000;
+  await phone.setAppState('active');
+}
+
+test('without the lock, a modal keeps its typed text after five minutes away', async () => {
+  const phone = await renderApp(dispatcher, { services: { clock } });
+  await phone.navigate('MoveForm');
+  await pressButton('Pick-up address');
+  await pressButton('Enter coordinates or use the map');
+  await fillField('Address (optional)', 'Gate 4');
+
+  await leaveApp(phone, 5);
+
+  expect(await screen.findByDisplayValue('Gate 4')).toBeOnTheScreen();
 });
 
 describe('the biometric lock', () => {
@@ -320,12 +345,6 @@ describe('the biometric lock', () => {
     await pressButton('Use password');
     await fillField('Password', password);
     await pressButton('Unlock');
-  }
-
-  async function leaveApp(minutes) {
-    await phone.setAppState('background');
-    clockOffsetMs += minutes * 60_000;
-    await phone.setAppState('active');
   }
 
   test('hides the app from someone who is not recognised', async () => {
@@ -366,13 +385,36 @@ describe('the biometric lock', () => {
     });
 
     test('stays open after four minutes away', async () => {
-      await leaveApp(4);
+      await leaveApp(phone, 4);
 
       expect(await findTab('Today')).toBeSelected();
     });
 
+    test('stops scanning while it is locked', async () => {
+      const move = await createMove();
+      await driver.applyItems([buildCheckInItem({ moveId: move.id })]);
+      await phone.syncNow();
+      await phone.navigate('Scan', { moveId: move.id, stopId: PICKUP_STOP_ID });
+      await waitFor(() => expect(phone.services.camera.isScanning()).toBe(true));
+
+      await leaveApp(phone, 5);
+
+      expect(phone.services.camera.isScanning()).toBe(false);
+    });
+
+    if (Platform.OS === 'android') {
+      test('keeps the back button from the screen behind it', async () => {
+        await phone.navigate('Profile');
+        await leaveApp(phone, 5);
+
+        await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+        expect(phone.getRoute().name).toBe('Profile');
+      });
+    }
+
     test('locks after five minutes away', async () => {
-      await leaveApp(5);
+      await leaveApp(phone, 5);
 
       expect(await screen.findByText('Tiedown is locked')).toBeOnTheScreen();
     });

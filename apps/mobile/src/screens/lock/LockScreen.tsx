@@ -1,11 +1,12 @@
 import type { User } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -20,6 +21,8 @@ export function LockScreen({ user, onUnlock }: { user: User; onUnlock: () => voi
   const { pendingCount, failedCount } = useSyncStatus();
   const [isUsingPassword, setIsUsingPassword] = useState(false);
   const unsyncedCount = pendingCount + failedCount;
+
+  useAndroidBack(() => BackHandler.exitApp());
 
   return (
     <Screen>

@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 
-import { LOCK_TIMEOUT_MINUTES, readLockPreference } from './lockPreference';
+import { LOCK_TIMEOUT_MINUTES } from './lockPreference';
+import { useLockPreference } from './useLockPreference';
 
 /** `checking` lasts while the user's preference is read. */
 type LockStatus = 'checking' | 'locked' | 'unlocked';
@@ -14,21 +15,20 @@ type LockStatus = 'checking' | 'locked' | 'unlocked';
  * later has just authenticated, and starts unlocked.
  */
 export function useAppLock(userId: string | undefined) {
-  const { clock, preferences, reportError } = useServices();
-  const [status, setStatus] = useState<LockStatus>('checking');
-  if (!userId && status !== 'unlocked') setStatus('unlocked');
+  const { appSwitcher, clock, reportError } = useServices();
+  const { data: isEnabled } = useLockPreference(userId);
+  const [isUnlocked, setIsUnlocked] = useState(false);
+
+  // Set during rendering, so that an app without the lock is never covered, which closes its modals.
+  if (!isUnlocked && (!userId || isEnabled === false)) setIsUnlocked(true);
 
   useEffect(() => {
-    if (!userId || status !== 'checking') return;
+    if (!isEnabled) return;
 
-    readLockPreference(preferences, userId).then(
-      (isEnabled) => setStatus(isEnabled ? 'locked' : 'unlocked'),
-      (error: unknown) => {
-        reportError(error);
-        setStatus('locked');
-      },
-    );
-  }, [preferences, reportError, status, userId]);
+    appSwitcher.setPreviewHidden(true).catch(reportError);
+
+    return () => void appSwitcher.setPreviewHidden(false).catch(reportError);
+  }, [appSwitcher, isEnabled, reportError]);
 
   useEffect(() => {
     let hiddenAt: Date | null = null;
@@ -37,12 +37,18 @@ export function useAppLock(userId: string | undefined) {
       if (appState === 'background') hiddenAt ??= clock.now();
       if (appState !== 'active' || !hiddenAt) return;
 
-      if (differenceInMinutes(clock.now(), hiddenAt) >= LOCK_TIMEOUT_MINUTES) setStatus('checking');
+      if (differenceInMinutes(clock.now(), hiddenAt) >= LOCK_TIMEOUT_MINUTES) setIsUnlocked(false);
       hiddenAt = null;
     });
 
     return () => subscription.remove();
   }, [clock]);
 
-  return { status, unlockApp: () => setStatus('unlocked') };
+  function getStatus(): LockStatus {
+    if (isUnlocked) return 'unlocked';
+
+    return isEnabled ? 'locked' : 'checking';
+  }
+
+  return { status: getStatus(), unlockApp: () => setIsUnlocked(true) };
 }

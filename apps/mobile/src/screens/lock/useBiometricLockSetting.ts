@@ -4,20 +4,19 @@ import { useServices } from '@/context/ServicesContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 
-import { readLockPreference, writeLockPreference } from './lockPreference';
+import { writeLockPreference } from './lockPreference';
 import { useBiometricPrompt } from './useBiometricPrompt';
+import { useLockPreference } from './useLockPreference';
 
 export function useBiometricLockSetting() {
   const { biometrics, preferences } = useServices();
   const userId = useCurrentUser().id;
   const promptBiometrics = useBiometricPrompt();
 
-  const { data: setting, refetch } = useQuery({
-    queryKey: ['biometricLock', userId],
-    queryFn: async () => ({
-      enrolledMethod: await biometrics.getEnrolledMethod(),
-      isEnabled: await readLockPreference(preferences, userId),
-    }),
+  const lockPreference = useLockPreference(userId);
+  const { data: enrolledMethod } = useQuery({
+    queryKey: ['enrolledBiometricMethod'],
+    queryFn: biometrics.getEnrolledMethod,
   });
 
   // The prompt proves that unlocking will work, and that nobody else turns the lock off.
@@ -25,9 +24,14 @@ export function useBiometricLockSetting() {
     async mutationFn(isEnabled: boolean) {
       if (await promptBiometrics()) await writeLockPreference(preferences, userId, isEnabled);
     },
-    onSuccess: () => refetch(),
+    onSuccess: () => lockPreference.refetch(),
     onError: useSaveErrorHandler(),
   });
+
+  const setting =
+    lockPreference.isSuccess && enrolledMethod !== undefined
+      ? { enrolledMethod, isEnabled: lockPreference.data }
+      : undefined;
 
   return { setting, setEnabled };
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { PhotoAngle } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 import { AngleSelector } from './AngleSelector';
 import { findNextAngle, type PhotoList } from './photoList';
@@ -27,7 +27,7 @@ export function Viewfinder({ list, initialAngle, onClose, onError }: ViewfinderP
   const { t } = useTranslation(['capture', 'common']);
   const styles = useStyles(createStyles);
   const { PhotoView } = useServices().camera;
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const [angle, setAngle] = useState(initialAngle);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -77,7 +77,7 @@ export function Viewfinder({ list, initialAngle, onClose, onError }: ViewfinderP
         </>
       }
     >
-      {isFocused && (
+      {isVisible && (
         <PhotoView
           ref={cameraRef}
           isTorchOn={isTorchOn}
@@ -87,8 +87,8 @@ export function Viewfinder({ list, initialAngle, onClose, onError }: ViewfinderP
         />
       )}
       {isGuided && (
-        <View style={styles.prompt}>
-          <Text aria-live="polite" variant="label" color="onGradient" align="center">
+        <View aria-live="polite" style={styles.prompt}>
+          <Text variant="label" color="onGradient" align="center">
             {t(`camera.prompt.${angle ?? 'extra'}`)}
           </Text>
         </View>

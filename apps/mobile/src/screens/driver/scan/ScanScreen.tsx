@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { findScan, type InputMethod, listDueVehicles } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { MissingMoveScreen } from '@/components/MissingMoveScreen';
 import { Screen } from '@/components/Screen';
 import { ForcedDarkTheme } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { usePermission } from '@/hooks/usePermission';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -23,7 +23,7 @@ import { useScanSession } from './useScanSession';
 
 function Scanner({ move, stop }: MoveStop) {
   const { t } = useTranslation('driver');
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const cameraPermission = usePermission(useServices().camera.permission);
   const { handlePayload, matchedVehicles, problem, dismissProblem } = useScanSession({
     move,
@@ -31,7 +31,7 @@ function Scanner({ move, stop }: MoveStop) {
   });
   const [chosenMethod, setChosenMethod] = useState<InputMethod>('camera');
   const [isTorchOn, setIsTorchOn] = useState(false);
-  useOpenConditionAfterMatch({ move, stop }, matchedVehicles, isFocused && problem === null);
+  useOpenConditionAfterMatch({ move, stop }, matchedVehicles, isVisible && problem === null);
 
   const isCameraDenied = cameraPermission.status === 'denied';
   const inputMethod = chosenMethod === 'camera' && isCameraDenied ? 'manual' : chosenMethod;
@@ -62,7 +62,7 @@ function Scanner({ move, stop }: MoveStop) {
     <>
       <ForcedDarkTheme>
         <Screen header={header} isScrollable={pane !== 'camera'} isFullWidth={pane === 'camera'}>
-          {pane === 'camera' && isFocused && (
+          {pane === 'camera' && isVisible && (
             <CameraPane
               {...switchProps}
               permission={cameraPermission}
@@ -83,7 +83,7 @@ function Scanner({ move, stop }: MoveStop) {
           {pane === 'match' && <MatchPane vehicles={matchedVehicles} />}
         </Screen>
       </ForcedDarkTheme>
-      {isFocused && inputMethod !== 'manual' && (
+      {isVisible && inputMethod !== 'manual' && (
         <ScannerInput onPayload={(payload) => handlePayload(payload, 'scanner')} />
       )}
       {problem && (

@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Message } from '@tiedown/domain';
-import { useContext, useEffect, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { AppCoveredContext } from '@/context/AppCoveredContext';
 import { useServices } from '@/context/ServicesContext';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 import { useMessageActions } from '../shared/useMessageActions';
 
@@ -18,10 +17,9 @@ function subscribeToAppState(onChange: () => void): () => void {
 export function useMarkReadWhileVisible(unreadMessages: Message[]): void {
   const { reportError } = useServices();
   const { markMessagesRead } = useMessageActions();
-  const isFocused = useIsFocused();
-  const isCovered = useContext(AppCoveredContext);
+  const isScreenVisible = useIsScreenVisible();
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-  const isVisible = isFocused && !isCovered && appState === 'active';
+  const isVisible = isScreenVisible && appState === 'active';
 
   // If the server rejects the item, the message is unread again and must not be resubmitted forever.
   const submittedIdsRef = useRef(new Set<string>());

@@ -15,7 +15,7 @@ function ScanResult({ identifier }: { identifier: string }) {
 
   return (
     <Card tone={tone}>
-      <Text aria-live="polite" variant="label" color={tone}>
+      <Text accessibilityLiveRegion="polite" variant="label" color={tone}>
         {t(isVin ? 'scanner.result.vin' : 'scanner.result.other')}
       </Text>
       <Identifier value={identifier} variant="body" />
