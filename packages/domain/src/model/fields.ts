@@ -45,8 +45,8 @@ export const dateSchema = z.iso.date().refine(hasSupportedYear, UNSUPPORTED_YEAR
 /** Yields UTC with milliseconds, so that timestamps compare as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, UNSUPPORTED_YEAR_ISSUE)
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .refine(hasSupportedYear, UNSUPPORTED_YEAR_ISSUE);
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
