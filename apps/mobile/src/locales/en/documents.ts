@@ -45,7 +45,7 @@ export const documents = {
       'A link shows one stop’s progress, then its photos and documents. It needs no sign-in.',
     create: 'Share a new link',
     chooseStop: 'Which stop is it for?',
-    dates: 'Created {{created}} · expires {{expires}}',
+    dates: 'Created {{created}}\nExpires {{expires}}',
     share: 'Share the link for {{name}}',
     shareText: 'Follow shipment {{reference}}: {{url}}',
     revoke: 'Revoke link',

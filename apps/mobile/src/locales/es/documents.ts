@@ -47,7 +47,7 @@ export const documents: typeof english = {
       'Un enlace muestra el avance de una parada y luego sus fotos y documentos. No requiere iniciar sesión.',
     create: 'Compartir un enlace nuevo',
     chooseStop: '¿Para qué parada es?',
-    dates: 'Creado: {{created}} · vence: {{expires}}',
+    dates: 'Creado: {{created}}\nVence: {{expires}}',
     share: 'Compartir el enlace de {{name}}',
     shareText: 'Sigue el envío {{reference}}: {{url}}',
     revoke: 'Revocar enlace',

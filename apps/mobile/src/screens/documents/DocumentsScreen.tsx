@@ -26,7 +26,7 @@ export function DocumentsScreen({ route }: ScreenProps<'Documents'>) {
         <DocumentList move={move} />
       ) : (
         <EmptyState
-          illustration="receipts"
+          illustration="truck"
           title={t('documents.emptyTitle')}
           message={t('documents.emptyMessage')}
         />

@@ -93,7 +93,7 @@ test('a dispatcher revokes a link', async () => {
   await pressButton('Revoke the link for Lakeside Atlanta');
   await pressButton('Revoke link');
 
-  await waitFor(() => expect(screen.queryByText(/expires/)).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText(/Expires/)).not.toBeOnTheScreen());
   expect((await dispatcher.api.get(`/moves/${move.id}/links`)).data).toEqual([]);
 });
 
