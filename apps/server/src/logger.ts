@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
+import once from 'lodash/once.js';
 import { type DestinationStream, pino } from 'pino';
 
 import type { Config } from './config';
@@ -10,8 +11,14 @@ function serializeRequest(request: FastifyRequest) {
   return { method: request.method, route: request.routeOptions.url, clientAddress: request.ip };
 }
 
+/** Drops a line that cannot be written. On a full disk, pino's own stream hangs the process. */
+const getStandardOutput = once(() => process.stdout.on('error', () => undefined));
+
 /** Creates a logger that writes one JSON object per line, to standard output by default. */
-export function createLogger(level: Config['logLevel'], destination?: DestinationStream): Logger {
+export function createLogger(
+  level: Config['logLevel'],
+  destination: DestinationStream = getStandardOutput(),
+): Logger {
   return pino(
     {
       level,
