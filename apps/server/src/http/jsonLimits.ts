@@ -4,10 +4,10 @@ import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../errors';
 
 // Any one outbox item that fits a body is within these, and a phone splits a batch on a 413.
-export const MAX_JSON_DEPTH = 32;
-export const MAX_JSON_ARRAY_LENGTH = MAX_SPREADSHEET_ROW_COUNT;
-export const MAX_JSON_OBJECT_COUNT = 25_000;
-export const MAX_JSON_VALUE_COUNT = 200_000;
+const MAX_JSON_DEPTH = 32;
+const MAX_JSON_ARRAY_LENGTH = MAX_SPREADSHEET_ROW_COUNT;
+const MAX_JSON_OBJECT_COUNT = 25_000;
+const MAX_JSON_VALUE_COUNT = 200_000;
 
 /** Returns the index of the quote that ends the string which starts at `startIndex`. */
 function findStringEnd(json: string, startIndex: number): number {

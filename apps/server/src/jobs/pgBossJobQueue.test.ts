@@ -6,7 +6,7 @@ import uniqueId from 'lodash/uniqueId.js';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 
-import { LEASE_RENEWAL_INTERVAL_MS } from './jobLease';
+import { LEASE_RENEWAL_INTERVAL_MS, requeueInterruptedJobs } from './jobLease';
 import { buildJob } from './jobQueue';
 import { openPgBossJobQueue, SCHEDULING_INTERVAL_MS } from './pgBossJobQueue';
 
@@ -109,6 +109,23 @@ test('renews the lease of a running job', async () => {
   vi.advanceTimersByTime(LEASE_RENEWAL_INTERVAL_MS);
 
   await expect.poll(() => listJobs(name)).not.toMatchObject([{ startedOn }]);
+});
+
+test.each([
+  ['repeats a last attempt whose process died', 2, [{ isLastAttempt: true }]],
+  ['abandons a job whose process died in three more attempts', 5, []],
+])('%s', async (_, retryCount, expectedAttempts) => {
+  const { name, handler, enqueueJobs } = await registerJob({ retryLimit: 2 });
+  const jobUpdate = server.database.updateTable('pgboss.job').where('name', '=', name);
+  await enqueueJobs(1, { delayS: 600 });
+  await jobUpdate.set({ state: 'active', startedOn: new Date(0), retryCount }).execute();
+
+  await requeueInterruptedJobs(server.database);
+  // An abandoned job stays active until pg-boss expires it, which `waitForJobs` would wait for.
+  await jobUpdate.set({ state: 'failed' }).where('state', '=', 'active').execute();
+  await waitForJobs(server, { includeDelayed: true });
+
+  expect(handler.mock.calls.map(([, attempt]) => attempt)).toEqual(expectedAttempts);
 });
 
 test('runs an hourly job once, although two servers schedule it', async () => {

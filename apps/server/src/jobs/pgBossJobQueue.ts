@@ -8,7 +8,7 @@ import type { Config } from '../config';
 import type { Database } from '../database/database';
 import type { Logger } from '../logger';
 import type { ChangeNotifier } from '../realtime/changeNotifier';
-import { JOB_LEASE_S, LEASE_RENEWAL_INTERVAL_MS, startLeaseRenewal } from './jobLease';
+import { LEASE_RENEWAL_INTERVAL_MS, requeueInterruptedJobs, startLeaseRenewal } from './jobLease';
 import type { JobDefinition, JobHandler, JobQueue, JobRequest } from './jobQueue';
 import { type JobWorker, startJobWorker } from './jobWorker';
 
@@ -61,8 +61,7 @@ export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQue
   boss.on('error', logError);
   await runSetupExclusively(options.database, () => boss.start());
 
-  // pg-boss itself looks for expired leases only every two minutes.
-  repeatTask(() => boss.expire(), LEASE_RENEWAL_INTERVAL_MS);
+  repeatTask(() => requeueInterruptedJobs(options.database), LEASE_RENEWAL_INTERVAL_MS);
 
   changeNotifier.subscribe((event) => {
     if (event.type === 'jobs_enqueued') workersByName.get(event.name)?.pollQueue();
@@ -92,7 +91,8 @@ export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQue
       retryLimit,
       retryDelay: FIRST_RETRY_DELAY_S,
       retryBackoff: true,
-      expireInSeconds: JOB_LEASE_S,
+      // Long enough that pg-boss fails only the jobs that `requeueInterruptedJobs` leaves.
+      expireInSeconds: 12 * secondsInHour,
     };
     await runSetupExclusively(options.database, async () => {
       await boss.createQueue(name, queue);
