@@ -51,7 +51,7 @@ function buildText(...changes) {
     .join('\n');
 }
 
-// These two skip the routes' worker thread, which is slow to start from TypeScript sources.
+// These two skip the routes' worker process, which is slow to start from TypeScript sources.
 async function previewContent(content, choices = {}, { orgId } = dispatcher) {
   const spreadsheet = await readSpreadsheet({ content, sheetIndex: null });
 

@@ -2,6 +2,7 @@ import { decodeVIN } from 'universal-vin-decoder';
 
 import { normalizeIdentifier, validateIdentifier } from '../identifiers/validateIdentifier';
 import type { VehiclePlan } from '../model/vehicle';
+import { ADDITIONAL_MAKES_BY_WMI } from './additionalWmis';
 import { hasModelYear, listMentionedMakes } from './makes';
 
 // 49 CFR 565.15: the tenth character is the model year, in a cycle that began in 1980.
@@ -11,6 +12,7 @@ const YEAR_CODE_INDEX = 9;
 const CYCLE_MARKER_INDEX = 6;
 const MAX_YEARS_AHEAD = 2;
 
+const WMI_LENGTH = 3;
 const NORTH_AMERICAN_VIN_PATTERN = /^[1-5]/;
 /** Small manufacturers share the WMIs that end in 9. */
 const SHARED_WMI_PATTERN = /^..9/;
@@ -54,7 +56,9 @@ export function suggestVehicleDetails(
   if (!isValid) return { year: null, make: null };
 
   const year = decodeModelYear(vin, currentYear);
-  const make = SHARED_WMI_PATTERN.test(vin) ? null : parseMake(info?.manufacturer ?? '', year);
+  const description =
+    info?.manufacturer ?? ADDITIONAL_MAKES_BY_WMI.get(vin.slice(0, WMI_LENGTH)) ?? '';
+  const make = SHARED_WMI_PATTERN.test(vin) ? null : parseMake(description, year);
 
   return { year, make };
 }

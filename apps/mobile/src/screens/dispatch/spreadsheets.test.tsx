@@ -145,7 +145,7 @@ describe('Search', () => {
     await pressButton(/TD-1001 · Bayview Motors/);
 
     await waitFor(() => expect(phone.getRoute().name).toBe('MoveReview'));
-    expect(await screen.findByText(/Bayview Motors/)).toBeOnTheScreen();
+    expect(await screen.findByText('2003 Honda Accord · 004352')).toBeOnTheScreen();
   });
 
   test('searches only the phone while offline', async () => {

@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { fork } from 'node:child_process';
 
 import {
   type ImportRequest,
@@ -38,24 +37,33 @@ const API_ERRORS: Record<SpreadsheetRefusal['reason'], [ErrorCode, string]> = {
 
 type WorkerResult = Spreadsheet | SpreadsheetRefusal;
 
-async function runWorker(workerData: SpreadsheetInput): Promise<WorkerResult> {
-  const resourceLimits = { maxOldGenerationSizeMb: MAX_HEAP_MB };
-  const worker = new Worker(WORKER_URL, { workerData, resourceLimits, execArgv: [] });
+/** The worker is a process, because a thread that exhausts its heap can abort the whole server. */
+function runWorker(input: SpreadsheetInput): Promise<WorkerResult> {
+  const worker = fork(WORKER_URL, {
+    execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
+    timeout: TIMEOUT_MS,
+    serialization: 'advanced',
+    silent: true,
+    env: { NODE_ENV: 'production' },
+  });
+  let errorOutput = '';
+  worker.stderr?.setEncoding('utf8').on('data', (text: string) => (errorOutput += text));
 
-  try {
-    const messages = await once(worker, 'message', { signal: AbortSignal.timeout(TIMEOUT_MS) });
-    return messages[0] as WorkerResult;
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    if (code !== 'ERR_WORKER_OUT_OF_MEMORY' && code !== 'ABORT_ERR') throw error;
-
-    return { reason: 'unpacked_too_large' };
-  } finally {
-    await worker.terminate();
-  }
+  return new Promise<WorkerResult>((resolve, reject) => {
+    worker.on('message', resolve).on('error', reject);
+    worker.on('close', (exitCode, signal) => {
+      // The heap limit and the timeout both end the process with a signal.
+      if (signal) resolve({ reason: 'unpacked_too_large' });
+      else
+        reject(
+          new Error(`spreadsheet worker exited with code ${String(exitCode)}: ${errorOutput}`),
+        );
+    });
+    worker.send(input);
+  }).finally(() => worker.kill());
 }
 
-/** Reads a spreadsheet in a thread with bounded memory and time, so that no file stalls the server. */
+/** Reads a spreadsheet in a process with bounded memory and time, so that no file stalls the server. */
 export async function readInWorker({ source, choices }: ImportRequest): Promise<Spreadsheet> {
   const content = source.type === 'text' ? source.text : Buffer.from(source.base64, 'base64');
   const result: WorkerResult =

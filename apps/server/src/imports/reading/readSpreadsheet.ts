@@ -1,3 +1,4 @@
+import { Readable, type Transform } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
 
 import AutoDetectDecoderStream from 'autodetect-decoder-stream';
@@ -12,6 +13,9 @@ const ZIP_SIGNATURE = '504b0304';
 
 /** The first bytes of .xls and password-protected workbooks, PDF, PNG and JPEG. */
 const UNSUPPORTED_SIGNATURE_PATTERN = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
+
+/** The decoder analyses all of its first chunk, which is slow for several megabytes. */
+const FIRST_CHUNK_BYTES = 1024 * 1024;
 
 export interface SpreadsheetInput {
   /** A file's bytes, or pasted text. */
@@ -34,7 +38,11 @@ async function readSheets(content: SpreadsheetInput['content']): Promise<Sheet[]
   if (UNSUPPORTED_SIGNATURE_PATTERN.test(signature))
     throw new SpreadsheetError('unsupported_format');
 
-  return readSheets(await readText(new AutoDetectDecoderStream().end(bytes)));
+  const chunks = [bytes.subarray(0, FIRST_CHUNK_BYTES), bytes.subarray(FIRST_CHUNK_BYTES)];
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-call -- The package declares its export as `any`.
+  const decoder = new AutoDetectDecoderStream() as Transform;
+
+  return readSheets(await readText(Readable.from(chunks).pipe(decoder)));
 }
 
 /** @throws {SpreadsheetError} If the content is no table, or is past a limit. */

@@ -1,13 +1,15 @@
-// The worker thread of readInWorker. The modules that it loads import single files of the domain
+// The child process of readInWorker. The modules that it loads import single files of the domain
 // package, because loading the whole package would take longer than reading most spreadsheets.
-import { parentPort, workerData } from 'node:worker_threads';
+import { once } from 'node:events';
 
 import { readSpreadsheet, type SpreadsheetInput } from './readSpreadsheet';
 import { SpreadsheetError } from './SpreadsheetError';
 
+const [input] = (await once(process, 'message')) as [SpreadsheetInput];
+
 try {
-  parentPort?.postMessage(await readSpreadsheet(workerData as SpreadsheetInput));
+  process.send?.(await readSpreadsheet(input));
 } catch (error) {
   if (!(error instanceof SpreadsheetError)) throw error;
-  parentPort?.postMessage(error.refusal);
+  process.send?.(error.refusal);
 }
