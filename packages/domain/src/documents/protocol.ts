@@ -7,7 +7,7 @@ export const CUSTOMER_LINK_VALIDITY_DAYS = 30;
 export const MAX_STOP_LINK_COUNT = 20;
 
 /** One issued version of a stop's bill of lading or proof of delivery. */
-export const documentVersionSchema = z.object({
+const documentVersionSchema = z.object({
   id: idSchema,
   version: z.int(),
   fileName: z.string(),

@@ -14,7 +14,7 @@ import type { DocumentDependencies } from '../documentDependencies';
 
 type LinkDependencies = Pick<DocumentDependencies, 'clock' | 'config' | 'database'>;
 
-export type LinkStatus = 'active' | 'expired' | 'revoked';
+type LinkStatus = 'active' | 'expired' | 'revoked';
 
 /** The validity counts from the move's planned date if that is still ahead. It checks no access. */
 export async function createLink(

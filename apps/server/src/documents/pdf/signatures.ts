@@ -11,7 +11,6 @@ import { PHASE_LABELS } from '../labels';
 import {
   type Box,
   drawBox,
-  drawRule,
   ensureSpace,
   GAP,
   getColumn,
