@@ -8,9 +8,12 @@ function deriveStopProgress(move: Move, stop: Stop): Stop {
   const arrivedAt = findStopEvent(move, stop.id, 'check_in')?.at ?? null;
   const departedAt = findStopEvent(move, stop.id, 'departure')?.at ?? null;
 
-  if (departedAt) return { ...stop, status: 'departed', arrivedAt, departedAt };
+  const statusBeforeDeparture = arrivedAt ? 'arrived' : 'pending';
+  const status = departedAt ? 'departed' : statusBeforeDeparture;
 
-  return { ...stop, status: arrivedAt ? 'arrived' : 'pending', arrivedAt, departedAt };
+  const isUnchanged =
+    status === stop.status && arrivedAt === stop.arrivedAt && departedAt === stop.departedAt;
+  return isUnchanged ? stop : { ...stop, status, arrivedAt, departedAt };
 }
 
 function deriveDeliveredAt(move: Move, vehicle: Vehicle): string | null {
@@ -22,11 +25,11 @@ function deriveDeliveredAt(move: Move, vehicle: Vehicle): string | null {
 }
 
 function deriveVehicleProgress(move: Move, vehicle: Vehicle): Vehicle {
-  return {
-    ...vehicle,
-    pickedUpAt: findScan(move, vehicle.id, vehicle.pickupStopId)?.scannedAt ?? null,
-    deliveredAt: deriveDeliveredAt(move, vehicle),
-  };
+  const pickedUpAt = findScan(move, vehicle.id, vehicle.pickupStopId)?.scannedAt ?? null;
+  const deliveredAt = deriveDeliveredAt(move, vehicle);
+
+  const isUnchanged = pickedUpAt === vehicle.pickedUpAt && deliveredAt === vehicle.deliveredAt;
+  return isUnchanged ? vehicle : { ...vehicle, pickedUpAt, deliveredAt };
 }
 
 function deriveMoveStatus(move: Move): MoveStatus {
@@ -42,7 +45,10 @@ function deriveMoveStatus(move: Move): MoveStatus {
   return isComplete ? 'completed' : 'in_progress';
 }
 
-/** Recomputes every status and progress timestamp from the move's accepted records. */
+/**
+ * Recomputes every status and progress timestamp from the move's accepted records. An unchanged
+ * stop or vehicle keeps its identity, so that comparing two versions of a move is cheap.
+ */
 export function deriveProgress(move: Move): Move {
   const progressedMove = {
     ...move,
