@@ -65,6 +65,15 @@ describe.each(SERVER_IMPLEMENTATIONS)('/files on $name', ({ startServer }) => {
     expect(response.rawPayload.equals(content)).toBe(true);
   });
 
+  test('takes the file before the other multipart fields', async () => {
+    const form = new FormData();
+    form.append('file', new Blob([JPEG]));
+    form.append('moveId', move.id);
+    form.append('id', id);
+
+    expect((await driver.sendRequest('POST', '/files', form)).json()).toEqual({ id });
+  });
+
   test('answers 404 between the arrival of a record and that of its file', async () => {
     await driver.applyItems([buildReportItem({ moveId: move.id, photoIds: [id] })]);
     expect((await downloadFile(dispatcher)).statusCode).toBe(404);

@@ -12,6 +12,7 @@ import { scanPayloadSchema } from '../model/scan';
 import { serviceRecordPayloadSchema } from '../model/serviceRecord';
 import { signaturePayloadSchema } from '../model/signature';
 import { stopEventPayloadSchema } from '../model/stopEvent';
+import { normalizeMoveUpdate } from './normalizeMoveUpdate';
 import { RejectionError } from './rejection';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
@@ -101,7 +102,7 @@ export function formatIssues(issues: z.core.$ZodIssue[]): string {
 
 /** @throws {RejectionError} `invalid_payload`, with a message that names the fields. */
 export function parseOutboxItem(input: unknown): OutboxItem {
-  const result = outboxItemSchema.safeParse(input);
+  const result = outboxItemSchema.safeParse(normalizeMoveUpdate(input));
   if (!result.success)
     throw new RejectionError('invalid_payload', formatIssues(result.error.issues));
 
