@@ -61,6 +61,8 @@ export const exceptionResolutionSchema = recordKeySchema.extend({
 
 export const exceptionSchema = reportedExceptionSchema.extend({
   ...authorshipSchema.shape,
+  /** When the exception reached the server, by the server's clock. */
+  receivedAt: timestampSchema,
   status: z.enum(['open', 'resolved']),
   resolutionNote: textSchema.nullable(),
 });

@@ -40,6 +40,9 @@ export const expensePayloadSchema = submittedExpenseSchema
 export const expenseReviewSchema = recordKeySchema.extend({
   status: z.enum(['approved', 'rejected']),
   rejectionReason: defaultToNull(textSchema),
+  /** `amountMinor` and `currency` are what the dispatcher saw. The driver may have edited them since. */
+  amountMinor: z.int().optional(),
+  currency: currencySchema.optional(),
 });
 export type ExpenseReview = z.infer<typeof expenseReviewSchema>;
 

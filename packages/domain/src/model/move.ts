@@ -10,9 +10,9 @@ import { moveRouteSchema } from './route';
 import { scanSchema } from './scan';
 import { serviceRecordSchema } from './serviceRecord';
 import { signatureSchema } from './signature';
-import { stopSchema } from './stop';
+import { replacedStopSchema, stopSchema } from './stop';
 import { stopEventSchema } from './stopEvent';
-import { vehicleSchema } from './vehicle';
+import { replacedVehicleSchema, vehicleSchema } from './vehicle';
 
 export const MOVE_STATUSES = [
   'draft',
@@ -50,6 +50,9 @@ export const moveSchema = moveDetailsSchema.extend({
   stops: z.array(stopSchema),
   /** Includes removed vehicles: see `listActiveVehicles`. */
   vehicles: z.array(vehicleSchema),
+  /** What edits overwrote with another site or identifier, oldest first. */
+  replacedStops: z.array(replacedStopSchema),
+  replacedVehicles: z.array(replacedVehicleSchema),
   stopEvents: z.array(stopEventSchema),
   scans: z.array(scanSchema),
   conditionReports: z.array(conditionReportSchema),

@@ -71,3 +71,9 @@ export const stopSchema = stopPlanSchema.extend({
   removedAt: timestampSchema.nullable(),
 });
 export type Stop = z.infer<typeof stopSchema>;
+
+/** A stop as it was up to the move's revision `lastRevision`. */
+export const replacedStopSchema = stopPlanSchema.extend({
+  timeZone: stopSchema.shape.timeZone,
+  lastRevision: z.int(),
+});

@@ -11,12 +11,18 @@ export const stopEventPayloadSchema = recordKeySchema.extend({
   type: z.enum(STOP_EVENT_TYPES),
   ...optionalPositionFields,
   at: timestampSchema,
-  /** The move's `revision` on the driver's phone, which shows whether they had seen an edit. */
-  moveRevision: z.int32().min(1).default(1),
+  /**
+   * The move's `revision` on the driver's phone, which shows whether they had seen an edit.
+   * Defaults to the current revision.
+   */
+  moveRevision: z.int32().min(1).optional(),
 });
 
 export const stopEventSchema = stopEventPayloadSchema.extend({
   ...authorshipSchema.shape,
+  moveRevision: z.int(),
+  /** When the event reached the server, by the server's clock. */
+  receivedAt: timestampSchema,
   isOffSite: z.boolean(),
   /** The distance from the stop's coordinates. Null without a GPS fix. */
   distanceM: z.int().nullable(),

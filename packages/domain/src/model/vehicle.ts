@@ -52,3 +52,5 @@ export const vehicleSchema = z.object({
   removalReason: z.enum(REMOVAL_REASONS).nullable(),
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
+
+export const replacedVehicleSchema = z.object(vehiclePlanFields);

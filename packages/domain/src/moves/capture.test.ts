@@ -25,12 +25,12 @@ test('offers no vehicle reason before the check-in', () => {
   expect(findVehicleReason(twoCarMove, PICKUP_STOP_ID)).toBeUndefined();
 });
 
-test('offers only unscanned vehicles as unavailable at a pick-up', () => {
+test('offers scanned and unscanned vehicles as unavailable at a pick-up', () => {
   const move = applyItems(twoCarMove, [buildCheckInItem(), buildScanItem()]);
 
   expect(findVehicleReason(move, PICKUP_STOP_ID)).toMatchObject({
     reasonCode: 'vehicle_unavailable',
-    vehicles: [{ id: ODYSSEY.id }],
+    vehicles: [{ id: ACCORD.id }, { id: ODYSSEY.id }],
   });
 });
 

@@ -19,9 +19,7 @@ export function findVehicleReason(move: Move, stopId: string | null): VehicleRea
   if (stop?.status !== 'arrived') return undefined;
 
   const isPickup = stop.kind === 'pickup';
-  const vehicles = listDueVehicles(move, stop.id).filter(
-    (vehicle) => !isPickup || vehicle.pickedUpAt === null,
-  );
+  const vehicles = listDueVehicles(move, stop.id);
   if (vehicles.length === 0) return undefined;
 
   return { reasonCode: isPickup ? 'vehicle_unavailable' : 'delivery_refused', vehicles };

@@ -13,10 +13,20 @@ export type DepartureBlocker =
   | { type: 'check_in_missing' | 'signature_missing' }
   | { type: 'scan_missing' | 'condition_report_missing'; vehicleId: string };
 
+/**
+ * A customer signs for the inspected vehicles, which locks the stop's reports. A vehicle without one
+ * was added by an edit that the offline driver had not seen.
+ */
+export function isAddedAfterSignature(move: Move, vehicleId: string, stopId: string): boolean {
+  const isSigned = findSignature(move, stopId, 'customer') !== undefined;
+
+  return isSigned && !findConditionReport(move, vehicleId, stopId);
+}
+
 /** Lists the vehicles that the driver has to scan and inspect at the stop. */
 export function listDueVehicles(move: Move, stopId: string): Vehicle[] {
   return listStopVehicles(move, stopId).filter(
-    (vehicle) => !findDeliveryRefusal(move, vehicle.id, stopId),
+    ({ id }) => !findDeliveryRefusal(move, id, stopId) && !isAddedAfterSignature(move, id, stopId),
   );
 }
 
@@ -30,9 +40,11 @@ export function listVehiclesNeedingDropoff(move: Move): Vehicle[] {
   });
 }
 
+/** A drop-off whose vehicles were all redirected has nothing to sign for. */
 function isSignatureMissing(move: Move, stopId: string): boolean {
   return (
     findStop(move, stopId)?.kind === 'dropoff' &&
+    listStopVehicles(move, stopId).length > 0 &&
     !findSignature(move, stopId, 'customer') &&
     !findCustomerUnavailableException(move, stopId)
   );

@@ -6,10 +6,10 @@ import type { Stop } from '../model/stop';
 import type { Vehicle, VehiclePlan } from '../model/vehicle';
 import type { Rejection } from '../sync/rejection';
 import { findVehicle, isStopOfVehicle, listActiveVehicles } from './itinerary';
-import { areConditionReportsLocked } from './records';
+import { areConditionReportsLocked, findFirstScan } from './records';
 import { toStopPlan, toVehiclePlan } from './toMoveEdit';
 
-function listStopViolations(stop: Stop, plan: MovePlan): Rejection[] {
+function listStopViolations(move: Move, stop: Stop, plan: MovePlan): Rejection[] {
   const planned = plan.stops.find(({ id }) => id === stop.id);
 
   // An offline driver may have captured records whose meaning depends on the stop's kind.
@@ -21,8 +21,13 @@ function listStopViolations(stop: Stop, plan: MovePlan): Rejection[] {
   const isChangedAfterDeparture =
     stop.status === 'departed' && !isEqual(toStopPlan(stop), { ...planned, seq: stop.seq });
 
-  return isRemovedAfterCheckIn || isChangedAfterDeparture
-    ? [{ code: 'stop_locked', message: `stop ${stop.id} is ${stop.status}` }]
+  if (isRemovedAfterCheckIn || isChangedAfterDeparture) {
+    return [{ code: 'stop_locked', message: `stop ${stop.id} is ${stop.status}` }];
+  }
+
+  // The address says where the scanned vehicles changed hands.
+  return planned && planned.address !== stop.address && findFirstScan(move, stop.id)
+    ? [{ code: 'stop_locked', message: `address of stop ${stop.id} cannot change after a scan` }]
     : [];
 }
 
@@ -53,7 +58,7 @@ function listAdditionViolations(planned: VehiclePlan, move: Move): Rejection[] {
 /** Lists the ways in which `plan` would change work that the driver has already done. */
 export function listEditViolations(move: Move, plan: MovePlan): Rejection[] {
   const violations = [
-    ...move.stops.flatMap((stop) => listStopViolations(stop, plan)),
+    ...move.stops.flatMap((stop) => listStopViolations(move, stop, plan)),
     ...listActiveVehicles(move).flatMap((vehicle) => listVehicleViolations(vehicle, plan)),
     ...plan.vehicles.flatMap((planned) => listAdditionViolations(planned, move)),
   ];

@@ -16,6 +16,12 @@ function deriveStopProgress(move: Move, stop: Stop): Stop {
   return isUnchanged ? stop : { ...stop, status, arrivedAt, departedAt };
 }
 
+function derivePickedUpAt(move: Move, vehicle: Vehicle): string | null {
+  const scan = findScan(move, vehicle.id, vehicle.pickupStopId);
+
+  return scan && vehicle.removedAt === null ? scan.scannedAt : null;
+}
+
 function deriveDeliveredAt(move: Move, vehicle: Vehicle): string | null {
   const scan = findScan(move, vehicle.id, vehicle.dropoffStopId);
   const report = findConditionReport(move, vehicle.id, vehicle.dropoffStopId);
@@ -25,7 +31,7 @@ function deriveDeliveredAt(move: Move, vehicle: Vehicle): string | null {
 }
 
 function deriveVehicleProgress(move: Move, vehicle: Vehicle): Vehicle {
-  const pickedUpAt = findScan(move, vehicle.id, vehicle.pickupStopId)?.scannedAt ?? null;
+  const pickedUpAt = derivePickedUpAt(move, vehicle);
   const deliveredAt = deriveDeliveredAt(move, vehicle);
 
   const isUnchanged = pickedUpAt === vehicle.pickedUpAt && deliveredAt === vehicle.deliveredAt;

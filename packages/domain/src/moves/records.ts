@@ -6,6 +6,7 @@ import type { Photo } from '../model/photo';
 import type { Scan } from '../model/scan';
 import type { Signature, SignerRole } from '../model/signature';
 import type { StopEvent, StopEventType } from '../model/stopEvent';
+import type { Vehicle } from '../model/vehicle';
 
 /** A conflicting record counts for nothing until a dispatcher accepts it. */
 function isAcceptedAtStop(record: Authorship & { stopId: string | null }, stopId: string): boolean {
@@ -26,6 +27,10 @@ export function findScan(move: Move, vehicleId: string, stopId: string): Scan | 
   return move.scans.find((scan) => scan.vehicleId === vehicleId && isAcceptedAtStop(scan, stopId));
 }
 
+export function findFirstScan(move: Move, stopId: string): Scan | undefined {
+  return move.scans.find((scan) => isAcceptedAtStop(scan, stopId));
+}
+
 /** Returns the latest report of the vehicle at the stop. */
 export function findConditionReport(
   move: Move,
@@ -34,6 +39,18 @@ export function findConditionReport(
 ): ConditionReport | undefined {
   return move.conditionReports.findLast(
     (report) => report.vehicleId === vehicleId && isAcceptedAtStop(report, stopId),
+  );
+}
+
+/** Lists the vehicle's superseded reports, and those from a stop that is no longer its own. */
+export function listOtherReports(move: Move, vehicle: Vehicle): ConditionReport[] {
+  const currentReports = [vehicle.pickupStopId, vehicle.dropoffStopId].map((stopId) =>
+    findConditionReport(move, vehicle.id, stopId),
+  );
+
+  return move.conditionReports.filter(
+    (report) =>
+      report.vehicleId === vehicle.id && !report.isConflict && !currentReports.includes(report),
   );
 }
 

@@ -36,7 +36,15 @@ export function matchScan(move: Move, stopId: string, barcodePayload: string): S
     return { status: 'wrong_stop', vehicle, expectedStopId };
   }
 
-  return { status: findScan(move, vehicle.id, stopId) ? 'already_scanned' : 'matched', vehicle };
+  const isScanned = vehicle.removedAt === null && findScan(move, vehicle.id, stopId) !== undefined;
+  return { status: isScanned ? 'already_scanned' : 'matched', vehicle };
+}
+
+/** `rawValue` is a barcode's payload, or the last characters that the driver typed. */
+export function isReadingOf(identifier: string, rawValue: string): boolean {
+  return (
+    identifier === stripScannerFraming(rawValue) || identifier.endsWith(extractIdentifier(rawValue))
+  );
 }
 
 /** Lists the vehicles whose identifier ends with `typedText`, given six or more characters. */

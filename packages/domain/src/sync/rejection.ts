@@ -16,6 +16,7 @@ export const REJECTION_CODES = [
   'vehicle_locked',
   'report_locked',
   'expense_reviewed',
+  'expense_changed',
 ] as const;
 export type RejectionCode = (typeof REJECTION_CODES)[number];
 

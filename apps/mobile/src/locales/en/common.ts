@@ -189,6 +189,7 @@ export const common = {
     vehicle_locked: 'This vehicle is already scanned, so it can’t change.',
     report_locked:
       'The report was locked by a signature or departure. Report an exception instead.',
+    expense_changed: 'The driver changed the amount before this arrived. Review the expense again.',
     expense_reviewed: 'This expense is already reviewed, so it can’t change.',
   },
 };

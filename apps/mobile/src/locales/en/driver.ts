@@ -67,6 +67,7 @@ export const driver = {
     awaitingPickup: 'Pick up in {{town}}',
     onTruck: 'On the truck to {{town}}',
     delivered: 'Delivered',
+    addedAfterSignature: 'Added after the signature',
     needsDropoff: 'Needs a new drop-off',
     options: 'Options for {{title}}, ending {{suffix}}',
     scan: 'Scan',
@@ -75,7 +76,7 @@ export const driver = {
     conditionAt: { pickup: 'Condition at pick-up', dropoff: 'Condition at drop-off' },
     addServiceRecord: 'Add service record',
     reportDamage: 'Report damage',
-    unavailableHint: 'Takes it off this move and tells dispatch',
+    unavailableHint: 'Missing or can’t be loaded. Takes it off this move',
     refusedHint: 'It stays on the truck for a new drop-off',
   },
   stop: {

@@ -204,6 +204,8 @@ export const common: typeof english = {
     stop_locked: 'El conductor ya atendió esta parada y no se puede cambiar.',
     vehicle_locked: 'Este vehículo ya se escaneó y no se puede cambiar.',
     report_locked: 'El informe se cerró con una firma o la salida. Reporta una incidencia.',
+    expense_changed:
+      'El conductor cambió el importe antes de que llegara. Revisa el gasto de nuevo.',
     expense_reviewed: 'Este gasto ya se revisó y no se puede cambiar.',
   },
 };

@@ -70,6 +70,7 @@ export const driver: typeof english = {
     awaitingPickup: 'Recoger en {{town}}',
     onTruck: 'En el camión a {{town}}',
     delivered: 'Entregado',
+    addedAfterSignature: 'Agregado tras la firma',
     needsDropoff: 'Necesita otra entrega',
     options: 'Opciones de {{title}}, terminado en {{suffix}}',
     scan: 'Escanear',
@@ -78,7 +79,7 @@ export const driver: typeof english = {
     conditionAt: { pickup: 'Estado en la recogida', dropoff: 'Estado en la entrega' },
     addServiceRecord: 'Agregar registro de servicio',
     reportDamage: 'Reportar daño',
-    unavailableHint: 'Lo quita de este traslado y avisa a despacho',
+    unavailableHint: 'No está o no se puede cargar. Lo quita del traslado',
     refusedHint: 'Sigue en el camión para otra entrega',
   },
   stop: {

@@ -32,7 +32,7 @@ function isAheadOfLostEdit({ moves }: Replica, entry: OutboxEntry, now: Date): b
 
   return (
     'moveRevision' in item.payload &&
-    item.payload.moveRevision > snapshot.move.revision &&
+    (item.payload.moveRevision ?? 1) > snapshot.move.revision &&
     now.getTime() - Date.parse(resendStartedAt) < LOST_EDIT_TIMEOUT_MS
   );
 }

@@ -6,6 +6,7 @@ import { RejectionError } from '../rejection';
 import { assertAuthor, authorizeCapture } from './authorship';
 import { findById, upsertById } from './collections';
 import type { ReducerContext } from './context';
+import { applyReportEffect } from './itineraryEffects';
 import { replaceOwnerPhotos } from './photos';
 
 /**
@@ -56,9 +57,11 @@ export function saveConditionReport(
   }
   assertUnlocked(move, report, existing);
 
-  return {
+  const updatedMove = {
     ...move,
     conditionReports: upsertById(move.conditionReports, report),
     photos: replaceOwnerPhotos(move, 'condition_report', payload, context),
   };
+
+  return isConflict ? updatedMove : applyReportEffect(updatedMove, report);
 }

@@ -3,19 +3,29 @@ import {
   applyItems,
   applyVisit,
   buildCancelItem,
+  buildCheckInItem,
+  buildDepartureItem,
   buildItem,
   buildMove,
+  buildReportItem,
   buildScanItem,
+  buildSignatureItem,
   DISPATCHER,
   DRIVER,
   MOVE_ID,
   NOW,
   OTHER_DRIVER,
   PICKUP_STOP_ID,
+  VEHICLE_ID,
 } from '@tiedown/dev/builders';
 import { describe, expect, test } from 'vitest';
 
-import { listConflictAuthorIds } from '../../moves/records';
+import {
+  findConditionReport,
+  findSignature,
+  listConflictAuthorIds,
+  listOtherReports,
+} from '../../moves/records';
 
 function acceptRecords(move, { returnToAuthor }) {
   const item = buildItem('conflict', 'update', {
@@ -68,4 +78,64 @@ describe('records that arrive after a cancellation', () => {
       closedAt: null,
     });
   });
+});
+
+describe('records accepted at a stop that the new driver has also worked', () => {
+  const stopId = PICKUP_STOP_ID;
+
+  function acceptLateItems(newDriverItems, lateItems) {
+    const reassignedMove = applyEdit(buildMove(), { driverId: OTHER_DRIVER.id });
+    const workedMove = applyItems(reassignedMove, newDriverItems, OTHER_DRIVER);
+
+    return acceptRecords(applyItems(workedMove, lateItems), { returnToAuthor: false });
+  }
+
+  const buildSignedItems = () => [buildReportItem(), buildSignatureItem({ stopId })];
+
+  test.each([
+    ['signed for', buildSignedItems()],
+    ['departed', [buildReportItem(), buildDepartureItem()]],
+  ])('do not replace the report of a stop that is %s', (_state, newDriverItems) => {
+    const move = acceptLateItems(newDriverItems, [buildReportItem()]);
+
+    expect(findConditionReport(move, VEHICLE_ID, stopId).authorId).toBe(OTHER_DRIVER.id);
+  });
+
+  test('stay visible beside the report that counts', () => {
+    const move = acceptLateItems(buildSignedItems(), [buildReportItem()]);
+
+    expect(listOtherReports(move, move.vehicles[0])).toMatchObject([{ authorId: DRIVER.id }]);
+  });
+
+  test("do not replace the customer's signature", () => {
+    const move = acceptLateItems(buildSignedItems(), buildSignedItems());
+
+    expect(findSignature(move, stopId, 'customer').authorId).toBe(OTHER_DRIVER.id);
+  });
+
+  test('replace an unsigned report with the one that the customer signed', () => {
+    const move = acceptLateItems([buildReportItem(), buildDepartureItem()], buildSignedItems());
+
+    expect(findConditionReport(move, VEHICLE_ID, stopId).authorId).toBe(DRIVER.id);
+  });
+
+  test('replace an unsigned report that arrived after the signed one', () => {
+    const reassignedMove = applyEdit(buildMove(), { driverId: OTHER_DRIVER.id });
+    const conflictMove = applyItems(reassignedMove, buildSignedItems());
+    const workedMove = applyItems(conflictMove, [buildReportItem()], OTHER_DRIVER);
+
+    const move = acceptRecords(workedMove, { returnToAuthor: false });
+
+    expect(findConditionReport(move, VEHICLE_ID, stopId).authorId).toBe(DRIVER.id);
+  });
+});
+
+test('a departure is no dry run while the scan of its driver waits as a conflict', () => {
+  const reassignedMove = applyEdit(buildMove(), { driverId: OTHER_DRIVER.id });
+  const conflictMove = applyItems(reassignedMove, [buildCheckInItem(), buildScanItem()]);
+  const returnedMove = applyEdit(conflictMove, { driverId: DRIVER.id });
+
+  const move = applyItems(returnedMove, [buildDepartureItem({ moveRevision: 1 })]);
+
+  expect(move.status).toBe('in_progress');
 });

@@ -16,7 +16,13 @@ export function addException(
   const authorship = authorizeCapture(move, payload, context);
   if (findById(move.exceptions, payload.id)) return move;
 
-  const exception: Exception = { ...fields, ...authorship, status: 'open', resolutionNote: null };
+  const exception: Exception = {
+    ...fields,
+    ...authorship,
+    receivedAt: context.now,
+    status: 'open',
+    resolutionNote: null,
+  };
   const updatedMove = {
     ...move,
     exceptions: [...move.exceptions, exception],

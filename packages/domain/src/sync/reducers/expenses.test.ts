@@ -42,3 +42,13 @@ test('a driver cannot edit a reviewed expense', () => {
 
   expect(() => applyItems(reviewedMove, [editItem])).toThrow('is rejected');
 });
+
+test('an approval is refused if the driver has changed the amount that the dispatcher saw', () => {
+  const approvalItem = buildItem('expense', 'update', {
+    ...expenseItem.payload,
+    status: 'approved',
+  });
+  const editedMove = applyItems(move, [editItem]);
+
+  expect(() => applyItems(editedMove, [approvalItem], DISPATCHER)).toThrow('amountMinor 4500');
+});

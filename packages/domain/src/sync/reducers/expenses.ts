@@ -56,14 +56,27 @@ export function deleteExpense(
   };
 }
 
+function assertAmountSeen({ id, amountMinor, currency }: Expense, review: ExpenseReview): void {
+  const isSeen =
+    (review.amountMinor ?? amountMinor) === amountMinor &&
+    (review.currency ?? currency) === currency;
+
+  if (!isSeen) {
+    throw new RejectionError(
+      'expense_changed',
+      `expense ${id} now has amountMinor ${amountMinor} and currency ${currency}`,
+    );
+  }
+}
+
 export function reviewExpense(move: Move, review: ExpenseReview, context: ReducerContext): Move {
   assertDispatcher(context, 'review an expense');
-  const { id } = requireById(move.expenses, review.id, 'id');
+  assertAmountSeen(requireById(move.expenses, review.id, 'id'), review);
 
   const rejectionReason = review.status === 'rejected' ? review.rejectionReason : null;
 
   return {
     ...move,
-    expenses: patchById(move.expenses, id, { status: review.status, rejectionReason }),
+    expenses: patchById(move.expenses, review.id, { status: review.status, rejectionReason }),
   };
 }

@@ -6,12 +6,15 @@ import {
   ATLANTA_DROPOFF,
   buildCheckInItem,
   buildDepartureItem,
+  buildEditItem,
   buildExceptionItem,
   buildMove,
   buildReportItem,
   buildScanItem,
+  buildSignatureItem,
   buildVisitItems,
   DALLAS_PICKUP,
+  DISPATCHER,
   DROPOFF_STOP_ID,
   NOW,
   ODYSSEY,
@@ -21,20 +24,31 @@ import {
 } from '@tiedown/dev/builders';
 import { describe, expect, test } from 'vitest';
 
-import { listDueVehicles, listVehiclesNeedingDropoff } from '../../moves/departure';
-import { isDryRun, listActiveStops, listFollowUpVehicles } from '../../moves/itinerary';
+import {
+  listDepartureBlockers,
+  listDueVehicles,
+  listVehiclesNeedingDropoff,
+} from '../../moves/departure';
+import {
+  isDryRun,
+  listActiveStops,
+  listActiveVehicles,
+  listFollowUpVehicles,
+} from '../../moves/itinerary';
+import { matchScan } from '../../moves/scanMatching';
 
 const REDIRECTED_ACCORD = { ...ACCORD, dropoffStopId: TAMPA_DROPOFF.id };
 
+function buildUnavailableItem() {
+  return buildExceptionItem({
+    reasonCode: 'vehicle_unavailable',
+    vehicleId: VEHICLE_ID,
+    stopId: PICKUP_STOP_ID,
+  });
+}
+
 describe('a vehicle that is not at the pick-up', () => {
-  const move = applyItems(buildMove(), [
-    buildCheckInItem(),
-    buildExceptionItem({
-      reasonCode: 'vehicle_unavailable',
-      vehicleId: VEHICLE_ID,
-      stopId: PICKUP_STOP_ID,
-    }),
-  ]);
+  const move = applyItems(buildMove(), [buildCheckInItem(), buildUnavailableItem()]);
 
   test('is no longer due', () => {
     expect(listDueVehicles(move, PICKUP_STOP_ID)).toEqual([]);
@@ -54,6 +68,52 @@ describe('a vehicle that is not at the pick-up', () => {
 
   test('returns with its drop-off if it is found and scanned', () => {
     expect(listActiveStops(applyItems(move, [buildScanItem()]))).toHaveLength(2);
+  });
+
+  test('stays off the move after an edit that was made before the report arrived', () => {
+    const editItem = buildEditItem(buildMove(), { notes: 'Call ahead' });
+
+    expect(listActiveVehicles(applyItems(move, [editItem], DISPATCHER))).toEqual([]);
+  });
+
+  test('stays on the move if dispatch has given it another pick-up', () => {
+    const otherLot = { ...DALLAS_PICKUP, id: TAMPA_DROPOFF.id, seq: 0 };
+    const editedMove = applyEdit(buildMove(), {
+      stops: [otherLot, DALLAS_PICKUP, ATLANTA_DROPOFF],
+      vehicles: [{ ...ACCORD, pickupStopId: otherLot.id }],
+    });
+
+    const reportedMove = applyItems(editedMove, [buildCheckInItem(), buildUnavailableItem()]);
+
+    expect(listDueVehicles(reportedMove, otherLot.id)).toHaveLength(1);
+  });
+});
+
+describe('a scanned vehicle that cannot be loaded', () => {
+  const move = applyItems(buildMove(), [
+    buildCheckInItem(),
+    buildScanItem(),
+    buildUnavailableItem(),
+  ]);
+
+  test('is left behind, and not picked up', () => {
+    expect(listFollowUpVehicles(move)).toMatchObject([{ id: VEHICLE_ID, pickedUpAt: null }]);
+  });
+
+  test('can be scanned again', () => {
+    expect(matchScan(move, PICKUP_STOP_ID, ACCORD.identifier).status).toBe('matched');
+  });
+
+  test('stays loaded through an edit once it is scanned again', () => {
+    const editedMove = applyEdit(applyItems(move, [buildScanItem()]), { notes: 'Call ahead' });
+
+    expect(listActiveVehicles(editedMove)).toMatchObject([{ pickedUpAt: NOW }]);
+  });
+
+  test('stays on the move if it is reported after the departure', () => {
+    const loadedMove = applyVisit(buildMove(), PICKUP_STOP_ID);
+
+    expect(listActiveVehicles(applyItems(loadedMove, [buildUnavailableItem()]))).toHaveLength(1);
   });
 });
 
@@ -135,4 +195,66 @@ describe('an edit that the offline driver had not seen', () => {
       vehicles: [{ dropoffStopId: DROPOFF_STOP_ID }],
     });
   });
+});
+
+describe('a redirect between the scan and the report at a drop-off', () => {
+  const stopId = DROPOFF_STOP_ID;
+  const scannedMove = applyItems(applyVisit(buildMove(), PICKUP_STOP_ID), [
+    buildCheckInItem({ stopId }),
+    buildScanItem({ stopId }),
+  ]);
+  const redirectedMove = applyEdit(scannedMove, {
+    stops: [DALLAS_PICKUP, ATLANTA_DROPOFF, TAMPA_DROPOFF],
+    vehicles: [REDIRECTED_ACCORD],
+  });
+
+  test('yields to the delivery that the driver completed', () => {
+    const items = [
+      buildReportItem({ stopId }),
+      buildSignatureItem(),
+      buildDepartureItem({ stopId }),
+    ];
+
+    expect(applyItems(redirectedMove, items).status).toBe('completed');
+  });
+
+  test('stands if the customer refused the vehicle', () => {
+    const move = applyItems(redirectedMove, [
+      buildExceptionItem({ reasonCode: 'delivery_refused', vehicleId: VEHICLE_ID, stopId }),
+      buildReportItem({ stopId }),
+    ]);
+
+    expect(move.vehicles).toMatchObject([{ dropoffStopId: TAMPA_DROPOFF.id }]);
+  });
+
+  test('lets the driver leave the emptied drop-off without a signature', () => {
+    expect(listDepartureBlockers(redirectedMove, stopId)).toEqual([]);
+  });
+});
+
+describe('a vehicle added to a stop that was signed for offline', () => {
+  const move = applyItems(applyEdit(buildMove(), { vehicles: [ACCORD, ODYSSEY] }), [
+    buildCheckInItem({ moveRevision: 1 }),
+    buildScanItem(),
+    buildReportItem(),
+    buildSignatureItem({ stopId: PICKUP_STOP_ID }),
+  ]);
+
+  test('does not block the departure, because it can no longer be inspected', () => {
+    expect(listDepartureBlockers(move, PICKUP_STOP_ID)).toEqual([]);
+  });
+
+  test('needs a follow-up move after the departure', () => {
+    const departedMove = applyItems(move, [buildDepartureItem({ moveRevision: 2 })]);
+
+    expect(listFollowUpVehicles(departedMove)).toMatchObject([{ id: ODYSSEY.id }]);
+  });
+});
+
+test('a departure without moveRevision or scans does not make an edited move a dry run', () => {
+  const editedMove = applyEdit(buildMove(), { notes: 'Call ahead' });
+
+  const move = applyItems(editedMove, [buildCheckInItem(), buildDepartureItem()]);
+
+  expect(move.status).toBe('in_progress');
 });

@@ -1,13 +1,21 @@
 // What a driver captured overrides edits that they had not seen. These functions change the
 // move's stops and vehicles to agree with an accepted record.
+import type { ConditionReport } from '../../model/conditionReport';
 import type { Exception } from '../../model/exception';
 import type { Move } from '../../model/move';
 import type { Scan } from '../../model/scan';
 import type { StopEvent } from '../../model/stopEvent';
 import type { RemovalReason, Vehicle } from '../../model/vehicle';
-import { findVehicle, listStopVehicles } from '../../moves/itinerary';
-import { findScan, findStopEvent } from '../../moves/records';
+import {
+  findStop,
+  findVehicle,
+  isStopOfVehicle,
+  listActiveVehicles,
+  listStopVehicles,
+} from '../../moves/itinerary';
+import { findDeliveryRefusal, findFirstScan, findScan, findStopEvent } from '../../moves/records';
 import { patchById, requireById } from './collections';
+import { restoreScannedVehicle, restoreVisitedStop } from './replacements';
 
 /** Replaces a vehicle, restores the stops that it needs and removes unvisited stops it left empty. */
 function replaceVehicle(move: Move, vehicle: Vehicle, at: string): Move {
@@ -29,49 +37,98 @@ function replaceVehicle(move: Move, vehicle: Vehicle, at: string): Move {
   return { ...move, stops, vehicles };
 }
 
-function removeUnscannedVehicle(
+function removeVehicles(
   move: Move,
-  vehicle: Vehicle,
+  vehicles: Vehicle[],
   removalReason: RemovalReason,
   at: string,
 ): Move {
-  if (vehicle.removedAt !== null || findScan(move, vehicle.id, vehicle.pickupStopId)) return move;
-
-  return replaceVehicle(move, { ...vehicle, removedAt: at, removalReason }, at);
+  return vehicles.reduce(
+    (current, vehicle) => replaceVehicle(current, { ...vehicle, removedAt: at, removalReason }, at),
+    move,
+  );
 }
 
-/** A scanned vehicle is on the move, and its first scan of each kind fixes the stop. */
-export function applyScanEffect(move: Move, scan: Scan): Move {
+/** Lists the unscanned rows under which a dispatcher has entered `vehicle` again. */
+function listDuplicates(move: Move, vehicle: Vehicle): Vehicle[] {
+  return listActiveVehicles(move).filter(
+    ({ id, identifier, pickupStopId }) =>
+      identifier === vehicle.identifier && id !== vehicle.id && !findScan(move, id, pickupStopId),
+  );
+}
+
+/** A scanned vehicle is on the move once, and its first scan of each kind fixes the stop. */
+function confirmVehicle(move: Move, scan: Scan): Move {
   const vehicle = requireById(move.vehicles, scan.vehicleId, 'vehicleId');
   const { kind } = requireById(move.stops, scan.stopId, 'stopId');
+  const duplicates = listDuplicates(move, vehicle);
 
   const stopField = kind === 'pickup' ? 'pickupStopId' : 'dropoffStopId';
   const isScannedAtPlannedStop = findScan(move, vehicle.id, vehicle[stopField]) !== undefined;
-  const stopId = isScannedAtPlannedStop ? vehicle[stopField] : scan.stopId;
 
-  const scannedVehicle = { ...vehicle, [stopField]: stopId, removedAt: null, removalReason: null };
-  return replaceVehicle(move, scannedVehicle, scan.scannedAt);
+  const scannedVehicle = {
+    ...vehicle,
+    dropoffStopId: (duplicates[0] ?? vehicle).dropoffStopId,
+    [stopField]: isScannedAtPlannedStop ? vehicle[stopField] : scan.stopId,
+    removedAt: null,
+    removalReason: null,
+  };
+  const scannedMove = replaceVehicle(move, scannedVehicle, scan.scannedAt);
+
+  return removeVehicles(scannedMove, duplicates, 'edited', scan.scannedAt);
 }
 
-/** A visited stop is on the move, and a departure leaves behind the vehicles of an unseen edit. */
+/** The scan of a refused vehicle has no effect, so that it does not undo the redirect. */
+export function applyScanEffect(move: Move, scan: Scan): Move {
+  if (findDeliveryRefusal(move, scan.vehicleId, scan.stopId)) return move;
+
+  return confirmVehicle(restoreVisitedStop(restoreScannedVehicle(move, scan), scan), scan);
+}
+
+/** A report completes a delivery, so it also overrides a redirect that followed the scan. */
+export function applyReportEffect(move: Move, { vehicleId, stopId }: ConditionReport): Move {
+  const scan = findScan(move, vehicleId, stopId);
+  const isRedirected = !isStopOfVehicle(requireById(move.vehicles, vehicleId, 'vehicleId'), stopId);
+
+  return scan && isRedirected ? applyScanEffect(move, scan) : move;
+}
+
+/**
+ * Depart waits for every vehicle that is due. So an unscanned one came with an edit that the
+ * driver had not seen, or that reached them after the load was signed for.
+ */
+function canHaveLateAddition(move: Move, departure: StopEvent): boolean {
+  const isLoaded = findFirstScan(move, departure.stopId) !== undefined;
+
+  return departure.moveRevision !== move.revision || (isLoaded && move.revision > 1);
+}
+
+/** A visited stop is on the move, and a departure leaves behind the vehicles added too late. */
 export function applyStopEventEffect(move: Move, event: StopEvent): Move {
   const visitedMove = { ...move, stops: patchById(move.stops, event.stopId, { removedAt: null }) };
+  if (event.type !== 'departure' || !canHaveLateAddition(move, event)) return visitedMove;
 
-  const hasUnseenEdit = event.moveRevision !== move.revision;
-  if (event.type !== 'departure' || !hasUnseenEdit) return visitedMove;
+  // The driver loaded what they scanned, even if the scan still waits as a conflict.
+  const scans = move.scans.filter((scan) => !scan.isConflict || scan.authorId === event.authorId);
+  const unscannedVehicles = listActiveVehicles(move).filter(
+    ({ id, pickupStopId }) =>
+      pickupStopId === event.stopId && !scans.some((scan) => scan.vehicleId === id),
+  );
 
-  return listStopVehicles(move, event.stopId)
-    .filter((vehicle) => vehicle.pickupStopId === event.stopId)
-    .reduce(
-      (current, vehicle) =>
-        removeUnscannedVehicle(current, vehicle, 'added_after_departure', event.at),
-      visitedMove,
-    );
+  return removeVehicles(visitedMove, unscannedVehicles, 'added_after_departure', event.at);
 }
 
+/** A scanned vehicle can still prove impossible to load, until the driver departs with it. */
 export function applyExceptionEffect(move: Move, exception: Exception): Move {
   const vehicle = findVehicle(move, exception.vehicleId);
   if (!vehicle || exception.reasonCode !== 'vehicle_unavailable') return move;
 
-  return removeUnscannedVehicle(move, vehicle, 'unavailable', exception.createdAt);
+  const { id, pickupStopId, removedAt } = vehicle;
+  const isDue = removedAt === null && pickupStopId === exception.stopId;
+  const isLoaded =
+    findScan(move, id, pickupStopId) && findStop(move, pickupStopId)?.status === 'departed';
+
+  return isDue && !isLoaded
+    ? removeVehicles(move, [vehicle], 'unavailable', exception.createdAt)
+    : move;
 }

@@ -5,13 +5,14 @@ import type { MoveEdit, MovePlan } from '../../model/movePlan';
 import type { Stop } from '../../model/stop';
 import type { Vehicle } from '../../model/vehicle';
 import { listEditViolations } from '../../moves/editLocks';
-import { canCancelMove, isMoveOpen } from '../../moves/itinerary';
+import { canCancelMove, findVehicle, isMoveOpen } from '../../moves/itinerary';
 import { buildStraightRoute } from '../../routes/straightRoute';
 import { RejectionError } from '../rejection';
 import { assignDriver } from './assignment';
 import { findById } from './collections';
 import { assertDispatcher, type ReducerContext } from './context';
 import { applyExceptionEffect } from './itineraryEffects';
+import { collectReplacements } from './replacements';
 
 // deriveProgress overwrites these from the move's records.
 const STOP_DEFAULTS = { status: 'pending', arrivedAt: null, departedAt: null } as const;
@@ -85,6 +86,8 @@ export function createMove(
     assigneeIds: [],
     assignedAt: null,
     assignmentAcknowledgedAt: null,
+    replacedStops: [],
+    replacedVehicles: [],
     stopEvents: [],
     scans: [],
     conditionReports: [],
@@ -116,6 +119,7 @@ export function editMove(move: Move, edit: MoveEdit, context: ReducerContext): M
   const plannedMove: Move = {
     ...move,
     ...edit,
+    ...collectReplacements(move, edit),
     revision: move.revision + 1,
     stops: mergeStops(move.stops, edit, context.now),
     vehicles: mergeVehicles(move.vehicles, edit, context.now),
@@ -124,6 +128,7 @@ export function editMove(move: Move, edit: MoveEdit, context: ReducerContext): M
   // A driver's report does not change `revision`, so the edit may still list a missing vehicle.
   const editedMove = move.exceptions
     .filter((exception) => !exception.isConflict)
+    .filter(({ vehicleId }) => findVehicle(move, vehicleId)?.removalReason === 'unavailable')
     .reduce(applyExceptionEffect, plannedMove);
 
   return edit.driverId === move.driverId

@@ -1,8 +1,7 @@
 import type { Move } from '../../model/move';
 import type { StopEvent } from '../../model/stopEvent';
-import { isOffSiteCheckIn } from '../../moves/checkIn';
+import { measureStopEvent } from '../../moves/checkIn';
 import { findStopEvent } from '../../moves/records';
-import { calculateDistanceM } from '../../routes/distance';
 import type { OutboxPayload } from '../outboxItem';
 import { RejectionError } from '../rejection';
 import { assertAuthor, authorizeCapture } from './authorship';
@@ -19,14 +18,12 @@ export function addStopEvent(
   if (findById(move.stopEvents, payload.id)) return move;
 
   const stop = requireById(move.stops, payload.stopId, 'stopId');
-  const { lat, lon } = payload;
-  const position = lat === null || lon === null ? null : { lat, lon };
-
   const event: StopEvent = {
     ...payload,
     ...authorship,
-    isOffSite: payload.type === 'check_in' && position !== null && isOffSiteCheckIn(stop, position),
-    distanceM: position && Math.round(calculateDistanceM(stop, position)),
+    ...measureStopEvent(stop, payload),
+    moveRevision: payload.moveRevision ?? move.revision,
+    receivedAt: context.now,
     undoneAt: null,
   };
   const updatedMove = { ...move, stopEvents: [...move.stopEvents, event] };

@@ -15,7 +15,8 @@ export function ExpenseDecision({ expense }: { expense: Expense }) {
   const [step, setStep] = useState<'idle' | 'choosing' | 'rejecting'>('idle');
 
   async function reviewExpense(status: ExpenseReview['status'], rejectionReason: string | null) {
-    const payload = { id: expense.id, moveId: expense.moveId, status, rejectionReason };
+    const { id, moveId, amountMinor, currency } = expense;
+    const payload = { id, moveId, amountMinor, currency, status, rejectionReason };
     const isSaved = await saveDecision(
       { entity: 'expense', op: 'update', payload },
       t(`expenses.${status}`),

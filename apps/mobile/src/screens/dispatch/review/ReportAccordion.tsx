@@ -8,7 +8,7 @@ import { ReportReadings } from '@/components/ReportReadings';
 import { VehicleDiagram } from '@/components/VehicleDiagram';
 import { formatDayTime, formatStopTitle, formatVehicleLabel, joinDetails } from '@/formatting';
 
-/** A report outside the comparison: a conflicting one, or one from a refused delivery. */
+/** A report outside the comparison: conflicting, superseded, or from a refused delivery. */
 export function ReportAccordion({ move, report }: { move: Move; report: ConditionReport }) {
   const { t } = useTranslation('review');
   const stop = findStop(move, report.stopId);

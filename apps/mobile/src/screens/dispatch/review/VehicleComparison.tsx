@@ -1,8 +1,8 @@
 import {
   findConditionReport,
-  isStopOfVehicle,
   listNewDamage,
   listNewMarks,
+  listOtherReports,
   type Move,
   STOP_KINDS,
   type Vehicle,
@@ -26,10 +26,7 @@ export function VehicleComparison({ move, vehicle }: { move: Move; vehicle: Vehi
     findConditionReport(move, vehicle.id, vehicle.dropoffStopId)?.marks ?? pickupMarks;
   const newMarks = listNewDamage(move, vehicle, vehicle.dropoffStopId);
   const pickupOnlyMarks = listNewMarks(latestMarks, pickupMarks);
-  const otherReports = move.conditionReports.filter(
-    ({ vehicleId, stopId, isConflict }) =>
-      vehicleId === vehicle.id && !isConflict && !isStopOfVehicle(vehicle, stopId),
-  );
+  const otherReports = listOtherReports(move, vehicle);
   const serviceRecords = move.serviceRecords.filter(
     ({ vehicleId, isConflict }) => vehicleId === vehicle.id && !isConflict,
   );

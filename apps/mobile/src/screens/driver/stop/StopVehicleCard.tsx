@@ -19,6 +19,8 @@ function StateChips({ move, stop, vehicle, state }: StopVehicle) {
     return <Chip tone="danger" label={t('common:reasonCode.delivery_refused')} />;
   if (state === 'unavailable')
     return <Chip tone="danger" label={t('common:removalReason.unavailable')} />;
+  if (state === 'added_after_signature')
+    return <Chip tone="warning" label={t('vehicle.addedAfterSignature')} />;
 
   const newMarkCount = listNewDamage(move, vehicle, stop.id).length;
 

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { areConditionReportsLocked, type ReasonCode, type Vehicle } from '@tiedown/domain';
+import {
+  areConditionReportsLocked,
+  findVehicle,
+  findVehicleReason,
+  type Vehicle,
+} from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/ActionSheet';
@@ -37,25 +42,20 @@ export function useVehicleActions({ move, stop, vehicle, state }: StopVehicle) {
     };
   }
 
-  function buildExceptionAction(reasonCode: ReasonCode, description: string): SheetAction {
+  function getExceptionAction(): SheetAction | null {
+    const vehicleReason = findVehicleReason(move, stop.id);
+    if (!vehicleReason || !findVehicle(vehicleReason, vehicle.id)) return null;
+
+    const { reasonCode } = vehicleReason;
+
     return {
       icon: 'car-off',
       label: t(`common:reasonCode.${reasonCode}`),
-      description,
+      description: t(stop.kind === 'pickup' ? 'vehicle.unavailableHint' : 'vehicle.refusedHint'),
       isDestructive: true,
       onPress: () =>
         navigation.navigate('Exception', { ...vehicleParams, type: 'other', reasonCode }),
     };
-  }
-
-  function getExceptionAction(): SheetAction | null {
-    if (!canCapture || state === 'refused') return null;
-    if (stop.kind === 'dropoff')
-      return buildExceptionAction('delivery_refused', t('vehicle.refusedHint'));
-
-    return state === 'unscanned'
-      ? buildExceptionAction('vehicle_unavailable', t('vehicle.unavailableHint'))
-      : null;
   }
 
   return { mainAction: getMainAction(), exceptionAction: getExceptionAction() };

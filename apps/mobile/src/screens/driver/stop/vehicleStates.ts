@@ -2,16 +2,19 @@ import {
   findConditionReport,
   findDeliveryRefusal,
   findScan,
+  isAddedAfterSignature,
   listStopVehicles,
   type Move,
   type Vehicle,
 } from '@tiedown/domain';
 
-export type VehicleState = 'unscanned' | 'scanned' | 'ready' | 'refused' | 'unavailable';
+export type VehicleState =
+  'unscanned' | 'scanned' | 'ready' | 'refused' | 'unavailable' | 'added_after_signature';
 
 function getVehicleState(move: Move, vehicle: Vehicle, stopId: string): VehicleState {
   if (vehicle.removedAt !== null) return 'unavailable';
   if (findDeliveryRefusal(move, vehicle.id, stopId)) return 'refused';
+  if (isAddedAfterSignature(move, vehicle.id, stopId)) return 'added_after_signature';
   if (!findScan(move, vehicle.id, stopId)) return 'unscanned';
 
   return findConditionReport(move, vehicle.id, stopId) ? 'ready' : 'scanned';
