@@ -2,6 +2,7 @@ import { locationsResponseSchema, type TrackingMode } from '@tiedown/domain';
 import type { AxiosInstance } from 'axios';
 
 import { ApiError, isRefusal, parseResponse } from '@/api/ApiError';
+import type { Clock } from '@/device/clock/types';
 import type { SqlDatabase } from '@/device/database/types';
 
 import { readNewestPings } from './trackingTables';
@@ -9,8 +10,15 @@ import { readNewestPings } from './trackingTables';
 /** About 50 kB, which a weak connection can send within the request timeout. */
 const BATCH_SIZE = 250;
 
+interface UploaderDependencies {
+  database: SqlDatabase;
+  api: AxiosInstance;
+  clock: Clock;
+  signal: AbortSignal;
+}
+
 /** Creates a function that sends the newest batch, or only the mode if the mode or move is new. */
-export function createPingUploader(database: SqlDatabase, api: AxiosInstance, signal: AbortSignal) {
+export function createPingUploader({ database, api, clock, signal }: UploaderDependencies) {
   let lastReport: { trackingMode: TrackingMode; moveId: string | undefined } | undefined;
 
   return async (trackingMode: TrackingMode, moveId: string | undefined) => {
@@ -20,7 +28,8 @@ export function createPingUploader(database: SqlDatabase, api: AxiosInstance, si
     if (pings.length === 0 && (isModeReported || !moveId)) return { hasMore: false };
 
     try {
-      const { data } = await api.post<unknown>('/locations', { trackingMode, pings }, { signal });
+      const body = { trackingMode, pings, sentAt: clock.now().toISOString() };
+      const { data } = await api.post<unknown>('/locations', body, { signal });
       parseResponse(locationsResponseSchema, data);
     } catch (error) {
       // A refused batch is dropped, because it would otherwise fail every later cycle.

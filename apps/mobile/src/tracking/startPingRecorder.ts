@@ -8,6 +8,7 @@ import {
 import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
+import type { Clock } from '@/device/clock/types';
 import type { SqlDatabase } from '@/device/database/types';
 import type { LocationFix } from '@/device/location/types';
 import type { DataStore } from '@/stores/openDataStore';
@@ -30,6 +31,7 @@ interface RecorderDependencies {
   dataStore: DataStore;
   api: AxiosInstance;
   sync: SyncEngine;
+  clock: Clock;
   createId: () => string;
 }
 
@@ -37,12 +39,12 @@ export type PingRecorder = ReturnType<typeof startPingRecorder>;
 
 /** Buffers one user's fixes as pings, and uploads a batch of them in each sync cycle. */
 export function startPingRecorder(
-  { database, dataStore, api, sync, createId }: RecorderDependencies,
+  { database, dataStore, api, sync, clock, createId }: RecorderDependencies,
   storedState: Omit<RecorderState, 'mode'>,
 ) {
   const store = createStore<RecorderState>(() => ({ ...storedState, mode: null }));
   const stopController = new AbortController();
-  const uploadBatch = createPingUploader(database, api, stopController.signal);
+  const uploadBatch = createPingUploader({ database, api, clock, signal: stopController.signal });
   const isFixDue = createFixThrottle(storedState.latestPing);
 
   function findTrackedMoveId(): string | undefined {

@@ -7,12 +7,17 @@ import {
   sortFeedEvents,
   type StopEventType,
   toExceptionEvent,
+  toStopFeedEvent,
 } from '@tiedown/domain';
-import { sql, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../database/database';
 
 const PAGE_SIZE = 50;
+
+// The `at` of a feed event. An index of each table has the same expression.
+const STOP_EVENT_TIME = sql`least(at, received_at)`;
+const EXCEPTION_TIME = sql`least(created_at, received_at)`;
 
 /** The columns that a feed event has beside those of its row, whose alias is `record`. */
 const CONTEXT_COLUMNS = [
@@ -26,24 +31,31 @@ const CONTEXT_COLUMNS = [
   )`.as('stop'),
 ] as const;
 
-function matchQuery(orgId: string, { moveId, cursor }: FeedQuery, timeColumn: string) {
+function matchQuery(orgId: string, { moveId, cursor }: FeedQuery, time: RawBuilder<unknown>) {
   const conditions = [sql`org_id = ${orgId}`];
   if (moveId) conditions.push(sql`move_id = ${moveId}`);
-  if (cursor) conditions.push(sql`(${sql.ref(timeColumn)}, move_id, id) < (${sql.join(cursor)})`);
+  if (cursor) conditions.push(sql`(${time}, move_id, id) < (${sql.join(cursor)})`);
 
   return sql<SqlBool>`${sql.join(conditions, sql` AND `)}`;
 }
 
-function listStopEvents(database: Database, orgId: string, query: FeedQuery, type: StopEventType) {
-  return database
+async function listStopEvents(
+  database: Database,
+  orgId: string,
+  query: FeedQuery,
+  type: StopEventType,
+) {
+  const stopEvents = await database
     .selectFrom('stopEvents as record')
     .selectAll()
     .select(CONTEXT_COLUMNS)
-    .where(matchQuery(orgId, query, 'at'))
+    .where(matchQuery(orgId, query, STOP_EVENT_TIME))
     .where('type', '=', type)
-    .orderBy(sql`at DESC, move_id DESC, id DESC`)
+    .orderBy(sql`${STOP_EVENT_TIME} DESC, move_id DESC, id DESC`)
     .limit(PAGE_SIZE + 1)
     .execute();
+
+  return stopEvents.map(toStopFeedEvent);
 }
 
 async function listExceptionEvents(database: Database, orgId: string, query: FeedQuery) {
@@ -51,8 +63,8 @@ async function listExceptionEvents(database: Database, orgId: string, query: Fee
     .selectFrom('exceptions as record')
     .selectAll()
     .select(CONTEXT_COLUMNS)
-    .where(matchQuery(orgId, query, 'createdAt'))
-    .orderBy(sql`created_at DESC, move_id DESC, id DESC`)
+    .where(matchQuery(orgId, query, EXCEPTION_TIME))
+    .orderBy(sql`${EXCEPTION_TIME} DESC, move_id DESC, id DESC`)
     .limit(PAGE_SIZE + 1)
     .execute();
 

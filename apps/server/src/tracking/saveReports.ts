@@ -10,9 +10,13 @@ export interface LocationReport {
   driver: Pick<Actor, 'id' | 'orgId'>;
   trackingMode: TrackingMode;
   pings: LocationPing[];
+  sentAt?: string;
 }
 
 export type PositionRow = DriverPosition & { orgId: string };
+
+/** A smaller difference between `sentAt` and the arrival is the request's latency. */
+const MIN_CLOCK_OFFSET_MS = 60_000;
 
 const CLOCK_TOLERANCE = `interval '5 minutes'`;
 const NEW_PHONE_TIME = `(excluded.fix ->> 'phoneTime')::timestamptz`;
@@ -63,6 +67,17 @@ const SAVE_REPORTS = {
       fix - 'phoneTime' AS fix`,
 };
 
+/** Lists the report's pings with their times on the server's clock. */
+function listCorrectedPings({ pings, sentAt }: LocationReport, now: string): LocationPing[] {
+  const offsetMs = Date.parse(now) - Date.parse(sentAt ?? now);
+  if (Math.abs(offsetMs) < MIN_CLOCK_OFFSET_MS) return pings;
+
+  return pings.map((ping) => ({
+    ...ping,
+    recordedAt: new Date(Date.parse(ping.recordedAt) + offsetMs).toISOString(),
+  }));
+}
+
 function buildFix({ lat, lon, accuracyM, recordedAt }: LocationPing, now: string) {
   const cappedTime = recordedAt < now ? recordedAt : now;
 
@@ -75,7 +90,7 @@ function listLatestRows(reports: LocationReport[], now: string) {
 
   return Object.entries(reportsByDriver).map(([driverId, driverReports]) => {
     const lastReport = driverReports.at(-1);
-    const pings = driverReports.flatMap((report) => report.pings);
+    const pings = driverReports.flatMap((report) => listCorrectedPings(report, now));
     const newestPing = maxBy(pings, (ping) => ping.recordedAt);
 
     return {

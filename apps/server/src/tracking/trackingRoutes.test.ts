@@ -11,7 +11,7 @@ import {
   openTestSocket,
   startTestServer,
 } from '@tiedown/dev/testing/server';
-import { feedPageSchema, mergeFeed } from '@tiedown/domain';
+import { feedPageSchema, isFixStale, mergeFeed } from '@tiedown/domain';
 import times from 'lodash/times.js';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
@@ -34,8 +34,8 @@ beforeEach(async () => {
   await driver.applyItems([buildCheckInItem({ moveId })]);
 });
 
-function sendPings(pings, { user = driver, trackingMode = 'background' } = {}) {
-  return user.sendRequest('POST', '/locations', { trackingMode, pings });
+function sendPings(pings, { user = driver, trackingMode = 'background', sentAt } = {}) {
+  return user.sendRequest('POST', '/locations', { trackingMode, pings, sentAt });
 }
 
 async function getJson(url, user = dispatcher) {
@@ -167,6 +167,31 @@ describe('GET /positions', () => {
     expect(await getJson('/positions')).toEqual([]);
   });
 
+  describe('with a phone clock a day behind', () => {
+    function sendLaggingPing({ ageMinutes = 0, lat = 1 }) {
+      const sentAt = new Date(Date.now() - DAY_MS).toISOString();
+
+      return sendPings([buildPing({ lat, ageMinutes: DAY_MINUTES + ageMinutes })], { sentAt });
+    }
+
+    test.each([
+      [1, false],
+      [11, true],
+    ])('a fix that is %i minutes old has isFixStale %s', async (ageMinutes, expected) => {
+      await sendLaggingPing({ ageMinutes });
+
+      expect(isFixStale(await getFix(), new Date().toISOString())).toBe(expected);
+    });
+
+    test('moves on from a fix that was sent before the clock was set back', async () => {
+      await sendPings([buildPing({ lat: 1, ageMinutes: 1 })]);
+
+      await sendLaggingPing({ lat: 2 });
+
+      expect((await getFix()).lat).toBe(2);
+    });
+  });
+
   describe('with a phone clock a day ahead', () => {
     beforeEach(async () => {
       await sendPings([buildPing({ lat: 1, ageMinutes: -DAY_MINUTES })]);
@@ -243,6 +268,32 @@ describe('GET /events', () => {
     expect(ids).toHaveLength(60);
     expect(new Set(ids).size).toBe(60);
     expect(lastPage.nextCursor).toBeNull();
+  });
+
+  describe('with events from a phone clock a day ahead', () => {
+    beforeEach(async () => {
+      const at = new Date(Date.now() + DAY_MS).toISOString();
+      await driver.applyItems([
+        buildExceptionItem({ moveId, createdAt: at }),
+        buildDepartureItem({ moveId, at }),
+      ]);
+    });
+
+    test('lists a later event above them', async () => {
+      server.clock.advanceTime(60_000);
+      const createdAt = server.clock.getCurrentTime().toISOString();
+      const laterItem = buildExceptionItem({ moveId, createdAt });
+
+      await driver.applyItems([laterItem]);
+
+      expect((await getJson('/events')).events[0].id).toBe(laterItem.payload.id);
+    });
+
+    test('dates them as a phone does', async () => {
+      const events = mergeFeed([await getJson(`/moves/${moveId}`)], [], {});
+
+      expect(await getJson('/events')).toEqual(feedPageSchema.parse({ events, nextCursor: null }));
+    });
   });
 
   test('filters by move and type', async () => {

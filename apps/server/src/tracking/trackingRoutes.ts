@@ -91,7 +91,12 @@ export const trackingRoutes: FastifyPluginCallbackZod<TrackingOptions> = (app, o
 
   app.post('/locations', { ...locationsRoute, logLevel }, async ({ actor, body }) => {
     const { pings, rejectedPings } = parsePings(body.pings);
-    await writeReport({ driver: actor, trackingMode: body.trackingMode, pings });
+    await writeReport({
+      driver: actor,
+      trackingMode: body.trackingMode,
+      pings,
+      sentAt: body.sentAt,
+    });
 
     return { rejectedPings };
   });

@@ -5,7 +5,7 @@ import { type Exception, EXCEPTION_TYPES, exceptionSchema } from '../model/excep
 import { idSchema, timestampSchema } from '../model/fields';
 import type { Move } from '../model/move';
 import { stopSchema } from '../model/stop';
-import { STOP_EVENT_TYPES, stopEventSchema } from '../model/stopEvent';
+import { STOP_EVENT_TYPES, type StopEvent, stopEventSchema } from '../model/stopEvent';
 import { findStop } from '../moves/itinerary';
 
 export const FEED_EVENT_TYPES = [...STOP_EVENT_TYPES, 'exception'] as const;
@@ -64,12 +64,23 @@ export function sortFeedEvents(events: FeedEvent[]): FeedEvent[] {
   return orderBy(events, getFeedEventKey, 'desc');
 }
 
+/** An event from a phone whose clock is ahead would otherwise stay at the top of the feed. */
+function capAtReceipt(capturedAt: string, receivedAt: string): string {
+  return capturedAt < receivedAt ? capturedAt : receivedAt;
+}
+
+export function toStopFeedEvent(event: StopEvent & EventContext): FeedEvent {
+  return { ...event, at: capAtReceipt(event.at, event.receivedAt) };
+}
+
 export function toExceptionEvent({
   type,
   createdAt,
   ...fields
 }: Exception & EventContext): FeedEvent {
-  return { ...fields, type: 'exception', exceptionType: type, at: createdAt };
+  const at = capAtReceipt(createdAt, fields.receivedAt);
+
+  return { ...fields, type: 'exception', exceptionType: type, at };
 }
 
 function buildMoveEvents(move: Move): FeedEvent[] {
@@ -80,7 +91,7 @@ function buildMoveEvents(move: Move): FeedEvent[] {
   });
 
   return [
-    ...move.stopEvents.map(addContext),
+    ...move.stopEvents.map(addContext).map(toStopFeedEvent),
     ...move.exceptions.map(addContext).map(toExceptionEvent),
   ];
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { coordinatesSchema } from '../model/fields';
+import { coordinatesSchema, timestampSchema } from '../model/fields';
 import { MAX_PING_BATCH_SIZE } from '../model/limits';
 import { TRACKING_MODES } from '../model/locationPing';
 import { driverPositionSchema } from '../sync/socket';
@@ -11,6 +11,8 @@ export const locationsRequestSchema = z.object({
   pings: z
     .array(z.unknown().describe('{id, moveId?, lat, lon, accuracyM, recordedAt}'))
     .max(MAX_PING_BATCH_SIZE),
+  /** The phone's time at sending, from which the server tells how far its clock is off. */
+  sentAt: timestampSchema.optional(),
 });
 
 export const locationsResponseSchema = z.object({

@@ -30,7 +30,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     ) WITH (fillfactor = 50);
 
     CREATE INDEX moves_in_progress_idx ON moves (org_id, driver_id) WHERE status = 'in_progress';
-    CREATE INDEX ON stop_events (org_id, type, at, move_id, id);
-    CREATE INDEX ON exceptions (org_id, created_at, move_id, id);
+    CREATE INDEX ON stop_events (org_id, type, least(at, received_at), move_id, id);
+    CREATE INDEX ON exceptions (org_id, least(created_at, received_at), move_id, id);
   `.execute(database);
 }
