@@ -28,7 +28,7 @@ function addHours(hourCount) {
   return new Date(Date.parse(NOW) + Math.round(hourCount * 3_600_000)).toISOString();
 }
 
-function buildRoutedMove(overrides = {}) {
+function buildRoutedMove({ legHours = [10, 4], ...overrides } = {}) {
   const move = buildMove({
     stops: [SOUTH_STOP, NORTH_STOP, MIDDLE_STOP],
     vehicles: [ACCORD, { ...ODYSSEY, dropoffStopId: SECOND_DROPOFF_STOP_ID }],
@@ -41,8 +41,8 @@ function buildRoutedMove(overrides = {}) {
     routeDistanceM: 1_350_000,
     routeGeometry: { type: 'LineString', coordinates: [30, 34, 38, 34].map((lat) => [-97, lat]) },
     routeLegs: [
-      { toStopId: DROPOFF_STOP_ID, distanceM: 900_000, durationS: 10 * 3600 },
-      { toStopId: SECOND_DROPOFF_STOP_ID, distanceM: 450_000, durationS: 4 * 3600 },
+      { toStopId: DROPOFF_STOP_ID, distanceM: 900_000, durationS: legHours[0] * 3600 },
+      { toStopId: SECOND_DROPOFF_STOP_ID, distanceM: 450_000, durationS: legHours[1] * 3600 },
     ],
   };
 }
@@ -63,7 +63,9 @@ describe('a move in progress', () => {
   });
 
   test('allows 30 minutes at each stop before a later one', () => {
-    expect(listStopEtas(buildDepartedMove(), { now: NOW })[1].eta).toBe(addHours(14.5));
+    const move = buildDepartedMove({ legHours: [6, 4] });
+
+    expect(listStopEtas(move, { now: NOW })[1].eta).toBe(addHours(10.5));
   });
 
   test('waits for a window to open before driving on', () => {
@@ -134,6 +136,40 @@ describe('a move in progress', () => {
     );
 
     expect(listStopEtas(move, { now: NOW })).toEqual([]);
+  });
+});
+
+describe('10 hours of rest after 11 hours of driving', () => {
+  const twoDayMove = buildDepartedMove({ legHours: [16, 4] });
+
+  test.each([
+    [11, 11],
+    [12, 22],
+    [40, 70],
+  ])('make a leg of %i hours take %i', (driveHours, expectedHours) => {
+    const move = buildDepartedMove({ legHours: [driveHours, 4] });
+
+    expect(findNextStopEta(move, { now: NOW }).eta).toBe(addHours(expectedHours));
+  });
+
+  test('count the driving on the legs before a stop', () => {
+    expect(listStopEtas(buildDepartedMove(), { now: NOW })[1].eta).toBe(addHours(24.5));
+  });
+
+  test.each([
+    ['before the rest', 8, 34],
+    ['during the rest', 15, 35],
+    ['after the rest', 24, 37],
+  ])('give the same ETA from a position %s', (_description, hourCount, lat) => {
+    expect(findNextStopEta(twoDayMove, buildContext(hourCount, lat)).eta).toBe(addHours(26));
+  });
+
+  test('are not added again for a driver who rested early', () => {
+    expect(findNextStopEta(twoDayMove, buildContext(18, 34)).eta).toBe(addHours(26));
+  });
+
+  test('are not added for a team that has driven through', () => {
+    expect(findNextStopEta(twoDayMove, buildContext(14, 37)).eta).toBe(addHours(16));
   });
 });
 

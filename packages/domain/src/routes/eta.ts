@@ -4,6 +4,7 @@ import type { LocationPing } from '../model/locationPing';
 import type { Move } from '../model/move';
 import type { Stop } from '../model/stop';
 import { isMoveOpen, listActiveStops } from '../moves/itinerary';
+import { addDrive, addWait, estimateLegEnd, type ScheduleTime, startShift } from './driverSchedule';
 import { findLegProgress } from './routeProgress';
 import { estimateRoadLeg } from './straightRoute';
 
@@ -23,6 +24,11 @@ export interface StopEta {
   stopId: string;
   eta: string;
   isPastWindow: boolean;
+}
+
+/** The clock of the driver's phone may be ahead. */
+function parsePhoneTimeMs(timestamp: string, nowMs: number): number {
+  return Math.min(Date.parse(timestamp), nowMs);
 }
 
 /** Returns undefined unless the route leads directly from `fromStop` to `toStop`. */
@@ -49,10 +55,10 @@ function estimateRemainingDriveMs(move: Move, leg: [Stop, Stop], position: Drive
 }
 
 /** A driver who arrives early waits for the stop's window to open. */
-function estimateDepartureMs(stop: Stop, arrivalMs: number): number {
-  const windowStartMs = stop.windowStart ? Date.parse(stop.windowStart) : arrivalMs;
+function estimateDeparture(stop: Stop, arrival: ScheduleTime): ScheduleTime {
+  const windowStartMs = stop.windowStart ? Date.parse(stop.windowStart) : arrival.timeMs;
 
-  return Math.max(arrivalMs, windowStartMs) + STOP_DURATION_MS;
+  return addWait(arrival, Math.max(arrival.timeMs, windowStartMs) + STOP_DURATION_MS);
 }
 
 /** A stop may have no time zone, and solar time is close enough to tell its date. */
@@ -63,39 +69,45 @@ function isPlannedForLaterDate({ plannedDate }: Move, stop: Stop, now: string): 
 }
 
 /** Returns undefined when nothing says when the driver will reach the first stop. */
-function estimateStartMs(move: Move, stop: Stop, { now, position }: EtaContext) {
-  const lowerBoundsMs = [];
+function estimateStart(move: Move, stop: Stop, { now, position }: EtaContext) {
+  const isOnTheWay = position && !isPlannedForLaterDate(move, stop, now);
+  const isOverdue = stop.windowEnd !== null && stop.windowEnd < now;
+  if (!isOnTheWay && !isOverdue && !stop.windowStart) return undefined;
 
-  if (stop.windowStart) lowerBoundsMs.push(Date.parse(stop.windowStart));
-  if (stop.windowEnd && stop.windowEnd < now) lowerBoundsMs.push(Date.parse(now));
-  if (position && !isPlannedForLaterDate(move, stop, now)) {
-    lowerBoundsMs.push(Date.parse(now) + estimateRoadLeg(position, stop).durationS * 1000);
-  }
+  const driveMs = isOnTheWay ? estimateRoadLeg(position, stop).durationS * 1000 : 0;
+  const arrival = addDrive(startShift(Date.parse(now)), driveMs);
 
-  return lowerBoundsMs.length > 0 ? Math.max(...lowerBoundsMs) : undefined;
+  return addWait(arrival, Date.parse(stop.windowStart ?? now));
 }
 
-function estimateNextArrivalMs(move: Move, nextStop: Stop, context: EtaContext) {
-  const { now, position } = context;
+/** The driver's log is unknown, so a shift is taken to start at each departure. */
+function estimateNextArrival(move: Move, nextStop: Stop, context: EtaContext) {
+  const { position } = context;
+  const nowMs = Date.parse(context.now);
   const stops = listActiveStops(move);
 
   const currentStop = stops.find((stop) => stop.status === 'arrived');
   if (currentStop?.arrivedAt) {
-    const departureMs = estimateDepartureMs(currentStop, Date.parse(currentStop.arrivedAt));
-    return Math.max(departureMs, Date.parse(now)) + estimateDriveMs(move, currentStop, nextStop);
+    const arrival = startShift(parsePhoneTimeMs(currentStop.arrivedAt, nowMs));
+    const departure = addWait(estimateDeparture(currentStop, arrival), nowMs);
+    return addDrive(departure, estimateDriveMs(move, currentStop, nextStop));
   }
 
   const lastStop = sortBy(stops, (stop) => stop.departedAt ?? '').at(-1);
-  if (!lastStop?.departedAt) return estimateStartMs(move, nextStop, context);
+  if (!lastStop?.departedAt) return estimateStart(move, nextStop, context);
 
-  const isPositionNewer = position && position.recordedAt > lastStop.departedAt;
-  const observedAt = isPositionNewer ? position.recordedAt : lastStop.departedAt;
-  const driveMs = isPositionNewer
-    ? estimateRemainingDriveMs(move, [lastStop, nextStop], position)
-    : estimateDriveMs(move, lastStop, nextStop);
+  const departureMs = parsePhoneTimeMs(lastStop.departedAt, nowMs);
+  const legDriveMs = estimateDriveMs(move, lastStop, nextStop);
+  if (!position || position.recordedAt <= lastStop.departedAt) {
+    return addDrive(startShift(departureMs), legDriveMs);
+  }
 
-  // The clock of the driver's phone may be ahead.
-  return Math.min(Date.parse(observedAt), Date.parse(now)) + driveMs;
+  return estimateLegEnd({
+    departureMs,
+    observationMs: parsePhoneTimeMs(position.recordedAt, nowMs),
+    legDriveMs,
+    remainingDriveMs: estimateRemainingDriveMs(move, [lastStop, nextStop], position),
+  });
 }
 
 /**
@@ -107,19 +119,19 @@ export function listStopEtas(move: Move, context: EtaContext): StopEta[] {
   const [nextStop] = pendingStops;
   if (!nextStop || !isMoveOpen(move) || move.routeSource === 'great_circle') return [];
 
-  const nextArrivalMs = estimateNextArrivalMs(move, nextStop, context);
-  if (nextArrivalMs === undefined) return [];
+  const nextArrival = estimateNextArrival(move, nextStop, context);
+  if (!nextArrival) return [];
 
-  let arrivalMs = Math.max(nextArrivalMs, Date.parse(context.now));
+  let arrival = addWait(nextArrival, Date.parse(context.now));
 
   return pendingStops.map((stop, index) => {
     const previousStop = pendingStops[index - 1];
     if (previousStop) {
-      arrivalMs =
-        estimateDepartureMs(previousStop, arrivalMs) + estimateDriveMs(move, previousStop, stop);
+      const departure = estimateDeparture(previousStop, arrival);
+      arrival = addDrive(departure, estimateDriveMs(move, previousStop, stop));
     }
 
-    const eta = new Date(arrivalMs).toISOString();
+    const eta = new Date(arrival.timeMs).toISOString();
     return { stopId: stop.id, eta, isPastWindow: stop.windowEnd !== null && eta > stop.windowEnd };
   });
 }
