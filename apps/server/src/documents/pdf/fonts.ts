@@ -6,7 +6,8 @@ import once from 'lodash/once.js';
 
 function openFont(variant: string): PDFKit.Mixins.PDFFontSource {
   const fontModule = `@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`;
-  const font = fontkit.create(readFileSync(createRequire(import.meta.url).resolve(fontModule)));
+  const fontPath = createRequire(import.meta.url).resolve(fontModule);
+  const font = fontkit.create(new Uint8Array(readFileSync(fontPath)));
   if (!('layout' in font)) throw new TypeError(`${fontModule} must hold a single font`);
 
   // fontkit decodes the kerning tables at the first layout.
