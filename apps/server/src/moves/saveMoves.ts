@@ -67,8 +67,11 @@ export async function saveMoves(
   await updateRows(transaction, 'moves', updatedRows);
 
   for (const list of MOVE_LISTS) {
-    const changedRows = changes.flatMap((change) => listChangedRows(list, change));
-    const deletedRows = updates.flatMap((change) => listDeletedRows(list, change));
+    const listChanges = changes.filter(
+      ({ previous, current }) => previous?.[list] !== current[list],
+    );
+    const changedRows = listChanges.flatMap((change) => listChangedRows(list, change));
+    const deletedRows = listChanges.flatMap((change) => listDeletedRows(list, change));
 
     await upsertRows(transaction, list, changedRows);
     await deleteRows(transaction, list, deletedRows);

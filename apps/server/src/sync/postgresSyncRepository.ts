@@ -1,11 +1,12 @@
 import { insertRows, updateRows } from '../database/batchQueries';
 import { incrementChangeCounter } from '../database/changeCounter';
-import { type DatabaseTransaction, runInSnapshot } from '../database/database';
+import { type Database, type DatabaseTransaction, runInSnapshot } from '../database/database';
 import type { AppDependencies } from '../dependencies';
+import { createSavedMoveCache, type SavedMoveCache } from '../moves/savedMoveCache';
 import { saveMoves } from '../moves/saveMoves';
 import type { ChangeSet } from './changeSet';
 import { createPostgresSyncReader } from './postgresSyncReader';
-import type { SyncRepository, SyncTransaction } from './syncRepository';
+import type { SyncReader, SyncRepository, SyncTransaction } from './syncRepository';
 
 type SyncAdapters = Pick<AppDependencies, 'database' | 'jobQueue' | 'changeNotifier'>;
 
@@ -24,15 +25,23 @@ async function saveChanges(
   if (organisation) await updateRows(transaction, 'organisations', [organisation]);
 }
 
+function createCachedReader(moveCache: SavedMoveCache, transaction: Database): SyncReader {
+  return {
+    ...createPostgresSyncReader(transaction),
+    loadMoves: (moveIds) => moveCache.loadMoves(transaction, moveIds),
+  };
+}
+
 async function beginSyncTransaction(
   { jobQueue, changeNotifier }: SyncAdapters,
+  moveCache: SavedMoveCache,
   transaction: DatabaseTransaction,
   orgId: string,
 ): Promise<SyncTransaction> {
   const changeCounter = await incrementChangeCounter(transaction, orgId);
 
   return {
-    ...createPostgresSyncReader(transaction),
+    ...createCachedReader(moveCache, transaction),
 
     async increaseMoveCount(count) {
       const { moveCount } = await transaction
@@ -45,7 +54,13 @@ async function beginSyncTransaction(
       return moveCount - count;
     },
 
-    saveChanges: (changes) => saveChanges(transaction, changes, changeCounter),
+    async saveChanges(changes) {
+      await saveChanges(transaction, changes, changeCounter);
+      await moveCache.addMoves(
+        transaction,
+        changes.moves.map(({ current }) => current),
+      );
+    },
 
     saveFileClaims: (claims) => insertRows(transaction, 'files', claims, { skipsExisting: true }),
 
@@ -62,16 +77,17 @@ async function beginSyncTransaction(
 
 export function createPostgresSyncRepository(adapters: SyncAdapters): SyncRepository {
   const { database } = adapters;
+  const moveCache = createSavedMoveCache();
 
   return {
     ...createPostgresSyncReader(database),
 
     runInSnapshot: (read) =>
-      runInSnapshot(database, (snapshot) => read(createPostgresSyncReader(snapshot))),
+      runInSnapshot(database, (snapshot) => read(createCachedReader(moveCache, snapshot))),
 
     runInTransaction: (orgId, write) =>
       database.transaction().execute(async (transaction) => {
-        return write(await beginSyncTransaction(adapters, transaction, orgId));
+        return write(await beginSyncTransaction(adapters, moveCache, transaction, orgId));
       }),
 
     async saveLastSyncTime(userId, lastSyncAt) {
