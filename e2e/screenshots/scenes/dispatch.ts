@@ -102,6 +102,16 @@ export default [
       return null;
     },
   ),
+  defineSteps(
+    'review-added-after-departure',
+    [OPEN_FIRST_MOVE, scrollToText('Distance')],
+    async ({ createMove, dispatcher, driver }) => {
+      const move = await createMove();
+      await dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
+      await driver.applyItems(buildVisitItems(move, PICKUP_STOP_ID));
+      return null;
+    },
+  ),
   defineSteps('review-refused', [OPEN_FIRST_MOVE, scrollToText('Distance')], async (carrier) => {
     const move = await createDrivenMove(carrier, {
       stopId: DROPOFF_STOP_ID,

@@ -50,6 +50,8 @@ export const vehicleSchema = z.object({
   deliveredAt: timestampSchema.nullable(),
   removedAt: timestampSchema.nullable(),
   removalReason: z.enum(REMOVAL_REASONS).nullable(),
+  /** True if the vehicle was left behind and a dispatcher has decided not to rebook it. */
+  isFollowUpDeclined: z.boolean(),
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 

@@ -10,10 +10,12 @@ import {
   buildId,
   buildItem,
   buildMove,
+  buildVisitItems,
   DISPATCHER,
   DROPOFF_STOP_ID,
   MOVE_ID,
   NOW,
+  ODYSSEY,
   OTHER_DRIVER,
   PICKUP_STOP_ID,
 } from '@tiedown/dev/builders';
@@ -103,4 +105,16 @@ test('resolving the report of a missing vehicle declines its follow-up', () => {
   );
 
   expect(listTypes(move)).toEqual([]);
+});
+
+test('declining the follow-up of a vehicle added after departure clears its mark', () => {
+  const editedMove = applyEdit(buildMove(), { vehicles: [ACCORD, ODYSSEY] });
+  const move = applyItems(editedMove, buildVisitItems(buildMove(), PICKUP_STOP_ID));
+  const declineItem = buildItem('follow_up', 'delete', {
+    moveId: MOVE_ID,
+    vehicleIds: [ODYSSEY.id],
+  });
+
+  expect(listTypes(move)).toEqual(['follow_up_needed']);
+  expect(listTypes(applyItems(move, [declineItem], DISPATCHER))).toEqual([]);
 });

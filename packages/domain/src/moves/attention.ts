@@ -51,8 +51,10 @@ export function listVehiclesWithoutFollowUp(move: Move, moves: Move[]): Vehicle[
   return listFollowUpVehicles(move).filter((vehicle) => !findFollowUpMove(move, vehicle, moves));
 }
 
-/** Resolving the report of a missing vehicle is how a dispatcher declines its follow-up. */
-function isFollowUpDeclined(move: Move, vehicle: Vehicle): boolean {
+/** Resolving the report of a missing vehicle also declines its follow-up. */
+export function isFollowUpDeclined(move: Move, vehicle: Vehicle): boolean {
+  if (vehicle.isFollowUpDeclined) return true;
+
   return move.exceptions.some(
     ({ vehicleId, reasonCode, status }) =>
       vehicleId === vehicle.id && reasonCode === 'vehicle_unavailable' && status === 'resolved',

@@ -9,6 +9,7 @@ import { acceptConflict } from './reducers/conflicts';
 import type { ReducerContext } from './reducers/context';
 import { addException, resolveException } from './reducers/exceptions';
 import { deleteExpense, reviewExpense, saveExpense } from './reducers/expenses';
+import { declineFollowUp } from './reducers/followUps';
 import { cancelMove, createMove, editMove } from './reducers/movePlans';
 import { addScan } from './reducers/scans';
 import { saveServiceRecord } from './reducers/serviceRecords';
@@ -54,6 +55,8 @@ function reduceMove(move: Move | undefined, item: MoveOutboxItem, context: Reduc
         : saveExpense(move, item.payload, context);
     case 'conflict':
       return acceptConflict(move, item.payload, context);
+    case 'follow_up':
+      return declineFollowUp(move, item.payload, context);
   }
 }
 

@@ -5,6 +5,7 @@ import { conditionReportPayloadSchema } from '../model/conditionReport';
 import { exceptionPayloadSchema, exceptionResolutionSchema } from '../model/exception';
 import { expensePayloadSchema, expenseReviewSchema } from '../model/expense';
 import { idSchema } from '../model/fields';
+import { MAX_VEHICLE_COUNT } from '../model/limits';
 import { messagePayloadSchema, messageUpdateSchema } from '../model/message';
 import { moveEditSchema, movePlanSchema } from '../model/movePlan';
 import { organisationSettingsSchema } from '../model/organisation';
@@ -21,6 +22,11 @@ const conflictAcceptanceSchema = z.object({
   moveId: idSchema,
   authorId: idSchema,
   returnToAuthor: z.boolean().default(false),
+});
+
+const followUpKeySchema = z.object({
+  moveId: idSchema,
+  vehicleIds: z.array(idSchema).max(MAX_VEHICLE_COUNT),
 });
 
 function defineItem<Entity extends string, Op extends string, Payload extends z.ZodType>(
@@ -64,6 +70,8 @@ export const outboxItemSchema = z.discriminatedUnion('entity', [
     defineItem('expense', 'delete', recordKeySchema),
   ]),
   defineItem('conflict', 'update', conflictAcceptanceSchema),
+  // Declines the follow-up of vehicles that were left behind.
+  defineItem('follow_up', 'delete', followUpKeySchema),
   z.discriminatedUnion('op', [
     defineItem('message', 'create', messagePayloadSchema),
     defineItem('message', 'update', messageUpdateSchema),

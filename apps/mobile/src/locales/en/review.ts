@@ -56,6 +56,8 @@ export const review = {
     title: 'Left behind',
     message: 'Not loaded on this move. A follow-up starts with the same customer and stops.',
     action: 'Create follow-up move',
+    decline: 'No follow-up needed',
+    declined: 'Marked as needing no follow-up',
     booked: 'Follow-up: {{reference}}',
   },
   stops: {

@@ -47,6 +47,7 @@ export const sync = {
     signature: 'Signature',
     expense: 'Expense',
     conflict: 'Driver’s records accepted',
+    follow_up: 'No follow-up needed',
     message: 'Message',
     organisation: 'Organisation settings',
   },

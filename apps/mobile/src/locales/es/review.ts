@@ -60,6 +60,8 @@ export const review: typeof english = {
     message:
       'No se cargó en este traslado. El seguimiento parte del mismo cliente y las mismas paradas.',
     action: 'Crear traslado de seguimiento',
+    decline: 'No necesita seguimiento',
+    declined: 'Marcado sin seguimiento',
     booked: 'Seguimiento: {{reference}}',
   },
   stops: {

@@ -50,6 +50,7 @@ export const sync: typeof english = {
     signature: 'Firma',
     expense: 'Gasto',
     conflict: 'Registros del conductor aceptados',
+    follow_up: 'No necesita seguimiento',
     message: 'Mensaje',
     organisation: 'Ajustes de la organización',
   },

@@ -205,6 +205,17 @@ describe('Move review', () => {
     await expectText(/Follow-up: TD-/);
   });
 
+  test('declines the follow-up of a vehicle added after departure', async () => {
+    await dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
+    await driver.applyItems(buildVisitItems(move, PICKUP_STOP_ID));
+    await openScreen('MoveReview');
+
+    await pressButton('No follow-up needed');
+    await expectText('Marked as needing no follow-up');
+
+    expect((await getSyncedMove()).vehicles[1].isFollowUpDeclined).toBe(true);
+  });
+
   test('redirects a refused vehicle to a new drop-off', async () => {
     await driver.applyItems([
       ...buildVisitItems(move, PICKUP_STOP_ID),

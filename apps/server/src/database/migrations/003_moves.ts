@@ -97,6 +97,7 @@ const ITINERARY_TABLES = sql`
     removed_at timestamptz,
     removal_reason text
       CHECK (removal_reason IN ('edited', 'unavailable', 'added_after_departure')),
+    is_follow_up_declined boolean NOT NULL DEFAULT false,
     FOREIGN KEY (move_id, pickup_stop_id) REFERENCES stops,
     FOREIGN KEY (move_id, dropoff_stop_id) REFERENCES stops
   );

@@ -47,6 +47,7 @@ function mergeVehicles(currentVehicles: Vehicle[], plan: MovePlan, now: string):
     moveId: plan.id,
     removedAt: null,
     removalReason: null,
+    isFollowUpDeclined: false,
   }));
   const removedVehicles = currentVehicles
     .filter((vehicle) => !findById(plan.vehicles, vehicle.id))

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  isFollowUpDeclined,
   listVehiclesNeedingDropoff,
   listVehiclesWithoutFollowUp,
   type Move,
   type Vehicle,
 } from '@tiedown/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -13,6 +15,7 @@ import { Chip } from '@/components/Chip';
 import { VehicleCard } from '@/components/VehicleCard';
 import { useMoves } from '@/hooks/useMoves';
 
+import { useDecision } from '../shared/useDecision';
 import { CardHeading } from './CardHeading';
 
 const TASK_STYLES = {
@@ -24,9 +27,10 @@ interface VehicleTaskCardProps {
   task: keyof typeof TASK_STYLES;
   vehicles: Vehicle[];
   onPress: () => void;
+  children?: ReactNode;
 }
 
-function VehicleTaskCard({ task, vehicles, onPress }: VehicleTaskCardProps) {
+function VehicleTaskCard({ task, vehicles, onPress, children }: VehicleTaskCardProps) {
   const { t } = useTranslation(['review', 'common']);
   if (vehicles.length === 0) return null;
 
@@ -45,14 +49,24 @@ function VehicleTaskCard({ task, vehicles, onPress }: VehicleTaskCardProps) {
         </VehicleCard>
       ))}
       <Button label={t(`${task}.action`)} onPress={onPress} />
+      {children}
     </Card>
   );
 }
 
 /** The vehicles that cannot reach their customer until the dispatcher plans for them. */
 export function UndeliveredVehicles({ move }: { move: Move }) {
+  const { t } = useTranslation('review');
   const navigation = useNavigation();
   const moves = useMoves();
+  const saveDecision = useDecision();
+  const followUpVehicles = listVehiclesWithoutFollowUp(move, moves);
+
+  function declineFollowUp() {
+    const payload = { moveId: move.id, vehicleIds: followUpVehicles.map(({ id }) => id) };
+
+    return saveDecision({ entity: 'follow_up', op: 'delete', payload }, t('followUp.declined'));
+  }
 
   return (
     <>
@@ -63,9 +77,13 @@ export function UndeliveredVehicles({ move }: { move: Move }) {
       />
       <VehicleTaskCard
         task="followUp"
-        vehicles={listVehiclesWithoutFollowUp(move, moves)}
+        vehicles={followUpVehicles}
         onPress={() => navigation.navigate('MoveForm', { followUpOfMoveId: move.id })}
-      />
+      >
+        {followUpVehicles.some((vehicle) => !isFollowUpDeclined(move, vehicle)) && (
+          <Button variant="text" label={t('followUp.decline')} onPress={declineFollowUp} />
+        )}
+      </VehicleTaskCard>
     </>
   );
 }
