@@ -1,4 +1,9 @@
-import type { Actor, Move, PullResponse } from '@tiedown/domain';
+import {
+  type Actor,
+  canAcknowledgeAssignment,
+  type Move,
+  type PullResponse,
+} from '@tiedown/domain';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 
@@ -67,9 +72,14 @@ function listNotices(
   snapshots: MoveSnapshot[],
   { now, createId }: PageContext,
 ): Notice[] {
-  if (account.lastSyncedAt === null) return [];
-
   function listContents({ id, move, scope }: MoveSnapshot): NoticeContent[] {
+    // In a first pull, only an assignment that has reached none of the driver's phones is new.
+    if (account.lastSyncedAt === null) {
+      const isNew = move.status === 'assigned' && canAcknowledgeAssignment(account.id, move);
+
+      return isNew && !movesById.has(id) ? [{ kind: 'assigned' }] : [];
+    }
+
     if (scope === 'synced') {
       const wasWithdrawn = replica.moves.get(id)?.scope === 'withdrawn';
 

@@ -151,6 +151,7 @@ describe('a reassigned move', () => {
 
     expect(phone.getMove(move.id)).toBeUndefined();
     expect(listRows(phone.getState().replica.notices)).toMatchObject([
+      { kind: 'assigned' },
       { kind: 'withdrawn', reference: move.reference },
     ]);
   });
@@ -217,10 +218,22 @@ test('pulls a stop whose time zone the phone does not know', async () => {
   expect(phone.getMove(moveId).stops[0].timeZone).toBeNull();
 });
 
+test('a first pull reports an assignment that no phone has acknowledged', async () => {
+  const { phone, moveId } = await startAssignedDriver(server);
+
+  expect(listRows(phone.getState().replica.notices)).toMatchObject([{ kind: 'assigned', moveId }]);
+});
+
+test('a first pull omits an assignment that another phone has acknowledged', async () => {
+  const { driver } = await startAssignedDriver(server);
+
+  const secondPhone = await startTestPhone(server, driver);
+
+  expect(listRows(secondPhone.getState().replica.notices)).toEqual([]);
+});
+
 test('keeps a notice and its seen state through a restart', async () => {
-  const { phone, dispatcher, driver } = await startAssignedDriver(server);
-  const { id: moveId } = await createTestMove(dispatcher, { driverId: driver.id });
-  await phone.syncNow();
+  const { phone, moveId } = await startAssignedDriver(server);
 
   await markNoticesSeen(phone.getRuntime().store, [...phone.getState().replica.notices.keys()]);
   await phone.killAndRelaunch();
