@@ -4,21 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { FIXED_LAYOUT_FONT_SCALE, type Palette, useStyles } from '@/constants/theme';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-/** While the server answers, a file that it lacks is still on the phone that captured it. */
-export function MissingImage() {
+import { useLoadFailureCause } from './useLoadFailureCause';
+
+const CAUSE_ICONS = {
+  uploading: 'cloud-upload-outline',
+  offline: 'cloud-off-outline',
+  notLoaded: 'image-broken-variant',
+} as const;
+
+export function MissingImage({ fileId, failureCount }: { fileId: string; failureCount: number }) {
   const { t } = useTranslation('capture');
   const styles = useStyles(createStyles);
-  const { isOnline } = useSyncStatus();
+  const cause = useLoadFailureCause(fileId, failureCount);
+  if (!cause) return <View style={styles.notice} />;
 
   return (
     <View style={styles.notice}>
-      <Icon
-        name={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
-        size={20}
-        color="textSecondary"
-      />
+      <Icon name={CAUSE_ICONS[cause]} size={20} color="textSecondary" />
       <Text
         variant="caption"
         color="textSecondary"
@@ -26,7 +29,7 @@ export function MissingImage() {
         adjustsFontSizeToFit
         maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
       >
-        {t(isOnline ? 'photos.uploading' : 'photos.offline')}
+        {t(`photos.${cause}`)}
       </Text>
     </View>
   );

@@ -13,22 +13,16 @@ export interface StoredImageProps {
   size: 'thumbnail' | 'full';
   onLoad?: () => void;
   onDisplay?: () => void;
-  /** Shown while the file cannot be loaded, in place of the "Uploading" notice. */
+  /** Shown while the file cannot be loaded, in place of the notice with the cause. */
   fallback?: ReactNode;
   /** Drawn over the image. */
   children?: ReactNode;
 }
 
-function RetryingImage({
-  fileId,
-  size,
-  onLoad,
-  onDisplay,
-  fallback = <MissingImage />,
-  children,
-}: StoredImageProps) {
+function RetryingImage({ fileId, size, onLoad, onDisplay, fallback, children }: StoredImageProps) {
   const source = useImageSource(fileId, size);
-  const { attemptIndex, isMissing, handleLoad, handleError } = useImageRetry();
+  const { attemptIndex, failureCount, handleLoad, handleError } = useImageRetry();
+  const notice = fallback ?? <MissingImage fileId={fileId} failureCount={failureCount} />;
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -48,7 +42,7 @@ function RetryingImage({
         onDisplay={onDisplay}
         style={StyleSheet.absoluteFill}
       />
-      {isMissing ? fallback : children}
+      {failureCount > 0 ? notice : children}
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function useImageRetry() {
 
   return {
     attemptIndex,
-    isMissing: failureCount > 0,
+    failureCount,
     handleLoad: () => setFailureCount(0),
     handleError: () => setFailureCount((count) => count + 1),
   };

@@ -338,6 +338,19 @@ describe('Photos', () => {
     expect(screen.getByTestId('arrow-annotation')).toBeOnTheScreen();
   });
 
+  test('says "Not loaded" when the server answers with an error other than 404', async () => {
+    const photo = buildCapturedPhoto();
+    const { phone, openScreen } = await startAtStop(PICKUP_STOP_ID, {
+      buildItems: (key) => [buildReportItem({ ...key, photos: [photo], photoIds: [photo.id] })],
+    });
+    await openScreen('Condition');
+
+    await phone.setNetworkState('failing');
+    await finishImageLoads('failed');
+
+    expect(await screen.findByText('Not loaded')).toBeOnTheScreen();
+  });
+
   test('says "Uploading" until a retry finds the file', async () => {
     const clock = createManualClock();
     const photo = buildCapturedPhoto();
@@ -348,7 +361,7 @@ describe('Photos', () => {
     await openScreen('Condition');
     await finishImageLoads('failed');
     const failedImage = screen.getByTestId('stored-image');
-    expect(screen.getByText('Uploading')).toBeOnTheScreen();
+    expect(await screen.findByText('Uploading')).toBeOnTheScreen();
 
     await act(async () => clock.advanceTime(2_000));
     await finishImageLoads();

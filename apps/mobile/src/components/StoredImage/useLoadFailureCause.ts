@@ -1,0 +1,28 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { HttpStatusCode } from 'axios';
+
+import { useApi } from '@/hooks/useApi';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+/**
+ * Asks the server why an image did not load, because expo-image reports no HTTP status. A 404 means
+ * that the file is still on the phone that captured it. Returns null until the server answers.
+ */
+export function useLoadFailureCause(fileId: string, failureCount: number) {
+  const api = useApi();
+  const { isOnline } = useSyncStatus();
+
+  const { data: status, isPending } = useQuery({
+    queryKey: ['fileStatus', fileId, failureCount],
+    queryFn: async (): Promise<HttpStatusCode> =>
+      (await api.head(`/files/${fileId}?size=thumbnail`, { validateStatus: null })).status,
+    enabled: isOnline,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+
+  if (!isOnline) return 'offline';
+  if (isPending) return null;
+
+  return status === HttpStatusCode.NotFound ? 'uploading' : 'notLoaded';
+}
