@@ -87,6 +87,7 @@ export async function renderApp(user: SignedInUser | null, options: RenderAppOpt
     services,
     getSession,
     getRoute: () => navigationRef.getCurrentRoute(),
+    getNavigationState: () => navigationRef.getRootState(),
     /** Call before rendering a second phone. It also runs after the test. */
     closeApp,
 
