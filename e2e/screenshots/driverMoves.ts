@@ -4,6 +4,7 @@ import {
   buildId,
   buildLoad,
   DALLAS_PICKUP,
+  ODYSSEY,
   TAMPA_DROPOFF,
 } from '@tiedown/dev/builders';
 import type { MovePlan, StopPlan, VehiclePlan } from '@tiedown/domain';
@@ -71,6 +72,24 @@ export const THREE_STOP_PLAN: Partial<MovePlan> = {
     { ...ATLANTA_DROPOFF, seq: 3 },
   ],
   vehicles: [F150, CIVIC, JETTA],
+};
+
+const HOME_DEALER = { ...DALLAS_PICKUP, name: 'Lakeside Honda' };
+const OTHER_DEALER = {
+  ...DALLAS_PICKUP,
+  name: 'Uptown Honda',
+  address: '100 Lemmon Ave, Dallas, TX 75209',
+  lat: 32.83,
+};
+
+export const DEALER_SWAP_PLAN: Partial<MovePlan> = {
+  stops: [
+    HOME_DEALER,
+    { ...OTHER_DEALER, id: ACCORD.dropoffStopId, seq: 2, kind: 'dropoff' },
+    { ...OTHER_DEALER, id: buildId(903), seq: 3 },
+    { ...HOME_DEALER, id: buildId(904), seq: 4, kind: 'dropoff' },
+  ],
+  vehicles: [ACCORD, { ...ODYSSEY, pickupStopId: buildId(903), dropoffStopId: buildId(904) }],
 };
 
 const LONG_DROPOFFS = Array.from({ length: 49 }, (_, index) => ({

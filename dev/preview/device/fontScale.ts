@@ -3,7 +3,6 @@
 import once from 'lodash/once.js';
 import { Dimensions, type TextProps } from 'react-native';
 
-const MIN_FITTED_SCALE = 0.5;
 const FITTING_STEP = 0.05;
 
 interface Fiber {
@@ -30,8 +29,10 @@ function getTextProps(element: HTMLElement): TextProps {
 function scaleElement(element: HTMLElement): void {
   const props = getTextProps(element);
   const maxScale = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? Infinity);
+  const fullScale = Math.min(fontScale, maxScale);
+  const minScale = fullScale * (props.minimumFontScale ?? 0);
 
-  for (let scale = Math.min(fontScale, maxScale); scale > MIN_FITTED_SCALE; scale -= FITTING_STEP) {
+  for (let scale = fullScale; scale >= minScale; scale -= FITTING_STEP) {
     element.style.setProperty('text-size-adjust', `${scale * 100}%`);
     if (!props.adjustsFontSizeToFit || element.scrollWidth <= element.clientWidth) return;
   }

@@ -64,6 +64,13 @@ export async function openDevice(
   async function setWidth(nextWidth: ScreenWidth): Promise<void> {
     const { viewport, insets } = SCREENS[nextWidth];
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // A bottom sheet reads the insets at the resize, and the app receives them after a transition.
+    await page.waitForFunction(
+      '!document.getAnimations().some((item) => item instanceof CSSTransition)',
+    );
+    await page.evaluate(
+      'new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }))',
+    );
     await page.setViewportSize(viewport);
   }
 

@@ -58,6 +58,15 @@ export default [
     runSteps: ({ navigate }) => navigate('InviteUser'),
   }),
   defineScene({
+    name: 'users-invite-invalid',
+    role: 'admin',
+    async runSteps({ page, navigate }) {
+      await navigate('InviteUser');
+      await page.getByRole('button', { name: 'Send invitation' }).click();
+      await page.getByText('This is required.').first().waitFor();
+    },
+  }),
+  defineScene({
     name: 'user-detail',
     role: 'admin',
     createData: createTeam,
@@ -89,6 +98,12 @@ export default [
   defineScene({
     name: 'organisation-settings',
     role: 'admin',
+    runSteps: ({ navigate }) => navigate('OrganisationSettings'),
+  }),
+  defineScene({
+    name: 'organisation-settings-error',
+    role: 'admin',
+    networkState: 'failing',
     runSteps: ({ navigate }) => navigate('OrganisationSettings'),
   }),
   defineScene({

@@ -103,6 +103,17 @@ export default [
     },
   }),
   defineScene({
+    name: 'sign-in-saving',
+    role: null,
+    networkState: 'stalled',
+    async runSteps({ page }) {
+      await fillField(page, 'Email', 'driver@example.com');
+      await fillField(page, 'Password', 'blue flatbed');
+      await clickButton(page, 'Sign in');
+      await page.getByRole('progressbar').waitFor();
+    },
+  }),
+  defineScene({
     name: 'sign-in-after-forced-sign-out',
     role: 'driver',
     createData: (carrier) => carrier,
@@ -153,6 +164,12 @@ export default [
   defineLockScene('lock', false),
   defineLockScene('lock-password', true),
   defineScene({ name: 'profile', role: 'driver', runSteps: ({ navigate }) => navigate('Profile') }),
+  defineScene({
+    name: 'profile-offline',
+    role: 'driver',
+    networkState: 'offline',
+    runSteps: ({ navigate }) => navigate('Profile'),
+  }),
   defineScene({
     name: 'change-password-invalid',
     role: 'driver',

@@ -21,7 +21,7 @@ import {
   drawStroke,
   openAnnotationEditor,
 } from '@tiedown/dev/testing/browser/capture';
-import { GUIDED_PHOTO_ANGLES } from '@tiedown/domain';
+import { GUIDED_PHOTO_ANGLES, MAX_PHOTO_COUNT } from '@tiedown/domain';
 import type { Page } from 'playwright-core';
 
 import { defineScene } from '../scene';
@@ -167,6 +167,15 @@ export default [
       await page.getByLabel('Notes').scrollIntoViewIfNeeded();
     },
   ),
+  defineDropoffScene('condition-long', 'Condition', async ({ page }) => {
+    await pressButton(page, 'Add photo: Front');
+    for (let count = 0; count < MAX_PHOTO_COUNT; count += 1) await pressButton(page, 'Take photo');
+    await pressButton(page, 'Done');
+    await page
+      .getByRole('button', { name: /^Photo taken at/ })
+      .last()
+      .scrollIntoViewIfNeeded();
+  }),
   defineDropoffScene('condition-locked', 'Condition', ({ navigate }, { key }) =>
     navigate('Condition', { ...key, stopId: PICKUP_STOP_ID }),
   ),
@@ -253,6 +262,9 @@ export default [
     await page.getByRole('button', { name: 'Report delivery refused' }).hover();
   }),
 
+  defineDropoffScene('service-record-invalid', 'ServiceRecord', ({ page }) =>
+    pressButton(page, 'Save service record'),
+  ),
   defineDropoffScene('service-record', 'ServiceRecord', async ({ page }) => {
     await page.getByLabel('Description').fill('Charged the battery and topped up the tyres.');
     await page.getByRole('switch', { name: 'Confirmed completed' }).click();

@@ -125,6 +125,15 @@ export default [
     role: 'dispatcher',
     runSteps: ({ navigate }) => navigate('Notifications'),
   }),
+  ...(['stalled', 'failing'] as const).map((networkState) =>
+    defineScene({
+      name: networkState === 'stalled' ? 'notifications-loading' : 'notifications-error',
+      role: 'driver',
+      networkState,
+      createData: () => null,
+      runSteps: ({ navigate }) => navigate('Notifications'),
+    }),
+  ),
   defineScene({
     name: 'notifications-empty',
     role: 'driver',

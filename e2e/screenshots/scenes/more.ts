@@ -1,4 +1,11 @@
-import { ACCORD, buildSignatureItem, PICKUP_STOP_ID } from '@tiedown/dev/builders';
+import {
+  ACCORD,
+  buildEditItem,
+  buildSignatureItem,
+  PICKUP_STOP_ID,
+  VEHICLE_ID,
+} from '@tiedown/dev/builders';
+import type { BrowserPhone } from '@tiedown/dev/testing/browser';
 import { type Move, ROLES } from '@tiedown/domain';
 
 import { defineScene, type Scene } from '../scene';
@@ -37,7 +44,43 @@ function defineRejectionScene(name: string, isDiscarding: boolean) {
   });
 }
 
+async function leaveDraft(
+  { page, navigate, goBack }: BrowserPhone,
+  route: 'Condition' | 'Exception',
+  move: Move,
+) {
+  await navigate(route, { moveId: move.id, stopId: PICKUP_STOP_ID, vehicleId: VEHICLE_ID });
+  for (const name of ['Add photo', 'Take photo', 'Done'])
+    await page.getByRole('button', { name, exact: true }).click();
+
+  await page.getByRole('button', { name: /^Photo taken at/ }).waitFor();
+  await goBack();
+}
+
 export default [
+  defineScene({
+    name: 'sync-status-drafts',
+    role: 'driver',
+    createData: async ({ createMove, dispatcher }) => ({
+      dispatcher,
+      signedMove: await createMove(),
+      withdrawnMove: await createMove(),
+    }),
+    async runSteps(phone, { dispatcher, signedMove, withdrawnMove }) {
+      await leaveDraft(phone, 'Condition', signedMove);
+      await leaveDraft(phone, 'Exception', withdrawnMove);
+      await phone
+        .getUser()
+        .applyItems([buildSignatureItem({ moveId: signedMove.id, stopId: PICKUP_STOP_ID })]);
+      await dispatcher.applyItems([buildEditItem(withdrawnMove, { driverId: null })]);
+      await phone.navigate('SyncStatus');
+      await phone.page.getByText('can no longer be saved').waitFor();
+    },
+  }),
+  defineUnsyncedScene('today-draft', async (phone, move) => {
+    await leaveDraft(phone, 'Exception', move);
+    await phone.navigate('Tabs');
+  }),
   ...ROLES.map((role) =>
     defineScene({
       name: `more-${role}`,

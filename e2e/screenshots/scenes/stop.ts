@@ -16,7 +16,15 @@ import { swipeToDepart } from '@tiedown/dev/testing/browser/swipeToDepart';
 import type { Move } from '@tiedown/domain';
 import type { Page } from 'playwright-core';
 
-import { CIVIC, F150, JACKSON_DROPOFF, JETTA, LONG_PLAN, THREE_STOP_PLAN } from '../driverMoves';
+import {
+  CIVIC,
+  DEALER_SWAP_PLAN,
+  F150,
+  JACKSON_DROPOFF,
+  JETTA,
+  LONG_PLAN,
+  THREE_STOP_PLAN,
+} from '../driverMoves';
 import { defineScene, type Scene } from '../scene';
 
 type Steps = Scene<Move>['runSteps'];
@@ -106,6 +114,11 @@ export default [
   defineStopScene('stop-ready', { ...READY, stopId: JACKSON_DROPOFF.id }),
   defineStopScene('stop-long', { ...CHECKED_IN, plan: LONG_PLAN }),
   defineStopScene('stop-departed', READY, ({ page }) => swipeToDepart(page)),
+  defineStopScene(
+    'stop-departed-same-address',
+    { ...READY, plan: DEALER_SWAP_PLAN, stopId: DROPOFF_STOP_ID },
+    ({ page }) => swipeToDepart(page),
+  ),
   defineStopScene('stop-completed', { ...READY, stopId: DROPOFF_STOP_ID }, ({ page }) =>
     swipeToDepart(page),
   ),
@@ -126,6 +139,7 @@ export default [
     },
   ),
   defineStopScene('scan', CHECKED_IN, ({ page }) => openCamera(page)),
+  defineStopScene('scan-long', { ...CHECKED_IN, plan: LONG_PLAN }, ({ page }) => openCamera(page)),
   defineStopScene('scan-mismatch', CHECKED_IN, showBarcodeTwice(ODYSSEY.identifier)),
   defineStopScene(
     'scan-wrong-stop',

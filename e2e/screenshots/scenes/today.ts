@@ -32,7 +32,6 @@ async function createWorkingDay(carrier: Carrier) {
   return carrier;
 }
 
-/** A move that arrives after the first pull is labelled "New". */
 async function assignNewMove({ page }: BrowserPhone, { createMove }: Carrier) {
   await createMove({
     customerName: 'Bayview Motors',
@@ -137,6 +136,24 @@ export default [
     name: 'active-move-empty',
     createData: createNothing,
     runSteps: ({ navigate }) => navigate('Tabs', { screen: 'ActiveMove' }),
+  }),
+  defineScene({
+    ...DRIVER,
+    name: 'active-move-loading',
+    createData: createNothing,
+    networkState: 'stalled',
+    runSteps: ({ navigate }) => navigate('Tabs', { screen: 'ActiveMove' }),
+  }),
+  defineScene({
+    name: 'my-moves-banner',
+    role: 'admin',
+    createData: ({ createMove, admin }) => createMove({ driverId: admin.id }),
+  }),
+  defineScene({
+    name: 'my-moves-empty',
+    role: 'admin',
+    createData: createNothing,
+    runSteps: ({ navigate }) => navigate('MyMoves'),
   }),
   defineMoveScene('move-detail', ASSIGNED),
   defineMoveScene(

@@ -22,8 +22,18 @@ export function formatMark({ type, zone }: DamageMark): string {
   return joinDetails([i18n.t(`damageType.${type}`), formatZone(zone)]);
 }
 
+/** Returns "Dent · Left rear door · Minor · Below the handle". */
+export function formatMarkDetails(mark: DamageMark): string {
+  const severity = mark.severity && i18n.t(`damageSeverity.${mark.severity}`);
+
+  return joinDetails([formatMark(mark), severity, mark.note]);
+}
+
 /** Returns "84,212 mi", or null for a report without a reading. */
-export function formatMeterReading({ meterReading, meterUnit }: ConditionReport): string | null {
+export function formatMeterReading({
+  meterReading,
+  meterUnit,
+}: Pick<ConditionReport, 'meterReading' | 'meterUnit'>): string | null {
   if (meterReading === null) return null;
 
   const reading = formatNumber(meterReading);
@@ -32,7 +42,7 @@ export function formatMeterReading({ meterReading, meterUnit }: ConditionReport)
 }
 
 /** Returns "32.77670, -96.79700", or says that the photo has no position. */
-export function formatPhotoPosition({ lat, lon }: CapturedPhoto): string {
+export function formatPhotoPosition({ lat, lon }: Pick<CapturedPhoto, 'lat' | 'lon'>): string {
   if (lat === null || lon === null) return i18n.t('locationUnavailable');
 
   return `${lat.toFixed(COORDINATE_DECIMAL_PLACES)}, ${lon.toFixed(COORDINATE_DECIMAL_PLACES)}`;

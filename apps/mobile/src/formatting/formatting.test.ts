@@ -120,6 +120,18 @@ test('elides the middle of a long stop sequence', () => {
   expect(formatStopSequence({ stops })).toBe('Dallas → Tyler → Waco → … → Laredo');
 });
 
+test('names the stops of a sequence that share a town, and merges repeats', () => {
+  const names = ['Lakeside Honda', 'Uptown Honda', 'Uptown Honda', 'Lakeside Honda'];
+  const stops = names.map((name, index) => ({
+    ...DALLAS_PICKUP,
+    id: String(index),
+    name,
+    removedAt: null,
+  }));
+
+  expect(formatStopSequence({ stops })).toBe('Lakeside Honda → Uptown Honda → Lakeside Honda');
+});
+
 test('titles a vehicle with no make or model by its class', () => {
   expect(formatVehicleTitle({ ...ACCORD, class: 'boat', make: null, model: null })).toBe(
     '2003 Boat',

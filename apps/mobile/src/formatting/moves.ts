@@ -22,12 +22,23 @@ export function formatMoveTitle(move: Pick<Move, 'stops'>): string {
     .join(' → ');
 }
 
+/** Returns the stop's name if its town does not identify it, because another stop is there too. */
+export function findDistinguishingName(move: Pick<Move, 'stops'>, stop: StopPlan): string | null {
+  const town = formatTownAndRegion(stop.address);
+  const isTownShared = listActiveStops(move).some(
+    ({ id, address }) => id !== stop.id && formatTownAndRegion(address) === town,
+  );
+
+  return isTownShared && stop.name ? stop.name : null;
+}
+
 /** Returns every stop's town in order: "Dallas → Jackson → Atlanta". A long sequence is elided. */
 export function formatStopSequence(move: Pick<Move, 'stops'>): string {
   const stops = listActiveStops(move);
-  const towns = stops.map(({ address }) =>
-    stops.length > 2 ? formatTown(address) : formatTownAndRegion(address),
-  );
+  const formatAddress = stops.length > 2 ? formatTown : formatTownAndRegion;
+  const towns = stops
+    .map((stop) => findDistinguishingName(move, stop) ?? formatAddress(stop.address))
+    .filter((town, index, allTowns) => town !== allTowns[index - 1]);
   if (towns.length > MAX_SEQUENCE_LENGTH)
     towns.splice(MAX_SEQUENCE_LENGTH - 2, towns.length - MAX_SEQUENCE_LENGTH + 1, '…');
 

@@ -40,7 +40,8 @@ export type StackParamList = {
   Signature: { moveId: string; stopId: string; signerRole?: SignerRole };
   Exception: {
     moveId: string;
-    stopId?: string;
+    /** The default is the stop that the driver is checked in at. Null is no stop. */
+    stopId?: string | null;
     vehicleId?: string;
     type?: Exception['type'];
     reasonCode?: NonNullable<Exception['reasonCode']>;
@@ -72,7 +73,7 @@ export type StackParamList = {
   Users: undefined;
   InviteUser: undefined;
   UserDetail: { userId: string };
-  OrganisationSettings: undefined;
+  OrganisationSettings: { focusedField: 'supportPhone' | 'address' | 'truckHeightM' } | undefined;
 };
 
 export type ScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<

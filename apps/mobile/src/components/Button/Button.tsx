@@ -26,6 +26,8 @@ interface ButtonProps {
   disabledReason?: string | null;
   /** A smaller button, for use inside a card or a row. */
   isCompact?: boolean;
+  /** A square button that shows `icon` alone. */
+  isIconOnly?: boolean;
   /** Replaces `label` for screen readers, where several buttons share one label. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -40,6 +42,7 @@ export function Button({
   isDisabled = false,
   disabledReason,
   isCompact,
+  isIconOnly,
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
@@ -59,6 +62,7 @@ export function Button({
         styles.button,
         styles[variant],
         isCompact && styles.compact,
+        isIconOnly && styles.iconOnly,
         isUnavailable && variant !== 'text' && styles.disabled,
         style,
       ]}
@@ -67,14 +71,16 @@ export function Button({
       <View style={styles.labelRow}>
         {isLoading && <ActivityIndicator color={palette[color]} />}
         {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
-        <Text
-          variant={isCompact ? 'label' : 'bodyStrong'}
-          color={color}
-          align="center"
-          style={styles.label}
-        >
-          {label}
-        </Text>
+        {!isIconOnly && (
+          <Text
+            variant={isCompact ? 'label' : 'bodyStrong'}
+            color={color}
+            align="center"
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        )}
       </View>
       {disabledReason ? (
         <Text variant="caption" color="textSecondary" align="center">
@@ -99,6 +105,7 @@ const createStyles = (palette: Palette) =>
     destructive: { backgroundColor: palette.danger },
     text: { minHeight: SIZE.touchTarget },
     compact: { minHeight: SIZE.touchTarget },
+    iconOnly: { width: SIZE.button },
     disabled: { borderColor: palette.neutralContainer, backgroundColor: palette.neutralContainer },
     labelRow: {
       flexDirection: 'row',

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { ExpenseCard } from '@/components/ExpenseCard';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
@@ -26,10 +27,11 @@ export function ExpenseList({ move }: { move: Move }) {
       {expenses.length > 0 ? (
         <ExpenseCard expenses={expenses} />
       ) : (
-        <EmptyState
-          illustration="receipts"
+        <ListRow
+          isPadded={false}
+          leading={<IconTile icon="receipt-text-outline" tone="primary" />}
           title={t('expense.emptyTitle')}
-          message={t('expense.emptyMessage')}
+          subtitle={t('expense.emptyMessage')}
         />
       )}
     </View>

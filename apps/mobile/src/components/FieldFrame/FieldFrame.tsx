@@ -30,9 +30,13 @@ interface FieldFrameProps extends FieldMessageProps {
   trailing?: ReactNode;
 }
 
+function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
 /** Returns the style that sets a field's value under the floating label at any text size. */
 export function useFieldValueStyle() {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const paddingTop = VERTICAL_PADDING + TEXT_VARIANTS.caption.lineHeight * fontScale;
   const minHeight = paddingTop + TEXT_VARIANTS.body.lineHeight * fontScale + VERTICAL_PADDING;
 
@@ -49,9 +53,10 @@ export function FieldFrame({
   ...messages
 }: FieldFrameProps) {
   const styles = useStyles(createStyles);
+  const restingOffset = RESTING_LABEL_OFFSET * useFontScale();
   const labelStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateY: withTiming(isLabelFloating ? 0 : RESTING_LABEL_OFFSET, LABEL_TIMING) },
+      { translateY: withTiming(isLabelFloating ? 0 : restingOffset, LABEL_TIMING) },
       { scale: withTiming(isLabelFloating ? FLOATING_LABEL_SCALE : 1, LABEL_TIMING) },
     ],
   }));
@@ -67,7 +72,10 @@ export function FieldFrame({
           ]}
         />
         <View style={styles.content}>
-          <Animated.View aria-hidden style={[styles.label, labelStyle]}>
+          <Animated.View
+            aria-hidden
+            style={[styles.label, isLabelFloating && styles.floatingLabel, labelStyle]}
+          >
             <Text color="textSecondary" numberOfLines={1}>
               {label}
             </Text>
@@ -103,6 +111,8 @@ const createStyles = (palette: Palette) =>
       transformOrigin: 'left top',
       pointerEvents: 'none',
     },
+    // The label is laid out before it is scaled down, so it needs more than the field's width.
+    floatingLabel: { right: '-25%' },
     value: {
       paddingHorizontal: SPACING.md,
       paddingBottom: VERTICAL_PADDING,

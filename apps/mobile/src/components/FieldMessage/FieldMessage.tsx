@@ -38,6 +38,6 @@ export function FieldMessage({ error, warning, hint }: FieldMessageProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.xs },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   hint: { marginTop: SPACING.xs, marginHorizontal: SPACING.md },
 });

@@ -4,7 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, type IconButtonProps } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { FIXED_LAYOUT_FONT_SCALE, type Palette, SIZE, SPACING, useStyles } from '@/constants/theme';
+import {
+  FIXED_LAYOUT_FONT_SCALE,
+  type Palette,
+  SIZE,
+  SPACING,
+  useHasLargeText,
+  useStyles,
+} from '@/constants/theme';
 
 export type HeaderAction = IconButtonProps;
 
@@ -39,6 +46,7 @@ export function Header({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const hasBackButton = useIsPushedScreen() || onBack !== undefined;
 
   // Equal widths on both sides keep the title centred.
@@ -65,6 +73,8 @@ export function Header({
           variant="heading"
           align="center"
           numberOfLines={1}
+          adjustsFontSizeToFit={hasLargeText}
+          minimumFontScale={1 / FIXED_LAYOUT_FONT_SCALE}
           maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
         >
           {title}

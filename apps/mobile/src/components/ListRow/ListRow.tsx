@@ -6,9 +6,13 @@ import { Text } from '@/components/Text';
 import { type PressHandler, Touchable } from '@/components/Touchable';
 import { type Palette, SIZE, SPACING, type Tone, TONES, useStyles } from '@/constants/theme';
 
+const SINGLE_LINE_PROPS = { numberOfLines: 1, ellipsizeMode: 'middle' } as const;
+
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  /** Shortens the subtitle in its middle, for one word such as an email address. */
+  isSubtitleSingleLine?: boolean;
   icon?: IconName;
   /** Colours the icon. The default is `neutral`. */
   tone?: Tone;
@@ -29,6 +33,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  isSubtitleSingleLine,
   icon,
   tone = 'neutral',
   leading,
@@ -49,7 +54,11 @@ export function ListRow({
       <View style={styles.texts}>
         <Text weight="medium">{title}</Text>
         {subtitle ? (
-          <Text variant="detail" color="textSecondary">
+          <Text
+            variant="detail"
+            color="textSecondary"
+            {...(isSubtitleSingleLine && SINGLE_LINE_PROPS)}
+          >
             {subtitle}
           </Text>
         ) : null}

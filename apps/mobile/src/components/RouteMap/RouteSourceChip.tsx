@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { LimitedFontScale } from '@/components/Text';
 import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
 
 const TONES_BY_SOURCE = {
@@ -19,7 +20,9 @@ export function RouteSourceChip({ source }: { source: RouteSource }) {
 
   return (
     <View style={styles.corner}>
-      <Chip label={t(`source.${source}`)} tone={TONES_BY_SOURCE[source]} />
+      <LimitedFontScale>
+        <Chip label={t(`source.${source}`)} tone={TONES_BY_SOURCE[source]} />
+      </LimitedFontScale>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_ACTION_CLEARANCE } from '@/components/FloatingActionButton';
+import { LimitedFontScale } from '@/components/Text';
 import { type Palette, SIZE, SPACING, useIsDarkTheme, useStyles } from '@/constants/theme';
 
 import { usePullToRefresh } from './usePullToRefresh';
@@ -75,7 +76,7 @@ export function Screen({
       <StatusBar style={isDarkTheme ? 'light' : 'dark'} />
       <View style={[styles.fill, safeArea]}>
         {header}
-        {banner}
+        <LimitedFontScale>{banner}</LimitedFontScale>
         <View style={styles.fill}>
           {isScrollable ? (
             <KeyboardAwareScrollView
@@ -108,7 +109,9 @@ export function Screen({
               style={styles.footer}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
-              <View style={[styles.footerContent, columnStyle]}>{footer}</View>
+              <View style={[styles.footerContent, columnStyle]}>
+                <LimitedFontScale>{footer}</LimitedFontScale>
+              </View>
             </View>
           </KeyboardStickyView>
         ) : null}

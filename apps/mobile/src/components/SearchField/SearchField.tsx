@@ -5,13 +5,14 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import {
+  FIXED_LAYOUT_FONT_SCALE,
   FONT_FAMILIES,
-  MAX_FONT_SCALE,
   type Palette,
   RADIUS,
   SIZE,
   SPACING,
   TEXT_VARIANTS,
+  useIsNarrow,
   usePalette,
   useStyles,
 } from '@/constants/theme';
@@ -28,6 +29,7 @@ export function SearchField(props: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const palette = usePalette();
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={styles.frame}>
@@ -40,8 +42,8 @@ export function SearchField(props: SearchFieldProps) {
         returnKeyType="search"
         placeholderTextColor={palette.textSecondary}
         selectionColor={palette.accent}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.input}
+        maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+        style={[styles.input, isNarrow && styles.narrowInput]}
         {...props}
       />
       {props.value !== '' && (
@@ -78,4 +80,5 @@ const createStyles = (palette: Palette) =>
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
+    narrowInput: { fontSize: TEXT_VARIANTS.detail.fontSize },
   });

@@ -32,7 +32,7 @@ export function StopTimeline({
   const stops = listActiveStops(move);
   const nextStop = isMoveOpen(move) ? findNextStop(move) : undefined;
 
-  const previousIndex = stops.findIndex((stop) => stop === nextStop) - 1;
+  const previousIndex = (nextStop ? stops.indexOf(nextStop) : stops.length) - 1;
   const startIndex = clamp(previousIndex, 0, Math.max(0, stops.length - maxStopCount));
   const visibleStops = stops.slice(startIndex, startIndex + maxStopCount);
   const laterStopCount = stops.length - startIndex - visibleStops.length;

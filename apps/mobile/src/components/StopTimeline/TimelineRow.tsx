@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SIZE, SPACING } from '@/constants/theme';
 import {
+  findDistinguishingName,
   formatDayTime,
   formatStopTitle,
   formatTownAndRegion,
@@ -65,7 +66,8 @@ export function TimelineRow({
   const { t } = useTranslation();
   const isDeparted = stop.status === 'departed';
   const town = formatTownAndRegion(stop.address);
-  const title = titleKind === 'town' ? town : formatStopTitle(stop);
+  const title =
+    titleKind === 'town' ? (findDistinguishingName(move, stop) ?? town) : formatStopTitle(stop);
   const windowText = titleKind === 'name' && !isDeparted ? formatWindow(stop) : null;
   const work = t(`stopWork.${isDeparted ? 'done' : 'due'}.${stop.kind}`, {
     vehicleCount: listDueVehicles(move, stop.id).length,

@@ -61,6 +61,7 @@ const createStyles = (palette: Palette) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,
+      paddingHorizontal: 1,
       borderWidth: 1,
       borderColor: 'transparent',
       borderRadius: RADIUS.card,

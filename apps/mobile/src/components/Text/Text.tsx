@@ -1,12 +1,9 @@
+import { useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import {
-  type ColorToken,
-  FONT_FAMILIES,
-  MAX_FONT_SCALE,
-  TEXT_VARIANTS,
-  usePalette,
-} from '@/constants/theme';
+import { type ColorToken, FONT_FAMILIES, TEXT_VARIANTS, usePalette } from '@/constants/theme';
+
+import { MaxFontScaleContext } from './LimitedFontScale';
 
 export interface TextProps extends NativeTextProps {
   /** Size and weight. The default is `body`. */
@@ -30,10 +27,11 @@ export function Text({
   ...textProps
 }: TextProps) {
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TEXT_VARIANTS[variant],
         { color: palette[color], textAlign: align },

@@ -1,1 +1,2 @@
+export { LimitedFontScale } from './LimitedFontScale';
 export * from './Text';

@@ -4,7 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
+import {
+  FIXED_LAYOUT_FONT_SCALE,
+  type Palette,
+  RADIUS,
+  SIZE,
+  SPACING,
+  useStyles,
+} from '@/constants/theme';
 
 import { Toast, ToastManager } from './toastify';
 
@@ -34,7 +41,7 @@ function ToastContent({ type, text1 }: ToastContentProps) {
   return (
     <View style={styles.toast}>
       <Icon name={TOAST_TYPES[type].icon} color={TOAST_TYPES[type].color} />
-      <Text variant="label" style={styles.message}>
+      <Text variant="label" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE} style={styles.message}>
         {text1}
       </Text>
     </View>

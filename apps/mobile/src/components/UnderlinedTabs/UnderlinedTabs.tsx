@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Option } from '@/components/SelectField';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { type Palette, SIZE, SPACING, useStyles } from '@/constants/theme';
+import { FIXED_LAYOUT_FONT_SCALE, type Palette, SIZE, SPACING, useStyles } from '@/constants/theme';
 
 interface UnderlinedTabsProps<Value> {
   /** The group's name for screen readers. */
@@ -43,6 +43,7 @@ export function UnderlinedTabs<Value>({
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Text
+                maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
               >

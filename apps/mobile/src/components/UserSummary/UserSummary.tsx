@@ -5,19 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 
 export function UserSummary({ user }: { user: Member }) {
   const { t } = useTranslation(['admin', 'common']);
+  const hasLargeText = useHasLargeText();
   const tone = user.active ? 'primary' : 'neutral';
 
   return (
     <View style={styles.row}>
-      <Avatar name={user.displayName} tone={tone} size={64} />
+      {!hasLargeText && <Avatar name={user.displayName} tone={tone} size={64} />}
       <View style={styles.texts}>
         <View>
           <Text variant="title">{user.displayName}</Text>
-          <Text variant="detail" color="textSecondary" selectable>
+          <Text variant="detail" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </Text>
         </View>

@@ -4,6 +4,7 @@ export const driver = {
     myMoves: 'My moves',
     groups: { inProgress: 'In progress', assigned: 'Assigned', done: 'Done' },
     new: 'New',
+    ownMove: 'You’re driving {{move}}',
     empty: {
       title: 'No moves assigned',
       message: 'New moves appear here as soon as dispatch assigns them.',
@@ -126,6 +127,8 @@ export const driver = {
   },
   departed: {
     title: 'You’re on your way',
+    stopCompleted: 'Stop completed',
+    sameSiteMessage: 'Your next stop is at this address too.',
     completed: 'Move completed',
     completedMessage: '{{vehicles}} delivered for {{customer}}.',
     dryRunMessage:
@@ -136,6 +139,8 @@ export const driver = {
     progress: '{{scannedCount}} of {{total}} scanned',
     torchOn: 'Turn torch on',
     torchOff: 'Turn torch off',
+    remaining: 'Still to scan',
+    otherCount: '{{otherCount}} more not shown',
     aim: 'Point at the door label or windshield',
     modes: { camera: 'Use camera', manual: 'Type it instead', scanner: 'Use scanner' },
     scanner: {

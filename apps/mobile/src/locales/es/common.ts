@@ -71,7 +71,7 @@ export const common: typeof english = {
     yesterday: 'Ayer',
     windowFrom: 'desde {{time}}',
     windowUntil: 'hasta {{time}}',
-    eta: 'Llegada {{time}}',
+    eta: 'Llega {{time}}',
     pendingReference: 'Número pendiente',
     stockNumber: 'Lote {{stockNumber}}',
   },

@@ -5,6 +5,7 @@ export const driver: typeof english = {
     title: 'Hoy',
     myMoves: 'Mis traslados',
     groups: { inProgress: 'En curso', assigned: 'Asignados', done: 'Terminados' },
+    ownMove: 'Tú conduces {{move}}',
     new: 'Nuevo',
     empty: {
       title: 'No hay traslados asignados',
@@ -129,6 +130,8 @@ export const driver: typeof english = {
   },
   departed: {
     title: 'Ya estás en camino',
+    stopCompleted: 'Parada completada',
+    sameSiteMessage: 'Tu siguiente parada está en esta misma dirección.',
     completed: 'Traslado completado',
     completedMessage: 'Entregaste {{vehicles}} para {{customer}}.',
     dryRunMessage:
@@ -139,6 +142,8 @@ export const driver: typeof english = {
     progress: '{{scannedCount}} de {{total}} escaneados',
     torchOn: 'Encender linterna',
     torchOff: 'Apagar linterna',
+    remaining: 'Falta escanear',
+    otherCount: '{{otherCount}} más sin mostrar',
     aim: 'Apunta a la etiqueta de la puerta o al parabrisas',
     modes: { camera: 'Usar cámara', manual: 'Escribirlo', scanner: 'Usar escáner' },
     scanner: {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,21 +9,13 @@ import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SPACING } from '@/constants/theme';
-import { useMembers } from '@/hooks/useMembers';
-import { useOrganisation } from '@/hooks/useOrganisation';
 
-import { listSetupSteps } from './setupSteps';
-import { useInvitations } from './users/useInvitations';
+import { useSetupSteps } from './useSetupSteps';
 
 /** The set-up steps, for an administrator only. Renders nothing once they are all done. */
 export function SetupChecklist() {
   const { t } = useTranslation('admin');
-  const navigation = useNavigation();
-  const organisation = useOrganisation();
-  const memberCount = useMembers().length;
-  const invitationCount = useInvitations().data?.length ?? 0;
-
-  const steps = organisation ? listSetupSteps(organisation, memberCount + invitationCount) : [];
+  const steps = useSetupSteps();
   const doneCount = steps.filter((step) => step.isDone).length;
   if (doneCount === steps.length) return null;
 
@@ -36,7 +27,7 @@ export function SetupChecklist() {
         <SectionHeader title={t('setup.title')} detail={progress} />
         <ProgressBar fraction={doneCount / steps.length} label={progress} />
       </View>
-      {steps.map(({ name, icon, routeName, isDone }) => (
+      {steps.map(({ name, icon, isDone, openStep }) => (
         <Fragment key={name}>
           <Divider />
           {isDone ? (
@@ -53,7 +44,7 @@ export function SetupChecklist() {
               title={t(`setup.${name}.title`)}
               subtitle={t(`setup.${name}.reason`)}
               hasChevron
-              onPress={() => navigation.navigate(routeName)}
+              onPress={openStep}
             />
           )}
         </Fragment>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsNarrow } from '@/constants/theme';
 
 export const ARTWORK_SIZE = 76;
 
@@ -15,9 +15,11 @@ interface AuthIntroProps {
 
 /** The top of every signed-out screen. */
 export function AuthIntro({ artwork, title, message }: AuthIntroProps) {
+  const isNarrow = useIsNarrow();
+
   return (
     <View style={styles.container}>
-      <View style={styles.artwork}>{artwork}</View>
+      <View style={[styles.artwork, isNarrow && styles.narrowArtwork]}>{artwork}</View>
       <Text role="heading" variant="display">
         {title}
       </Text>
@@ -31,4 +33,5 @@ export function AuthIntro({ artwork, title, message }: AuthIntroProps) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs, paddingBottom: SPACING.xs },
   artwork: { alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.xl },
+  narrowArtwork: { paddingTop: 0, paddingBottom: SPACING.sm },
 });

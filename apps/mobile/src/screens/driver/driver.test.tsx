@@ -1,9 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   ACCORD,
+  applyItems,
   ATLANTA_DROPOFF,
+  buildCheckInItem,
   buildEditItem,
   buildLoad,
+  buildMove,
+  buildReportItem,
+  buildScanItem,
   DALLAS_PICKUP,
   DROPOFF_STOP_ID,
   ODYSSEY,
@@ -21,6 +26,8 @@ import {
 } from '@tiedown/dev/testing/app';
 import { openStop } from '@tiedown/dev/testing/app/openStop';
 import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
+
+import { listVehicleStates } from './stop/vehicleStates';
 
 const MOVE_ROW = /Dallas, TX → Atlanta, GA/;
 const TWO_DROPOFFS = {
@@ -41,7 +48,6 @@ async function reportVehicle(reason) {
   await pressButton(/^Options for 2003 Honda Accord/);
   await pressButton(new RegExp(`^${reason}`));
   await pressButton('Save exception');
-  await pressButton(`Report ${reason.toLowerCase()}`);
 }
 
 async function reportCustomerUnavailable(reason) {
@@ -49,6 +55,29 @@ async function reportCustomerUnavailable(reason) {
   await pressControl('radio', reason);
   await pressButton('Save exception');
 }
+
+test('the Board opens the move that an administrator drives', async () => {
+  const { admin, createMove } = await createCarrier();
+  await createMove({ driverId: admin.id });
+  await renderApp(admin);
+
+  await pressButton('You’re driving Dallas → Atlanta');
+
+  expect(await screen.findByText('Start move')).toBeOnTheScreen();
+});
+
+test('a stop lists the vehicles that need work first', () => {
+  const move = applyItems(buildMove({ vehicles: [ACCORD, ODYSSEY] }), [
+    buildCheckInItem(),
+    buildScanItem(),
+    buildReportItem(),
+  ]);
+
+  expect(listVehicleStates(move, PICKUP_STOP_ID)).toMatchObject([
+    { vehicle: { id: ODYSSEY.id }, state: 'unscanned' },
+    { vehicle: { id: ACCORD.id }, state: 'ready' },
+  ]);
+});
 
 describe('Today', () => {
   test('shows "No moves assigned" to a driver with none', async () => {
@@ -207,6 +236,20 @@ describe('Depart', () => {
     await pressButton('Continue to Atlanta');
 
     expect(await screen.findByText('Stop 2 of 2')).toBeOnTheScreen();
+  });
+
+  test('checks in with one tap at a next stop with the same address', async () => {
+    const secondStop = {
+      ...ATLANTA_DROPOFF,
+      name: DALLAS_PICKUP.name,
+      address: DALLAS_PICKUP.address,
+    };
+    await openStop({ plan: { stops: [DALLAS_PICKUP, secondStop] }, nextEntity: 'departure' });
+
+    await swipeButton('Depart');
+    await pressButton('Check in');
+
+    expect(await screen.findByText('Scan next vehicle')).toBeOnTheScreen();
   });
 
   test('ends in "Dry run" when the only vehicle is not at the pick-up', async () => {

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     flexBasis: '40%',
     minHeight: 104,
     alignItems: 'center',
-    justifyContent: 'center',
+    // Icons stay level when one label of a row wraps.
+    paddingTop: SPACING.xl,
   },
 });

@@ -8,9 +8,11 @@ import { ListRow } from '@/components/ListRow';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { SignOutSheet } from '@/components/SignOutSheet';
+import { useHasLargeText } from '@/constants/theme';
 import { joinDetails } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useOrganisation } from '@/hooks/useOrganisation';
+import { NextSetupStepBanner } from '@/screens/admin/NextSetupStepBanner';
 
 import { MenuGrid } from './MenuGrid';
 import { SyncSummaryCard } from './sync/SyncSummaryCard';
@@ -21,6 +23,7 @@ export function MoreScreen() {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const organisation = useOrganisation();
+  const hasLargeText = useHasLargeText();
   const menuItems = useMenuItems();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
@@ -28,12 +31,13 @@ export function MoreScreen() {
     <Screen header={<Header title={t('title')} />}>
       <Card isPadded={false}>
         <ListRow
-          leading={<Logo size={48} />}
+          leading={!hasLargeText && <Logo size={48} />}
           title={user.displayName}
           subtitle={joinDetails([organisation?.name, t(`common:role.${user.role}`)])}
         />
       </Card>
       <SyncSummaryCard onPress={() => navigation.navigate('SyncStatus')} />
+      {user.role === 'admin' && <NextSetupStepBanner />}
       <MenuGrid
         items={[
           ...menuItems,

@@ -1,6 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { buildReportItem, buildSignatureItem, PICKUP_STOP_ID } from '@tiedown/dev/builders';
-import { expectAccessibleControls, pressButton } from '@tiedown/dev/testing/app';
+import {
+  buildEditItem,
+  buildReportItem,
+  buildSignatureItem,
+  PICKUP_STOP_ID,
+  VEHICLE_ID,
+} from '@tiedown/dev/builders';
+import {
+  createCarrier,
+  expectAccessibleControls,
+  pressButton,
+  renderApp,
+} from '@tiedown/dev/testing/app';
+import { takePhotos } from '@tiedown/dev/testing/app/capture';
 import { openStop } from '@tiedown/dev/testing/app/openStop';
 
 /** Saves a condition report with no signal. */
@@ -54,7 +66,19 @@ test('evidence can be shared before it is discarded', async () => {
   await pressButton('Share the details');
 
   expect(services.sharing.sharedItems).toEqual([
-    { text: expect.stringContaining('Hail on the roof') },
+    { text: expect.stringContaining('Condition at pick-up\nNo damage marked\nHail on the roof') },
+  ]);
+});
+
+test('a report that the server locked out can be sent as an exception', async () => {
+  const app = await openRejectedReport();
+
+  await pressButton('Report exception');
+  await pressButton('Save exception');
+  await screen.findByText('Everything is synced');
+
+  expect((await app.getSyncedMove()).exceptions).toMatchObject([
+    { type: 'damage', description: expect.stringContaining('Hail on the roof') },
   ]);
 });
 
@@ -65,4 +89,60 @@ test('a rejected change is discarded after the confirmation', async () => {
   await pressButton('Discard for good');
 
   expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+});
+
+describe('a draft with a photo', () => {
+  async function leaveDraft(routeName, params) {
+    const app = await openStop({ nextEntity: 'departure' });
+    await app.navigate(routeName, {
+      moveId: app.move.id,
+      stopId: PICKUP_STOP_ID,
+      vehicleId: VEHICLE_ID,
+      ...params,
+    });
+    await takePhotos(1, 'Add photo');
+    await app.goBack();
+
+    return app;
+  }
+
+  test('is offered by an Exception form with another prefill', async () => {
+    const app = await leaveDraft('Exception', { type: 'damage' });
+
+    await app.navigate('Exception', { moveId: app.move.id });
+    await pressButton('Unsaved exception · 1 photo');
+
+    expect(await screen.findByRole('button', { name: /^Photo taken at/ })).toBeOnTheScreen();
+  });
+
+  test('becomes an exception once its condition report is locked', async () => {
+    const app = await leaveDraft('Condition');
+    await app.carrier.driver.applyItems([
+      buildSignatureItem({ moveId: app.move.id, stopId: PICKUP_STOP_ID }),
+    ]);
+
+    await app.navigate('Tabs');
+    await pressButton('1 draft isn’t saved yet');
+    await pressButton('Report exception');
+    await pressButton('Save exception');
+    await screen.findByText('Sync now');
+
+    expect((await app.getSyncedMove()).exceptions).toMatchObject([
+      { type: 'damage', vehicleId: VEHICLE_ID, photoIds: [expect.any(String)] },
+    ]);
+  });
+
+  test('can be shared once its move is reassigned', async () => {
+    const { driver, otherDriver, dispatcher, createMove } = await createCarrier();
+    const move = await createMove();
+    const phone = await renderApp(driver);
+    await phone.navigate('Exception', { moveId: move.id });
+    await takePhotos(1, 'Add photo');
+    await phone.navigate('SyncStatus');
+
+    await dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]);
+    await pressButton('Share image 1');
+
+    expect(phone.services.sharing.sharedItems).toMatchObject([{ mimeType: 'image/jpeg' }]);
+  });
 });

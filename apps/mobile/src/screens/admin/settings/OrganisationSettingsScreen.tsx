@@ -1,23 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Organisation } from '@tiedown/domain';
 import isEmpty from 'lodash/isEmpty';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
-import { ErrorState } from '@/components/ErrorState';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { pickChangedFields, useZodForm } from '@/components/Form';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { SkeletonList } from '@/components/Skeleton';
 import { showToast } from '@/components/Toast';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import type { ScreenProps } from '@/navigation/routes';
 
 import { SettingsFields } from './SettingsFields';
 import {
@@ -27,12 +27,21 @@ import {
   toSettings,
 } from './settingsForm';
 
-function SettingsEditor({ organisation }: { organisation: Organisation }) {
+interface SettingsEditorProps {
+  organisation: Organisation;
+  focusedField: keyof SettingsFormValues | undefined;
+}
+
+function SettingsEditor({ organisation, focusedField }: SettingsEditorProps) {
   const { t } = useTranslation(['admin', 'common']);
   const { submit } = useSubmit();
   const { isOnline } = useSyncStatus();
   const [defaultValues] = useState(() => toFormValues(organisation));
   const form = useZodForm(settingsFormSchema, { defaultValues });
+
+  useEffect(() => {
+    if (focusedField) form.setFocus(focusedField);
+  }, [form, focusedField]);
 
   const save = useMutation({
     async mutationFn(values: SettingsFormValues) {
@@ -71,16 +80,16 @@ function SettingsEditor({ organisation }: { organisation: Organisation }) {
   );
 }
 
-export function OrganisationSettingsScreen() {
+export function OrganisationSettingsScreen({ route }: ScreenProps<'OrganisationSettings'>) {
   const { t } = useTranslation('admin');
   const organisation = useOrganisation();
-  const { isOnline, syncNow } = useSyncStatus();
 
-  if (organisation) return <SettingsEditor organisation={organisation} />;
+  if (organisation)
+    return <SettingsEditor organisation={organisation} focusedField={route.params?.focusedField} />;
 
   return (
     <Screen header={<Header title={t('settings.header')} />} isPadded={false}>
-      {isOnline ? <SkeletonList /> : <ErrorState variant="offline" onRetry={syncNow} />}
+      <FirstPullGate />
     </Screen>
   );
 }

@@ -25,6 +25,7 @@ function MemberRow({ member }: { member: Member }) {
     <ListRow
       title={member.displayName}
       subtitle={member.email}
+      isSubtitleSingleLine
       leading={<Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />}
       trailing={isCurrentUser && <Chip label={t('users.you')} tone="primary" />}
       hasChevron
@@ -42,6 +43,7 @@ function InvitationRow({ invitation, onPress }: { invitation: Invitation; onPres
     <ListRow
       title={invitation.displayName}
       subtitle={invitation.email}
+      isSubtitleSingleLine
       leading={<IconTile icon="email-outline" tone={isExpired ? 'warning' : 'primary'} />}
       trailing={
         <>

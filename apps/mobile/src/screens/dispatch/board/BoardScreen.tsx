@@ -7,7 +7,9 @@ import { FloatingActionButton } from '@/components/FloatingActionButton';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
 import { type Palette, useIsTablet, useStyles } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useMove } from '@/hooks/useMove';
+import { OwnMoveBanner } from '@/screens/driver/today/OwnMoveBanner';
 
 import { MoveReview } from '../review/MoveReview';
 import { BoardHeader } from './BoardHeader';
@@ -23,6 +25,7 @@ export function BoardScreen() {
   const { t } = useTranslation('board');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const { role } = useCurrentUser();
   const isTablet = useIsTablet();
   const { width, fontScale } = useWindowDimensions();
   const board = useBoard();
@@ -45,7 +48,12 @@ export function BoardScreen() {
     <View style={styles.panes}>
       <Screen
         header={<BoardHeader />}
-        banner={<SyncBanner />}
+        banner={
+          <>
+            <SyncBanner />
+            {role === 'admin' && <OwnMoveBanner />}
+          </>
+        }
         floatingAction={
           board.rows.length > 0 && (
             <FloatingActionButton icon="plus" label={t('createMove')} onPress={createMove} />

@@ -9,6 +9,8 @@ import {
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
+import { getDraftKey } from '../drafts/draftRoute';
+
 export const conditionDraftSchema = z.object({
   marks: z.array(damageMarkSchema),
   photos: z.array(capturedPhotoSchema),
@@ -33,5 +35,5 @@ export type ConditionControl = Control<
 >;
 
 export function getConditionDraftKey(moveId: string, stopId: string, vehicleId: string): string {
-  return `condition:${moveId}:${stopId}:${vehicleId}`;
+  return getDraftKey({ name: 'Condition', params: { moveId, stopId, vehicleId } });
 }

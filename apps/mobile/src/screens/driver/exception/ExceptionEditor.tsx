@@ -10,6 +10,7 @@ import type { StackParamList } from '@/navigation/routes';
 
 import { CaptureScreen } from '../capture/CaptureScreen';
 import { FormChips } from '../capture/FormChips';
+import { ExceptionDraftBanners } from '../drafts/ExceptionDraftBanners';
 import { PhotoField } from '../photos/PhotoField';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
 import { SaveExceptionButton } from './SaveExceptionButton';
@@ -19,11 +20,16 @@ import { VehicleFields } from './VehicleFields';
 interface ExceptionEditorProps {
   move: Move;
   prefill: StackParamList['Exception'];
+  draftKey: string;
 }
 
-export function ExceptionEditor({ move, prefill }: ExceptionEditorProps) {
+export function ExceptionEditor({ move, prefill, draftKey }: ExceptionEditorProps) {
   const { t } = useTranslation(['capture', 'common']);
-  const { form, draftStatus, saveForm, stop, vehicleReason } = useExceptionForm(move, prefill);
+  const { form, draftStatus, saveForm, stop, vehicleReason } = useExceptionForm(
+    move,
+    prefill,
+    draftKey,
+  );
   const photoCapture = usePhotoCapture(form, { canAnnotate: true });
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
@@ -38,8 +44,16 @@ export function ExceptionEditor({ move, prefill }: ExceptionEditorProps) {
           subtitle={joinDetails([formatMoveReference(move), stop && formatStopTitle(stop)])}
         />
       }
-      footer={<SaveExceptionButton form={form} vehicleReason={vehicleReason} onSave={saveForm} />}
+      footer={
+        <SaveExceptionButton
+          form={form}
+          vehicleReason={vehicleReason}
+          confirmedVehicleId={prefill.reasonCode && prefill.vehicleId}
+          onSave={saveForm}
+        />
+      }
     >
+      <ExceptionDraftBanners moveId={move.id} excludedKey={draftKey} />
       <FormChips
         control={control}
         name="type"

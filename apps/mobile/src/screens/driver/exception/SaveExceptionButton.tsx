@@ -17,11 +17,18 @@ import { type ExceptionForm, getReasonCode } from './exceptionForm';
 interface SaveExceptionButtonProps {
   form: ExceptionForm;
   vehicleReason: VehicleReason | undefined;
+  /** The vehicle that the driver already marked as missing or refused on the Stop screen. */
+  confirmedVehicleId: string | undefined;
   onSave: () => Promise<void>;
 }
 
 /** Asks first when the exception changes which vehicles are due. */
-export function SaveExceptionButton({ form, vehicleReason, onSave }: SaveExceptionButtonProps) {
+export function SaveExceptionButton({
+  form,
+  vehicleReason,
+  confirmedVehicleId,
+  onSave,
+}: SaveExceptionButtonProps) {
   const { t } = useTranslation('capture');
   const { isSubmitting } = useFormState({ control: form.control });
   const [vehicleToConfirm, setVehicleToConfirm] = useState<Vehicle>();
@@ -29,8 +36,9 @@ export function SaveExceptionButton({ form, vehicleReason, onSave }: SaveExcepti
   async function requestSave() {
     const values = form.getValues();
     const vehicle = vehicleReason && findVehicle(vehicleReason, values.vehicleId);
+    const changesDueVehicles = isVehicleReasonCode(getReasonCode(values, vehicleReason));
 
-    if (vehicle && isVehicleReasonCode(getReasonCode(values, vehicleReason)))
+    if (vehicle && changesDueVehicles && vehicle.id !== confirmedVehicleId)
       setVehicleToConfirm(vehicle);
     else await onSave();
   }

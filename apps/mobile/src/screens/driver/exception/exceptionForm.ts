@@ -3,12 +3,15 @@ import {
   CUSTOMER_UNAVAILABLE_REASON_CODES,
   describeIssue,
   EXCEPTION_TYPES,
+  isVehicleReasonCode,
   type ReasonCode,
   textSchema,
   type VehicleReason,
 } from '@tiedown/domain';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+
+import type { StackParamList } from '@/navigation/routes';
 
 export const exceptionDraftSchema = z.object({
   type: z.enum(EXCEPTION_TYPES).nullable(),
@@ -20,6 +23,23 @@ export const exceptionDraftSchema = z.object({
   photos: z.array(capturedPhotoSchema),
 });
 type ExceptionDraft = z.infer<typeof exceptionDraftSchema>;
+
+export function buildExceptionValues({
+  type,
+  vehicleId,
+  reasonCode,
+  description = '',
+}: StackParamList['Exception']): ExceptionDraft {
+  return {
+    type: type ?? null,
+    vehicleId: vehicleId ?? null,
+    description,
+    customerReasonCode:
+      CUSTOMER_UNAVAILABLE_REASON_CODES.find((code) => code === reasonCode) ?? null,
+    hasVehicleReason: isVehicleReasonCode(reasonCode ?? null),
+    photos: [],
+  };
+}
 
 /** Returns the reason code that the form shows. Choices under another type are kept but unused. */
 export function getReasonCode(

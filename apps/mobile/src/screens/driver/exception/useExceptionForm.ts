@@ -1,10 +1,4 @@
-import {
-  CUSTOMER_UNAVAILABLE_REASON_CODES,
-  findStop,
-  findVehicleReason,
-  isVehicleReasonCode,
-  type Move,
-} from '@tiedown/domain';
+import { findStop, findVehicleReason, type Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toast';
@@ -13,36 +7,28 @@ import { useSubmit } from '@/hooks/useSubmit';
 import type { StackParamList } from '@/navigation/routes';
 
 import { buildPhotoFields } from '../photos/photoList';
-import { createExceptionFormSchema, exceptionDraftSchema, getReasonCode } from './exceptionForm';
+import {
+  buildExceptionValues,
+  createExceptionFormSchema,
+  exceptionDraftSchema,
+  getReasonCode,
+} from './exceptionForm';
 
-export function useExceptionForm(move: Move, prefill: StackParamList['Exception']) {
+export function useExceptionForm(
+  move: Move,
+  prefill: StackParamList['Exception'],
+  draftKey: string,
+) {
   const { t } = useTranslation('capture');
   const { submit, createId, getTimestamp } = useSubmit();
-  const {
-    stopId = null,
-    vehicleId = null,
-    type = null,
-    reasonCode = null,
-    description = '',
-  } = prefill;
-
-  const stop = findStop(move, stopId) ?? move.stops.find(({ status }) => status === 'arrived');
+  const stop = findStop(move, prefill.stopId ?? null);
   const vehicleReason = stop && findVehicleReason(move, stop.id);
 
   const captureForm = useDraftForm({
-    // Each prefill has its own draft, so that one report never takes over the photos of another.
-    draftKey: ['exception', move.id, stop?.id, vehicleId, type, reasonCode, description].join(':'),
+    draftKey,
     draftSchema: exceptionDraftSchema,
     schema: createExceptionFormSchema(vehicleReason),
-    initialValues: {
-      type,
-      vehicleId,
-      description,
-      customerReasonCode:
-        CUSTOMER_UNAVAILABLE_REASON_CODES.find((code) => code === reasonCode) ?? null,
-      hasVehicleReason: isVehicleReasonCode(reasonCode),
-      photos: [],
-    },
+    initialValues: buildExceptionValues(prefill),
     async saveRecord(values, options) {
       const payload = {
         ...buildPhotoFields(values.photos),

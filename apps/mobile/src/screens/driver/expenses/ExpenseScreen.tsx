@@ -5,6 +5,7 @@ import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { getDraftKey } from '../drafts/draftRoute';
 import { ExpenseEditor } from './ExpenseEditor';
 import { ReviewedExpense } from './ReviewedExpense';
 import { useExpenseMoves } from './useExpenseMoves';
@@ -36,7 +37,7 @@ export function ExpenseScreen({ route }: ScreenProps<'Expense'>) {
       move={move}
       moves={moves}
       expense={expense}
-      draftKey={['expense', moveId, expenseId].join(':')}
+      draftKey={getDraftKey({ name: 'Expense', params: { moveId, expenseId } })}
     />
   );
 }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { SkeletonList } from '@/components/Skeleton';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -14,7 +14,7 @@ import { MoveOverview } from './MoveOverview';
 export function ActiveMoveScreen() {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
-  const { hasPulled, isSyncing, syncNow } = useSyncStatus();
+  const { syncNow } = useSyncStatus();
   const {
     inProgress: [activeMove],
     assigned: [nextMove],
@@ -39,16 +39,14 @@ export function ActiveMoveScreen() {
       isPadded={false}
       onRefresh={syncNow}
     >
-      {!hasPulled && isSyncing ? (
-        <SkeletonList />
-      ) : (
+      <FirstPullGate>
         <EmptyState
           illustration="map"
           title={t('activeMove.empty.title')}
           message={t('activeMove.empty.message')}
           action={action}
         />
-      )}
+      </FirstPullGate>{' '}
     </Screen>
   );
 }

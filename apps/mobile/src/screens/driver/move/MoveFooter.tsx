@@ -1,5 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { SPACING, useIsNarrow } from '@/constants/theme';
 import { useSupportCall } from '@/hooks/useSupportCall';
 
 import { ContinueButton } from '../shared/ContinueButton';
@@ -10,18 +13,35 @@ import { StartMoveButton } from './StartMoveButton';
 /** The actions of an open move, whose next stop is `stop`. */
 export function MoveFooter({ move, stop }: MoveStop) {
   const supportCall = useSupportCall();
+  const isNarrow = useIsNarrow();
 
-  return (
+  const navigateButton = <NavigateButton stop={stop} isIconOnly={isNarrow} />;
+  const supportButton = supportCall && (
+    <Button variant="outline" isIconOnly={isNarrow} {...supportCall} />
+  );
+  const MainButton = move.status === 'assigned' ? StartMoveButton : ContinueButton;
+
+  // Two rows above the tab bar would leave a small phone no room for the stops.
+  return isNarrow ? (
+    <View style={styles.row}>
+      {navigateButton}
+      {supportButton}
+      <View style={styles.mainButton}>
+        <MainButton move={move} stop={stop} />
+      </View>
+    </View>
+  ) : (
     <>
       <ButtonRow>
-        <NavigateButton stop={stop} />
-        {supportCall && <Button variant="outline" {...supportCall} />}
+        {navigateButton}
+        {supportButton}
       </ButtonRow>
-      {move.status === 'assigned' ? (
-        <StartMoveButton move={move} stop={stop} />
-      ) : (
-        <ContinueButton move={move} stop={stop} />
-      )}
+      <MainButton move={move} stop={stop} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  mainButton: { flex: 1 },
+});

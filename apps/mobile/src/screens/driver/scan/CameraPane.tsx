@@ -1,17 +1,20 @@
+import type { Vehicle } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PermissionPrompt } from '@/components/PermissionPrompt';
-import { Text } from '@/components/Text';
+import { LimitedFontScale, Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
+import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import type { usePermission } from '@/hooks/usePermission';
 
 import { MethodSwitch, type MethodSwitchProps } from './MethodSwitch';
+import { RemainingVehicles } from './RemainingVehicles';
 
 interface CameraPaneProps extends MethodSwitchProps {
   permission: ReturnType<typeof usePermission>;
+  unscannedVehicles: Vehicle[];
   isTorchOn: boolean;
   /** Turns the frame red. */
   hasProblem: boolean;
@@ -20,6 +23,7 @@ interface CameraPaneProps extends MethodSwitchProps {
 
 export function CameraPane({
   permission,
+  unscannedVehicles,
   isTorchOn,
   hasProblem,
   onBarcode,
@@ -60,12 +64,16 @@ export function CameraPane({
         onError={handleCameraError}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.half} />
-      <View style={[styles.frame, hasProblem && styles.problemFrame]} />
-      <View style={styles.half}>
-        <Text align="center">{t('scan.aim')}</Text>
-        <MethodSwitch current="camera" {...switchProps} />
-      </View>
+      <LimitedFontScale>
+        <View style={styles.half}>
+          <RemainingVehicles vehicles={unscannedVehicles} />
+        </View>
+        <View style={[styles.frame, hasProblem && styles.problemFrame]} />
+        <View style={styles.half}>
+          <Text align="center">{t('scan.aim')}</Text>
+          <MethodSwitch current="camera" {...switchProps} />
+        </View>
+      </LimitedFontScale>
     </View>
   );
 }
@@ -74,10 +82,11 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     pane: { flex: 1, overflow: 'hidden', backgroundColor: palette.neutralContainer },
     // Equal halves centre the frame, because iOS reads a linear barcode only across the centre.
-    half: { flex: 1, gap: SPACING.lg, padding: SPACING.lg },
+    half: { zIndex: 1, flex: 1, gap: SPACING.lg, padding: SPACING.lg },
     // The shadow's spread dims the preview outside the frame.
     frame: {
       width: '86%',
+      maxWidth: SIZE.readableWidth,
       alignSelf: 'center',
       height: 128,
       borderWidth: 3,

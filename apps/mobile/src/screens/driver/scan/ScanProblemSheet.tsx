@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { Identifier } from '@/components/Identifier';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 import { formatStopTitle, formatVehicleTitle, getIdentifierSuffix } from '@/formatting';
 
 import type { MoveStop } from '../shared/useDriverMove';
@@ -68,6 +68,7 @@ export function ScanProblemSheet(props: ScanProblemSheetProps) {
   const { move, stop, problem, onClose } = props;
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const advice = useAdvice(props);
   const { titleKey, icon, tone } = getAppearance(problem);
   const identifier =
@@ -86,7 +87,7 @@ export function ScanProblemSheet(props: ScanProblemSheetProps) {
   return (
     <BottomSheet isOpen onClose={onClose}>
       <View style={styles.heading}>
-        <IconTile icon={icon} tone={tone} />
+        {!hasLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.texts}>
           <Text role="heading" variant="title">
             {t(titleKey)}

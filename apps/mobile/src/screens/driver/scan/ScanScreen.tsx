@@ -1,4 +1,4 @@
-import { findScan, type InputMethod, listDueVehicles } from '@tiedown/domain';
+import { findScan, type InputMethod, listDueVehicles, type Vehicle } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +21,13 @@ import { ScanProblemSheet } from './ScanProblemSheet';
 import { useOpenConditionAfterMatch } from './useOpenConditionAfterMatch';
 import { useScanSession } from './useScanSession';
 
+/** Hull and tail numbers have no barcode. */
+function getInitialMethod(vehicles: Vehicle[]): InputMethod {
+  const lacksBarcode = ({ idKind }: Vehicle) => idKind === 'hull' || idKind === 'tail';
+
+  return vehicles.length > 0 && vehicles.every(lacksBarcode) ? 'manual' : 'camera';
+}
+
 function Scanner({ move, stop }: MoveStop) {
   const { t } = useTranslation('driver');
   const isVisible = useIsScreenVisible();
@@ -29,14 +36,14 @@ function Scanner({ move, stop }: MoveStop) {
     move,
     stop,
   });
-  const [chosenMethod, setChosenMethod] = useState<InputMethod>('camera');
+  const dueVehicles = listDueVehicles(move, stop.id);
+  const [chosenMethod, setChosenMethod] = useState(getInitialMethod(dueVehicles));
   const [isTorchOn, setIsTorchOn] = useState(false);
   useOpenConditionAfterMatch({ move, stop }, matchedVehicles, isVisible && problem === null);
 
   const isCameraDenied = cameraPermission.status === 'denied';
   const inputMethod = chosenMethod === 'camera' && isCameraDenied ? 'manual' : chosenMethod;
   const pane = matchedVehicles.length > 0 ? 'match' : inputMethod;
-  const dueVehicles = listDueVehicles(move, stop.id);
   const unscannedVehicles = dueVehicles.filter(({ id }) => !findScan(move, id, stop.id));
   const switchProps = { isCameraDenied, onSwitch: setChosenMethod };
 
@@ -66,6 +73,7 @@ function Scanner({ move, stop }: MoveStop) {
             <CameraPane
               {...switchProps}
               permission={cameraPermission}
+              unscannedVehicles={unscannedVehicles}
               isTorchOn={isTorchOn}
               hasProblem={problem !== null}
               onBarcode={(payload) => handlePayload(payload, 'camera')}

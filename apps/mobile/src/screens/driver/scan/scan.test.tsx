@@ -197,11 +197,10 @@ describe('manual entry', () => {
   });
 
   test('accepts a whole tail number that is shorter than six characters', async () => {
-    const app = await openScan([
-      { ...ACCORD, class: 'aircraft', idKind: 'tail', identifier: 'N72B' },
-    ]);
+    const vehicles = [{ ...ACCORD, class: 'aircraft', idKind: 'tail', identifier: 'N72B' }];
+    const app = await openStop({ plan: { vehicles }, nextEntity: 'scan' });
 
-    await pressButton('Type it instead');
+    await pressButton('Scan next vehicle');
     await fillField('VIN or identifier', ' n72b ');
     await pressButton('Look up');
 

@@ -12,6 +12,7 @@ import { showToast } from '@/components/Toast';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useSubmit } from '@/hooks/useSubmit';
 
+import { getDraftKey } from '../drafts/draftRoute';
 import { buildPhotoFields } from '../photos/photoList';
 
 const serviceDraftSchema = z.object({
@@ -29,7 +30,10 @@ export function useServiceRecordForm(move: Move, vehicleId: string, recordId: st
   const record = move.serviceRecords.find(({ id }) => id === recordId);
 
   const captureForm = useDraftForm({
-    draftKey: ['service', move.id, vehicleId, recordId].join(':'),
+    draftKey: getDraftKey({
+      name: 'ServiceRecord',
+      params: { moveId: move.id, vehicleId, recordId },
+    }),
     draftSchema: serviceDraftSchema,
     schema: serviceFormSchema,
     initialValues: {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { formatTown } from '@/formatting';
+import { findDistinguishingName, formatTown } from '@/formatting';
 
 import type { MoveStop } from './useDriverMove';
 
@@ -10,7 +10,7 @@ import type { MoveStop } from './useDriverMove';
 export function ContinueButton({ move, stop }: MoveStop) {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
-  const town = formatTown(stop.address);
+  const town = findDistinguishingName(move, stop) ?? formatTown(stop.address);
 
   return (
     <Button

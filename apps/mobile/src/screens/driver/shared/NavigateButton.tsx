@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { useStopNavigation } from '@/hooks/useStopNavigation';
 
 /** Hands `stop` to the phone's maps app. */
-export function NavigateButton({ stop }: { stop: Stop }) {
+export function NavigateButton({ stop, isIconOnly }: { stop: Stop; isIconOnly?: boolean }) {
   const { t } = useTranslation('driver');
   const navigateToStop = useStopNavigation();
 
@@ -13,6 +13,7 @@ export function NavigateButton({ stop }: { stop: Stop }) {
     <Button
       variant="outline"
       icon="navigation-variant-outline"
+      isIconOnly={isIconOnly}
       label={t('move.navigate')}
       onPress={() => navigateToStop(stop)}
     />

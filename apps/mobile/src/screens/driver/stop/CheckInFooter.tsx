@@ -11,7 +11,13 @@ import { NavigateButton } from '../shared/NavigateButton';
 import type { MoveStop } from '../shared/useDriverMove';
 import { useStopEvents } from './useStopEvents';
 
-export function CheckInFooter({ move, stop }: MoveStop) {
+interface CheckInFooterProps extends MoveStop {
+  /** Leaves out Navigate, because the driver is already there. */
+  isOnSite?: boolean;
+  onCheckedIn?: () => void;
+}
+
+export function CheckInFooter({ move, stop, isOnSite, onCheckedIn }: CheckInFooterProps) {
   const { t } = useTranslation('driver');
   const { checkIn } = useStopEvents({ move, stop });
   const handleSaveError = useSaveErrorHandler();
@@ -34,13 +40,13 @@ export function CheckInFooter({ move, stop }: MoveStop) {
 
   async function startCheckIn() {
     setIsCheckingIn(true);
-    await checkIn().catch(handleSaveError);
+    await checkIn().then(onCheckedIn, handleSaveError);
     setIsCheckingIn(false);
   }
 
   return (
     <>
-      <NavigateButton stop={stop} />
+      {!isOnSite && <NavigateButton stop={stop} />}
       <Button
         icon="map-marker-check-outline"
         label={t(isCheckingIn ? 'stop.locating' : 'stop.checkIn')}

@@ -17,14 +17,19 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { ContinueButton } from '../shared/ContinueButton';
 import { DropoffNeededBanner } from '../shared/DropoffNeededBanner';
 import { NavigateButton } from '../shared/NavigateButton';
+import type { MoveStop } from '../shared/useDriverMove';
 import { useNextStopEta } from '../shared/useNextStopEta';
+import { CheckInFooter } from './CheckInFooter';
 
 const MAX_VISIBLE_STOP_COUNT = 3;
 
-function useOutcome(move: Move): { title: string; message?: string } {
+function useOutcome(move: Move, isNextStopOnSite: boolean): { title: string; message?: string } {
   const { t } = useTranslation(['driver', 'common']);
 
-  if (move.status !== 'completed') return { title: t('departed.title') };
+  if (isNextStopOnSite)
+    return { title: t('departed.stopCompleted'), message: t('departed.sameSiteMessage') };
+  if (findNextStop(move)) return { title: t('departed.title') };
+  if (move.status !== 'completed') return { title: t('departed.stopCompleted') };
   if (isDryRun(move)) return { title: t('common:dryRun'), message: t('departed.dryRunMessage') };
 
   const vehicles = formatVehicleCount(listActiveVehicles(move));
@@ -36,34 +41,45 @@ function useOutcome(move: Move): { title: string; message?: string } {
 }
 
 /** Confirms a departure, and leads on to the next stop or back to the driver's moves. */
-export function DepartureSummary({ move }: { move: Move }) {
+export function DepartureSummary({ move, stop }: MoveStop) {
   const { t } = useTranslation(['common', 'documents']);
   const navigation = useNavigation();
   const { role } = useCurrentUser();
-  const { title, message } = useOutcome(move);
   const eta = useNextStopEta(move);
   const nextStop = findNextStop(move);
+  // A dealer swap drops off and picks up at one address.
+  const isNextStopOnSite = nextStop?.address === stop.address && nextStop.name === stop.name;
+  const { title, message } = useOutcome(move, isNextStopOnSite);
 
   function openMoveList() {
     if (role === 'driver') navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
     else navigation.navigate('MyMoves', undefined, { pop: true });
   }
 
-  const footer = nextStop ? (
-    <>
-      <NavigateButton stop={nextStop} />
-      <ContinueButton move={move} stop={nextStop} />
-    </>
-  ) : (
-    <Button label={t('actions.done')} onPress={openMoveList} />
-  );
+  function renderFooter() {
+    if (!nextStop) return <Button label={t('actions.done')} onPress={openMoveList} />;
+
+    return isNextStopOnSite ? (
+      <CheckInFooter
+        move={move}
+        stop={nextStop}
+        isOnSite
+        onCheckedIn={() => navigation.navigate('Stop', { moveId: move.id, stopId: nextStop.id })}
+      />
+    ) : (
+      <>
+        <NavigateButton stop={nextStop} />
+        <ContinueButton move={move} stop={nextStop} />
+      </>
+    );
+  }
 
   return (
     <Screen
       header={
         <Header title={formatMoveReference(move)} subtitle={move.customerName} backIcon="close" />
       }
-      footer={footer}
+      footer={renderFooter()}
     >
       <View style={styles.content}>
         <SuccessMark />
@@ -76,7 +92,11 @@ export function DepartureSummary({ move }: { move: Move }) {
           </Text>
         ) : null}
         <Card style={styles.card}>
-          <StopTimeline move={move} eta={eta} maxStopCount={MAX_VISIBLE_STOP_COUNT} />
+          <StopTimeline
+            move={move}
+            eta={isNextStopOnSite ? null : eta}
+            maxStopCount={MAX_VISIBLE_STOP_COUNT}
+          />
         </Card>
         <DropoffNeededBanner move={move} />
         <Button

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { UnsavedConditionBanners } from '../condition/UnsavedConditionBanners';
+import { ExceptionDraftBanners } from '../drafts/ExceptionDraftBanners';
 import { ContinueButton } from '../shared/ContinueButton';
 import { MoveNotices } from '../shared/MoveNotices';
 import { type MoveStop, useDriverStop } from '../shared/useDriverMove';
@@ -41,7 +42,7 @@ export function StopScreen({ route, navigation }: ScreenProps<'Stop'>) {
 
   const { move, stop } = moveStop;
   if (stop.id === departedStopId && stop.status === 'departed')
-    return <DepartureSummary move={move} />;
+    return <DepartureSummary move={move} stop={stop} />;
 
   const stops = listActiveStops(move);
   const position = stops.indexOf(stop) + 1;
@@ -75,6 +76,7 @@ export function StopScreen({ route, navigation }: ScreenProps<'Stop'>) {
       )}
       <StopSummary move={move} stop={stop} />
       <UnsavedConditionBanners move={move} stopId={stop.id} />
+      <ExceptionDraftBanners moveId={move.id} />
       <StopVehicles move={move} stop={stop} />
       {stop.status !== 'pending' && <StopSignatures move={move} stop={stop} />}
     </Screen>

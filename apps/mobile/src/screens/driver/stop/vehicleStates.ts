@@ -7,9 +7,18 @@ import {
   type Move,
   type Vehicle,
 } from '@tiedown/domain';
+import sortBy from 'lodash/sortBy';
 
-export type VehicleState =
-  'unscanned' | 'scanned' | 'ready' | 'refused' | 'unavailable' | 'added_after_signature';
+/** In display order: the vehicles that still need work come first. */
+const VEHICLE_STATES = [
+  'scanned',
+  'unscanned',
+  'ready',
+  'refused',
+  'added_after_signature',
+  'unavailable',
+] as const;
+export type VehicleState = (typeof VEHICLE_STATES)[number];
 
 function getVehicleState(move: Move, vehicle: Vehicle, stopId: string): VehicleState {
   if (vehicle.removedAt !== null) return 'unavailable';
@@ -20,14 +29,18 @@ function getVehicleState(move: Move, vehicle: Vehicle, stopId: string): VehicleS
   return findConditionReport(move, vehicle.id, stopId) ? 'ready' : 'scanned';
 }
 
-/** Lists the stop's vehicles with their state there. Those reported as not there come last. */
+/** Lists the stop's vehicles with their state there. */
 export function listVehicleStates(move: Move, stopId: string) {
   const unavailableVehicles = move.vehicles.filter(
     (vehicle) => vehicle.removalReason === 'unavailable' && vehicle.pickupStopId === stopId,
   );
 
-  return [...listStopVehicles(move, stopId), ...unavailableVehicles].map((vehicle) => ({
-    vehicle,
-    state: getVehicleState(move, vehicle, stopId),
-  }));
+  const vehicleStates = [...listStopVehicles(move, stopId), ...unavailableVehicles].map(
+    (vehicle) => ({
+      vehicle,
+      state: getVehicleState(move, vehicle, stopId),
+    }),
+  );
+
+  return sortBy(vehicleStates, ({ state }) => VEHICLE_STATES.indexOf(state));
 }

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { StopTimeline } from '@/components/StopTimeline';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { type Palette, SPACING, useStyles } from '@/constants/theme';
+import { type Palette, SPACING, useIsNarrow, useStyles } from '@/constants/theme';
 import { formatDistance, formatMoveReference, formatVehicleCount, joinDetails } from '@/formatting';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 
@@ -14,11 +14,13 @@ import { ContinueButton } from '../shared/ContinueButton';
 import { DropoffNeededBanner } from '../shared/DropoffNeededBanner';
 import { useNextStopEta } from '../shared/useNextStopEta';
 
-const MAX_VISIBLE_STOP_COUNT = 4;
+/** Keeps the card's button on screen without scrolling. */
+const MAX_VISIBLE_STOP_COUNT = { narrow: 2, regular: 4 };
 
 export function InProgressMoveCard({ move }: { move: Move }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const distanceUnit = useDistanceUnit();
   const eta = useNextStopEta(move);
   const nextStop = findNextStop(move);
@@ -45,7 +47,7 @@ export function InProgressMoveCard({ move }: { move: Move }) {
           move={move}
           titleKind="town"
           eta={eta}
-          maxStopCount={MAX_VISIBLE_STOP_COUNT}
+          maxStopCount={MAX_VISIBLE_STOP_COUNT[isNarrow ? 'narrow' : 'regular']}
         />
       </Touchable>
       <DropoffNeededBanner move={move} />

@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/useNow';
 import { useSupportCall } from '@/hooks/useSupportCall';
 import { useNotificationBell } from '@/screens/messages/notifications/useNotificationBell';
 
+import { DraftCountBanner } from '../drafts/DraftCountBanner';
 import { MoveList } from './MoveList';
 
 /** A driver's first tab, and an administrator's "My moves". */
@@ -28,8 +29,15 @@ export function TodayScreen() {
     />
   );
 
+  const banners = (
+    <>
+      <SyncBanner />
+      <DraftCountBanner />
+    </>
+  );
+
   return (
-    <Screen header={header} banner={<SyncBanner />} isScrollable={false}>
+    <Screen header={header} banner={banners} isScrollable={false}>
       <MoveList />
     </Screen>
   );

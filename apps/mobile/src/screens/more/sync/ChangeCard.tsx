@@ -1,22 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { type OutboxItem, REJECTION_CODES } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
 import { joinDetails } from '@/formatting';
-import { useChanges } from '@/hooks/useChanges';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import type { Change } from '@/sync/changes';
 
+import { RecordSummary } from './RecordSummary';
 import { useChangeDescription } from './useChangeDescription';
+import { useRecoveryAction } from './useRecoveryAction';
 
 const ENTITY_ICONS: Record<OutboxItem['entity'], IconName> = {
   move: 'truck-outline',
@@ -39,15 +34,10 @@ interface ChangeCardProps {
 
 function FailureDetails({ change, onDiscard }: ChangeCardProps) {
   const { t } = useTranslation(['sync', 'common']);
-  const navigation = useNavigation();
-  const { retryChange } = useChanges();
-  const handleSaveError = useSaveErrorHandler();
-  const { item } = change;
+  const recoveryAction = useRecoveryAction(change);
 
   const rejectionCode = REJECTION_CODES.find((code) => code === change.error?.code);
   const cause = rejectionCode ? t(`common:rejection.${rejectionCode}`) : t('refusedChange');
-  // The server would refuse the same plan again, so it is reopened in the form with its typed values.
-  const isMovePlan = item.entity === 'move' && item.op !== 'delete';
 
   return (
     <>
@@ -59,19 +49,7 @@ function FailureDetails({ change, onDiscard }: ChangeCardProps) {
           label={t('common:actions.discard')}
           onPress={onDiscard}
         />
-        {isMovePlan ? (
-          <Button
-            isCompact
-            label={t('review')}
-            onPress={() => navigation.navigate('MoveForm', { failedItemId: item.id })}
-          />
-        ) : (
-          <Button
-            isCompact
-            label={t('common:actions.retry')}
-            onPress={() => retryChange(change).catch(handleSaveError)}
-          />
-        )}
+        <Button isCompact {...recoveryAction} />
       </ButtonRow>
     </>
   );
@@ -84,29 +62,16 @@ export function ChangeCard({ change, onDiscard }: ChangeCardProps) {
 
   return (
     <Card>
-      <View style={styles.summary}>
-        <IconTile icon={ENTITY_ICONS[change.item.entity]} />
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">{title}</Text>
-          {subject ? (
-            <Text variant="detail" numberOfLines={2}>
-              {subject}
-            </Text>
-          ) : null}
-          <Text variant="detail" color="textSecondary">
-            {joinDetails([
-              origin,
-              pendingFileCount > 0 && t('pendingFiles', { count: pendingFileCount }),
-            ])}
-          </Text>
-        </View>
-      </View>
+      <RecordSummary
+        icon={ENTITY_ICONS[change.item.entity]}
+        title={title}
+        subject={subject}
+        details={joinDetails([
+          origin,
+          pendingFileCount > 0 && t('pendingFiles', { count: pendingFileCount }),
+        ])}
+      />
       {change.status === 'failed' && <FailureDetails change={change} onDiscard={onDiscard} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
-});

@@ -6,6 +6,7 @@ import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import type { Change } from '@/sync/changes';
 
 import { EvidenceSharing } from './EvidenceSharing';
+import { useChangeDescription } from './useChangeDescription';
 
 interface DiscardSheetProps {
   change: Change;
@@ -15,6 +16,7 @@ interface DiscardSheetProps {
 export function DiscardSheet({ change, onClose }: DiscardSheetProps) {
   const { t } = useTranslation('sync');
   const { discardChange } = useChanges();
+  const { listLines } = useChangeDescription(change);
   const handleSaveError = useSaveErrorHandler();
 
   return (
@@ -28,7 +30,7 @@ export function DiscardSheet({ change, onClose }: DiscardSheetProps) {
       isDestructive
       onConfirm={() => discardChange(change).catch(handleSaveError)}
     >
-      {change.isEvidence && <EvidenceSharing change={change} />}
+      {change.isEvidence && <EvidenceSharing fileIds={change.fileIds} lines={listLines()} />}
     </ConfirmSheet>
   );
 }

@@ -8,29 +8,23 @@ import { showToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { joinDetails } from '@/formatting';
 import { useImageFiles } from '@/hooks/useImageFiles';
-import type { Change } from '@/sync/changes';
 
-import { useChangeDescription } from './useChangeDescription';
+interface EvidenceSharingProps {
+  fileIds: string[];
+  /** The record as text. */
+  lines: string[];
+}
 
 /** Offers each image, one at a time as the share sheet requires, and the record's full content. */
-export function EvidenceSharing({ change }: { change: Change }) {
+export function EvidenceSharing({ fileIds, lines }: EvidenceSharingProps) {
   const { t } = useTranslation('sync');
   const { sharing } = useServices();
   const { findImage } = useImageFiles();
-  const { title, subject, origin } = useChangeDescription(change);
-  const images = change.fileIds.flatMap((fileId) => findImage(fileId) ?? []);
+  const images = fileIds.flatMap((fileId) => findImage(fileId) ?? []);
 
   const showShareError = () => showToast(t('discard.shareFailed'), 'error');
-
-  function shareDetails() {
-    const payloads = change.items.map((item) => JSON.stringify(item.payload, null, 2));
-
-    return sharing
-      .shareText([joinDetails([title, subject, origin]), ...payloads].join('\n\n'))
-      .catch(showShareError);
-  }
+  const shareDetails = () => sharing.shareText(lines.join('\n')).catch(showShareError);
 
   return (
     <>

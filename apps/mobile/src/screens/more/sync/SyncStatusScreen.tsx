@@ -11,10 +11,12 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SPACING } from '@/constants/theme';
 import { useChanges } from '@/hooks/useChanges';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useCaptureDrafts } from '@/screens/driver/drafts/useCaptureDrafts';
 import type { Change } from '@/sync/changes';
 
 import { ChangeCard } from './ChangeCard';
 import { DiscardSheet } from './DiscardSheet';
+import { DraftCard } from './DraftCard';
 import { SyncSummaryCard } from './SyncSummaryCard';
 
 /** A string is a section's title. */
@@ -23,14 +25,25 @@ function buildSection(title: string, changes: Change[]): (string | Change)[] {
 }
 
 export function SyncStatusScreen() {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'capture']);
   const { isSyncing, syncNow } = useSyncStatus();
   const { pendingChanges, failedChanges } = useChanges();
+  const drafts = useCaptureDrafts();
   const [changeToDiscard, setChangeToDiscard] = useState<Change | null>(null);
   const rows = [
     ...buildSection(t('failedSection'), failedChanges),
     ...buildSection(t('pendingSection'), pendingChanges),
   ];
+
+  const listHeader = (
+    <View style={styles.header}>
+      <SyncSummaryCard />
+      {drafts.length > 0 && <SectionHeader title={t('capture:draft.section')} />}
+      {drafts.map((draft) => (
+        <DraftCard key={draft.key} draft={draft} />
+      ))}
+    </View>
+  );
 
   return (
     <Screen
@@ -51,9 +64,15 @@ export function SyncStatusScreen() {
             )}
           </View>
         )}
-        ListHeaderComponent={<SyncSummaryCard />}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={
-          <EmptyState illustration="truck" title={t('empty.title')} message={t('empty.message')} />
+          drafts.length === 0 ? (
+            <EmptyState
+              illustration="truck"
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
+          ) : null
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
@@ -67,5 +86,6 @@ export function SyncStatusScreen() {
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg },
+  header: { gap: SPACING.sm },
   row: { paddingTop: SPACING.sm },
 });

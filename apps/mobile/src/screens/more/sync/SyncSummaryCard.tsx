@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { useSyncSummary } from '@/components/SyncBanner';
+import { useHasLargeText } from '@/constants/theme';
 import { formatRelativeTime } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -12,6 +13,7 @@ export function SyncSummaryCard({ onPress }: { onPress?: () => void }) {
   const { t } = useTranslation('sync');
   const { message, tone, icon } = useSyncSummary();
   const { lastSyncedAt } = useSyncStatus();
+  const hasLargeText = useHasLargeText();
   const now = useNow();
   const subtitle = lastSyncedAt
     ? t('lastSync', { time: formatRelativeTime(lastSyncedAt, now.getTime()) })
@@ -20,7 +22,7 @@ export function SyncSummaryCard({ onPress }: { onPress?: () => void }) {
   return (
     <Card isPadded={false}>
       <ListRow
-        leading={<IconTile icon={icon} tone={tone} size={48} />}
+        leading={!hasLargeText && <IconTile icon={icon} tone={tone} size={48} />}
         title={message}
         subtitle={subtitle}
         hasChevron={onPress !== undefined}

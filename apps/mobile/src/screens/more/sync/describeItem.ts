@@ -1,6 +1,6 @@
 import { findStop, findVehicle, type Move, type OutboxItem } from '@tiedown/domain';
 
-import { formatMoney, formatStopTitle, formatVehicleTitle } from '@/formatting';
+import { formatMoney, formatStopTitle, formatVehicleLabel } from '@/formatting';
 import { i18n } from '@/locales';
 
 const t = i18n.getFixedT(null, 'sync', 'changes');
@@ -45,7 +45,7 @@ export function describeItem(item: OutboxItem, move: Move | undefined): ItemDesc
     case 'condition_report':
     case 'service_record': {
       const vehicle = move && findVehicle(move, item.payload.vehicleId);
-      return { title: t(item.entity), subject: vehicle && formatVehicleTitle(vehicle) };
+      return { title: t(item.entity), subject: vehicle && formatVehicleLabel(vehicle) };
     }
     case 'exception':
       return item.op === 'create'

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+
+interface RecordSummaryProps {
+  icon: IconName;
+  title: string;
+  subject: string | undefined;
+  details: string;
+}
+
+export function RecordSummary({ icon, title, subject, details }: RecordSummaryProps) {
+  return (
+    <View style={styles.summary}>
+      <IconTile icon={icon} />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        {subject ? (
+          <Text variant="detail" numberOfLines={2}>
+            {subject}
+          </Text>
+        ) : null}
+        <Text variant="detail" color="textSecondary">
+          {details}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+});
