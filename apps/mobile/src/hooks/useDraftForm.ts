@@ -17,6 +17,8 @@ interface DraftFormOptions<Values, Output> {
   /** Accepts a form that is ready to save. */
   schema: z.ZodType<Output>;
   initialValues: NoInfer<Values>;
+  /** Pass false if the screen scrolls to the first error itself. */
+  shouldFocusError?: boolean;
   /** Submits the record, and passes `draftKey` on so that the draft is deleted with the save. */
   saveRecord: (values: Output, options: { draftKey: string }) => Promise<void>;
 }
@@ -35,6 +37,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   draftSchema,
   schema,
   initialValues,
+  shouldFocusError = true,
   saveRecord,
 }: DraftFormOptions<Values, Output>) {
   const { t } = useTranslation('capture');
@@ -44,6 +47,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   // The fields hold a draft's values, which `schema` does not accept until they are complete.
   const form = useZodForm(schema as z.ZodType<Output, Values>, {
     defaultValues: (draft ?? initialValues) as DefaultValues<Values>,
+    shouldFocusError,
   });
   const [isRestored, setIsRestored] = useState(draft !== undefined);
   const [isAtRisk, setIsAtRisk] = useState(false);

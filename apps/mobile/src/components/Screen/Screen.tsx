@@ -1,10 +1,11 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +35,7 @@ interface ScreenLayoutProps {
   isFullWidth?: boolean;
   /** Enables pull to refresh on a scrollable screen. */
   onRefresh?: () => Promise<unknown>;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The layout of every screen: safe areas, scrolling, and keeping clear of the keyboard. */
@@ -47,6 +49,7 @@ export function Screen({
   isPadded = isScrollable,
   isFullWidth,
   onRefresh,
+  scrollViewRef,
 }: ScreenLayoutProps) {
   const styles = useStyles(createStyles);
   const isDarkTheme = useIsDarkTheme();
@@ -80,6 +83,7 @@ export function Screen({
         <View style={styles.fill}>
           {isScrollable ? (
             <KeyboardAwareScrollView
+              ref={scrollViewRef}
               bottomOffset={footerHeight + FIELD_MESSAGE_CLEARANCE}
               keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
