@@ -17,7 +17,10 @@ export async function startSmtpListener(onMail?: (mail: ParsedMail, recipient: s
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onConnect: (_session, callback) => callback(isAvailable ? null : new Error('Unavailable')),
+    onConnect(_session, callback) {
+      const isStalled = emitter.emit('stall');
+      if (!isStalled) callback(isAvailable ? null : new Error('Unavailable'));
+    },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then((mail) => {
         deliveries.push(...envelope.rcptTo.map(({ address }) => ({ recipient: address, mail })));
@@ -55,6 +58,9 @@ export async function startSmtpListener(onMail?: (mail: ParsedMail, recipient: s
     setAvailable(value: boolean): void {
       isAvailable = value;
     },
+
+    /** Never greets the next client, and resolves once it has connected. */
+    stallNextConnection: () => once(emitter, 'stall'),
 
     close: () => new Promise<void>((resolve) => server.close(resolve)),
   };

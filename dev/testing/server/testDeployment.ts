@@ -4,7 +4,6 @@ import os from 'node:os';
 import path from 'node:path';
 
 import { createPostgresAuthRepository } from '@tiedown/server/src/auth/postgresAuthRepository';
-import { systemClock } from '@tiedown/server/src/clock';
 import { createDatabase } from '@tiedown/server/src/database/database';
 import { createLogger } from '@tiedown/server/src/logger';
 
@@ -14,6 +13,7 @@ import { insertOrganisation } from './insertOrganisation';
 import { spawnServerProcess } from './serverProcess';
 import { shareDefaultGraphs } from './shareDefaultGraphs';
 import { startSmtpListener } from './smtpListener';
+import { createTestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';
 import { createSignedInOrganisation } from './testOrganisation';
 
@@ -46,7 +46,7 @@ export async function createTestDeployment(templateName?: string) {
   /** Creates an organisation whose `driver` has one move. Its users are connected to `server`. */
   async function createAssignedMove(server: { url: string }) {
     const storage = {
-      clock: systemClock,
+      clock: createTestClock(),
       authRepository: createPostgresAuthRepository(database),
       insertOrganisation: insertOrganisation.bind(undefined, database),
     };

@@ -15,7 +15,7 @@ import type { SocketConnection, SocketRegistry } from './socketRegistry';
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 
 /** Finds sessions that have expired. Revoked ones are announced by an event. */
-const ACCESS_CHECK_INTERVAL_MS = 10 * 60_000;
+export const ACCESS_CHECK_INTERVAL_MS = 10 * 60_000;
 
 /** A phone that falls this far behind is disconnected, and catches up by pulling. */
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
