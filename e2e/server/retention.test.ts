@@ -1,0 +1,70 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+import { buildSignatureItem } from '@tiedown/dev/builders';
+import { startTestServer, waitForJobs } from '@tiedown/dev/testing/server';
+import { createAnonymousClient } from '@tiedown/dev/testing/server/anonymousClient';
+import { RETENTION_TASKS } from '@tiedown/server/src/retention';
+import { sql } from 'kysely';
+import { beforeAll, expect, test } from 'vitest';
+
+import { addDocument, addPing, addReportPhoto } from './matrix/resources';
+import { createScenario } from './matrix/scenario';
+
+const TEN_YEARS_MS = 10 * 365 * 86_400_000;
+
+let server, initialState, finalState;
+
+async function readState() {
+  const { rows } =
+    await sql`SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`.execute(
+      server.database,
+    );
+
+  const rowCounts = {};
+  for (const { tablename } of rows) {
+    rowCounts[tablename] = (
+      await server.database.selectFrom(tablename).selectAll().execute()
+    ).length;
+  }
+
+  const filePaths = await fs.readdir(path.join(server.config.dataDirectory, 'files'), {
+    recursive: true,
+  });
+  return { rowCounts, filePaths: filePaths.sort() };
+}
+
+beforeAll(async () => {
+  server = await startTestServer({ overrides: { jobPlanners: [] } });
+  const scenario = await createScenario(server);
+  for (const addResource of [addPing, addReportPhoto, addDocument]) await addResource(scenario);
+  await scenario.driver.applyItems([buildSignatureItem({ moveId: scenario.moveId })]);
+  await createAnonymousClient(server).requestCode(scenario.driver.email);
+  initialState = await readState();
+
+  server.clock.advanceTime(TEN_YEARS_MS);
+  const jobs = Object.keys(RETENTION_TASKS).map((name) => ({ name, data: {}, delayS: 0 }));
+  await server.jobQueue.enqueueJobs(server.database, jobs);
+  await waitForJobs(server);
+  finalState = await readState();
+
+  return server.close;
+});
+
+test('after ten years, retention has deleted credentials, pings and cursors, and no other row', () => {
+  const prunedTables = Object.keys(finalState.rowCounts).filter(
+    (table) => finalState.rowCounts[table] < initialState.rowCounts[table],
+  );
+
+  expect(prunedTables).toEqual([
+    'change_tokens',
+    'location_pings',
+    'one_time_codes',
+    'rate_limit_counters',
+    'sessions',
+  ]);
+});
+
+test('after ten years, retention has deleted no image or document', () => {
+  expect(finalState.filePaths).toEqual(initialState.filePaths);
+});
