@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { bundlePage } from '@tiedown/dev/scripts/map/bundlePage';
 import { launchChromium } from '@tiedown/dev/testing/browser/launchChromium';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@tiedown/domain';
 import range from 'lodash/range.js';
@@ -8,7 +9,6 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { fromGeojsonVt } from 'vt-pbf';
 
-import { bundlePage } from '../../apps/mobile/scripts/map/bundlePage';
 import { listMapCommands } from '../../apps/mobile/src/map/listMapCommands';
 
 const PAGE_URL = new URL('../../apps/mobile/assets/map.html', import.meta.url);

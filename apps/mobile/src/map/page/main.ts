@@ -1,5 +1,5 @@
 // The entry point of the page in the WebView. After a change in this directory, rebuild
-// assets/map.html with `npm run build:map --workspace @tiedown/mobile`.
+// assets/map.html with `npm run build:map`.
 import L from 'leaflet';
 
 import type { MapCommand } from '../protocol';

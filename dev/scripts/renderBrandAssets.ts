@@ -1,4 +1,4 @@
-// Renders the app's icons from assets/logo.svg. Run it after changing that file.
+// Renders the app's icons from apps/mobile/assets/logo.svg. Run it after changing that file.
 import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
@@ -17,8 +17,8 @@ const IMAGES = [
   { fileName: 'logo.png', sizePx: 288 },
 ];
 
-function getAssetPath(fileName) {
-  return fileURLToPath(new URL(`../assets/${fileName}`, import.meta.url));
+function getAssetPath(fileName: string): string {
+  return fileURLToPath(new URL(`../../apps/mobile/assets/${fileName}`, import.meta.url).href);
 }
 
 for (const { fileName, sizePx, stylesheet, paddingPx = 0, isOpaque = false } of IMAGES) {

@@ -7,7 +7,7 @@ import pickBy from 'lodash/pickBy.js';
 import range from 'lodash/range.js';
 import { fromGeojsonVt } from 'vt-pbf';
 
-import type { TileArchive } from '../../src/map/page/tileSources';
+import type { TileArchive } from '@/map/page/tileSources';
 
 /** The page magnifies the tiles of this zoom, whose grid is about 60 m, for all closer views. */
 const MAX_TILE_ZOOM = 6;

@@ -6,7 +6,9 @@ import { build } from 'esbuild';
 /** Bundles one entry point of the map page, with its fonts inlined. */
 export async function bundlePage(fileName: 'main.ts' | 'page.css'): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: [fileURLToPath(new URL(`../../src/map/page/${fileName}`, import.meta.url).href)],
+    entryPoints: [
+      fileURLToPath(new URL(`../../../apps/mobile/src/map/page/${fileName}`, import.meta.url).href),
+    ],
     bundle: true,
     minify: true,
     write: false,

@@ -1,15 +1,16 @@
-// Builds assets/map.html: the map page with its script, styles, fonts and tiles in one file.
+// Builds the app's map.html: the page with its script, styles, fonts and tiles in one file.
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
+import { loadHighways } from '@tiedown/server/geodata/loadHighways';
 
 import { buildTileArchive } from './buildTileArchive';
 import { listHighwayLines, listHighwayShields } from './highwayLayers';
 import { renderPage } from './renderPage';
-import { loadHighways } from './serverGeodata';
 import { listCountryBorders, listLand, listRegionBorders, listRegionLabels } from './shapeLayers';
 import { listTowns } from './townLayer';
 
-const OUTPUT_PATH = path.join(import.meta.dirname, '../../assets/map.html');
+const OUTPUT_PATH = path.join(import.meta.dirname, '../../../apps/mobile/assets/map.html');
 
 async function buildMap(): Promise<void> {
   const highways = await loadHighways();
@@ -28,4 +29,4 @@ async function buildMap(): Promise<void> {
   console.log(`Wrote ${OUTPUT_PATH}: ${(Buffer.byteLength(html) / 1e6).toFixed(1)} MB`);
 }
 
-void buildMap();
+await buildMap();

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import type { TileArchive } from '../../src/map/page/tileSources';
+import type { TileArchive } from '@/map/page/tileSources';
 import { bundlePage } from './bundlePage';
 
 /** Renders the self-contained page. Its policy forbids every request and every other script. */
