@@ -5,6 +5,16 @@ import type { CameraSource, ViewfinderProps } from '../../fakes/createFakeCamera
 import { drawPhoto, type PhotoSubject } from '../../photos/drawPhoto';
 
 const PICTURE_SIZE = { width: 1600, height: 1200 };
+const VIEWFINDER_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  margin: 'auto',
+} as const;
+
+/** A wider door would have a label taller than the Scan screen's frame. */
+const MAX_DOOR_WIDTH = 430;
 
 const useSubject = create<{ subject: PhotoSubject }>(() => ({ subject: 'front' }));
 
@@ -20,8 +30,9 @@ function buildImageUri(subject: PhotoSubject): string {
 function Viewfinder({ mode }: ViewfinderProps) {
   const { subject } = useSubject();
   const uri = buildImageUri(mode === 'barcode' ? 'doorLabel' : subject);
+  const maxWidth = mode === 'barcode' ? MAX_DOOR_WIDTH : undefined;
 
-  return <img alt="" src={uri} style={{ position: 'absolute', width: '100%', height: '100%' }} />;
+  return <img alt="" src={uri} style={{ ...VIEWFINDER_STYLE, maxWidth }} />;
 }
 
 async function takePicture() {

@@ -201,14 +201,17 @@ export default [
         .waitFor();
     },
   ),
-  defineDropoffScene(
-    'photo-viewer-zoomed',
-    'Condition',
-    async ({ page, navigate }, { key, photoIds }) => {
-      await navigate('PhotoViewer', { moveId: key.moveId, photoIds, index: 1 });
-      await page.getByTestId('child-1').locator('img').dblclick({ force: true });
-    },
-  ),
+  {
+    dependsOnWidth: true,
+    ...defineDropoffScene(
+      'photo-viewer-zoomed',
+      'Condition',
+      async ({ page, navigate }, { key, photoIds }) => {
+        await navigate('PhotoViewer', { moveId: key.moveId, photoIds, index: 1 });
+        await page.getByTestId('child-1').locator('img').dblclick({ force: true });
+      },
+    ),
+  },
   defineDropoffScene('photo-viewer', 'Condition', async ({ page, navigate }, { key, photoIds }) => {
     await navigate('PhotoViewer', { moveId: key.moveId, photoIds, index: 0 });
     await pressButton(page, 'Next photo');

@@ -39,11 +39,11 @@ export function FilterChips<Value>({
         aria-label={text}
         aria-checked={isSelected}
         onPress={() => onChange(option.value)}
-        style={styles.touchTarget}
+        style={[styles.touchTarget, isWrapping && styles.wrappingChip]}
       >
         <View style={[styles.chip, isSelected && styles.selectedChip]}>
           {option.icon && <Icon name={option.icon} size={18} color={color} />}
-          <Text variant="label" color={color}>
+          <Text variant="label" color={color} style={styles.label}>
             {text}
           </Text>
         </View>
@@ -72,6 +72,8 @@ export function FilterChips<Value>({
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+    wrappingChip: { maxWidth: '100%' },
+    label: { flexShrink: 1 },
     scrollingRow: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
     touchTarget: {
       minHeight: SIZE.touchTarget,
@@ -84,7 +86,7 @@ const createStyles = (palette: Palette) =>
       gap: SPACING.xs,
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.sm,
-      borderRadius: RADIUS.pill,
+      borderRadius: RADIUS.sheet,
       backgroundColor: palette.neutralContainer,
     },
     selectedChip: { backgroundColor: palette.textPrimary },

@@ -4,7 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { type PressHandler, Touchable } from '@/components/Touchable';
-import { type Palette, SIZE, SPACING, type Tone, TONES, useStyles } from '@/constants/theme';
+import {
+  type Palette,
+  SIZE,
+  SPACING,
+  type Tone,
+  TONES,
+  useHasLargeText,
+  useStyles,
+} from '@/constants/theme';
 
 const SINGLE_LINE_PROPS = { numberOfLines: 1, ellipsizeMode: 'middle' } as const;
 
@@ -45,12 +53,13 @@ export function ListRow({
   isPadded = true,
 }: ListRowProps) {
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const rowStyle = [styles.row, isPadded && styles.padded, isTinted && styles.tinted];
 
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} color={TONES[tone].foreground} />}
+      {icon && !hasLargeText && <Icon name={icon} color={TONES[tone].foreground} />}
       <View style={styles.texts}>
         <Text weight="medium">{title}</Text>
         {subtitle ? (
@@ -62,8 +71,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing}
+      {!hasLargeText && trailing}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -89,4 +99,5 @@ const createStyles = (palette: Palette) =>
     padded: { paddingHorizontal: SPACING.lg },
     tinted: { backgroundColor: palette.primaryContainer },
     texts: { flex: 1 },
+    stackedTrailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   });

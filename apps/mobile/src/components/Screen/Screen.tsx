@@ -66,8 +66,7 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const columnStyle = !isFullWidth && styles.readableColumn;
-  const contentStyle = [columnStyle, isPadded && styles.padded];
+  const contentStyle = [!isFullWidth && styles.readableColumn, isPadded && styles.padded];
 
   return (
     <KeyboardAvoidingView
@@ -113,7 +112,7 @@ export function Screen({
               style={styles.footer}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
-              <View style={[styles.footerContent, columnStyle]}>
+              <View style={[styles.footerContent, styles.readableColumn]}>
                 <LimitedFontScale>{footer}</LimitedFontScale>
               </View>
             </View>

@@ -53,33 +53,37 @@ const renderToast = ({ type, text1 }: ToastContentProps) => (
 );
 const TOAST_RENDERERS = { success: renderToast, info: renderToast, error: renderToast };
 
-/** Renders the toasts under the header, whose buttons stay reachable. Mount it once. */
+/** Renders the toasts over the header's title, where they hide no field and take no touch. Mount it once. */
 export function ToastHost() {
+  const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
   // The library does not clear its timer on unmount.
   useLayoutEffect(() => () => Toast.hide(), []);
 
   return (
-    <ToastManager
-      config={TOAST_RENDERERS}
-      useModal={false}
-      showProgressBar={false}
-      topOffset={insets.top + SIZE.field + SPACING.sm}
-    />
+    <View style={styles.host}>
+      <ToastManager
+        config={TOAST_RENDERERS}
+        useModal={false}
+        showProgressBar={false}
+        topOffset={insets.top + SPACING.xs}
+      />
+    </View>
   );
 }
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     toast: {
-      maxWidth: '90%',
+      marginHorizontal: SIZE.touchTarget,
       minHeight: SIZE.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.sm,
       paddingHorizontal: SPACING.lg,
-      paddingVertical: SPACING.md,
+      paddingVertical: SPACING.xs,
       borderWidth: 1,
       borderColor: palette.border,
       borderRadius: RADIUS.sheet,

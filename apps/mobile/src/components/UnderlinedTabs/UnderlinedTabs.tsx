@@ -28,6 +28,7 @@ export function UnderlinedTabs<Value>({
         horizontal
         showsHorizontalScrollIndicator={false}
         alwaysBounceHorizontal={false}
+        style={styles.scrollView}
         contentContainerStyle={styles.tabs}
       >
         {options.map((option) => {
@@ -60,6 +61,7 @@ export function UnderlinedTabs<Value>({
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     bar: { borderBottomWidth: 1, borderBottomColor: palette.border },
+    scrollView: { width: '100%', maxWidth: SIZE.readableWidth, alignSelf: 'center' },
     tabs: { flexGrow: 1 },
     tab: {
       flexGrow: 1,

@@ -11,7 +11,7 @@ export const board: typeof english = {
   starts: 'Previsto: {{date}}',
   empty: {
     title: 'Crea tu primer traslado',
-    message: 'Añade las paradas y los vehículos, elige un conductor y síguelo desde aquí.',
+    message: 'Agrega las paradas y los vehículos, elige un conductor y síguelo desde aquí.',
   },
   noMatches: {
     title: 'Ningún traslado coincide',

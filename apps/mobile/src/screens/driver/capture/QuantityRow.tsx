@@ -19,12 +19,16 @@ export function QuantityRow({ children, unitField }: QuantityRowProps) {
   return (
     <View style={styles.row}>
       <View style={[styles.number, { flexBasis: MIN_NUMBER_WIDTH * fontScale }]}>{children}</View>
-      {unitField ? <View style={{ width: UNIT_WIDTH * fontScale }}>{unitField}</View> : null}
+      {unitField ? (
+        <View style={[styles.unit, { flexBasis: UNIT_WIDTH * fontScale }]}>{unitField}</View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  number: { flexGrow: 1, flexShrink: 1 },
+  // The number takes the spare width of a shared line, and a stacked unit fills its own.
+  number: { flexGrow: 100, flexShrink: 1 },
+  unit: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Text } from '@/components/Text';
+import { LimitedFontScale, Text } from '@/components/Text';
 import { VehicleDiagram, type VehicleDiagramProps } from '@/components/VehicleDiagram';
 import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -40,15 +40,17 @@ export function DiagramPanel({ hint, action, onTap, ...diagramProps }: DiagramPa
         </View>
       </GestureDetector>
       <View style={styles.caption}>
-        <Text
-          variant="detail"
-          color="textSecondary"
-          align={action ? 'left' : 'center'}
-          style={styles.hint}
-        >
-          {hint}
-        </Text>
-        {action}
+        <LimitedFontScale>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            align={action ? 'left' : 'center'}
+            style={styles.hint}
+          >
+            {hint}
+          </Text>
+          {action}
+        </LimitedFontScale>
       </View>
     </View>
   );
@@ -66,5 +68,5 @@ const createStyles = (palette: Palette) =>
     },
     diagram: { width: '100%', maxWidth: 460, alignSelf: 'center' },
     caption: { flexDirection: 'row', alignItems: 'center' },
-    hint: { flex: 1, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+    hint: { flex: 1, paddingLeft: SPACING.xs, paddingVertical: SPACING.sm },
   });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { FIXED_LAYOUT_FONT_SCALE, type Palette, RADIUS, SIZE, useStyles } from '@/constants/theme';
+import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
 
 import { hasAngle, type PhotoList } from './photoList';
 
@@ -43,12 +43,7 @@ export function AngleSelector({ list, value, onChange }: AngleSelectorProps) {
               size={18}
               color={isTaken ? 'success' : color}
             />
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={color}
-              maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
-            >
+            <Text variant="caption" weight="semibold" color={color}>
               {t(`common:photoAngle.${angle}`)}
             </Text>
           </Touchable>
@@ -60,7 +55,7 @@ export function AngleSelector({ list, value, onChange }: AngleSelectorProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.md },
     angle: {
       flexGrow: 1,
       minWidth: SIZE.touchTarget,

@@ -6,7 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
+import {
+  FIXED_LAYOUT_FONT_SCALE,
+  type Palette,
+  RADIUS,
+  SPACING,
+  useStyles,
+} from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
@@ -88,7 +94,12 @@ export function Viewfinder({ list, initialAngle, onClose, onError }: ViewfinderP
       )}
       {isGuided && (
         <View aria-live="polite" style={styles.prompt}>
-          <Text variant="label" color="onGradient" align="center">
+          <Text
+            variant="label"
+            color="onGradient"
+            align="center"
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          >
             {t(`camera.prompt.${angle ?? 'extra'}`)}
           </Text>
         </View>

@@ -6,8 +6,8 @@ import { Chip } from '@/components/Chip';
 import { ReportReadings } from '@/components/ReportReadings';
 import { Text } from '@/components/Text';
 import { VehicleDiagram } from '@/components/VehicleDiagram';
-import { SPACING } from '@/constants/theme';
-import { formatMark, formatVehicleLabel, joinDetails } from '@/formatting';
+import { SPACING, useHasLargeText } from '@/constants/theme';
+import { formatMark, formatMarkDetails, formatVehicleLabel, joinDetails } from '@/formatting';
 
 interface VehicleDamageProps {
   vehicle: Vehicle;
@@ -17,11 +17,12 @@ interface VehicleDamageProps {
 }
 
 export function VehicleDamage({ vehicle, report, foundMarks }: VehicleDamageProps) {
-  const { t } = useTranslation(['capture', 'common']);
+  const { t } = useTranslation('capture');
+  const hasLargeText = useHasLargeText();
 
   return (
-    <View style={styles.row}>
-      <View style={styles.diagram}>
+    <View style={hasLargeText ? styles.column : styles.row}>
+      <View style={[styles.diagram, hasLargeText && styles.wideDiagram]}>
         <VehicleDiagram
           vehicleClass={vehicle.class}
           marks={report.marks}
@@ -42,11 +43,9 @@ export function VehicleDamage({ vehicle, report, foundMarks }: VehicleDamageProp
 
           return (
             <Text key={index} variant="detail" color={isFoundHere ? 'danger' : 'textSecondary'}>
-              {joinDetails([
-                formatMark(mark),
-                isFoundHere && mark.severity && t(`common:damageSeverity.${mark.severity}`),
-                isFoundHere ? mark.note : t('damage.atPickup'),
-              ])}
+              {isFoundHere
+                ? formatMarkDetails(mark)
+                : joinDetails([formatMark(mark), t('damage.atPickup')])}
             </Text>
           );
         })}
@@ -59,5 +58,7 @@ export function VehicleDamage({ vehicle, report, foundMarks }: VehicleDamageProp
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   diagram: { width: 104, alignItems: 'center', gap: SPACING.sm },
-  texts: { flex: 1, gap: SPACING.xs },
+  column: { gap: SPACING.md },
+  wideDiagram: { width: 180 },
+  texts: { flexShrink: 1, gap: SPACING.xs },
 });
