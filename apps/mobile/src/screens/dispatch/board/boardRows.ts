@@ -1,7 +1,15 @@
-import type { AttentionItem, Move, MoveStatus } from '@tiedown/domain';
+import {
+  type AttentionItem,
+  findNextStop,
+  listAttentionItems,
+  type Move,
+  type MoveStatus,
+} from '@tiedown/domain';
 import orderBy from 'lodash/orderBy';
 
-import { normalizeText } from '@/formatting';
+import { normalizeText } from '@/formatting/normalizeText';
+
+import type { ListEtas } from '../shared/createEtaLister';
 
 export interface BoardRow {
   move: Move;
@@ -38,6 +46,25 @@ const STATUS_RANKS: Record<MoveStatus, number> = {
   completed: 3,
   cancelled: 3,
 };
+
+export function buildRows(
+  moves: Move[],
+  getMemberName: (userId: string) => string,
+  listEtas: ListEtas,
+): BoardRow[] {
+  return moves.map((move) => {
+    const etas = listEtas(move);
+    const nextStopId = findNextStop(move)?.id;
+    const isPastWindow = etas.some((eta) => eta.isPastWindow);
+
+    return {
+      move,
+      driverName: move.driverId && getMemberName(move.driverId),
+      eta: etas.find(({ stopId }) => stopId === nextStopId)?.eta ?? null,
+      attentionItems: listAttentionItems(move, { moves, isPastWindow }),
+    };
+  });
+}
 
 function buildSearchText({ move, driverName }: BoardRow): string {
   const stopTexts = move.stops.flatMap(({ name, address }) => [name, address]);

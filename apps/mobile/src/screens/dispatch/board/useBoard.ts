@@ -1,4 +1,3 @@
-import { findNextStop, listAttentionItems } from '@tiedown/domain';
 import countBy from 'lodash/countBy';
 import { useDeferredValue, useMemo, useState } from 'react';
 
@@ -9,6 +8,7 @@ import { useMoveEtas } from '../shared/useMoveEtas';
 import {
   type BoardFilters,
   type BoardRow,
+  buildRows,
   CLEARED_FILTERS,
   searchRows,
   sortRows,
@@ -19,22 +19,7 @@ export function useBoardRows(): BoardRow[] {
   const getMemberName = useMemberName();
   const listEtas = useMoveEtas();
 
-  return useMemo(
-    () =>
-      moves.map((move) => {
-        const etas = listEtas(move);
-        const nextStopId = findNextStop(move)?.id;
-        const isPastWindow = etas.some((eta) => eta.isPastWindow);
-
-        return {
-          move,
-          driverName: move.driverId && getMemberName(move.driverId),
-          eta: etas.find(({ stopId }) => stopId === nextStopId)?.eta ?? null,
-          attentionItems: listAttentionItems(move, { moves, isPastWindow }),
-        };
-      }),
-    [moves, getMemberName, listEtas],
-  );
+  return useMemo(() => buildRows(moves, getMemberName, listEtas), [moves, getMemberName, listEtas]);
 }
 
 export type Board = ReturnType<typeof useBoard>;

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMembers } from '@/hooks/useMembers';
@@ -8,8 +8,9 @@ export function useMemberName(): (userId: string) => string {
   const { t } = useTranslation('board');
   const members = useMembers();
 
-  return useCallback(
-    (userId) => members.find(({ id }) => id === userId)?.displayName ?? t('formerMember'),
-    [members, t],
-  );
+  return useMemo(() => {
+    const namesById = new Map(members.map(({ id, displayName }) => [id, displayName]));
+
+    return (userId) => namesById.get(userId) ?? t('formerMember');
+  }, [members, t]);
 }
