@@ -9,7 +9,7 @@ import { buildSampleVisit } from './sampleVisits';
 
 interface User {
   id: string;
-  applyItems: (items: OutboxItem[]) => Promise<void>;
+  applyItems: (items: OutboxItem[]) => Promise<unknown>;
   uploadFile: (file: { id: string; moveId: string; content: Buffer }) => Promise<unknown>;
 }
 
