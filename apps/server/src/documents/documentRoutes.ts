@@ -1,15 +1,13 @@
-import {
-  type Actor,
-  documentEmailRequestSchema,
-  idSchema,
-  stopDocumentsSchema,
-} from '@tiedown/domain';
+import { type Actor, documentEmailRequestSchema, stopDocumentsSchema } from '@tiedown/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { DISPATCH_CONFIG } from '../auth/routeRoles';
 import type { Database } from '../database/database';
 import { ApiError } from '../errors';
+import { idParamsSchema, stopParamsSchema } from '../http/paramsSchemas';
 import { binarySchema } from '../http/uploads';
+import { assertMoveVisible, isMoveVisible } from '../moves/moveAccess';
 import type { DocumentDependencies } from './documentDependencies';
 import { listDrafts } from './documentDraft';
 import { PDF_CONTENT_TYPE, readDocument, setDocumentHeaders } from './documentStorage';
@@ -17,17 +15,14 @@ import { EMAIL_JOB, queueDocumentEmail, runEmailJob } from './emailJob';
 import { issueDocuments } from './issueDocuments';
 import { ISSUE_JOB } from './issueJob';
 import { linkRoutes } from './links/linkRoutes';
-import { assertMoveVisible, isMoveVisible, loadMoveEvidence } from './moveEvidence';
+import { loadMoveEvidence } from './moveEvidence';
 import { customerPageRoutes } from './page/customerPageRoutes';
 import { loadFonts } from './pdf/fonts';
-
-const DISPATCH_CONFIG = { roles: ['dispatcher', 'admin'] } as const;
-const paramsSchema = z.object({ id: idSchema });
 
 const listRoute = {
   schema: {
     summary: 'List the documents of each departed stop of a move',
-    params: paramsSchema,
+    params: idParamsSchema,
     response: { 200: z.array(stopDocumentsSchema) },
   },
 };
@@ -36,7 +31,7 @@ const issueRoute = {
   config: DISPATCH_CONFIG,
   schema: {
     summary: "Issue a departed stop's document now, unless its latest version is up to date",
-    params: paramsSchema.extend({ stopId: idSchema }),
+    params: stopParamsSchema,
     response: { 200: stopDocumentsSchema },
   },
 };
@@ -45,7 +40,7 @@ const downloadRoute = {
   schema: {
     summary: 'Download a version of a document',
     produces: [PDF_CONTENT_TYPE],
-    params: paramsSchema,
+    params: idParamsSchema,
     response: { 200: binarySchema },
   },
 };
@@ -54,7 +49,7 @@ const emailRoute = {
   config: DISPATCH_CONFIG,
   schema: {
     summary: 'Email a version of a document, unless its email is queued or sent',
-    params: paramsSchema,
+    params: idParamsSchema,
     body: documentEmailRequestSchema,
   },
 };

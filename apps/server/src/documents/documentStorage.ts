@@ -1,13 +1,13 @@
 import type { FastifyReply } from 'fastify';
 
 import type { DocumentRow } from '../database/tables/documents';
-import type { FileStore } from '../files/fileStore';
+import { buildMoveFileKey, type FileStore } from '../files/fileStore';
 
 export const PDF_CONTENT_TYPE = 'application/pdf';
 
 /** Every rendering has its own id, so a stored document is never overwritten. */
 export function buildDocumentKey({ moveId, id }: DocumentRow): string {
-  return `${moveId.slice(0, 2)}/${moveId}/${id}.pdf`;
+  return buildMoveFileKey(moveId, `${id}.pdf`);
 }
 
 export async function readDocument(fileStore: FileStore, document: DocumentRow): Promise<Buffer> {

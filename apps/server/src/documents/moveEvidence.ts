@@ -1,4 +1,4 @@
-import { type Actor, canViewMove, type Move, type Organisation } from '@tiedown/domain';
+import type { Move, Organisation } from '@tiedown/domain';
 
 import { matchAnyId } from '../database/batchQueries';
 import { type Database, runInSnapshot } from '../database/database';
@@ -55,20 +55,4 @@ export function loadMoveEvidence(database: Database, moveId: string): Promise<Mo
 
 export function listStopVersions({ documents }: MoveEvidence, stopId: string): DocumentRow[] {
   return documents.filter((document) => document.stopId === stopId);
-}
-
-export async function isMoveVisible(database: Database, actor: Actor, moveId: string) {
-  const move = await database
-    .selectFrom('moves')
-    .select(['orgId', 'driverId'])
-    .where('id', '=', moveId)
-    .executeTakeFirst();
-
-  return move !== undefined && canViewMove(actor, move);
-}
-
-export async function assertMoveVisible(database: Database, actor: Actor, moveId: string) {
-  if (!(await isMoveVisible(database, actor, moveId))) {
-    throw new ApiError('not_found', `move ${moveId} does not exist`);
-  }
 }

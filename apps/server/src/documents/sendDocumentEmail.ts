@@ -1,6 +1,7 @@
 import { findStop } from '@tiedown/domain';
 
 import type { DocumentRow } from '../database/tables/documents';
+import { buildMessageId } from '../mail/buildMessageId';
 import type { Mail } from '../mail/mailer';
 import { type EmailBlock, renderEmail } from '../mail/renderEmail';
 import type { DocumentDependencies } from './documentDependencies';
@@ -49,7 +50,7 @@ export async function sendDocumentEmail(
     mailer.sendMail({
       ...buildEmail(evidence, document, access),
       to: recipient,
-      messageId: `<${document.id}@${new URL(config.publicUrl).hostname}>`,
+      messageId: buildMessageId(document.id, config.publicUrl),
       attachments,
     });
 

@@ -2,8 +2,9 @@ import { idSchema, MAX_IMAGE_BYTES } from '@tiedown/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { idParamsSchema } from '../http/paramsSchemas';
 import { acceptUploads, binarySchema } from '../http/uploads';
-import { type FileDependencies, IMAGE_SIZES } from './imageStorage';
+import { type FileDependencies, imageQuerySchema } from './imageStorage';
 import { readImage } from './readImage';
 import { uploadImage } from './uploadImage';
 
@@ -17,8 +18,8 @@ const uploadSchema = {
 const downloadSchema = {
   summary: 'Download an image or its JPEG thumbnail',
   produces: ['image/jpeg', 'image/png'],
-  params: z.object({ id: idSchema }),
-  querystring: z.object({ size: z.enum(IMAGE_SIZES).default('full') }),
+  params: idParamsSchema,
+  querystring: imageQuerySchema,
   response: { 200: binarySchema },
 };
 

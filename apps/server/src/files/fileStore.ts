@@ -10,3 +10,8 @@ export interface FileStore {
   /** Deletes the temporary files of killed processes. Absent in a store that has none. */
   deleteAbandonedWrites?(): Promise<void>;
 }
+
+/** The two-character prefix bounds the number of entries per directory. */
+export function buildMoveFileKey(moveId: string, fileName: string): string {
+  return `${moveId.slice(0, 2)}/${moveId}/${fileName}`;
+}

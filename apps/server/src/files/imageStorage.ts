@@ -1,8 +1,10 @@
-import type { FileRecord, FileRepository, ImageContentType } from './fileRepository';
-import type { FileStore } from './fileStore';
+import { z } from 'zod';
 
-export const IMAGE_SIZES = ['full', 'thumbnail'] as const;
-export type ImageSize = (typeof IMAGE_SIZES)[number];
+import type { FileRecord, FileRepository, ImageContentType } from './fileRepository';
+import { buildMoveFileKey, type FileStore } from './fileStore';
+
+export const imageQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
+export type ImageSize = z.infer<typeof imageQuerySchema>['size'];
 
 export interface FileDependencies {
   fileRepository: FileRepository;
@@ -18,7 +20,7 @@ export interface StoredImage {
 
 /** The key holds the content's hash, so two uploads that race for an id never overwrite each other. */
 export function buildImageKey(moveId: string, sha256: string, size: ImageSize): string {
-  return `${moveId.slice(0, 2)}/${moveId}/${sha256}.${size}`;
+  return buildMoveFileKey(moveId, `${sha256}.${size}`);
 }
 
 /** Returns undefined until the file is uploaded. It checks no access. */

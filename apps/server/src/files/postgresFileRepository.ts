@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
 import { loadMoves } from '../moves/loadMoves';
+import { findMoveAccess } from '../moves/moveAccess';
 import type { FileRepository } from './fileRepository';
 
 export function createPostgresFileRepository(database: Database): FileRepository {
@@ -22,12 +23,7 @@ export function createPostgresFileRepository(database: Database): FileRepository
         .execute();
     },
 
-    findMoveAccess: (moveId) =>
-      database
-        .selectFrom('moves')
-        .select(['orgId', 'driverId', 'assigneeIds'])
-        .where('id', '=', moveId)
-        .executeTakeFirst(),
+    findMoveAccess: (moveId) => findMoveAccess(database, moveId),
 
     async findMove(moveId) {
       const [move] = await loadMoves(database, [moveId]);

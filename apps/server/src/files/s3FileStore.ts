@@ -7,7 +7,7 @@ import type { FileStore } from './fileStore';
 const CONNECTION_TIMEOUT_MS = 5_000;
 const INACTIVITY_TIMEOUT_MS = 30_000;
 
-function createUnavailableError(cause: unknown): ApiError {
+function buildUnavailableError(cause: unknown): ApiError {
   return new ApiError('unavailable', 'the file store failed', { cause });
 }
 
@@ -44,7 +44,7 @@ export async function openS3FileStore(config: NonNullable<Config['s3']>): Promis
       try {
         await client.send(command);
       } catch (error) {
-        throw createUnavailableError(error);
+        throw buildUnavailableError(error);
       }
     },
 
@@ -56,7 +56,7 @@ export async function openS3FileStore(config: NonNullable<Config['s3']>): Promis
         return body && Buffer.from(await body.transformToByteArray());
       } catch (error) {
         if (error instanceof NoSuchKey) return undefined;
-        throw createUnavailableError(error);
+        throw buildUnavailableError(error);
       }
     },
   };

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { type Actor, canCaptureOnMove, canViewMove } from '@tiedown/domain';
 
@@ -44,7 +44,7 @@ export async function uploadImage(
   await authorizeUpload(fileRepository, actor, moveId);
 
   const claim = { id, moveId, authorId: actor.id };
-  const sha256 = createHash('sha256').update(content).digest('hex');
+  const sha256 = hash('sha256', content);
   await assertNoConflict(fileRepository, claim, sha256);
 
   // The bytes are durable before the row says that they exist.

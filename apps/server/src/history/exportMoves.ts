@@ -59,10 +59,9 @@ async function* readVehicleRows(database: Database, orgId: string, query: Export
     .orderBy('reference')
     .execute();
 
-  for (const moveIds of chunk(
-    moves.map(({ id }) => id),
-    BATCH_SIZE,
-  )) {
+  for (const batch of chunk(moves, BATCH_SIZE)) {
+    const moveIds = batch.map(({ id }) => id);
+
     yield await runInSnapshot(database, (snapshot) => loadVehicleRows(snapshot, moveIds));
   }
 }

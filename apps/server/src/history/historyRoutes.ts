@@ -11,6 +11,7 @@ import {
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { DISPATCH_CONFIG } from '../auth/routeRoles';
 import type { AppDependencies } from '../dependencies';
 import { exportExpenses, selectExportedExpenses } from './exportExpenses';
 import { exportMoves, selectExportedMoves } from './exportMoves';
@@ -18,25 +19,32 @@ import { searchMoves } from './searchMoves';
 
 const EXPORTERS = { expenses: exportExpenses, moves: exportMoves };
 
-const config = { roles: ['dispatcher', 'admin'] } as const;
-
-const searchSchema = {
-  summary: 'Search all moves by reference, order number, customer, stock number or identifier',
-  querystring: moveSearchQuerySchema,
-  response: { 200: moveSearchPageSchema },
+const searchRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'Search all moves by reference, order number, customer, stock number or identifier',
+    querystring: moveSearchQuerySchema,
+    response: { 200: moveSearchPageSchema },
+  },
 };
 
-const countsSchema = {
-  summary: 'Count the expenses and moves of a date range',
-  querystring: exportQuerySchema,
-  response: { 200: exportCountsSchema },
+const countsRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'Count the expenses and moves of a date range',
+    querystring: exportQuerySchema,
+    response: { 200: exportCountsSchema },
+  },
 };
 
-const exportSchema = {
-  summary: 'Download the expenses or moves of a date range as CSV',
-  produces: ['text/csv'],
-  params: z.object({ kind: z.enum(EXPORT_KINDS) }),
-  querystring: exportQuerySchema,
+const exportRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'Download the expenses or moves of a date range as CSV',
+    produces: ['text/csv'],
+    params: z.object({ kind: z.enum(EXPORT_KINDS) }),
+    querystring: exportQuerySchema,
+  },
 };
 
 export const historyRoutes: FastifyPluginCallbackZod<Pick<AppDependencies, 'database'>> = (
@@ -44,11 +52,11 @@ export const historyRoutes: FastifyPluginCallbackZod<Pick<AppDependencies, 'data
   { database },
   done,
 ) => {
-  app.get('/moves/search', { schema: searchSchema, config }, ({ actor, query }) =>
+  app.get('/moves/search', searchRoute, ({ actor, query }) =>
     searchMoves(database, actor.orgId, query),
   );
 
-  app.get('/exports', { schema: countsSchema, config }, async ({ actor: { orgId }, query }) => {
+  app.get('/exports', countsRoute, async ({ actor: { orgId }, query }) => {
     const rowCount = database.fn.countAll<number>().as('rowCount');
     const [expenses, moves] = await Promise.all([
       selectExportedExpenses(database, orgId, query).select(rowCount).executeTakeFirstOrThrow(),
@@ -58,17 +66,14 @@ export const historyRoutes: FastifyPluginCallbackZod<Pick<AppDependencies, 'data
     return { expenses: expenses.rowCount, moves: moves.rowCount };
   });
 
-  app.get('/exports/:kind', { schema: exportSchema, config }, ({ actor, params, query }, reply) =>
-    reply
+  app.get('/exports/:kind', exportRoute, ({ actor, params: { kind }, query }, reply) => {
+    const csvChunks = EXPORTERS[kind](database, actor.orgId, query);
+
+    return reply
       .type('text/csv; charset=utf-8')
-      .header(
-        'content-disposition',
-        `attachment; filename="${buildExportFileName(params.kind, query)}"`,
-      )
-      .send(
-        Readable.from(EXPORTERS[params.kind](database, actor.orgId, query), { objectMode: false }),
-      ),
-  );
+      .header('content-disposition', `attachment; filename="${buildExportFileName(kind, query)}"`)
+      .send(Readable.from(csvChunks, { objectMode: false }));
+  });
 
   done();
 };

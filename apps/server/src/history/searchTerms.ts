@@ -2,11 +2,11 @@
 // moves there are or match. An identifier is stored reversed, which makes its suffix a prefix.
 import type { Move } from '@tiedown/domain';
 import compact from 'lodash/compact.js';
-import deburr from 'lodash/deburr.js';
 import uniq from 'lodash/uniq.js';
 
 import { insertRows, matchAnyId } from '../database/batchQueries';
 import type { Database } from '../database/database';
+import { foldText } from '../foldText';
 import type { Change } from '../sync/changeSet';
 
 const MAX_TERM_LENGTH = 60;
@@ -15,9 +15,7 @@ const MAX_TERM_LENGTH = 60;
 const WORD_SEPARATOR_PATTERN = /[\s.,/#()"-]+/;
 
 function splitWords(text: string): string[] {
-  return compact(
-    deburr(text.normalize('NFKC')).toLowerCase().replace(/['’]/g, '').split(WORD_SEPARATOR_PATTERN),
-  );
+  return compact(foldText(text).replace(/['’]/g, '').split(WORD_SEPARATOR_PATTERN));
 }
 
 function joinWords(words: string[]): string {

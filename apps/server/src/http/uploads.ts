@@ -26,7 +26,7 @@ async function readParts(request: FastifyRequest): Promise<Record<string, unknow
 
 /** Lets the plugin's routes take a multipart body with one file, which they get as a Buffer. */
 export async function acceptUploads(app: FastifyInstance, maxFileBytes: number): Promise<void> {
-  const createSizeError = () =>
+  const buildSizeError = () =>
     new ApiError('payload_too_large', `file must be at most ${maxFileBytes} bytes`);
 
   await app.register(multipart, {
@@ -43,12 +43,12 @@ export async function acceptUploads(app: FastifyInstance, maxFileBytes: number):
 
     // The parser would report an oversized file only after receiving all of it.
     const bodyBytes = Number(request.headers['content-length']);
-    if (bodyBytes > maxFileBytes + MAX_OVERHEAD_BYTES) throw createSizeError();
+    if (bodyBytes > maxFileBytes + MAX_OVERHEAD_BYTES) throw buildSizeError();
 
     try {
       request.body = await readParts(request);
     } catch (error) {
-      if (error instanceof app.multipartErrors.RequestFileTooLargeError) throw createSizeError();
+      if (error instanceof app.multipartErrors.RequestFileTooLargeError) throw buildSizeError();
 
       const message = `body must be multipart with 1 file and at most ${MAX_FIELD_COUNT} fields`;
       throw new ApiError('invalid_request', message, { cause: error });

@@ -43,12 +43,12 @@ function reportOtherMove(
   { externalReference, reportProblem }: Line,
   savedVehicles: SavedVehicle[],
 ) {
-  const open = savedVehicles.find(isOnOpenMove);
-  const completed = savedVehicles.find(({ removedAt }) => removedAt === null);
+  const openVehicle = savedVehicles.find(isOnOpenMove);
+  const completedVehicle = savedVehicles.find(({ removedAt }) => removedAt === null);
 
-  if (open) reportProblem('on_open_move', 'identifier', { detail: open.reference });
-  else if (completed && !externalReference)
-    reportProblem('on_completed_move', 'identifier', { detail: completed.reference });
+  if (openVehicle) reportProblem('on_open_move', 'identifier', { detail: openVehicle.reference });
+  else if (completedVehicle && !externalReference)
+    reportProblem('on_completed_move', 'identifier', { detail: completedVehicle.reference });
 }
 
 /** Separates the lines that were imported before, and warns of a vehicle on another move. */

@@ -4,10 +4,10 @@ import {
   type ImportChoices,
   type ImportResult,
 } from '@tiedown/domain';
-import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import pLimit from 'p-limit';
 
+import { acquireAdvisoryLock } from '../database/advisoryLock';
 import type { DatabaseTransaction } from '../database/database';
 import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../errors';
@@ -18,6 +18,8 @@ import { planImport } from './planImport';
 import type { Spreadsheet } from './reading/readSpreadsheet';
 import { saveMapping } from './savedMappings';
 
+const LOCK_NAME = 'imports';
+
 /** Each batch commits by itself, so that a driver's push never waits for a whole import. */
 const BATCH_VEHICLE_COUNT = 100;
 
@@ -25,12 +27,6 @@ const BATCH_VEHICLE_COUNT = 100;
 const limitImportCount = pLimit(2);
 
 export type ImportDependencies = SyncDependencies & Pick<AppDependencies, 'database'>;
-
-async function lockImports(transaction: DatabaseTransaction, orgId: string): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtext('imports'), hashtext(${orgId}))`.execute(
-    transaction,
-  );
-}
 
 async function createMoves(dependencies: SyncDependencies, actor: Actor, moves: MoveDraft[]) {
   const items = moves.map((payload) => ({ id: payload.id, entity: 'move', op: 'create', payload }));
@@ -60,7 +56,7 @@ export function importMoves(
   const { orgId } = actor;
 
   async function runImport(transaction: DatabaseTransaction): Promise<ImportResult> {
-    await lockImports(transaction, orgId);
+    await acquireAdvisoryLock(transaction, LOCK_NAME, orgId);
     const plan = await planImport(
       { ...dependencies, database: transaction },
       orgId,
@@ -73,9 +69,11 @@ export function importMoves(
     if (question)
       throw new ApiError('invalid_request', `body.choices.${question} is required for this source`);
 
-    for (const batch of chunk(moves, Math.ceil((BATCH_VEHICLE_COUNT * moveCount) / vehicleCount))) {
+    const batchMoveCount = Math.ceil((BATCH_VEHICLE_COUNT * moveCount) / vehicleCount);
+
+    for (const batch of chunk(moves, batchMoveCount)) {
       // Fails if the lock was lost with its connection, and restarts the idle transaction timeout.
-      await lockImports(transaction, orgId);
+      await acquireAdvisoryLock(transaction, LOCK_NAME, orgId);
       await createMoves(dependencies, actor, batch);
     }
     if (choices.mapping)

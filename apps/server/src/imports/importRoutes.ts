@@ -7,6 +7,7 @@ import {
 } from '@tiedown/domain';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 
+import { DISPATCH_CONFIG } from '../auth/routeRoles';
 import { type ImportDependencies, importMoves } from './importMoves';
 import { planImport } from './planImport';
 import { readInWorker } from './reading/readInWorker';
@@ -15,9 +16,9 @@ const MAX_PREVIEW_MOVE_COUNT = 500;
 const BASE64_SIZE_RATIO = 4 / 3;
 
 const routeOptions = {
-  config: { roles: ['dispatcher', 'admin'] },
+  config: DISPATCH_CONFIG,
   bodyLimit: Math.ceil(MAX_SPREADSHEET_BYTES * BASE64_SIZE_RATIO) + MAX_BODY_BYTES,
-} as const;
+};
 
 const previewSchema = {
   summary: 'Preview the moves and problems of a spreadsheet, without saving',
@@ -40,12 +41,8 @@ export const importRoutes: FastifyPluginCallbackZod<ImportDependencies> = (
     '/imports/preview',
     { ...routeOptions, schema: previewSchema },
     async ({ actor, body }) => {
-      const plan = await planImport(
-        dependencies,
-        actor.orgId,
-        await readInWorker(body),
-        body.choices,
-      );
+      const spreadsheet = await readInWorker(body);
+      const plan = await planImport(dependencies, actor.orgId, spreadsheet, body.choices);
 
       return { ...plan, moves: plan.moves.slice(0, MAX_PREVIEW_MOVE_COUNT) };
     },

@@ -30,11 +30,11 @@ function isImportable({ problems }: Line): boolean {
   return !problems.some(isImportError);
 }
 
-/** Once the cells have shifted, the line's other problems are only symptoms. */
+/** Extra cells shift the later ones, which causes the line's other problems. */
 function listProblems({ problems }: Line): ImportProblem[] {
-  const shift = problems.find(({ code }) => code === 'extra_cells');
+  const extraCellsProblem = problems.find(({ code }) => code === 'extra_cells');
 
-  return shift ? [shift] : problems;
+  return extraCellsProblem ? [extraCellsProblem] : problems;
 }
 
 function listQuestions(lines: Line[], needsDateOrder: boolean): ImportQuestion[] {
@@ -55,7 +55,7 @@ function describeColumns({ columnNames, rows }: Spreadsheet, mapping: ColumnMapp
   }));
 }
 
-/** Works out what importing `spreadsheet` would create, and writes nothing. */
+/** Computes what importing `spreadsheet` would create, and writes nothing. */
 export async function planImport(
   { database, clock }: Pick<AppDependencies, 'database' | 'clock'>,
   orgId: string,
@@ -73,9 +73,8 @@ export async function planImport(
   const { duplicates, newLines } = await separateDuplicates(database, orgId, fillOrderLines(lines));
   await reportSavedOrders(database, orgId, newLines);
 
-  const importableLines = (await locateStops(database, orgId, newLines, choices)).filter(
-    isImportable,
-  );
+  const locatedLines = await locateStops(database, orgId, newLines, choices);
+  const importableLines = locatedLines.filter(isImportable);
   const orders = await groupIntoOrders(
     importableLines.map((line) => ({
       ...line,

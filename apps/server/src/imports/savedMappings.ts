@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { ColumnMapping } from '@tiedown/domain';
 
@@ -6,7 +6,7 @@ import { upsertRows } from '../database/batchQueries';
 import type { Database } from '../database/database';
 
 function hashHeader(columnNames: string[]): string {
-  return createHash('sha256').update(JSON.stringify(columnNames).toLowerCase()).digest('hex');
+  return hash('sha256', JSON.stringify(columnNames).toLowerCase());
 }
 
 export async function findSavedMapping(

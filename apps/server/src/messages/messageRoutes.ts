@@ -1,10 +1,11 @@
 import { availableChannelsSchema, DISPATCH_CHANNELS } from '@tiedown/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { DISPATCH_CONFIG } from '../auth/routeRoles';
 import type { AppDependencies } from '../dependencies';
 import { ASSIGNMENT_JOB, sendAssignmentFallback } from './assignmentJob';
-import type { DeliveryDependencies } from './sendDelivery';
 import { deliverMessage, MESSAGE_JOB } from './messageJob';
+import type { DeliveryDependencies } from './sendDelivery';
 
 type Dependencies = DeliveryDependencies & Pick<AppDependencies, 'database' | 'jobQueue'>;
 
@@ -22,7 +23,7 @@ export const messageRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, de
   app.get(
     '/messages/channels',
     {
-      config: { roles: ['dispatcher', 'admin'] },
+      config: DISPATCH_CONFIG,
       schema: {
         summary: 'List the channels by which this server can send a message',
         response: { 200: availableChannelsSchema },

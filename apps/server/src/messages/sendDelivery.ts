@@ -2,6 +2,7 @@ import { MAX_SMS_LENGTH, type User } from '@tiedown/domain';
 import truncate from 'lodash/truncate.js';
 
 import type { AppDependencies } from '../dependencies';
+import { buildMessageId } from '../mail/buildMessageId';
 import { getEmailFailureReason } from '../mail/emailFailure';
 import { renderEmail } from '../mail/renderEmail';
 import { DeliveryError } from './DeliveryError';
@@ -54,7 +55,7 @@ async function sendEmail(
     blocks: [{ type: 'paragraph', text }],
     footer: `Sent by ${organisationName}. Open the Tiedown app to answer dispatch.`,
   });
-  const messageId = `<${id}@${new URL(config.publicUrl).hostname}>`;
+  const messageId = buildMessageId(id, config.publicUrl);
 
   try {
     await mailer.sendMail({ to: recipient.email, replyTo, subject, messageId, ...content });

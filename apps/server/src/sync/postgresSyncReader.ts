@@ -1,13 +1,13 @@
-import { messageSchema, organisationSchema, userSchema } from '@tiedown/domain';
+import { messageSchema, organisationSchema } from '@tiedown/domain';
 import { sql, type SqlBool } from 'kysely';
 
 import { matchAnyId } from '../database/batchQueries';
 import type { Database } from '../database/database';
 import { loadMoves } from '../moves/loadMoves';
+import { USER_COLUMNS } from '../organisations/userColumns';
 import type { RowPosition } from './cursor';
 import type { SyncHead, SyncReader, SyncScope } from './syncRepository';
 
-const USER_COLUMNS = userSchema.keyof().options;
 const MESSAGE_COLUMNS = messageSchema.keyof().options;
 const ORGANISATION_COLUMNS = organisationSchema.keyof().options;
 

@@ -75,8 +75,9 @@ export async function readPullPage(
   const moves = await snapshot.loadMoves(movePage.ids);
 
   const hasMore = movePage.lastPosition !== undefined || messagePage.lastPosition !== undefined;
-  const canMoveHaveLeft = !canDispatch(user.role) || cursor?.visibilityDate !== currentDate;
-  const listsVisibleMoves = !hasMore && canMoveHaveLeft;
+  const mayVisibilityHaveChanged =
+    !canDispatch(user.role) || cursor?.visibilityDate !== currentDate;
+  const listsVisibleMoves = !hasMore && mayVisibilityHaveChanged;
 
   return {
     cursor: encodeCursor({

@@ -16,13 +16,13 @@ export function createReportWriter(
   dependencies: Pick<AppDependencies, 'database' | 'clock' | 'changeNotifier' | 'logger'>,
 ) {
   const publisher = createPositionPublisher(dependencies);
-  const enqueue = pLimit(1);
+  const runExclusively = pLimit(1);
   let openGroup: ReportGroup | undefined;
 
   function createGroup(): ReportGroup {
     const reports: LocationReport[] = [];
 
-    const commit = enqueue(async () => {
+    const commit = runExclusively(async () => {
       if (openGroup?.reports === reports) openGroup = undefined;
       publisher.queuePositions(await saveReports(dependencies, reports));
     });

@@ -1,7 +1,6 @@
 import {
   feedPageSchema,
   feedQuerySchema,
-  idSchema,
   locationsRequestSchema,
   locationsResponseSchema,
   moveSchema,
@@ -9,12 +8,12 @@ import {
   trailSchema,
 } from '@tiedown/domain';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 
-import type { Database } from '../database/database';
+import { DISPATCH_CONFIG, DRIVER_CONFIG } from '../auth/routeRoles';
 import type { AppDependencies } from '../dependencies';
-import { ApiError } from '../errors';
+import { idParamsSchema } from '../http/paramsSchemas';
 import { loadMoves } from '../moves/loadMoves';
+import { assertMoveVisible } from '../moves/moveAccess';
 import { readFeedPage } from './feedQueries';
 import { parsePings } from './parsePings';
 import { listLivePositions, listTrailPoints } from './positionQueries';
@@ -22,11 +21,8 @@ import { createReportWriter } from './reportWriter';
 
 type TrackingOptions = Pick<AppDependencies, 'changeNotifier' | 'clock' | 'database' | 'logger'>;
 
-const DISPATCH_CONFIG = { roles: ['dispatcher', 'admin'] } as const;
-const moveParamsSchema = z.object({ id: idSchema });
-
 const locationsRoute = {
-  config: { roles: ['driver', 'admin'] } as const,
+  config: DRIVER_CONFIG,
   schema: {
     summary: "Store a driver's tracking mode and pings",
     body: locationsRequestSchema,
@@ -57,7 +53,7 @@ const moveRoute = {
   config: DISPATCH_CONFIG,
   schema: {
     summary: 'Get a move of any age',
-    params: moveParamsSchema,
+    params: idParamsSchema,
     response: { 200: moveSchema },
   },
 };
@@ -66,19 +62,10 @@ const trailRoute = {
   config: DISPATCH_CONFIG,
   schema: {
     summary: 'Get the path that was driven on a move',
-    params: moveParamsSchema,
+    params: idParamsSchema,
     response: { 200: trailSchema },
   },
 };
-
-async function assertMoveExists(database: Database, orgId: string, moveId: string): Promise<void> {
-  await database
-    .selectFrom('moves')
-    .select('id')
-    .where('id', '=', moveId)
-    .where('orgId', '=', orgId)
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', `move ${moveId} does not exist`));
-}
 
 export const trackingRoutes: FastifyPluginCallbackZod<TrackingOptions> = (app, options, done) => {
   const { database } = options;
@@ -106,14 +93,14 @@ export const trackingRoutes: FastifyPluginCallbackZod<TrackingOptions> = (app, o
   app.get('/events', feedRoute, ({ actor, query }) => readFeedPage(database, actor.orgId, query));
 
   app.get('/moves/:id', moveRoute, async ({ actor, params }) => {
-    await assertMoveExists(database, actor.orgId, params.id);
+    await assertMoveVisible(database, actor, params.id);
     const [move] = await loadMoves(database, [params.id]);
 
     return move;
   });
 
   app.get('/moves/:id/trail', trailRoute, async ({ actor, params }) => {
-    await assertMoveExists(database, actor.orgId, params.id);
+    await assertMoveVisible(database, actor, params.id);
 
     return listTrailPoints(database, params.id);
   });

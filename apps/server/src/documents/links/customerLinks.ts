@@ -9,6 +9,7 @@ import { addDays } from 'date-fns/addDays';
 import { max } from 'date-fns/max';
 
 import { createToken, hashToken } from '../../auth/tokens';
+import type { CustomerLinkRow } from '../../database/tables/documents';
 import { ApiError } from '../../errors';
 import type { DocumentDependencies } from '../documentDependencies';
 
@@ -77,6 +78,15 @@ export async function revokeLink(
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `link ${linkId} does not exist`));
 }
 
+function getLinkStatus(
+  { expiresAt, revokedAt }: Pick<CustomerLinkRow, 'expiresAt' | 'revokedAt'>,
+  now: Date,
+): LinkStatus {
+  if (revokedAt) return 'revoked';
+
+  return expiresAt > now.toISOString() ? 'active' : 'expired';
+}
+
 export async function findLinkByToken({ clock, database }: LinkDependencies, token: string) {
   const link = await database
     .selectFrom('customerLinks')
@@ -87,8 +97,7 @@ export async function findLinkByToken({ clock, database }: LinkDependencies, tok
   if (!link) return undefined;
 
   const { moveId, stopId, expiresAt, revokedAt, ...carrier } = link;
-  const unrevokedStatus = expiresAt > clock.getCurrentTime().toISOString() ? 'active' : 'expired';
-  const status: LinkStatus = revokedAt ? 'revoked' : unrevokedStatus;
+  const status = getLinkStatus(link, clock.getCurrentTime());
 
   return { moveId, stopId, status, carrier };
 }

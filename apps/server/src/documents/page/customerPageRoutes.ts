@@ -6,7 +6,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { ApiError } from '../../errors';
-import { IMAGE_SIZES, readStoredImage } from '../../files/imageStorage';
+import { imageQuerySchema, readStoredImage } from '../../files/imageStorage';
 import type { DocumentDependencies } from '../documentDependencies';
 import { PDF_CONTENT_TYPE, readDocument, setDocumentHeaders } from '../documentStorage';
 import { findLinkByToken } from '../links/customerLinks';
@@ -44,7 +44,7 @@ const photoSchema = {
   security: [],
   produces: ['image/jpeg', 'image/png'],
   params: tokenParamsSchema.extend({ id: idSchema }),
-  querystring: z.object({ size: z.enum(IMAGE_SIZES).default('full') }),
+  querystring: imageQuerySchema,
 };
 
 const documentSchema = {

@@ -1,12 +1,13 @@
 // The page's URLs are relative to `/track/:token`, so they also work under a proxy's path prefix.
 import type { Remark } from '@tiedown/domain';
 
+import { listAlerts } from '../alerts';
 import {
   formatCount,
   formatDateTime,
   formatRemarkTitle,
+  formatUsdotNumber,
   joinDetails,
-  listAlerts,
 } from '../formatting';
 import { DOCUMENT_TITLES } from '../labels';
 import { html, type Html } from './html';
@@ -69,7 +70,7 @@ async function renderDetails(view: TrackingView, token: string): Promise<Html> {
 
 export async function renderTrackingPage(view: TrackingView, token: string): Promise<string> {
   const { carrier, record, stage } = view;
-  const usdotLabel = carrier.usdotNumber && `USDOT ${carrier.usdotNumber}`;
+  const usdotLabel = formatUsdotNumber(carrier);
 
   const content = html`
     ${renderHero(view)} ${stage !== 'cancelled' && (await renderDetails(view, token))}

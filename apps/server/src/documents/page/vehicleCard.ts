@@ -1,12 +1,7 @@
 import { IDENTIFIER_SUFFIX_LENGTH, type Inspection, type VehicleRecord } from '@tiedown/domain';
 
-import {
-  formatCount,
-  formatMark,
-  formatVehicleDetails,
-  formatVehicleTitle,
-  listCaptionedPhotos,
-} from '../formatting';
+import { listCaptionedPhotos } from '../captionedPhotos';
+import { formatCount, formatMark, formatVehicleDetails, formatVehicleTitle } from '../formatting';
 import { OUTCOME_CHIPS } from '../labels';
 import { html, type Html } from './html';
 import type { TrackingView } from './trackingView';

@@ -89,13 +89,22 @@ export async function drawMarkList(pdf: Pdf, inspection: Inspection, box: Box): 
   const isInBox =
     entries.length * MIN_ROW_HEIGHT <= box.height &&
     sumBy(entries, (entry) => measureEntry(pdf, entry)) <= box.height;
-  const placeholder = isInBox ? entries.length === 0 && 'No damage marked' : 'Listed below';
+  const placeholderFrame = insetFrame(box, PADDING - DOT_RADIUS, 0);
 
-  drawText(pdf, [{ text: placeholder, style: 'detail' }], insetFrame(box, PADDING - DOT_RADIUS, 0));
-  if (isInBox) for (const entry of entries) drawEntry(pdf, entry, { ...box, y: pdf.y });
+  if (!isInBox) {
+    drawText(pdf, [{ text: 'Listed below', style: 'detail' }], placeholderFrame);
+    pdf.y = y;
 
+    return drawRows(pdf, chunk(entries, 2));
+  }
+
+  if (entries.length === 0) {
+    drawText(pdf, [{ text: 'No damage marked', style: 'detail' }], placeholderFrame);
+  }
+
+  pdf.y = box.y;
+  for (const entry of entries) drawEntry(pdf, entry, { ...box, y: pdf.y });
   pdf.y = y;
-  if (!isInBox) await drawRows(pdf, chunk(entries, 2));
 }
 
 export async function drawNote(pdf: Pdf, title: string, text: string): Promise<void> {

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { LIGHT_PALETTE as palette } from '@tiedown/domain';
 
-import { formatDateTime, joinDetails } from '../formatting';
+import { formatDateTime, formatUsdotNumber, joinDetails } from '../formatting';
 import { DOCUMENT_TITLES } from '../labels';
 import { LOGO_STROKES } from '../logo';
 import {
@@ -58,7 +58,7 @@ export async function drawLetterhead(pdf: Pdf, { carrier, record, version, issue
   );
   const titleBottom = pdf.y;
 
-  const usdotLabel = carrier.usdotNumber && `USDOT ${carrier.usdotNumber}`;
+  const usdotLabel = formatUsdotNumber(carrier);
   drawText(
     pdf,
     [

@@ -3,7 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 import { type Annotation, getAnnotationGeometry, LIGHT_PALETTE as palette } from '@tiedown/domain';
 import chunk from 'lodash/chunk.js';
 
-import { type CaptionedPhoto, formatDateTime } from '../formatting';
+import type { CaptionedPhoto } from '../captionedPhotos';
+import { formatDateTime } from '../formatting';
 import { type Box, ensureSpace, getColumn, insetFrame, type Pdf, type PdfInput } from './layout';
 import { drawCentredText, drawText, measureLineWidth, type Paragraph } from './text';
 

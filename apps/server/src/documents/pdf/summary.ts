@@ -1,7 +1,8 @@
 import { LIGHT_PALETTE as palette, listSites, type Site, type StopRecord } from '@tiedown/domain';
 import zip from 'lodash/zip.js';
 
-import { formatCount, formatDateTime, joinDetails, listAlerts } from '../formatting';
+import { listAlerts } from '../alerts';
+import { formatCount, formatDateTime, joinDetails } from '../formatting';
 import {
   CONTENT_WIDTH,
   drawBox,

@@ -23,7 +23,10 @@ export interface Gazetteer {
 }
 
 function getCellKey({ lat, lon }: Coordinates, rowOffset = 0, columnOffset = 0): string {
-  return `${Math.floor(lat * CELLS_PER_DEGREE) + rowOffset},${Math.floor(lon * CELLS_PER_DEGREE) + columnOffset}`;
+  const row = Math.floor(lat * CELLS_PER_DEGREE) + rowOffset;
+  const column = Math.floor(lon * CELLS_PER_DEGREE) + columnOffset;
+
+  return `${row},${column}`;
 }
 
 /** Yields to the event loop between batches, so that the first search delays no other request. */

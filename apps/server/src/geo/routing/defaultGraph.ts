@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
@@ -25,9 +25,7 @@ export async function prepareDefaultGraph(
   networkPath = resolveGeodataFile(NETWORK_FILE_NAME),
 ): Promise<string> {
   const { VALHALLA_VERSION } = await import('@valhallajs/valhallajs');
-  const networkHash = createHash('sha256')
-    .update(await readFile(networkPath))
-    .digest('hex');
+  const networkHash = hash('sha256', await readFile(networkPath));
   const parentDirectory = getDefaultGraphsDirectory(dataDirectory);
   const graphDirectory = path.join(parentDirectory, `${VALHALLA_VERSION}-${networkHash}`);
   if (existsSync(graphDirectory)) return graphDirectory;

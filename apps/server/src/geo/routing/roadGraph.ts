@@ -104,13 +104,9 @@ async function snapStops(graph: RoadGraph, stops: Coordinates[], truck: TruckDim
     const edge = locations[index]?.edges[0];
     if (!edge) return [];
 
-    return [
-      {
-        stop,
-        index,
-        gapM: calculateDistanceM(stop, { lat: edge.correlated_lat, lon: edge.correlated_lon }),
-      },
-    ];
+    const roadPoint = { lat: edge.correlated_lat, lon: edge.correlated_lon };
+
+    return [{ stop, index, gapM: calculateDistanceM(stop, roadPoint) }];
   });
 }
 

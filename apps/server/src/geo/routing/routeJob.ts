@@ -26,7 +26,7 @@ export const routeJobPlanner: JobPlanner = {
 };
 
 /** Replaces a move's estimated route with the road route. Routing runs outside the sync lock. */
-export async function fillInRoute(
+export async function saveRoadRoute(
   dependencies: Pick<AppDependencies, 'database' | 'routingEngine' | 'syncRepository'>,
   moveId: string,
 ): Promise<void> {

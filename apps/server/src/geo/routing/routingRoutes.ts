@@ -7,11 +7,12 @@ import {
 } from '@tiedown/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { DISPATCH_CONFIG } from '../../auth/routeRoles';
 import type { AppDependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { findCurrentExtract } from '../extracts/currentExtract';
 import { getTruckDimensions } from './getTruckDimensions';
-import { fillInRoute, ROUTE_JOB } from './routeJob';
+import { ROUTE_JOB, saveRoadRoute } from './routeJob';
 
 type RoutingOptions = Pick<
   AppDependencies,
@@ -30,8 +31,8 @@ const matrixOptions = {
     body: geoRoutingRequestSchema,
     response: { 200: geoMatrixSchema },
   },
-  config: { roles: ['dispatcher', 'admin'] },
-} as const;
+  config: DISPATCH_CONFIG,
+};
 
 const coverageSchema = {
   summary: 'Read the area that has street tiles',
@@ -50,7 +51,7 @@ function throwUnavailable(cause: unknown): never {
 export const routingRoutes: FastifyPluginAsyncZod<RoutingOptions> = async (app, options) => {
   const { database, jobQueue, routingEngine } = options;
 
-  await jobQueue.registerHandler(ROUTE_JOB, ({ moveId }) => fillInRoute(options, moveId));
+  await jobQueue.registerHandler(ROUTE_JOB, ({ moveId }) => saveRoadRoute(options, moveId));
 
   app.post('/geo/route', { schema: routeSchema }, async ({ actor, body }) => {
     const truck = await getTruckDimensions(database, actor.orgId);

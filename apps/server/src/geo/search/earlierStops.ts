@@ -2,6 +2,7 @@ import { type AddressPosition, type GeoSearchResult, stopPlanSchema } from '@tie
 import { sql } from 'kysely';
 import type { z } from 'zod';
 
+import { acquireAdvisoryLock } from '../../database/advisoryLock';
 import { upsertRows } from '../../database/batchQueries';
 import type { Database } from '../../database/database';
 import { buildSearchVector } from '../text/searchTerms';
@@ -65,9 +66,7 @@ export async function saveEarlierStops(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     // A row lock would not cover an address that two concurrent calls both add.
-    await sql`SELECT pg_advisory_xact_lock(hashtext('earlier_stops'), hashtext(${orgId}))`.execute(
-      transaction,
-    );
+    await acquireAdvisoryLock(transaction, 'earlier_stops', orgId);
 
     const addresses = stops.map((stop) => stop.address);
     const savedStops = await selectByAddress(transaction, orgId, addresses)

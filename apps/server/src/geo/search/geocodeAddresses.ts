@@ -95,12 +95,15 @@ function geocodeAddress(
     return { status: 'ambiguous', candidates };
   }
 
-  const result =
-    matchHouse(gazetteer, address, houses) ??
-    earlierStop ??
-    (localities[0] &&
-      buildLocalityResult(localities[0], address.streetWords.length > 0 ? text : null));
-  return result ? { status: 'found', result } : { status: 'not_found' };
+  const result = matchHouse(gazetteer, address, houses) ?? earlierStop;
+  if (result) return { status: 'found', result };
+
+  const [locality] = localities;
+  if (!locality) return { status: 'not_found' };
+
+  const typedAddress = address.streetWords.length > 0 ? text : null;
+
+  return { status: 'found', result: buildLocalityResult(locality, typedAddress) };
 }
 
 /**

@@ -19,7 +19,7 @@ function contradictsZipArea(
   return region !== zipArea.region && !ABBREVIATIONS.has(region.toLowerCase());
 }
 
-function hasComparableNamesake([largest, second]: Town[]): boolean {
+function hasComparablePopulations([largest, second]: Town[]): boolean {
   if (!largest || !second) return false;
 
   return (
@@ -39,5 +39,5 @@ export function isAddressAmbiguous(address: ParsedAddress): boolean {
   // "Indiana" is also a town in Pennsylvania, and "12 North Houston" may name only a street.
   const mayBeRegion = splitRegion(segments) !== null;
   const mayBeStreet = segments.length === 1 && streetWords.length > 0;
-  return mayBeRegion || mayBeStreet || hasComparableNamesake(towns);
+  return mayBeRegion || mayBeStreet || hasComparablePopulations(towns);
 }

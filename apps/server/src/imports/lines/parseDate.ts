@@ -1,5 +1,6 @@
 import { type DateOrder, dateSchema } from '@tiedown/domain';
-import deburr from 'lodash/deburr.js';
+
+import { foldText } from '../../foldText';
 
 /** The ISO date under each order of day and month. It is null where that order gives no date. */
 export type DateReadings = Record<DateOrder, string | null>;
@@ -43,8 +44,7 @@ function splitDate(text: string): string[] {
   if (SERIAL_NUMBER_PATTERN.test(text))
     return splitDate(new Date(Date.UTC(1899, 11, 30 + parseInt(text))).toISOString());
 
-  const dateText = deburr(text.normalize('NFKC'))
-    .toLowerCase()
+  const dateText = foldText(text)
     .replace(TIME_PATTERN, '')
     .replace(WEEKDAY_PATTERN, '')
     .replace(FILLER_PATTERN, '')

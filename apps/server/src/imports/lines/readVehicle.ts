@@ -21,20 +21,22 @@ const YEAR_PATTERN = /^(19|20)\d\d$/;
 
 function readClass({ readName, reportProblem }: LineReader): VehicleClass {
   const vehicleClass = matchKeyword(CLASS_KEYWORDS, readName('class') ?? 'car');
+  if (!vehicleClass) reportProblem('class_unknown', 'class');
 
-  return vehicleClass ?? reportProblem('class_unknown', 'class') ?? 'car';
+  return vehicleClass ?? 'car';
 }
 
 function readIdKind({ readName, reportProblem }: LineReader, defaultIdKind: IdKind): IdKind {
   const idKind = matchKeyword(ID_KIND_KEYWORDS, readName('idKind') ?? defaultIdKind);
+  if (!idKind) reportProblem('id_kind_unknown', 'idKind');
 
-  return idKind ?? reportProblem('id_kind_unknown', 'idKind') ?? defaultIdKind;
+  return idKind ?? defaultIdKind;
 }
 
 function readIdentifier({ getCell, readCode, reportProblem }: LineReader, idKind: IdKind): string {
-  const text = getCell('identifier')
-    ? readCode('identifier')
-    : reportProblem('identifier_missing', 'identifier');
+  if (!getCell('identifier')) reportProblem('identifier_missing', 'identifier');
+
+  const text = readCode('identifier');
   if (text === null) return '';
 
   const spelling = normalizeIdentifier(text.normalize('NFKC'));

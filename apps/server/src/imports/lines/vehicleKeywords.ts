@@ -1,5 +1,6 @@
 import type { IdKind, VehicleClass } from '@tiedown/domain';
-import deburr from 'lodash/deburr.js';
+
+import { foldText } from '../../foldText';
 
 type Keywords<Value> = [RegExp, Value][];
 
@@ -40,8 +41,7 @@ export const ID_KIND_KEYWORDS: Keywords<IdKind> = [
 ];
 
 export function matchKeyword<Value>(keywords: Keywords<Value>, text: string): Value | undefined {
-  const words = deburr(text.normalize('NFKC'))
-    .toLowerCase()
+  const words = foldText(text)
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 

@@ -1,13 +1,12 @@
 import type { ColumnMapping, ImportField } from '@tiedown/domain';
 import compact from 'lodash/compact.js';
-import deburr from 'lodash/deburr.js';
 import minBy from 'lodash/minBy.js';
 
+import { foldText } from '../../foldText';
 import { FIELD_NAMES, STOP_KIND_NAMES, STOP_PART_NAMES } from './columnNames';
 
 function toNameKey(name: string): string {
-  return deburr(name.normalize('NFKC'))
-    .toLowerCase()
+  return foldText(name)
     .replace(/\([^()]*\)|\bde\b|\b(no|nr|num|nbr)\.?$/g, '')
     .replace(/[^a-z0-9]/g, '')
     .replace(/number$/, '');
@@ -40,6 +39,10 @@ function indexColumnNames() {
 
 const MATCHES_BY_NAME_KEY = indexColumnNames();
 
+function getStopKind(field = ''): string {
+  return /^(pickup|dropoff)/.exec(field)?.[0] ?? '';
+}
+
 function matchName(name: string) {
   return MATCHES_BY_NAME_KEY.get(toNameKey(name));
 }
@@ -54,7 +57,6 @@ export function recogniseColumns(names: string[], groupNames: string[] = []): Co
   let stopKind = '';
 
   const matches = names.map((name, columnIndex) => {
-    const getStopKind = (field = '') => /^(pickup|dropoff)/.exec(field)?.[0] ?? '';
     const groupName = groupNames[columnIndex];
     if (groupName) stopKind = getStopKind(matchName(groupName)?.field);
 
@@ -67,9 +69,9 @@ export function recogniseColumns(names: string[], groupNames: string[] = []): Co
   });
 
   return matches.map((match) => {
-    const rivals = compact(matches).filter(({ field }) => field === match?.field);
+    const sameFieldMatches = compact(matches).filter(({ field }) => field === match?.field);
 
-    return match && minBy(rivals, 'rank') === match ? match.field : null;
+    return match && minBy(sameFieldMatches, 'rank') === match ? match.field : null;
   });
 }
 
