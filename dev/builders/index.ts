@@ -3,6 +3,7 @@ export * from './items';
 export * from './load';
 export * from './messageItems';
 export * from './moves';
+export * from './organisations';
 export * from './pings';
 export * from './plans';
 export * from './visits';

@@ -41,6 +41,11 @@ export function buildMoveItem(overrides: Partial<MovePlan> = {}) {
   return buildItem('move', 'create', buildMovePlan(overrides));
 }
 
+/** Builds an unassigned move with a new id. */
+export function buildDraftItem() {
+  return buildMoveItem({ id: randomUUID(), driverId: null });
+}
+
 export function buildEditItem(move: Move, changes: Partial<MoveEdit> = {}) {
   return buildItem('move', 'update', { ...toMoveEdit(move), ...changes });
 }

@@ -2,6 +2,7 @@ import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from '
 
 import type { PushChannel } from '@/device/pushChannel/types';
 
+import { buildNetworkError } from './buildNetworkError';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus';
 
 /** A `stalled` request waits for the next state. A `failing` request gets status 500. */
@@ -34,7 +35,7 @@ export function createFakeNetwork(realAdapter: AxiosAdapter, realChannel: PushCh
       });
     }
     if (state === 'failing') throw buildServerError(request);
-    if (state !== 'online') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+    if (state !== 'online') throw buildNetworkError(request);
 
     return realAdapter(request);
   };

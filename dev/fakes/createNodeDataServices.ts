@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:http';
 import { join } from 'node:path';
 
-import { type AxiosAdapter, AxiosError, getAdapter } from 'axios';
+import { type AxiosAdapter, getAdapter } from 'axios';
 
 import { systemClock } from '@/device/clock/systemClock';
 import type { DataServices } from '@/session/dataServices';
 
+import { buildNetworkError } from './buildNetworkError';
 import { createDirectoryFileStore } from './createDirectoryFileStore';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus';
 import { createFakePushChannel } from './createFakePushChannel';
@@ -31,7 +32,7 @@ export function createNodeDataServices({ apiUrl, directory }: NodeDataServicesOp
   const httpAdapter: AxiosAdapter = (request) =>
     networkStatus.isConnected()
       ? getAdapter('http')({ ...request, httpAgent, proxy: false })
-      : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, request));
+      : Promise.reject(buildNetworkError(request));
 
   return {
     apiUrl,

@@ -2,11 +2,11 @@ import { setTimeout } from 'node:timers/promises';
 
 import axios from 'axios';
 
+import { CODE_LINE_PATTERN } from '../testing/server/oneTimeCodes';
 import type { InboxMessage } from './types';
 
 const POLL_INTERVAL_MS = 50;
 const TIMEOUT_MS = 30_000;
-const CODE_PATTERN = /^\d{6}$/m;
 
 export function createInboxClient(inboxUrl: string) {
   const takenIds = new Set<number>();
@@ -39,9 +39,9 @@ export function createInboxClient(inboxUrl: string) {
 
   /** Waits for the next one-time code to `email`. */
   async function takeCode(email: string): Promise<string> {
-    const { text } = await takeMessage(email, CODE_PATTERN);
+    const { text } = await takeMessage(email, CODE_LINE_PATTERN);
 
-    return String(CODE_PATTERN.exec(text)?.[0]);
+    return String(CODE_LINE_PATTERN.exec(text)?.[0]);
   }
 
   return { listMessages, takeMessage, takeCode };

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_ORGANISATION_SETTINGS } from '@tiedown/domain';
 import { createPostgresAuthRepository } from '@tiedown/server/src/auth/postgresAuthRepository';
 import { createDatabase } from '@tiedown/server/src/database/database';
 import { createLogger } from '@tiedown/server/src/logger';
 import times from 'lodash/times.js';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { buildOrganisation } from '../builders';
 import { insertOrganisation } from '../testing/server/insertOrganisation';
 import { createUniqueEmail } from '../testing/server/oneTimeCodes';
 import { createTestDatabase } from '../testing/server/testDatabase';
@@ -49,7 +49,7 @@ describe.each([
 
   beforeEach(async () => {
     const orgId = randomUUID();
-    const buildPerson = (fields) => ({
+    const buildUserFields = (fields) => ({
       id: randomUUID(),
       orgId,
       role: 'driver',
@@ -59,14 +59,14 @@ describe.each([
       ...fields,
     });
 
-    user = buildPerson({ active: true });
-    deactivatedUser = buildPerson({ active: false });
-    invitation = buildPerson({ sentAt: NOW, expiresAt: EXPIRY });
-    redundantInvitation = buildPerson({ sentAt: NOW, expiresAt: EXPIRY, email: user.email });
-    const users = [user, deactivatedUser, buildPerson({ active: false, email: user.email })];
+    user = buildUserFields({ active: true });
+    deactivatedUser = buildUserFields({ active: false });
+    invitation = buildUserFields({ sentAt: NOW, expiresAt: EXPIRY });
+    redundantInvitation = buildUserFields({ sentAt: NOW, expiresAt: EXPIRY, email: user.email });
+    const users = [user, deactivatedUser, buildUserFields({ active: false, email: user.email })];
 
     repository = await seedRepository(
-      { ...DEFAULT_ORGANISATION_SETTINGS, id: orgId, name: 'Red River', createdAt: NOW },
+      buildOrganisation({ id: orgId, name: 'Red River' }),
       users.map((row) => ({ ...row, passwordHash: 'hash' })),
       [invitation, redundantInvitation],
     );

@@ -21,7 +21,7 @@ function saveChanges(state: MemoryState, changes: ChangeSet, changeCounter: numb
   }
 }
 
-/** Holds a transaction's writes back until `commit`, which applies them in one synchronous step. */
+/** Holds a transaction's writes back until `commitWrites`, which applies them in one synchronous step. */
 function beginTransaction(state: MemoryState, changeNotifier: ChangeNotifier, orgId: string) {
   const writes: Write[] = [];
   const events: ServerEvent[] = [];
@@ -64,14 +64,14 @@ function beginTransaction(state: MemoryState, changeNotifier: ChangeNotifier, or
     publishEvents: (newEvents) => deferWrite(() => events.push(...newEvents)),
   };
 
-  async function commit(): Promise<void> {
+  async function commitWrites(): Promise<void> {
     const changeCounter = incrementChangeCounter(state, orgId);
     for (const write of writes) write(changeCounter);
 
     await changeNotifier.publishEvents(events);
   }
 
-  return { transaction, commit };
+  return { transaction, commitWrites };
 }
 
 /** Rows are replaced and never mutated, so copies of the maps are a snapshot. */
@@ -98,9 +98,9 @@ export function createMemorySyncRepository(
 
     runInTransaction: (orgId, write) =>
       runExclusively(async () => {
-        const { transaction, commit } = beginTransaction(state, changeNotifier, orgId);
+        const { transaction, commitWrites } = beginTransaction(state, changeNotifier, orgId);
         const result = await write(transaction);
-        await commit();
+        await commitWrites();
 
         return result;
       }),

@@ -1,9 +1,4 @@
-import {
-  calculateDistanceM,
-  type Coordinates,
-  type Move,
-  type TrackingMode,
-} from '@tiedown/domain';
+import type { TrackingMode } from '@tiedown/domain';
 import type { AppDependencies } from '@tiedown/server/src/dependencies';
 import { loadMoves } from '@tiedown/server/src/moves/loadMoves';
 import { createReportWriter } from '@tiedown/server/src/tracking/reportWriter';
@@ -11,6 +6,7 @@ import { differenceInMinutes } from 'date-fns';
 import range from 'lodash/range.js';
 
 import { buildPing } from '../builders';
+import { locateOnFirstLeg } from './locateOnFirstLeg';
 import { DEMO_LOGINS } from './logins';
 
 interface DemoTruck {
@@ -46,31 +42,6 @@ const LEG_FRACTION_PER_TICK = 0.001;
 
 /** A driver whose own phone synced this recently reports for themselves. */
 const ACTIVE_PHONE_MINUTES = 2;
-
-function locateOnFirstLeg({ routeGeometry, routeLegs, routeDistanceM }: Move, legFraction: number) {
-  const points = routeGeometry.coordinates.map(([lon, lat]): Coordinates => ({ lat, lon }));
-  const segments = points.map((end, index) => {
-    const start = points[index - 1] ?? end;
-    return { start, end, lengthM: calculateDistanceM(start, end) };
-  });
-
-  const routeFraction =
-    (Math.min(legFraction, 1) * (routeLegs[0]?.distanceM ?? 0)) / routeDistanceM;
-  let remainingM = routeFraction * segments.reduce((sum, { lengthM }) => sum + lengthM, 0);
-
-  for (const { start, end, lengthM } of segments) {
-    if (remainingM < lengthM) {
-      const fraction = remainingM / lengthM;
-      return {
-        lat: start.lat + (end.lat - start.lat) * fraction,
-        lon: start.lon + (end.lon - start.lon) * fraction,
-      };
-    }
-    remainingM -= lengthM;
-  }
-
-  return points.at(-1);
-}
 
 /** Lists the demo trucks whose driver still has a move in progress. */
 async function listActiveTrucks({ database }: AppDependencies) {
@@ -126,9 +97,9 @@ export function startDemoFleet(dependencies: AppDependencies): () => void {
   let tickCount = 0;
 
   async function advanceTrucks(): Promise<void> {
-    for (const { driver, move, trackingMode, legFraction } of await listActiveTrucks(
-      dependencies,
-    )) {
+    const trucks = await listActiveTrucks(dependencies);
+
+    for (const { driver, move, trackingMode, legFraction } of trucks) {
       if (differenceInMinutes(new Date(), driver.lastSyncAt ?? 0) < ACTIVE_PHONE_MINUTES) continue;
 
       const position = locateOnFirstLeg(move, legFraction + tickCount * LEG_FRACTION_PER_TICK);

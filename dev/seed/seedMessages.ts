@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import type { MessageChannel } from '@tiedown/domain';
 import { subMinutes } from 'date-fns';
 
-import { buildItem } from '../builders';
+import { buildMessageItem } from '../builders';
 import type { DemoStaff } from './organisations';
 import { pushAtTime, type SeedTarget } from './seedTarget';
 
@@ -37,12 +35,7 @@ const MESSAGES: DemoMessage[] = [
 
 export async function seedMessages(target: SeedTarget, staff: DemoStaff): Promise<void> {
   for (const [ageMinutes, from, to, channel, body] of MESSAGES) {
-    const item = buildItem('message', 'create', {
-      id: randomUUID(),
-      toUserId: staff[to].id,
-      channel,
-      body,
-    });
+    const item = buildMessageItem({ toUserId: staff[to].id, channel, body });
     await pushAtTime(target, subMinutes(new Date(), ageMinutes), staff[from], [item]);
   }
 }

@@ -1,4 +1,6 @@
-import { calculateVinCheckDigit, type VehicleClass, type VehiclePlan } from '@tiedown/domain';
+import type { VehicleClass, VehiclePlan } from '@tiedown/domain';
+
+import { setVinCheckDigit } from '../builders';
 
 export type DemoVehicle = Pick<
   VehiclePlan,
@@ -31,9 +33,7 @@ export function buildRoadVehicle(index: number): DemoVehicle {
   if (!roadModel) throw new RangeError(`index must be a whole number, received ${index}`);
 
   const [vinPrefix, year, make, model, colour, vehicleClass] = roadModel;
-  const uncheckedVin = `${vinPrefix}${501_831 + index * 7_919}`;
-  const identifier =
-    uncheckedVin.slice(0, 8) + calculateVinCheckDigit(uncheckedVin) + uncheckedVin.slice(9);
+  const identifier = setVinCheckDigit(`${vinPrefix}${501_831 + index * 7_919}`);
 
   return { identifier, idKind: 'vin', class: vehicleClass, year, make, model, colour };
 }

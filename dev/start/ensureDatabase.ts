@@ -1,22 +1,9 @@
 import { describeDatabaseError } from '@tiedown/server/src/database/databaseErrors';
 import pg from 'pg';
 
+import { runStatement } from './runStatement';
+
 const MISSING_DATABASE_STATE = '3D000';
-const CONNECTION_TIMEOUT_MS = 5_000;
-
-async function runStatement(url: URL, statement: string): Promise<void> {
-  const client = new pg.Client({
-    connectionString: url.href,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-
-  try {
-    await client.connect();
-    await client.query(statement);
-  } finally {
-    await client.end();
-  }
-}
 
 async function createMissingDatabase(url: URL): Promise<void> {
   try {

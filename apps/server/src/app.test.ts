@@ -34,7 +34,7 @@ function pushText(payload, contentType = 'application/json') {
 }
 
 /** Starts another server, as a second process would. */
-async function startPeer(config) {
+async function startOtherServer(config) {
   const dependencies = await openDependencies(config);
   const app = await createApp(dependencies);
   onTestFinished(async () => {
@@ -124,13 +124,13 @@ describe('several servers on one database', () => {
     onTestFinished(emptyDatabase.drop);
     const config = { ...server.config, databaseUrl: emptyDatabase.url };
 
-    const peers = await Promise.all(times(3, () => startPeer(config)));
+    const otherServers = await Promise.all(times(3, () => startOtherServer(config)));
 
-    for (const { app } of peers) expect((await app.inject('/health')).statusCode).toBe(200);
+    for (const { app } of otherServers) expect((await app.inject('/health')).statusCode).toBe(200);
   });
 
   test("reach each other's sockets", async () => {
-    const { frames } = await openTestSocket(await startPeer(server.config), driver.token);
+    const { frames } = await openTestSocket(await startOtherServer(server.config), driver.token);
 
     await createTestMove(dispatcher, { driverId: driver.id });
 
@@ -138,7 +138,7 @@ describe('several servers on one database', () => {
   });
 });
 
-test('resumes unaided after PostgreSQL ends all its connections', async () => {
+test('reconnects after PostgreSQL ends all its connections', async () => {
   const interruptedSocket = await openTestSocket(server, driver.token);
 
   await sql`

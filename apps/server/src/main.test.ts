@@ -50,8 +50,8 @@ describe('on an empty database', () => {
     return takeCode(smtp, email);
   }
 
-  /** Creates an organisation with one driver, and returns each person's credentials. */
-  async function setUpCompany(domain) {
+  /** Creates an organisation with one driver, and returns each user's credentials. */
+  async function setUpOrganisation(domain) {
     const owner = { email: `owner@${domain}`, displayName: 'Alex', password: 'blue flatbed' };
     const driver = { email: `driver@${domain}`, displayName: 'Luis', role: 'driver' };
 
@@ -83,7 +83,7 @@ describe('on an empty database', () => {
   });
 
   test("gets from creating an organisation to an invited driver's first move", async () => {
-    const { owner, driver } = await setUpCompany('first.example');
+    const { owner, driver } = await setUpOrganisation('first.example');
     const item = buildMoveItem({ driverId: driver.user.id });
 
     await sendRequest('POST', '/sync/push', { token: owner.token, body: { items: [item] } });
@@ -93,7 +93,7 @@ describe('on an empty database', () => {
   });
 
   test('writes no code, password or token to the log or to any table', async () => {
-    const { owner, driver } = await setUpCompany('second.example');
+    const { owner, driver } = await setUpOrganisation('second.example');
     const unusedCode = await requestCode(driver.email);
     const [newPassword, wrongPassword] = ['green trailer', 'wrong password'];
     await sendRequest('PUT', '/account/password', { token: driver.token, body: { newPassword } });

@@ -1,16 +1,14 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
+import { buildNetworkError } from '../../fakes/buildNetworkError';
+
 export type Request = InternalAxiosRequestConfig;
 
-/** Stands between the phone and the server. `forward` sends the request on. */
+/** Handles a phone's request. `forwardRequest` sends it to the server. */
 export type Interceptor = (
   request: Request,
-  forward: () => Promise<AxiosResponse>,
+  forwardRequest: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
-
-export function buildNetworkError(request: Request): AxiosError {
-  return new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
-}
 
 /** Resolves or rejects for `status`, as an axios adapter does. */
 export function settleRequest(
@@ -32,8 +30,8 @@ export function respondWith(status: number, body: string | object): Interceptor 
 
 export const dropRequest: Interceptor = (request) => Promise.reject(buildNetworkError(request));
 
-export const loseResponse: Interceptor = async (request, forward) => {
-  await forward();
+export const loseResponse: Interceptor = async (request, forwardRequest) => {
+  await forwardRequest();
   throw buildNetworkError(request);
 };
 

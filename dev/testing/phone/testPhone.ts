@@ -2,7 +2,7 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { type OutboxItem, type User, userSchema } from '@tiedown/domain';
+import { type OutboxItem, userSchema } from '@tiedown/domain';
 import type { AxiosAdapter } from 'axios';
 import { expect, onTestFinished } from 'vitest';
 
@@ -10,6 +10,7 @@ import { createSession } from '@/session/createSession';
 import type { DataServices } from '@/session/dataServices';
 import { type Change, listChanges } from '@/sync/changes';
 
+import type { SignedInUser } from '../../api/apiUser';
 import { buildCapturedPhoto } from '../../builders';
 import { createDirectoryFileStore } from '../../fakes/createDirectoryFileStore';
 import { createNodeDataServices } from '../../fakes/createNodeDataServices';
@@ -19,7 +20,6 @@ import { createTestImage } from '../server';
 import type { Interceptor } from './interceptors';
 import { createManualClock } from './manualClock';
 
-type SignedInUser = User & { token: string };
 type WrapServices = (services: DataServices) => Partial<DataServices>;
 
 export type TestPhone = ReturnType<typeof createTestPhone>;
@@ -40,10 +40,10 @@ export function createTestPhone(initialServerUrl: string, wrapServices: WrapServ
   const reportedErrors: unknown[] = [];
 
   const httpAdapter: AxiosAdapter = (request) => {
-    const forward = () => nodeServices.httpAdapter({ ...request, baseURL: serverUrl });
+    const forwardRequest = () => nodeServices.httpAdapter({ ...request, baseURL: serverUrl });
     requestPaths.push(request.url);
 
-    return interceptors.get(request.url)?.(request, forward) ?? forward();
+    return interceptors.get(request.url)?.(request, forwardRequest) ?? forwardRequest();
   };
   const openDatabase = (fileName: string) => openNodeDatabase(join(directory, fileName));
 

@@ -4,7 +4,7 @@ import snakeCase from 'lodash/snakeCase.js';
 
 import type { SmtpListener } from './smtpListener';
 
-const CODE_LINE_PATTERN = /^\d{6}$/m;
+export const CODE_LINE_PATTERN = /^\d{6}$/m;
 
 /** Rate limits count per address, so each test uses its own. */
 export function createUniqueEmail(displayName = 'Nia Brooks'): string {

@@ -1,4 +1,4 @@
-import type { ApiErrorBody } from '@tiedown/domain';
+import type { ApiErrorBody, PushResult } from '@tiedown/domain';
 import type { LightMyRequestResponse } from 'fastify';
 import countBy from 'lodash/countBy.js';
 
@@ -11,4 +11,11 @@ export function getOutcome(response: LightMyRequestResponse): string {
 
 export async function countOutcomes(requests: Promise<LightMyRequestResponse>[]) {
   return countBy(await Promise.all(requests), getOutcome);
+}
+
+/** Returns `applied` or the rejection's code for each pushed item. */
+export function listOutcomes(results: PushResult[]): string[] {
+  return results.map((result) =>
+    result.status === 'rejected' ? result.error.code : result.status,
+  );
 }

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
 import { describeDatabaseError } from '@tiedown/server/src/database/databaseErrors';
-import pg from 'pg';
+
+import { runStatement } from '../../start/runStatement';
 
 export const DEFAULT_DATABASE_URL = 'postgres://tiedown:tiedown@localhost:5432/tiedown_dev';
 
@@ -20,16 +21,12 @@ function buildDatabaseUrl(databaseName: string): URL {
 
 async function runMaintenanceStatement(statement: string): Promise<void> {
   const url = buildDatabaseUrl('postgres');
-  const client = new pg.Client({ connectionString: url.href });
 
   try {
-    await client.connect();
-    await client.query(statement);
+    await runStatement(url, statement);
   } catch (error) {
     const reason = describeDatabaseError(error);
     throw new Error(`Tests need PostgreSQL at DATABASE_URL (${url.host}): ${reason}`);
-  } finally {
-    await client.end();
   }
 }
 

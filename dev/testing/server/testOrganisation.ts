@@ -1,28 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  DEFAULT_ORGANISATION_SETTINGS,
-  type Move,
-  type MovePlan,
-  type Organisation,
-  type OrganisationSettings,
-  type Role,
-  type User,
-} from '@tiedown/domain';
+import type { Move, MovePlan, OrganisationSettings, User } from '@tiedown/domain';
 import { startSession } from '@tiedown/server/src/auth/sessions';
 
-import { buildMoveItem } from '../../builders';
-import { createUniqueEmail } from './oneTimeCodes';
+import { buildMoveItem, buildOrganisation, buildUser } from '../../builders';
 import type { TestServer } from './testServer';
 import { createTestUser, type TestUser } from './testUser';
 
 type Server = Pick<TestServer, 'app' | 'clock' | 'authRepository' | 'insertOrganisation'>;
-
-function buildUser(orgId: string, role: Role, displayName: string, phone: string | null): User {
-  const email = createUniqueEmail(displayName);
-
-  return { id: randomUUID(), orgId, role, displayName, email, phone, active: true };
-}
 
 /** Like `createTestOrganisation`, with each user's client built by `createClient`. */
 export async function createSignedInOrganisation<Client>(
@@ -30,17 +15,12 @@ export async function createSignedInOrganisation<Client>(
   createClient: (user: User, token: string) => Client,
   settings: Partial<OrganisationSettings> = {},
 ) {
-  const organisation: Organisation = {
-    ...DEFAULT_ORGANISATION_SETTINGS,
-    id: randomUUID(),
-    name: 'Red River Auto Transport',
-    createdAt: server.clock.getCurrentTime().toISOString(),
-    ...settings,
-  };
-  const admin = buildUser(organisation.id, 'admin', 'Alex Morgan', null);
-  const dispatcher = buildUser(organisation.id, 'dispatcher', 'Dee Carter', null);
-  const driver = buildUser(organisation.id, 'driver', 'Luis Ortega', '+12145550142');
-  const otherDriver = buildUser(organisation.id, 'driver', 'Sam Okafor', null);
+  const createdAt = server.clock.getCurrentTime().toISOString();
+  const organisation = buildOrganisation({ createdAt, ...settings });
+  const admin = buildUser(organisation.id, 'admin', 'Alex Morgan');
+  const dispatcher = buildUser(organisation.id, 'dispatcher', 'Dee Carter');
+  const driver = buildUser(organisation.id, 'driver', 'Luis Ortega', { phone: '+12145550142' });
+  const otherDriver = buildUser(organisation.id, 'driver', 'Sam Okafor');
 
   await server.insertOrganisation(
     organisation,

@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
 
-import {
-  buildNetworkError,
-  type Request,
-  settleRequest,
-} from '@tiedown/dev/testing/phone/interceptors';
+import { buildNetworkError } from '@tiedown/dev/fakes/buildNetworkError';
+import { type Request, settleRequest } from '@tiedown/dev/testing/phone/interceptors';
 import type { PullResponse } from '@tiedown/domain';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 import pull from 'lodash/pull';

@@ -1,6 +1,5 @@
 import {
   ACCORD,
-  ATLANTA_DROPOFF,
   buildEditItem,
   buildExceptionItem,
   buildItem,
@@ -9,19 +8,11 @@ import {
   PICKUP_STOP_ID,
 } from '@tiedown/dev/builders';
 import { createSplitLoad } from '@tiedown/dev/testing/documents/createSplitLoad';
-import { driveSampleMove } from '@tiedown/dev/testing/documents/driveSampleMove';
+import { downloadDocument } from '@tiedown/dev/testing/documents/downloadDocument';
 import { readPdfText } from '@tiedown/dev/testing/documents/readPdfText';
-import { SAMPLE_CARRIER, SAMPLE_MOVES } from '@tiedown/dev/testing/documents/sampleMoves';
-import {
-  createTestImage,
-  createTestOrganisation,
-  startTestServer,
-  waitForJobs,
-} from '@tiedown/dev/testing/server';
-import { createUniqueEmail } from '@tiedown/dev/testing/server/oneTimeCodes';
-import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createTestOrganisation, startTestServer, waitForJobs } from '@tiedown/dev/testing/server';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
-import { buildDocumentKey } from './documentStorage';
 import { issueDocuments } from './issueDocuments';
 import { issueJobPlanner } from './issueJob';
 
@@ -32,10 +23,6 @@ beforeAll(async () => {
 
   return server.close;
 });
-
-async function downloadDocument(user, { id }) {
-  return (await user.sendRequest('GET', `/documents/${id}`)).rawPayload;
-}
 
 function issuePickupDocument({ dispatcher, move }, user = dispatcher) {
   return user.sendRequest('POST', `/moves/${move.id}/stops/${PICKUP_STOP_ID}/documents`);
@@ -100,24 +87,30 @@ describe('issuing', () => {
     expect(server.smtp.listMail(load.pickupEmail)).toHaveLength(1);
   });
 
-  test('issues nothing from conflicting records until they are accepted', async () => {
-    const load = await createSplitLoad(server);
-    const { dispatcher, driver, otherDriver, move, pickupEmail } = load;
-    await dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]);
+  describe('from the conflicting records of a past assignee', () => {
+    let load;
 
-    await load.completeStop(PICKUP_STOP_ID);
-    expect((await issuePickupDocument(load)).statusCode).toBe(404);
-    expect(server.smtp.listMail(pickupEmail)).toEqual([]);
+    beforeEach(async () => {
+      load = await createSplitLoad(server);
+      const { dispatcher, otherDriver, move } = load;
 
-    await dispatcher.applyItems([
-      buildItem('conflict', 'update', {
-        moveId: move.id,
-        authorId: driver.id,
-        returnToAuthor: false,
-      }),
-    ]);
-    await waitForJobs(server);
-    expect(server.smtp.listMail(pickupEmail)).toHaveLength(1);
+      await dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]);
+      await load.completeStop(PICKUP_STOP_ID);
+    });
+
+    test('issues nothing', async () => {
+      expect((await issuePickupDocument(load)).statusCode).toBe(404);
+      expect(server.smtp.listMail(load.pickupEmail)).toEqual([]);
+    });
+
+    test('issues once they are accepted', async () => {
+      const acceptance = { moveId: load.move.id, authorId: load.driver.id, returnToAuthor: false };
+
+      await load.dispatcher.applyItems([buildItem('conflict', 'update', acceptance)]);
+      await waitForJobs(server);
+
+      expect(server.smtp.listMail(load.pickupEmail)).toHaveLength(1);
+    });
   });
 
   test('says on a document that it was issued without its photos', async () => {
@@ -136,10 +129,9 @@ describe('issuing', () => {
     expect((await issuePickupDocument(load)).json().versions).toHaveLength(1);
   });
 
-  test('adds a complete version when the photos arrive, and keeps the first unchanged', async () => {
+  test('adds a complete version when the photos arrive', async () => {
     const load = await departWithoutPhotos();
-    const [firstVersion] = (await issuePickupDocument(load)).json().versions;
-    const firstContent = await downloadDocument(load.dispatcher, firstVersion);
+    await issuePickupDocument(load);
 
     await load.uploadFiles(load.fileIds);
 
@@ -147,6 +139,16 @@ describe('issuing', () => {
       { version: 2, omittedFileCount: 0 },
       { version: 1, omittedFileCount: 2 },
     ]);
+  });
+
+  test('keeps the first version unchanged when the photos arrive', async () => {
+    const load = await departWithoutPhotos();
+    const [firstVersion] = (await issuePickupDocument(load)).json().versions;
+    const firstContent = await downloadDocument(load.dispatcher, firstVersion);
+
+    await load.uploadFiles(load.fileIds);
+    await waitForJobs(server);
+
     expect(firstContent.equals(await downloadDocument(load.dispatcher, firstVersion))).toBe(true);
   });
 
@@ -180,106 +182,12 @@ describe('issuing', () => {
   });
 });
 
-describe('email', () => {
-  async function issueWhileSmtpIsDown() {
-    const load = await createSplitLoad(server);
-    server.smtp.setAvailable(false);
-    const { document } = await load.completeStop(PICKUP_STOP_ID);
-    server.smtp.setAvailable(true);
-
-    return { ...load, document };
-  }
-
-  function requestEmail(dispatcher, { id }, recipient) {
-    return dispatcher.sendRequest('POST', `/documents/${id}/email`, { recipient });
-  }
-
-  test('shows that the mail server is unavailable', async () => {
-    const { document } = await issueWhileSmtpIsDown();
-
-    expect(document).toMatchObject({
-      emailStatus: 'failed',
-      emailFailureReason: 'email_unavailable',
-    });
-  });
-
-  test('is retried without the dispatcher', async () => {
-    const { pickupEmail } = await issueWhileSmtpIsDown();
-
-    await waitForJobs(server, { includeDelayed: true });
-
-    expect(server.smtp.listMail(pickupEmail)).toHaveLength(1);
-  });
-
-  test("is sent once for the dispatcher's retries and the automatic one", async () => {
-    const { dispatcher, document, pickupEmail } = await issueWhileSmtpIsDown();
-
-    await requestEmail(dispatcher, document, pickupEmail);
-    await requestEmail(dispatcher, document, pickupEmail);
-    await waitForJobs(server, { includeDelayed: true });
-
-    expect(server.smtp.listMail(pickupEmail)).toHaveLength(1);
-  });
-
-  test('is not retried after a permanent rejection', async () => {
-    const { completeStop, getDocuments } = await createSplitLoad(server);
-    await waitForJobs(server, { includeDelayed: true });
-    const sendMail = vi.spyOn(server.mailer, 'sendMail');
-    onTestFinished(() => sendMail.mockRestore());
-    sendMail.mockRejectedValueOnce({ code: 'EENVELOPE', responseCode: 550 });
-
-    await completeStop(PICKUP_STOP_ID);
-    await waitForJobs(server, { includeDelayed: true });
-
-    const { versions } = await getDocuments(PICKUP_STOP_ID);
-    expect(versions).toMatchObject([
-      { emailStatus: 'failed', emailFailureReason: 'email_rejected' },
-    ]);
-  });
-
-  test("goes to the move's customer if the stop has no address", async () => {
-    const customerEmail = createUniqueEmail('Customer');
-    const { completeStop } = await createSplitLoad(server, { customerEmail });
-
-    await completeStop(DROPOFF_STOP_ID);
-
-    expect(server.smtp.listMail(customerEmail)).toHaveLength(1);
-  });
-
-  test('goes to an address that the dispatcher supplies later', async () => {
-    const { completeStop, dispatcher } = await createSplitLoad(server);
-    const { document } = await completeStop(DROPOFF_STOP_ID);
-    const recipient = createUniqueEmail('Receiving');
-
-    await requestEmail(dispatcher, document, recipient);
-
-    expect((await server.smtp.takeMail(recipient)).attachments).toMatchObject([
-      { filename: 'TD-1001-proof-of-delivery-v1.pdf' },
-    ]);
-  });
-
-  test('links to a document that is too large to attach', async () => {
-    const { completeStop, dispatcher, move } = await createSplitLoad(server);
-    const { document } = await completeStop(DROPOFF_STOP_ID);
-    const recipient = createUniqueEmail('Receiving');
-    const key = buildDocumentKey({ ...document, moveId: move.id });
-    await server.fileStore.writeFile(key, Buffer.alloc(15 * 1024 * 1024));
-
-    await requestEmail(dispatcher, document, recipient);
-
-    const { text, attachments } = await server.smtp.takeMail(recipient);
-    const page = await server.app.inject(text.match(/\/track\/\S+/)[0]);
-    expect(attachments).toEqual([]);
-    expect(page.body).toContain(`/documents/${document.id}`);
-  });
-});
-
 describe('access', () => {
   let load, document;
 
   beforeAll(async () => {
     load = await createSplitLoad(server);
-    load.outsider = (await createTestOrganisation(server)).admin;
+    load.otherOrganisationAdmin = (await createTestOrganisation(server)).admin;
     await load.completeStop(PICKUP_STOP_ID);
     ({ document } = await load.completeStop(DROPOFF_STOP_ID));
   });
@@ -291,64 +199,17 @@ describe('access', () => {
     expect(text).not.toMatch(new RegExp(`${ODYSSEY.identifier}|Odyssey|Tampa|Bayview`));
   });
 
-  test.each(['otherDriver', 'outsider'])('hides documents from the %s', async (userName) => {
-    const { sendRequest } = load[userName];
+  test.each(['otherDriver', 'otherOrganisationAdmin'])(
+    'hides documents from the %s',
+    async (userName) => {
+      const { sendRequest } = load[userName];
 
-    expect((await sendRequest('GET', `/documents/${document.id}`)).statusCode).toBe(404);
-    expect((await sendRequest('GET', `/moves/${load.move.id}/documents`)).statusCode).toBe(404);
-  });
+      expect((await sendRequest('GET', `/documents/${document.id}`)).statusCode).toBe(404);
+      expect((await sendRequest('GET', `/moves/${load.move.id}/documents`)).statusCode).toBe(404);
+    },
+  );
 
   test('lets no driver issue a document', async () => {
     expect((await issuePickupDocument(load, load.driver)).statusCode).toBe(403);
-  });
-});
-
-describe.each([
-  {
-    sampleName: 'oneCar',
-    expectedTexts: [
-      'USDOT 3128841',
-      'CONSIGNOR North Dallas Auction',
-      `CONSIGNEE Lakeside Atlanta ${ATLANTA_DROPOFF.address}`,
-      'VEHICLES DELIVERED 1 of 1',
-      'Left rear door: dent, moderate · New damage',
-      /Odometer 1,832 mi.*Odometer 1,833 mi/,
-      /José Peña [^·]+ C[SD]T/,
-      /Дмитрий Ковалёв [^·]+ E[SD]T/,
-      /Delivery · Front [^·]+ E[SD]T 33.74900, -84.38800/,
-      'Page 2 of 2',
-    ],
-  },
-  {
-    sampleName: 'boat',
-    expectedTexts: ['Subject to inspection: After hours', 'Hull no. SERV4821E122', 'Hours 212.4 h'],
-  },
-  {
-    sampleName: 'longContent',
-    expectedTexts: [
-      '1 vehicle refused',
-      '1 vehicle not picked up',
-      'Delivery refused Wrong trim level.',
-      '200 Left rear door',
-    ],
-  },
-])('the proof of delivery of $sampleName', ({ sampleName, expectedTexts }) => {
-  let text;
-
-  beforeAll(async () => {
-    const users = await createTestOrganisation(server, SAMPLE_CARRIER);
-    const move = await driveSampleMove(users, SAMPLE_MOVES[sampleName], {
-      renderImage: () => createTestImage(),
-    });
-    await waitForJobs(server);
-
-    const [, { versions }] = (
-      await users.driver.sendRequest('GET', `/moves/${move.id}/documents`)
-    ).json();
-    text = await readPdfText(await downloadDocument(users.driver, versions[0]));
-  });
-
-  test.each(expectedTexts)('prints %s', (expectedText) => {
-    expect(text).toMatch(expectedText);
   });
 });

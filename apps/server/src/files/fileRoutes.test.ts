@@ -33,11 +33,11 @@ function setJpegEdges(edgePx) {
 }
 
 describe.each(SERVER_IMPLEMENTATIONS)('/files on $name', ({ startServer }) => {
-  let server, dispatcher, driver, otherDriver, move, id, foreign;
+  let server, dispatcher, driver, otherDriver, move, id, otherOrganisation;
 
   beforeAll(async () => {
     server = await startServer();
-    foreign = await createTestOrganisation(server);
+    otherOrganisation = await createTestOrganisation(server);
     return server.close;
   });
 
@@ -141,14 +141,14 @@ describe.each(SERVER_IMPLEMENTATIONS)('/files on $name', ({ startServer }) => {
   test.each([
     ['a dispatcher', () => dispatcher, 403],
     ['another driver', () => otherDriver, 408],
-    ['another organisation', () => foreign.admin, 408],
+    ['another organisation', () => otherOrganisation.admin, 408],
   ])('refuses an upload by %s', async (_, getUser, expectedStatus) => {
     expect((await uploadFile(getUser())).statusCode).toBe(expectedStatus);
   });
 
   test.each([
     ['another driver', () => otherDriver],
-    ['another organisation', () => foreign.admin],
+    ['another organisation', () => otherOrganisation.admin],
   ])('hides a file from %s', async (_, getUser) => {
     await uploadFile(driver);
 
@@ -166,13 +166,16 @@ describe.each(SERVER_IMPLEMENTATIONS)('/files on $name', ({ startServer }) => {
     ['inspection photo', 200, () => buildReportItem({ moveId: move.id, photoIds: [id] })],
     ['signature', 200, () => buildSignatureItem({ moveId: move.id, imageFileId: id })],
     ['receipt', 404, () => buildExpenseItem({ moveId: move.id, receiptPhotoId: id })],
-  ])("answers the next driver's request for an earlier %s with %i", async (_, status, build) => {
-    await driver.applyItems([build()]);
-    await uploadFile(driver);
-    await reassignMove();
+  ])(
+    "answers the next driver's request for an earlier %s with %i",
+    async (_, expectedStatus, buildRecordItem) => {
+      await driver.applyItems([buildRecordItem()]);
+      await uploadFile(driver);
+      await reassignMove();
 
-    expect((await downloadFile(otherDriver)).statusCode).toBe(status);
-  });
+      expect((await downloadFile(otherDriver)).statusCode).toBe(expectedStatus);
+    },
+  );
 
   test.each([
     ['an empty file', Buffer.alloc(0), 415, 'JPEG or PNG'],

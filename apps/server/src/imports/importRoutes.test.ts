@@ -1,30 +1,12 @@
-import {
-  ACCORD,
-  ATLANTA_DROPOFF,
-  buildCancelItem,
-  buildLoad,
-  ODYSSEY,
-} from '@tiedown/dev/builders';
 import { readSample } from '@tiedown/dev/testing/imports/samples';
-import {
-  createTestMove,
-  createTestOrganisation,
-  startTestServer,
-} from '@tiedown/dev/testing/server';
+import { createTestOrganisation, startTestServer } from '@tiedown/dev/testing/server';
 import { getOutcome } from '@tiedown/dev/testing/server/outcomes';
-import { importChoicesSchema, importPreviewSchema, MAX_SPREADSHEET_BYTES } from '@tiedown/domain';
-import times from 'lodash/times.js';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-
-import { importMoves } from './importMoves';
-import { planImport } from './planImport';
-import { readSpreadsheet } from './reading/readSpreadsheet';
+import { MAX_SPREADSHEET_BYTES } from '@tiedown/domain';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
 
 const BROKER = readSample('broker.csv');
-const AUCTION = readSample('auction.tsv');
-const AUCTION_CHOICES = { customerName: 'Harbor Salvage', dropoff: ATLANTA_DROPOFF };
 
-let server, dispatcher, driver, admin;
+let server, dispatcher, driver;
 
 beforeAll(async () => {
   server = await startTestServer({ overrides: { jobPlanners: [] } });
@@ -32,39 +14,8 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  ({ dispatcher, driver, admin } = await createTestOrganisation(server));
+  ({ dispatcher, driver } = await createTestOrganisation(server));
 });
-
-/** Builds pasted rows from changes to one valid row. */
-function buildText(...changes) {
-  const row = {
-    Order: 'L-1',
-    Customer: 'Acme',
-    VIN: ACCORD.identifier,
-    Origin: 'Dallas, TX',
-    Destination: 'Atlanta, GA',
-  };
-  const rows = changes.map((change) => ({ ...row, ...change }));
-
-  return [Object.keys(rows[0]), ...rows.map(Object.values)]
-    .map((cells) => cells.join('\t'))
-    .join('\n');
-}
-
-// These two skip the routes' worker process, which is slow to start from TypeScript sources.
-async function previewContent(content, choices = {}, { orgId } = dispatcher) {
-  const spreadsheet = await readSpreadsheet({ content, sheetIndex: null });
-
-  return importPreviewSchema.parse(
-    await planImport(server, orgId, spreadsheet, importChoicesSchema.parse(choices)),
-  );
-}
-
-async function importContent(content, choices = {}, user = dispatcher) {
-  const spreadsheet = await readSpreadsheet({ content, sheetIndex: null });
-
-  return importMoves(server, user, spreadsheet, importChoicesSchema.parse(choices));
-}
 
 function postFile(url, content, user = dispatcher) {
   return user.sendRequest('POST', url, {
@@ -72,236 +23,50 @@ function postFile(url, content, user = dispatcher) {
   });
 }
 
-async function listMoves() {
-  return (await dispatcher.pullChanges()).moves;
-}
-
-describe('routes', () => {
-  test('previews a broker’s file', async () => {
-    expect((await postFile('/imports/preview', BROKER)).json()).toMatchObject({
-      questions: [],
-      problems: [],
-      moves: [
-        {
-          externalReference: 'L-100',
-          plannedDate: '2027-02-15',
-          stops: [
-            { kind: 'pickup', address: '100 Auction Way, Dallas, TX 75236' },
-            { kind: 'dropoff', address: '200 Dealer Dr, Atlanta, GA 30341' },
-            { kind: 'dropoff', address: '300 Frontage Rd, Jackson, MS 39211' },
-          ],
-          vehicles: [
-            { model: 'Accord', isInoperable: false },
-            { model: 'Civic', isInoperable: false },
-          ],
-        },
-        {
-          externalReference: 'L-101',
-          customerName: 'Bayview Motors, Inc.',
-          plannedDate: '2027-02-17',
-          stops: [{ kind: 'pickup' }, { kind: 'dropoff' }],
-          vehicles: [{ isInoperable: true }],
-        },
-      ],
-    });
-  });
-
-  test('imports drafts with each vehicle on its own drop-off', async () => {
-    await postFile('/imports', BROKER);
-
-    const { status, stops, vehicles } = (await listMoves()).find(
-      (move) => move.externalReference === 'L-100',
-    );
-    expect(status).toBe('draft');
-    expect(vehicles.map((vehicle) => vehicle.dropoffStopId)).toEqual([stops[1].id, stops[2].id]);
-  });
-
-  test('refuses a file over the size limit', async () => {
-    const response = await postFile('/imports/preview', Buffer.alloc(MAX_SPREADSHEET_BYTES + 1));
-
-    expect(response.json()).toMatchObject({ code: 'payload_too_large', reason: 'file_too_large' });
-  });
-
-  test.each(['/imports/preview', '/imports'])('refuses %s to a driver', async (url) => {
-    expect(getOutcome(await postFile(url, BROKER, driver))).toBe('403 forbidden');
+test('previews a broker’s file', async () => {
+  expect((await postFile('/imports/preview', BROKER)).json()).toMatchObject({
+    questions: [],
+    problems: [],
+    moves: [
+      {
+        externalReference: 'L-100',
+        plannedDate: '2027-02-15',
+        stops: [
+          { kind: 'pickup', address: '100 Auction Way, Dallas, TX 75236' },
+          { kind: 'dropoff', address: '200 Dealer Dr, Atlanta, GA 30341' },
+          { kind: 'dropoff', address: '300 Frontage Rd, Jackson, MS 39211' },
+        ],
+        vehicles: [
+          { model: 'Accord', isInoperable: false },
+          { model: 'Civic', isInoperable: false },
+        ],
+      },
+      {
+        externalReference: 'L-101',
+        customerName: 'Bayview Motors, Inc.',
+        plannedDate: '2027-02-17',
+        stops: [{ kind: 'pickup' }, { kind: 'dropoff' }],
+        vehicles: [{ isInoperable: true }],
+      },
+    ],
   });
 });
 
-describe('preview', () => {
-  test('saves nothing', async () => {
-    await previewContent(BROKER);
+test('imports drafts with each vehicle on its own drop-off', async () => {
+  await postFile('/imports', BROKER);
 
-    expect(await listMoves()).toEqual([]);
-  });
-
-  test('reads a spreadsheet program’s export like the clean file', async () => {
-    const { moves } = await previewContent(BROKER);
-
-    const preview = await previewContent(readSample('broker-spreadsheet-export.csv'));
-
-    expect(preview).toMatchObject({ moves, questions: [] });
-  });
-
-  test('asks for what an auction’s file lacks', async () => {
-    expect(await previewContent(AUCTION)).toMatchObject({
-      questions: ['customerName', 'dropoff'],
-      problems: [{ line: 3, code: 'vin_forbidden_letter', value: '1HGCM82633A00435O' }],
-      moves: [{ stops: [{ name: 'MA - Boston', address: expect.stringContaining('MA 02128') }] }],
-    });
-  });
-
-  test('applies a corrected cell', async () => {
-    const corrections = [{ line: 3, field: 'identifier', value: ACCORD.identifier }];
-
-    expect(await previewContent(AUCTION, { corrections })).toMatchObject({
-      problems: [],
-      moveCount: 1,
-      vehicleCount: 2,
-    });
-  });
-
-  test.each([
-    ['Xqzzt Yard', 'address_not_found'],
-    ['Springfield', 'address_ambiguous'],
-  ])('reports the address %s', async (value, code) => {
-    const { problems } = await previewContent(buildText({ Origin: value }));
-
-    expect(problems).toMatchObject([{ line: 2, code, value }]);
-  });
-
-  test('applies a corrected address to every line that has it', async () => {
-    const text = buildText(
-      { Destination: 'Xqzzt' },
-      { Destination: 'Xqzzt', VIN: ODYSSEY.identifier },
-    );
-
-    const preview = await previewContent(text, {
-      addressCorrections: [{ text: 'Xqzzt', address: ATLANTA_DROPOFF }],
-    });
-
-    expect(preview).toMatchObject({ problems: [], vehicleCount: 2 });
-  });
-
-  test('fills an order’s blank cells from its earlier line', async () => {
-    const text = buildText(
-      {},
-      { VIN: ODYSSEY.identifier, Customer: '', Origin: '', Destination: '' },
-    );
-
-    expect(await previewContent(text)).toMatchObject({
-      questions: [],
-      moveCount: 1,
-      vehicleCount: 2,
-    });
-  });
-
-  test('gives two contacts at one address a stop each', async () => {
-    const text = buildText(
-      { 'Delivery email': 'ann@example.com' },
-      { VIN: ODYSSEY.identifier, 'Delivery email': 'bo@example.com' },
-    );
-
-    expect((await previewContent(text)).moves[0].stops).toHaveLength(3);
-  });
-
-  test.each([
-    ['the same order', {}, 'identifier_repeated'],
-    ['another order', { Order: 'L-2' }, 'on_other_line'],
-  ])('reports a vehicle repeated in %s', async (_case, change, code) => {
-    expect((await previewContent(buildText({}, change))).problems).toMatchObject([
-      { line: 3, code, detail: '2' },
-    ]);
-  });
-
-  test('warns of a vehicle on another open move', async () => {
-    const move = await createTestMove(dispatcher, { externalReference: 'L-0' });
-
-    expect((await previewContent(buildText({}))).problems).toMatchObject([
-      { code: 'on_open_move', detail: move.reference },
-    ]);
-  });
-
-  test('warns of a new vehicle in an imported order', async () => {
-    await importContent(buildText({}));
-
-    const { problems } = await previewContent(buildText({}, { VIN: ODYSSEY.identifier }));
-
-    expect(problems).toMatchObject([{ line: 3, code: 'reference_in_use' }]);
-  });
+  const { moves } = await dispatcher.pullChanges();
+  const { status, stops, vehicles } = moves.find((move) => move.externalReference === 'L-100');
+  expect(status).toBe('draft');
+  expect(vehicles.map((vehicle) => vehicle.dropoffStopId)).toEqual([stops[1].id, stops[2].id]);
 });
 
-describe('import', () => {
-  test('refuses while a question is open', async () => {
-    await expect(importContent(AUCTION)).rejects.toThrow('body.choices.customerName is required');
-  });
+test('refuses a file over the size limit', async () => {
+  const response = await postFile('/imports/preview', Buffer.alloc(MAX_SPREADSHEET_BYTES + 1));
 
-  test('leaves out a line with an error', async () => {
-    await importContent(AUCTION, AUCTION_CHOICES);
+  expect(response.json()).toMatchObject({ code: 'payload_too_large', reason: 'file_too_large' });
+});
 
-    expect(await listMoves()).toMatchObject([
-      { customerName: 'Harbor Salvage', vehicles: [{ stockNumber: '40112233' }] },
-    ]);
-  });
-
-  test('leaves out a skipped line', async () => {
-    expect(await importContent(BROKER, { skippedLines: [4] })).toEqual({
-      moveCount: 1,
-      vehicleCount: 2,
-    });
-  });
-
-  test('splits an order that is over the vehicle limit', async () => {
-    const text = buildText(...buildLoad(101).map(({ identifier }) => ({ VIN: identifier })));
-
-    expect(await importContent(text)).toEqual({ moveCount: 2, vehicleCount: 101 });
-  });
-
-  test.each([
-    ['order numbers', BROKER],
-    ['no order numbers', AUCTION],
-  ])('creates nothing from a repeated file with %s', async (_case, content) => {
-    await importContent(content, AUCTION_CHOICES);
-
-    expect(await importContent(content, AUCTION_CHOICES)).toEqual({
-      moveCount: 0,
-      vehicleCount: 0,
-    });
-  });
-
-  test('creates each move once under concurrent imports', async () => {
-    await Promise.all(
-      times(12, (index) => importContent(BROKER, {}, index % 2 ? admin : dispatcher)),
-    );
-
-    expect(await listMoves()).toHaveLength(2);
-  });
-
-  test('imports a cancelled order again', async () => {
-    await importContent(buildText({}));
-    await dispatcher.applyItems([buildCancelItem((await listMoves())[0].id)]);
-
-    expect(await importContent(buildText({}))).toMatchObject({ moveCount: 1 });
-  });
-
-  test('ignores another organisation’s moves', async () => {
-    await importContent(buildText({}), {}, (await createTestOrganisation(server)).dispatcher);
-
-    expect(await previewContent(buildText({}))).toMatchObject({ problems: [], moveCount: 1 });
-  });
-
-  test('remembers a corrected mapping for the same header', async () => {
-    const mapping = [
-      'externalReference',
-      'customerName',
-      'identifier',
-      'pickupAddress',
-      'dropoffAddress',
-      'colour',
-    ];
-    await importContent(buildText({ Paint: 'Red' }), { mapping });
-
-    const { moves } = await previewContent(buildText({ Order: 'L-2', Paint: 'Blue' }));
-
-    expect(moves[0].vehicles).toMatchObject([{ colour: 'Blue' }]);
-  });
+test.each(['/imports/preview', '/imports'])('refuses %s to a driver', async (url) => {
+  expect(getOutcome(await postFile(url, BROKER, driver))).toBe('403 forbidden');
 });

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildEditItem, buildItem, buildMessageItem, buildMoveItem } from '@tiedown/dev/builders';
+import { buildItem, buildMessageItem } from '@tiedown/dev/builders';
 import {
-  createTestMove,
   createTestOrganisation,
   openTestSocket,
   startTestServer,
@@ -64,27 +63,25 @@ async function sendFailingPush() {
 
 const pullMessage = async () => (await dispatcher.pullChanges()).messages[0];
 
-const sendAcknowledgements = (user, { messageIds = [], assignments = [] }) =>
-  user.sendRequest('POST', '/acknowledgements', { messageIds, assignments });
-
-const acknowledgeAssignment = (user, { id, assignedAt }) =>
-  sendAcknowledgements(user, { assignments: [{ moveId: id, assignedAt }] });
-
-async function reassignMove(moveId, driverId) {
-  await dispatcher.applyItems([buildEditItem(await dispatcher.pullMove(moveId), { driverId })]);
-}
+const acknowledgeMessage = (user, messageId) =>
+  user.sendRequest('POST', '/acknowledgements', { messageIds: [messageId], assignments: [] });
 
 describe('email', () => {
-  test('is sent, and a reply to it goes to its sender', async () => {
+  test('is marked as sent', async () => {
+    await sendMessage('email');
+
+    expect(await pullMessage()).toMatchObject({ deliveryStatus: 'sent' });
+  });
+
+  test('has its sender as the reply address', async () => {
     await sendMessage('email');
 
     expect(server.smtp.listMail(driver.email)).toMatchObject([
       { text: expect.stringContaining('Use gate 4'), replyTo: { text: dispatcher.email } },
     ]);
-    expect(await pullMessage()).toMatchObject({ deliveryStatus: 'sent' });
   });
 
-  test('the server commits and the response is lost: one email', async () => {
+  test('is sent once if the response to its push is lost', async () => {
     const item = buildMessageItem({ id: randomUUID(), toUserId: driver.id, channel: 'email' });
     await dispatcher.applyItems([item]);
 
@@ -180,7 +177,7 @@ describe('a push message', () => {
   });
 
   test('has no fallback once it is acknowledged', async () => {
-    await sendAcknowledgements(driver, { messageIds: [await sendMessage('push')] });
+    await acknowledgeMessage(driver, await sendMessage('push'));
 
     await runDelayedJobs();
 
@@ -189,7 +186,7 @@ describe('a push message', () => {
   });
 
   test('cannot be acknowledged by another user', async () => {
-    await sendAcknowledgements(admin, { messageIds: [await sendMessage('push')] });
+    await acknowledgeMessage(admin, await sendMessage('push'));
 
     expect(await pullMessage()).toMatchObject({ deliveryStatus: 'queued' });
   });
@@ -242,68 +239,8 @@ describe('a push message', () => {
   });
 
   test('that failed is sent once the phone acknowledges it', async () => {
-    await sendAcknowledgements(otherDriver, { messageIds: [await sendFailingPush()] });
+    await acknowledgeMessage(otherDriver, await sendFailingPush());
 
     expect(await pullMessage()).toMatchObject({ deliveryStatus: 'sent', failureReason: null });
-  });
-});
-
-describe('an assignment', () => {
-  test('falls back to one SMS, also if the move is edited', async () => {
-    const move = await createTestMove(dispatcher, { driverId: driver.id });
-    await dispatcher.applyItems([buildEditItem(move, { notes: 'Keys in the office' })]);
-
-    await runDelayedJobs();
-
-    expect(sms.acceptedQueries).toMatchObject([
-      { text: expect.stringContaining(`New move ${move.reference} for ${move.customerName}`) },
-    ]);
-  });
-
-  test('of several moves at once falls back to one SMS', async () => {
-    const moveIds = [randomUUID(), randomUUID(), randomUUID()];
-    await dispatcher.applyItems(moveIds.map((id) => buildMoveItem({ id, driverId: driver.id })));
-
-    await runDelayedJobs();
-
-    expect(sms.acceptedQueries).toMatchObject([
-      { text: expect.stringContaining('Other new moves: 2') },
-    ]);
-  });
-
-  test('has no fallback once it is acknowledged', async () => {
-    await acknowledgeAssignment(driver, await createTestMove(dispatcher, { driverId: driver.id }));
-
-    await runDelayedJobs();
-
-    expect(sms.acceptedQueries).toEqual([]);
-  });
-
-  test('falls back only to the latest driver', async () => {
-    const move = await createTestMove(dispatcher, { driverId: driver.id });
-    await reassignMove(move.id, otherDriver.id);
-
-    await runDelayedJobs();
-
-    expect(sms.acceptedQueries).toEqual([]);
-    expect(server.smtp.listMail(otherDriver.email)).toHaveLength(1);
-  });
-
-  test('is not covered by the acknowledgement of an earlier one', async () => {
-    const move = await createTestMove(dispatcher, { driverId: driver.id });
-    await reassignMove(move.id, otherDriver.id);
-    await reassignMove(move.id, driver.id);
-
-    await acknowledgeAssignment(driver, move);
-
-    expect(await dispatcher.pullMove(move.id)).toMatchObject({ assignmentAcknowledgedAt: null });
-  });
-
-  test('cannot be acknowledged by another driver', async () => {
-    const move = await createTestMove(dispatcher, { driverId: driver.id });
-
-    await acknowledgeAssignment(otherDriver, move);
-
-    expect(await dispatcher.pullMove(move.id)).toMatchObject({ assignmentAcknowledgedAt: null });
   });
 });

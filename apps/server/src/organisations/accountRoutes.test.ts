@@ -76,7 +76,7 @@ describe('changing a password', () => {
     expect(getOutcome(await changePassword(driver, password))).toBe('403 wrong_password');
   });
 
-  test('limits the guesses at the current password', async () => {
+  test('limits the attempts at the current password', async () => {
     expect(await countOutcomes(times(11, () => changePassword(driver, 'wrong')))).toEqual({
       '403 wrong_password': 10,
       '429 rate_limited': 1,

@@ -44,25 +44,25 @@ test('closes an open socket whose session has expired', async () => {
 });
 
 test('disconnects a socket that stops reading, and keeps serving the others', async () => {
-  const slow = await openTestSocket(server, dispatcher.token);
-  const fast = await openTestSocket(server, admin.token);
+  const pausedClient = await openTestSocket(server, dispatcher.token);
+  const activeClient = await openTestSocket(server, admin.token);
   const positions = times(5_000, () => ({
     driverId: randomUUID(),
     trackingMode: 'background',
     fix: null,
   }));
-  onTestFinished(() => slow.socket.terminate());
+  onTestFinished(() => pausedClient.socket.terminate());
 
   async function publishAndCountSockets() {
-    const delivery = once(fast.socket, 'message');
+    const delivery = once(activeClient.socket, 'message');
     await server.changeNotifier.publishEvents([buildPositionsEvent(admin.orgId, positions)]);
     await delivery;
 
     return server.app.websocketServer.clients.size;
   }
 
-  slow.socket.pause();
+  pausedClient.socket.pause();
 
   await expect.poll(publishAndCountSockets, { interval: 1 }).toBe(1);
-  expect(fast.socket.readyState).toBe(fast.socket.OPEN);
+  expect(activeClient.socket.readyState).toBe(activeClient.socket.OPEN);
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   buildEditItem,
   buildExpenseItem,
-  buildItem,
+  buildInAppMessageItem,
   buildMoveItem,
   buildVisitItems,
   PICKUP_STOP_ID,
@@ -40,9 +40,6 @@ beforeEach(async () => {
 });
 
 const changeUser = (user, change) => admin.sendRequest('PATCH', `/users/${user.id}`, change);
-
-const buildMessageItem = (toUserId) =>
-  buildItem('message', 'create', { id: randomUUID(), toUserId, channel: 'in_app', body: 'Hello' });
 
 async function countQueries(run) {
   let queryCount = 0;
@@ -147,7 +144,7 @@ describe('a changed user', () => {
   test("still takes a driver's reply for the other dispatchers once deactivated", async () => {
     await changeUser(dispatcher, { active: false });
 
-    await driver.applyItems([buildMessageItem(dispatcher.id)]);
+    await driver.applyItems([buildInAppMessageItem(dispatcher.id)]);
 
     expect((await admin.pullChanges()).messages).toHaveLength(1);
   });
@@ -209,7 +206,7 @@ describe('an update by the server', () => {
   });
 
   test('changes a delivery status', async () => {
-    const item = buildMessageItem(driver.id);
+    const item = buildInAppMessageItem(driver.id);
     await dispatcher.applyItems([item]);
     const { cursor } = await dispatcher.pullChanges();
 

@@ -2,27 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import {
   buildCancelItem,
+  buildDraftItem,
   buildEditItem,
   buildExpenseItem,
-  buildItem,
-  buildMoveItem,
+  buildInAppMessageItem,
 } from '@tiedown/dev/builders';
 import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
 import { SERVER_IMPLEMENTATIONS } from '@tiedown/dev/testing/server/memoryTestServer';
 import { CLOSED_MOVE_RETENTION_DAYS, pullResponseSchema } from '@tiedown/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import times from 'lodash/times.js';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { MESSAGE_PAGE_SIZE, MOVE_PAGE_SIZE } from './pullPage';
 
-const DAY_MS = 86_400_000;
-
 const listIds = (rows) => rows.map((row) => row.id);
-
-const buildDraftItem = () => buildMoveItem({ id: randomUUID(), driverId: null });
-
-const buildMessageItem = (toUserId) =>
-  buildItem('message', 'create', { id: randomUUID(), toUserId, channel: 'in_app', body: 'Hello' });
 
 describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer }) => {
   let server, organisation, admin, dispatcher, driver, otherDriver, move;
@@ -39,7 +33,7 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
   });
 
   test('sends exactly the fields of the response schema', async () => {
-    await dispatcher.applyItems([buildMessageItem(driver.id)]);
+    await dispatcher.applyItems([buildInAppMessageItem(driver.id)]);
 
     const page = await dispatcher.pullChanges();
 
@@ -47,8 +41,11 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
   });
 
   test("sends a dispatcher their organisation's rows and no other's", async () => {
-    const foreign = await createTestOrganisation(server);
-    await foreign.dispatcher.applyItems([buildDraftItem(), buildMessageItem(foreign.driver.id)]);
+    const otherOrganisation = await createTestOrganisation(server);
+    await otherOrganisation.dispatcher.applyItems([
+      buildDraftItem(),
+      buildInAppMessageItem(otherOrganisation.driver.id),
+    ]);
 
     const page = await dispatcher.pullChanges();
 
@@ -58,7 +55,7 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
   });
 
   test("sends a driver none of another driver's moves and messages", async () => {
-    await dispatcher.applyItems([buildMessageItem(driver.id)]);
+    await dispatcher.applyItems([buildInAppMessageItem(driver.id)]);
 
     const page = await otherDriver.pullChanges();
 
@@ -117,7 +114,7 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
     await dispatcher.applyItems([buildCancelItem(move.id)]);
     const { cursor } = await dispatcher.pullChanges();
 
-    server.clock.advanceTime(dayCount * DAY_MS);
+    server.clock.advanceTime(dayCount * millisecondsInDay);
 
     expect((await dispatcher.pullChanges(cursor)).visibleMoveIds).toHaveLength(expectedCount);
   });
@@ -148,8 +145,8 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
   });
 
   test('pages through messages without repeating the moves', async () => {
-    await dispatcher.applyItems(times(MESSAGE_PAGE_SIZE, () => buildMessageItem(driver.id)));
-    await driver.applyItems([buildMessageItem(dispatcher.id)]);
+    await dispatcher.applyItems(times(MESSAGE_PAGE_SIZE, () => buildInAppMessageItem(driver.id)));
+    await driver.applyItems([buildInAppMessageItem(dispatcher.id)]);
 
     const firstPage = await driver.pullChanges();
     const lastPage = await driver.pullChanges(firstPage.cursor);

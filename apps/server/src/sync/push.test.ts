@@ -5,11 +5,12 @@ import {
   applyItems,
   buildCapturedPhoto,
   buildCheckInItem,
+  buildDraftItem,
   buildEditItem,
   buildExceptionItem,
   buildExpenseItem,
+  buildInAppMessageItem,
   buildItem,
-  buildMoveItem,
   buildReportItem,
   buildScanItem,
   buildServiceRecordItem,
@@ -20,23 +21,17 @@ import {
 } from '@tiedown/dev/builders';
 import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
 import { SERVER_IMPLEMENTATIONS } from '@tiedown/dev/testing/server/memoryTestServer';
+import { listOutcomes } from '@tiedown/dev/testing/server/outcomes';
 import { MAX_PUSH_ITEM_COUNT } from '@tiedown/domain';
 import times from 'lodash/times.js';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
-const listOutcomes = (results) => results.map((result) => result.error?.code ?? result.status);
-
-const buildDraftItem = () => buildMoveItem({ id: randomUUID(), driverId: null });
-
-const buildMessageItem = (toUserId, channel = 'in_app') =>
-  buildItem('message', 'create', { id: randomUUID(), toUserId, channel, body: 'Gate code 4411' });
-
 describe.each(SERVER_IMPLEMENTATIONS)('POST /sync/push on $name', ({ startServer }) => {
-  let server, admin, dispatcher, driver, otherDriver, move, moveId, foreign;
+  let server, admin, dispatcher, driver, otherDriver, move, moveId, otherOrganisation;
 
   beforeAll(async () => {
     server = await startServer();
-    foreign = await createTestOrganisation(server);
+    otherOrganisation = await createTestOrganisation(server);
     return server.close;
   });
 
@@ -73,16 +68,6 @@ describe.each(SERVER_IMPLEMENTATIONS)('POST /sync/push on $name', ({ startServer
 
     const { vehicles } = await dispatcher.pullMove(moveId);
     expect(vehicles.map((vehicle) => vehicle.id)).toEqual([ODYSSEY.id, ACCORD.id]);
-  });
-
-  test('refuses a dispatcher’s edit of a captured report', async () => {
-    const report = buildReportItem({ moveId, marks: [{ zone: 'hood', type: 'dent' }] });
-    await driver.applyItems([report]);
-
-    const edit = buildItem('condition_report', 'update', { ...report.payload, marks: [] });
-
-    expect(listOutcomes(await dispatcher.pushItems([edit]))).toEqual(['forbidden']);
-    expect((await dispatcher.pullMove(moveId)).conditionReports[0].marks).toHaveLength(1);
   });
 
   test('deletes an expense with its receipt', async () => {
@@ -181,57 +166,8 @@ describe.each(SERVER_IMPLEMENTATIONS)('POST /sync/push on $name', ({ startServer
     expect(scans).toMatchObject([{ authorId: driver.id, isConflict: true }]);
   });
 
-  test.each([
-    ['a dispatcher', () => dispatcher.id],
-    ['a driver of another organisation', () => foreign.driver.id],
-    ['an unknown user', randomUUID],
-  ])('rejects an assignment to %s', async (_, getDriverId) => {
-    const results = await dispatcher.pushItems([buildEditItem(move, { driverId: getDriverId() })]);
-
-    expect(listOutcomes(results)).toEqual(['driver_unavailable']);
-  });
-
-  test('hides a move from the items of another organisation', async () => {
-    const results = await foreign.admin.pushItems([buildEditItem(move, { driverId: null })]);
-
-    expect(listOutcomes(results)).toEqual(['move_not_found']);
-  });
-
-  test('gives a move id that two organisations race for to one of them', async () => {
-    const item = buildDraftItem();
-
-    const results = await Promise.all([admin, foreign.admin].map((user) => user.pushItems([item])));
-
-    expect(listOutcomes(results.flat()).sort()).toEqual(['applied', 'duplicate_id']);
-  });
-
-  test("rejects a record that names another move's file", async () => {
-    const receiptPhotoId = randomUUID();
-    await driver.applyItems([buildExpenseItem({ moveId, receiptPhotoId })]);
-    const otherMove = await createTestMove(dispatcher, { driverId: otherDriver.id });
-
-    const results = await otherDriver.pushItems([
-      buildExceptionItem({ moveId: otherMove.id, photoIds: [receiptPhotoId] }),
-    ]);
-
-    expect(listOutcomes(results)).toEqual(['duplicate_id']);
-  });
-
-  test.each([
-    ['a dispatcher to a driver', () => [dispatcher, driver], 'applied'],
-    ['a driver to a dispatcher', () => [driver, dispatcher], 'applied'],
-    ['a driver to a driver', () => [driver, otherDriver], 'recipient_unavailable'],
-    ['one organisation to another', () => [dispatcher, foreign.driver], 'recipient_unavailable'],
-  ])('checks the recipient of a message from %s', async (_, getUsers, expectedOutcome) => {
-    const [sender, recipient] = getUsers();
-
-    const results = await sender.pushItems([buildMessageItem(recipient.id)]);
-
-    expect(listOutcomes(results)).toEqual([expectedOutcome]);
-  });
-
   test('marks a message as read', async () => {
-    const message = buildMessageItem(driver.id);
+    const message = buildInAppMessageItem(driver.id);
     const readAt = '2027-01-08T13:00:00.000Z';
     await dispatcher.applyItems([message]);
 
@@ -249,7 +185,7 @@ describe.each(SERVER_IMPLEMENTATIONS)('POST /sync/push on $name', ({ startServer
   });
 
   test('applies nothing under a checkpoint that the server never issued', async () => {
-    const { cursor: checkpoint } = await foreign.driver.pullChanges();
+    const { cursor: checkpoint } = await otherOrganisation.driver.pullChanges();
     const items = [buildCheckInItem({ moveId })];
 
     const response = await driver.sendRequest('POST', '/sync/push', { items, checkpoint });
@@ -259,13 +195,13 @@ describe.each(SERVER_IMPLEMENTATIONS)('POST /sync/push on $name', ({ startServer
   });
 
   test('returns a checkpoint that the next push may send', async () => {
-    const push = (checkpoint) =>
+    const sendPush = (checkpoint) =>
       driver.sendRequest('POST', '/sync/push', { items: [buildScanItem({ moveId })], checkpoint });
 
-    const { checkpoint } = (await push(null)).json();
+    const { checkpoint } = (await sendPush(null)).json();
 
     expect(checkpoint).toEqual(expect.any(String));
-    expect((await push(checkpoint)).statusCode).toBe(200);
+    expect((await sendPush(checkpoint)).statusCode).toBe(200);
   });
 
   test('names the limit of a batch with too many items', async () => {

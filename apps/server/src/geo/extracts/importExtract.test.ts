@@ -56,11 +56,15 @@ describe('routing on an extract', () => {
   );
 
   test('counts the detour in the duration matrix', async () => {
-    const low = await server.routingEngine.calculateMatrix(BRIDGE_STOPS, { truckHeightM: 4.1 });
-    const high = await server.routingEngine.calculateMatrix(BRIDGE_STOPS, { truckHeightM: 4.3 });
+    const directMatrix = await server.routingEngine.calculateMatrix(BRIDGE_STOPS, {
+      truckHeightM: 4.1,
+    });
+    const detourMatrix = await server.routingEngine.calculateMatrix(BRIDGE_STOPS, {
+      truckHeightM: 4.3,
+    });
 
-    expect(high.routeSource).toBe('imported');
-    expect(high.durationsS[0][1]).toBeGreaterThan(low.durationsS[0][1] * 1.5);
+    expect(detourMatrix.routeSource).toBe('imported');
+    expect(detourMatrix.durationsS[0][1]).toBeGreaterThan(directMatrix.durationsS[0][1] * 1.5);
   });
 
   test('uses the default network only for the leg that leaves the extract', async () => {

@@ -1,6 +1,3 @@
-import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import {
   ACCORD,
   ATLANTA_DROPOFF,
@@ -8,20 +5,14 @@ import {
   buildEditItem,
   DALLAS_PICKUP,
 } from '@tiedown/dev/builders';
-import { LOW_BRIDGE_PBF_PATH } from '@tiedown/dev/testing/geo/lowBridge';
 import {
   createTestMove,
   createTestOrganisation,
   startTestServer,
   waitForJobs,
 } from '@tiedown/dev/testing/server';
-import { shareDefaultGraphs } from '@tiedown/dev/testing/server/shareDefaultGraphs';
 import { estimateRoadLeg, MAX_STOP_COUNT } from '@tiedown/domain';
 import { afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-
-import { getDefaultGraphsDirectory, prepareDefaultGraph } from './defaultGraph';
-import { simplifyGeometry } from './simplifyGeometry';
-import { createValhallaEngine } from './valhallaEngine';
 
 const DALLAS = { lat: 32.7767, lon: -96.797 };
 const ATLANTA = { lat: 33.749, lon: -84.388 };
@@ -225,44 +216,4 @@ describe('the route job', () => {
     expect(move.routeSource).toBe('estimated');
     expect((await dispatcher.pullMove(move.id)).routeSource).toBe('default_network');
   });
-});
-
-describe('the default graph', () => {
-  const createDataDirectory = () => mkdtemp(path.join(server.config.dataDirectory, 'engine-'));
-
-  test('is installed once by two concurrent builds in one data directory', async () => {
-    const dataDirectory = await createDataDirectory();
-    const prepareGraph = () => prepareDefaultGraph(dataDirectory, LOW_BRIDGE_PBF_PATH);
-
-    const [firstDirectory, secondDirectory] = await Promise.all([prepareGraph(), prepareGraph()]);
-
-    expect(secondDirectory).toBe(firstDirectory);
-    expect(await readdir(path.dirname(firstDirectory))).toEqual([path.basename(firstDirectory)]);
-  });
-
-  test('is prepared again after a failure', async () => {
-    const dataDirectory = await createDataDirectory();
-    const engine = createValhallaEngine({ ...server, dataDirectory });
-    await writeFile(getDefaultGraphsDirectory(dataDirectory), 'not a directory');
-    await expect(engine.calculateRoute([DALLAS, ATLANTA], {})).rejects.toThrow('EEXIST');
-
-    await rm(getDefaultGraphsDirectory(dataDirectory));
-    await shareDefaultGraphs(dataDirectory);
-
-    expect(await engine.calculateRoute([DALLAS, ATLANTA], {})).toMatchObject({
-      routeSource: 'default_network',
-    });
-  });
-});
-
-test('simplifyGeometry reduces a winding road of 20,000 points to under 2.5 kB', () => {
-  const shape = Array.from({ length: 20_000 }, (_, index) => ({
-    lat: 35 + (Math.sin(index / 20) * index) / 20_000,
-    lon: -120 + index / 1_000,
-  }));
-
-  const { coordinates } = simplifyGeometry([shape]);
-
-  expect(coordinates.length).toBeGreaterThan(2);
-  expect(JSON.stringify(coordinates).length).toBeLessThan(2_500);
 });

@@ -185,7 +185,7 @@ describe('refusals', () => {
     ['an .xls workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), { reason: 'unsupported_format' }],
     ['an unclosed quote', `VIN,Notes\n${VIN},"big\n`, { reason: 'unclosed_quote', line: 2 }],
     [
-      'a quote that swallows a row',
+      'a quote that encloses a row',
       `VIN,Notes\n${VIN},"big\n${VIN},20"\n`,
       { reason: 'unclosed_quote', line: 2 },
     ],
