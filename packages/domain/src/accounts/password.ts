@@ -9,7 +9,7 @@ export const MIN_DISTINCT_CHARACTER_COUNT = 5;
 export const PASSWORD_REQUIREMENTS = ['min_length', 'distinct_characters', 'not_common'] as const;
 export type PasswordRequirement = (typeof PASSWORD_REQUIREMENTS)[number];
 
-// Digits and punctuation alone, or around one word that starts every guessing list.
+// Digits and punctuation alone, or around one of the most common password words.
 const COMMON_PASSWORD_PATTERN =
   /^\P{L}*(p[a@]ssw[o0]rd|qwerty(uiop)?|abcdefg?h?i?j?|tiedown|welcome|letmein|iloveyou|admin)?\P{L}*$/iu;
 

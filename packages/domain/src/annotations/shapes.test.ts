@@ -14,7 +14,7 @@ test.each(['arrow', 'circle', 'freehand'])('draws no %s for an accidental touch'
   ).toBeUndefined();
 });
 
-test('thins a long freehand stroke to the point limit without shortening it', () => {
+test('downsamples a long freehand stroke to the point limit without shortening it', () => {
   const points = Array.from({ length: 2_500 }, (_, index) => [index / 2_500, 0.5]);
 
   const shape = buildDrawnShape('freehand', COLOUR, points);

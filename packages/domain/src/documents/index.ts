@@ -1,2 +1,3 @@
+export * from './buildStopRecord';
 export * from './protocol';
 export * from './stopRecord';

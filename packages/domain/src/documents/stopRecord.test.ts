@@ -23,7 +23,8 @@ import {
 import { expect, test } from 'vitest';
 
 import { findStop } from '../moves/itinerary';
-import { buildStopRecord, countNewMarks, listDocumentFileIds } from './stopRecord';
+import { buildStopRecord } from './buildStopRecord';
+import { countNewMarks, listDocumentFileIds } from './stopRecord';
 
 const THREE_STOPS = [DALLAS_PICKUP, ATLANTA_DROPOFF, TAMPA_DROPOFF];
 const SCRATCH = { zone: 'hood', type: 'scratch' };

@@ -54,9 +54,10 @@ describe('parseCoordinates', () => {
   });
 
   test('reads back any position formatted as decimal degrees', () => {
-    const angle = (max) => fc.double({ min: -max, max, noNaN: true }).map((n) => n.toFixed(5));
+    const buildAngleArbitrary = (max) =>
+      fc.double({ min: -max, max, noNaN: true }).map((degrees) => degrees.toFixed(5));
 
-    const property = fc.property(angle(90), angle(180), (lat, lon) => {
+    const property = fc.property(buildAngleArbitrary(90), buildAngleArbitrary(180), (lat, lon) => {
       expect(parseCoordinates(`${lat}, ${lon}`)).toEqual({ lat: Number(lat), lon: Number(lon) });
     });
 

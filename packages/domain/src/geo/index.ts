@@ -1,4 +1,5 @@
 export * from './addressSearch';
+export * from './formatCoordinates';
 export * from './parseCoordinates';
 export * from './routing';
 export * from './streetTiles';

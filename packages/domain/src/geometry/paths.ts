@@ -43,7 +43,8 @@ export function buildEllipsePath([x, y]: Point, radiusX: number, radiusY = radiu
 export function buildStrokePath(points: Point[]): string {
   return points
     .map((point, index) => {
-      const curve = `Q${formatPoint(point)} ${formatPoint(getMidpoint(point, points[index + 1] ?? point))}`;
+      const midpoint = getMidpoint(point, points[index + 1] ?? point);
+      const curve = `Q${formatPoint(point)} ${formatPoint(midpoint)}`;
 
       return index === 0 ? `M${formatPoint(point)} ${curve}` : curve;
     })

@@ -1,4 +1,5 @@
 import {
+  ADMIN,
   buildId,
   buildMessageItem,
   DISPATCHER,
@@ -11,7 +12,6 @@ import { expect, test } from 'vitest';
 import { applyMessageItem } from '../sync/applyMessageItem';
 import { findReplyRecipient, listThreads } from './threads';
 
-const ADMIN = { ...DISPATCHER, id: buildId(601), role: 'admin' };
 const OTHER_ADMIN = { ...ADMIN, id: buildId(602) };
 const MEMBERS = [ADMIN, OTHER_ADMIN, DISPATCHER, DRIVER, OTHER_DRIVER].map((actor) => ({
   ...actor,
@@ -24,7 +24,7 @@ function buildMessage(actor, recipient, channel, sentAt = NOW) {
   return applyMessageItem(undefined, item, { actor, now: sentAt });
 }
 
-const summariseThreads = (messages, viewer) =>
+const summarizeThreads = (messages, viewer) =>
   listThreads(messages, viewer, MEMBERS).map((thread) => [
     thread.driverId,
     thread.unreadMessages.length,
@@ -33,17 +33,17 @@ const summariseThreads = (messages, viewer) =>
 test('a driver has one thread with all dispatchers', () => {
   const messages = [buildMessage(DISPATCHER, DRIVER, 'sms'), buildMessage(ADMIN, DRIVER, 'push')];
 
-  expect(summariseThreads(messages, DRIVER)).toEqual([[DRIVER.id, 2]]);
+  expect(summarizeThreads(messages, DRIVER)).toEqual([[DRIVER.id, 2]]);
 });
 
 test('a reply to one dispatcher is unread for another', () => {
-  expect(summariseThreads([buildMessage(DRIVER, ADMIN, 'in_app')], DISPATCHER)).toEqual([
+  expect(summarizeThreads([buildMessage(DRIVER, ADMIN, 'in_app')], DISPATCHER)).toEqual([
     [DRIVER.id, 1],
   ]);
 });
 
 test.each(['push', 'in_app'])("a colleague's %s message to a driver is not unread", (channel) => {
-  expect(summariseThreads([buildMessage(ADMIN, DRIVER, channel)], DISPATCHER)).toEqual([
+  expect(summarizeThreads([buildMessage(ADMIN, DRIVER, channel)], DISPATCHER)).toEqual([
     [DRIVER.id, 0],
   ]);
 });
@@ -54,7 +54,7 @@ test('an administrator who drives has one thread with another administrator', ()
     buildMessage(ADMIN, OTHER_ADMIN, 'in_app'),
   ];
 
-  expect(summariseThreads(messages, ADMIN)).toEqual([[ADMIN.id, 1]]);
+  expect(summarizeThreads(messages, ADMIN)).toEqual([[ADMIN.id, 1]]);
 });
 
 test('the most recently active thread is first', () => {

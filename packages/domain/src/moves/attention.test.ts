@@ -54,8 +54,11 @@ test('counts each kind, the most urgent first', () => {
   ]);
 });
 
-test('marks an assignment until the phone acknowledges it', () => {
+test('marks an unacknowledged assignment', () => {
   expect(listTypes(buildMove())).toEqual(['assignment_unacknowledged']);
+});
+
+test('does not mark an acknowledged assignment', () => {
   expect(listTypes({ ...buildMove(), assignmentAcknowledgedAt: NOW })).toEqual([]);
 });
 
@@ -82,10 +85,13 @@ test('asks for a new drop-off after a refused delivery', () => {
   expect(listTypes(move)).toContain('dropoff_needed');
 });
 
-test('asks for a follow-up until another move has the missing vehicle', () => {
+test('asks for the follow-up of a missing vehicle', () => {
+  expect(listTypes(missingVehicleMove)).toContain('follow_up_needed');
+});
+
+test('asks for no follow-up once another move has the missing vehicle', () => {
   const moves = [buildMove({ id: buildId(101) })];
 
-  expect(listTypes(missingVehicleMove)).toContain('follow_up_needed');
   expect(listTypes(missingVehicleMove, { moves })).not.toContain('follow_up_needed');
 });
 

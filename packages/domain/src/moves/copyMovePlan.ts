@@ -2,8 +2,7 @@ import type { Move } from '../model/move';
 import type { MoveEdit } from '../model/movePlan';
 import type { Stop } from '../model/stop';
 import type { Vehicle } from '../model/vehicle';
-import { renumberStops } from '../stopOrder/optimizeItinerary';
-import { isStopOfVehicle, listFollowUpVehicles } from './itinerary';
+import { isStopOfVehicle, listFollowUpVehicles, renumberStops } from './itinerary';
 import { toMoveEdit, toStopPlan, toVehiclePlan } from './toMoveEdit';
 
 /** The date and the windows belong to the original trip, and its driver may be elsewhere. */

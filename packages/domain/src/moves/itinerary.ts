@@ -1,5 +1,5 @@
 import type { Move } from '../model/move';
-import type { Stop } from '../model/stop';
+import type { Stop, StopPlan } from '../model/stop';
 import type { Vehicle, VehiclePlan } from '../model/vehicle';
 
 export function isMoveOpen(move: Pick<Move, 'status'>): boolean {
@@ -16,6 +16,10 @@ export function listActiveStops(move: Pick<Move, 'stops'>): Stop[] {
 
 export function listActiveVehicles(move: Pick<Move, 'vehicles'>): Vehicle[] {
   return move.vehicles.filter((vehicle) => vehicle.removedAt === null);
+}
+
+export function renumberStops<Row extends StopPlan>(stops: Row[]): Row[] {
+  return stops.map((stop, index) => ({ ...stop, seq: index + 1 }));
 }
 
 export function findStop(move: Pick<Move, 'stops'>, stopId: string | null): Stop | undefined {

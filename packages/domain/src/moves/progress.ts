@@ -1,15 +1,20 @@
 import type { Move, MoveStatus } from '../model/move';
-import type { Stop } from '../model/stop';
+import type { Stop, StopStatus } from '../model/stop';
 import type { Vehicle } from '../model/vehicle';
 import { listActiveStops, listActiveVehicles } from './itinerary';
 import { findConditionReport, findDeliveryRefusal, findScan, findStopEvent } from './records';
+
+function deriveStopStatus(arrivedAt: string | null, departedAt: string | null): StopStatus {
+  if (departedAt) return 'departed';
+
+  return arrivedAt ? 'arrived' : 'pending';
+}
 
 function deriveStopProgress(move: Move, stop: Stop): Stop {
   const arrivedAt = findStopEvent(move, stop.id, 'check_in')?.at ?? null;
   const departedAt = findStopEvent(move, stop.id, 'departure')?.at ?? null;
 
-  const statusBeforeDeparture = arrivedAt ? 'arrived' : 'pending';
-  const status = departedAt ? 'departed' : statusBeforeDeparture;
+  const status = deriveStopStatus(arrivedAt, departedAt);
 
   const isUnchanged =
     status === stop.status && arrivedAt === stop.arrivedAt && departedAt === stop.departedAt;

@@ -7,8 +7,7 @@ import type { Move } from '../model/move';
 import type { MoveEdit } from '../model/movePlan';
 import type { StopPlan } from '../model/stop';
 import type { VehiclePlan } from '../model/vehicle';
-import { renumberStops } from '../stopOrder/optimizeItinerary';
-import { findStop, findVehicle } from './itinerary';
+import { findStop, findVehicle, renumberStops } from './itinerary';
 import { toMoveEdit } from './toMoveEdit';
 
 /** These describe one location, so they are never taken from different versions. */

@@ -4,7 +4,7 @@ import type { Move } from '../model/move';
 import { moveDetailsSchema, type MoveEdit } from '../model/movePlan';
 import { type StopPlan, stopPlanSchema } from '../model/stop';
 import { type VehiclePlan, vehiclePlanSchema } from '../model/vehicle';
-import { listActiveStops, listActiveVehicles } from './itinerary';
+import { listActiveStops, listActiveVehicles, renumberStops } from './itinerary';
 
 const MOVE_DETAIL_FIELDS = moveDetailsSchema.keyof().options;
 const STOP_PLAN_FIELDS = stopPlanSchema.keyof().options;
@@ -23,7 +23,7 @@ export function toMoveEdit(move: Move): MoveEdit {
   return {
     ...pick(move, MOVE_DETAIL_FIELDS),
     revision: move.revision,
-    stops: listActiveStops(move).map((stop, index) => ({ ...toStopPlan(stop), seq: index + 1 })),
+    stops: renumberStops(listActiveStops(move).map(toStopPlan)),
     vehicles: listActiveVehicles(move).map(toVehiclePlan),
   };
 }

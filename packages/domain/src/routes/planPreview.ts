@@ -5,7 +5,12 @@ import { buildStraightRoute } from './straightRoute';
 
 const UNSAVED = { moveId: '', removedAt: null };
 const UNVISITED = { status: 'pending', arrivedAt: null, departedAt: null } as const;
-const UNSCANNED = { pickedUpAt: null, deliveredAt: null, removalReason: null };
+const UNSCANNED = {
+  pickedUpAt: null,
+  deliveredAt: null,
+  removalReason: null,
+  isFollowUpDeclined: false,
+};
 
 export type PlanPreview = MoveRoute & Pick<Move, 'stops' | 'vehicles'>;
 

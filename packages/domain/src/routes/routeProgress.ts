@@ -10,7 +10,7 @@ import { calculateDistanceM } from './distance';
 /** The default network is straight between towns, so a truck on the real road is some way off it. */
 const MAX_ROUTE_DEVIATION_M = 15_000;
 
-/** Small, so that it only decides between the passes of a route that returns to the same place. */
+/** Small, so that it only decides between the passes of a route that returns to the same position. */
 const OFFSET_ERROR_WEIGHT = 0.02;
 
 type RouteStop = Pick<Stop, 'id' | 'lat' | 'lon'>;

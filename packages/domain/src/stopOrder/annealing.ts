@@ -12,8 +12,8 @@ const END_TEMPERATURE = 0.05;
 const COOLING_FACTOR = (END_TEMPERATURE / START_TEMPERATURE) ** (1 / ITERATIONS_PER_ROUND);
 
 /** Removes a few runs of consecutive intermediate stops, and returns them in random order. */
-function removeSegments(order: number[], random: () => number) {
-  const pickInteger = (limit: number) => Math.floor(random() * limit);
+function removeSegments(order: number[], getRandom: () => number) {
+  const pickInteger = (limit: number) => Math.floor(getRandom() * limit);
   const keptStops = order.slice();
   const removedStops: number[] = [];
   const segmentCount = 1 + pickInteger(MAX_SEGMENT_COUNT);
@@ -66,7 +66,7 @@ export function* annealOrder(
   initialOrder: number[],
   roundCount: number,
 ): Generator<number[], number[]> {
-  const random = createRandom(1);
+  const getRandom = createRandom(1);
   let best = { order: initialOrder, cost: calculateOrderCost(problem, initialOrder) };
   let current = best;
 
@@ -74,11 +74,11 @@ export function* annealOrder(
     let temperature = START_TEMPERATURE;
 
     for (let iteration = 0; iteration < ITERATIONS_PER_ROUND; iteration += 1) {
-      const { keptStops: order, removedStops } = removeSegments(current.order, random);
+      const { keptStops: order, removedStops } = removeSegments(current.order, getRandom);
       for (const stop of removedStops) insertStop(problem, order, stop);
 
       const cost = calculateOrderCost(problem, order);
-      const tolerance = -Math.log(random()) * temperature * (best.cost / problem.stopCount);
+      const tolerance = -Math.log(getRandom()) * temperature * (best.cost / problem.stopCount);
       if (cost <= current.cost + tolerance) current = { order, cost };
       if (cost < best.cost) best = current;
 

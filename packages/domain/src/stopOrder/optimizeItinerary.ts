@@ -2,6 +2,7 @@ import range from 'lodash/range.js';
 
 import type { StopPlan } from '../model/stop';
 import type { VehiclePlan } from '../model/vehicle';
+import { renumberStops } from '../moves/itinerary';
 import { optimizeStopOrderInSlices, type SliceOptions } from './optimizeStopOrder';
 import { buildOrderProblem, calculateOrderCost, type Precedence } from './problem';
 
@@ -17,10 +18,6 @@ interface OptimizedItinerary {
   stops: StopPlan[];
   /** In the unit of the cost matrix. Negative only if the input had a drop-off before its pick-up. */
   savedCost: number;
-}
-
-export function renumberStops(stops: StopPlan[]): StopPlan[] {
-  return stops.map((stop, index) => ({ ...stop, seq: index + 1 }));
 }
 
 function listPrecedences({ stops, vehicles, visitedStopIds = [] }: PlannedItinerary): Precedence[] {

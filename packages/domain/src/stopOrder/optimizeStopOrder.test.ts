@@ -13,15 +13,19 @@ const SLICE_OPTIONS = { yieldToEventLoop: () => Promise.resolve(), timeoutMs: In
 
 /** Even seeds give Euclidean costs, and odd seeds unrelated costs in the two directions. */
 function buildRandomInstance(seed, stopCount) {
-  const random = createRandom(seed * 7919);
-  const points = range(stopCount).map(() => ({ x: random(), y: random(), rank: random() }));
+  const getRandom = createRandom(seed * 7919);
+  const points = range(stopCount).map(() => ({
+    x: getRandom(),
+    y: getRandom(),
+    rank: getRandom(),
+  }));
   const matrix = points.map((from) =>
     points.map((to) =>
-      Math.round(1000 * (seed % 2 ? random() : Math.hypot(from.x - to.x, from.y - to.y))),
+      Math.round(1000 * (seed % 2 ? getRandom() : Math.hypot(from.x - to.x, from.y - to.y))),
     ),
   );
 
-  const pickStop = () => 1 + Math.floor(random() * (stopCount - 2));
+  const pickStop = () => 1 + Math.floor(getRandom() * (stopCount - 2));
   const precedences = range(stopCount)
     .map(() => [pickStop(), pickStop()])
     .filter(([before, after]) => points[before].rank < points[after].rank);
@@ -109,7 +113,7 @@ describe('optimizeStopOrder', { timeout: 60_000 }, () => {
     expect(isFeasible(instance, optimizeInstance(instance))).toBe(true);
   });
 
-  test.each([0, 1, 2, 3, 12, 25])('keeps an input order of %d stops that none beats', (count) => {
+  test.each([0, 1, 2, 3, 12, 25])('keeps an input order of %d stops that is optimal', (count) => {
     const matrix = range(count).map(() => range(count).map(() => 7));
 
     expect(optimizeStopOrder(matrix, [])).toEqual(range(count));
@@ -134,11 +138,11 @@ describe('optimizeStopOrderInSlices', { timeout: 60_000 }, () => {
   const optimizeInSlices = (options) =>
     optimizeStopOrderInSlices(instance.matrix, instance.precedences, options);
 
-  test('returns the same order as a run in one piece', async () => {
+  test('returns the same order as optimizeStopOrder', async () => {
     expect(await optimizeInSlices(SLICE_OPTIONS)).toEqual(optimizeInstance(instance));
   });
 
-  test('gives the event loop a turn', async () => {
+  test('yields to the event loop', async () => {
     const yieldToEventLoop = vi.fn(SLICE_OPTIONS.yieldToEventLoop);
 
     await optimizeInSlices({ ...SLICE_OPTIONS, yieldToEventLoop });

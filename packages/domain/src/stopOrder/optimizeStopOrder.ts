@@ -16,7 +16,7 @@ const ANNEALING_ROUND_COUNT = 10;
 const SLICE_DURATION_MS = 12;
 
 export interface SliceOptions {
-  /** Resolves once the event loop has had a turn. */
+  /** Resolves in a later iteration of the event loop. */
   yieldToEventLoop: () => Promise<void>;
   /** After this time, the best order so far is the result. */
   timeoutMs: number;

@@ -1,4 +1,12 @@
-import { buildId, buildItem, DISPATCHER, DRIVER, NOW, OTHER_DRIVER } from '@tiedown/dev/builders';
+import {
+  buildId,
+  buildItem,
+  buildMessageItem,
+  DISPATCHER,
+  DRIVER,
+  NOW,
+  OTHER_DRIVER,
+} from '@tiedown/dev/builders';
 import { expect, test } from 'vitest';
 
 import { applyMessageItem } from './applyMessageItem';
@@ -6,15 +14,14 @@ import { applyMessageItem } from './applyMessageItem';
 const MESSAGE_ID = buildId(500);
 
 function createMessage(actor, overrides) {
-  const payload = {
+  const item = buildMessageItem({
     id: MESSAGE_ID,
     toUserId: DRIVER.id,
     channel: 'sms',
-    body: 'Gate 4',
     ...overrides,
-  };
+  });
 
-  return applyMessageItem(undefined, buildItem('message', 'create', payload), { actor, now: NOW });
+  return applyMessageItem(undefined, item, { actor, now: NOW });
 }
 
 function updateMessage(message, actor, changes) {

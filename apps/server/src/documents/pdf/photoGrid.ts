@@ -1,6 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { type Annotation, getAnnotationGeometry, LIGHT_PALETTE as palette } from '@tiedown/domain';
+import {
+  type Annotation,
+  findRecordPosition,
+  formatCoordinates,
+  getAnnotationGeometry,
+  LIGHT_PALETTE as palette,
+} from '@tiedown/domain';
 import chunk from 'lodash/chunk.js';
 
 import type { CaptionedPhoto } from '../captionedPhotos';
@@ -63,14 +69,14 @@ async function drawPhoto(pdf: Pdf, photo: CaptionedPhoto, image: Buffer | undefi
   pdf.restore();
 }
 
-function drawStamp(pdf: Pdf, { takenAt, timeZone, lat, lon }: CaptionedPhoto, box: Box) {
-  const position = lat !== null && lon !== null && `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+function drawStamp(pdf: Pdf, photo: CaptionedPhoto, box: Box) {
+  const position = findRecordPosition(photo);
 
   drawText(
     pdf,
     [
-      { text: formatDateTime(takenAt, timeZone), style: 'caption' },
-      { text: position || 'Location unavailable', style: 'caption' },
+      { text: formatDateTime(photo.takenAt, photo.timeZone), style: 'caption' },
+      { text: position ? formatCoordinates(position) : 'Location unavailable', style: 'caption' },
     ],
     insetFrame(box, 0, box.height + 3),
   );

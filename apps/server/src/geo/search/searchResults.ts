@@ -1,6 +1,7 @@
 import {
   type Coordinates,
   findTimeZone,
+  formatCoordinates,
   type GeoSearchResult,
   MAX_NAME_LENGTH,
 } from '@tiedown/domain';
@@ -30,11 +31,9 @@ export function buildSearchResult(
 }
 
 export function buildCoordinatesResult(position: Coordinates): GeoSearchResult {
-  const address = `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`;
-
   return buildSearchResult(position, {
     source: 'coordinates',
-    address,
+    address: formatCoordinates(position),
     coordinatePrecision: 'exact',
   });
 }

@@ -5,7 +5,7 @@ import type { MoveEdit, MovePlan } from '../../model/movePlan';
 import type { Stop } from '../../model/stop';
 import type { Vehicle } from '../../model/vehicle';
 import { listEditViolations } from '../../moves/editLocks';
-import { canCancelMove, findVehicle, isMoveOpen } from '../../moves/itinerary';
+import { canCancelMove, findVehicle, isMoveOpen, renumberStops } from '../../moves/itinerary';
 import { buildStraightRoute } from '../../routes/straightRoute';
 import { RejectionError } from '../rejection';
 import { assignDriver } from './assignment';
@@ -31,13 +31,11 @@ function mergeStops(currentStops: Stop[], plan: MovePlan, now: string): Stop[] {
     .map((stop) => ({ ...stop, removedAt: stop.removedAt ?? now }));
 
   // If a scan restores removed stops, this order keeps every pick-up before its drop-off.
-  const orderedStops = [
+  return renumberStops([
     ...removedStops.filter((stop) => stop.kind === 'pickup'),
     ...sortBy(plannedStops, (stop) => stop.seq),
     ...removedStops.filter((stop) => stop.kind === 'dropoff'),
-  ];
-
-  return orderedStops.map((stop, index) => ({ ...stop, seq: index + 1 }));
+  ]);
 }
 
 function mergeVehicles(currentVehicles: Vehicle[], plan: MovePlan, now: string): Vehicle[] {
