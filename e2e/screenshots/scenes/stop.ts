@@ -1,8 +1,10 @@
 import {
   ACCORD,
+  buildEditItem,
   buildExceptionItem,
   buildReportItem,
   buildScanItem,
+  buildSignatureItem,
   DALLAS_PICKUP,
   DROPOFF_STOP_ID,
   ODYSSEY,
@@ -105,7 +107,20 @@ export default [
   ),
   defineStopScene('stop-vehicle-options', CHECKED_IN, async ({ page }) => {
     await pressButton(page, 'Options for 2022 Ford');
-    await page.getByText('Vehicle not here').waitFor();
+    await page.getByText('Vehicle unavailable').waitFor();
+  }),
+  defineScene({
+    name: 'stop-added-after-signature',
+    role: 'driver',
+    async createData(carrier) {
+      const move = await createDrivenMove(carrier, { stopId: PICKUP_STOP_ID, ...READY });
+      await carrier.dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
+      await carrier.driver.applyItems([
+        buildSignatureItem({ moveId: move.id, stopId: PICKUP_STOP_ID }),
+      ]);
+      return move;
+    },
+    runSteps: ({ navigate }, move) => navigate('Stop', { moveId: move.id, stopId: PICKUP_STOP_ID }),
   }),
   defineStopScene('stop-signature-missing', {
     stopId: JACKSON_DROPOFF.id,

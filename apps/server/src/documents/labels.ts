@@ -27,7 +27,7 @@ export const OUTCOME_CHIPS: Record<VehicleOutcome, { label: string; tone: Tone }
 };
 
 export const REASON_LABELS: Record<ReasonCode, string> = {
-  vehicle_unavailable: 'Vehicle not at the pick-up',
+  vehicle_unavailable: 'Vehicle unavailable at the pick-up',
   delivery_refused: 'Delivery refused',
   after_hours: 'After hours',
   nobody_authorised: 'Nobody authorised to sign',

@@ -166,7 +166,7 @@ export const capture = {
       delivery_refused: 'Keep this vehicle on the truck?',
     },
     confirm: {
-      vehicle_unavailable: 'Report vehicle not here',
+      vehicle_unavailable: 'Report vehicle unavailable',
       delivery_refused: 'Report delivery refused',
     },
     save: 'Save exception',

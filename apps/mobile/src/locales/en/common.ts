@@ -118,7 +118,7 @@ export const common = {
   idKind: { vin: 'VIN', hull: 'Hull number', tail: 'Tail number', other: 'Other' },
   removalReason: {
     edited: 'Removed by dispatch',
-    unavailable: 'Not at the pick-up',
+    unavailable: 'Unavailable at pick-up',
     added_after_departure: 'Added after departure',
   },
   inputMethod: { camera: 'Camera', scanner: 'Scanner', manual: 'Typed' },
@@ -151,7 +151,7 @@ export const common = {
   },
   exceptionStatus: { open: 'Open', resolved: 'Resolved' },
   reasonCode: {
-    vehicle_unavailable: 'Vehicle not here',
+    vehicle_unavailable: 'Vehicle unavailable',
     delivery_refused: 'Delivery refused',
     after_hours: 'After hours',
     nobody_authorised: 'Nobody authorised',

@@ -170,7 +170,7 @@ export const capture: typeof english = {
       delivery_refused: '¿Dejar este vehículo en el camión?',
     },
     confirm: {
-      vehicle_unavailable: 'Reportar que no está',
+      vehicle_unavailable: 'Reportar no disponible',
       delivery_refused: 'Reportar entrega rechazada',
     },
     save: 'Guardar incidencia',

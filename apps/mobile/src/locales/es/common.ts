@@ -130,7 +130,7 @@ export const common: typeof english = {
   idKind: { vin: 'VIN', hull: 'Número de casco', tail: 'Matrícula', other: 'Otro' },
   removalReason: {
     edited: 'Quitado por despacho',
-    unavailable: 'No estaba en la recogida',
+    unavailable: 'No disponible en la recogida',
     added_after_departure: 'Agregado tras la salida',
   },
   inputMethod: { camera: 'Cámara', scanner: 'Escáner', manual: 'Escrito' },
@@ -167,7 +167,7 @@ export const common: typeof english = {
   },
   exceptionStatus: { open: 'Abierta', resolved: 'Resuelta' },
   reasonCode: {
-    vehicle_unavailable: 'El vehículo no está',
+    vehicle_unavailable: 'Vehículo no disponible',
     delivery_refused: 'Entrega rechazada',
     after_hours: 'Fuera de horario',
     nobody_authorised: 'Nadie autorizado',

@@ -254,7 +254,7 @@ describe('Depart', () => {
 
   test('ends in "Dry run" when the only vehicle is not at the pick-up', async () => {
     await openStop({ nextEntity: 'scan' });
-    await reportVehicle('Vehicle not here');
+    await reportVehicle('Vehicle unavailable');
 
     await swipeButton('Depart');
 

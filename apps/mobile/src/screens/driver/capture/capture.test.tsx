@@ -468,13 +468,13 @@ describe('Exception', () => {
     });
     await phone.navigate('Exception', { moveId: key.moveId });
 
-    await pressControl('switch', 'Vehicle not here');
+    await pressControl('switch', 'Vehicle unavailable');
     await pressButton('Save exception');
     await screen.findByText('Choose the vehicle.');
     await pressButton(/^Vehicle/);
     await pressButton(/Odyssey/);
     await pressButton('Save exception');
-    await pressButton('Report vehicle not here');
+    await pressButton('Report vehicle unavailable');
 
     expect((await getSavedMove()).vehicles).toMatchObject([
       { removalReason: null },

@@ -23,6 +23,7 @@ const ENTITY_ICONS: Record<OutboxItem['entity'], IconName> = {
   signature: 'draw',
   expense: 'receipt-text-outline',
   conflict: 'call-merge',
+  follow_up: 'car-off',
   message: 'message-text-outline',
   organisation: 'office-building-cog-outline',
 };
