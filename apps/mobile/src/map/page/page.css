@@ -98,6 +98,13 @@
   --discSize: 22px;
 }
 
+.stop.dot .disc {
+  --discSize: 5px;
+
+  border-width: 1px;
+  box-shadow: none;
+}
+
 .driver,
 .cluster {
   --discSize: 34px;
