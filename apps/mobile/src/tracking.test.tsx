@@ -290,6 +290,21 @@ describe('the event feed', () => {
     });
     expect(data[0]).toMatchObject({ lat: 32.8, lon: -96.83, coordinatePrecision: 'exact' });
   });
+
+  test('does not offer a check-in position that was saved earlier', async () => {
+    const position = { lat: 32.8, lon: -96.83 };
+    const stops = [{ ...DALLAS_PICKUP, coordinatePrecision: 'postal_code' }, ATLANTA_DROPOFF];
+    const { id: moveId } = await carrier.createMove({ stops });
+    await driver.applyItems([buildCheckInItem({ moveId, ...position })]);
+    await dispatcher.api.put('/geo/address-position', {
+      address: DALLAS_PICKUP.address,
+      ...position,
+    });
+
+    await openTab('Events');
+
+    expect(await screen.findByText('Position saved for this address')).toBeOnTheScreen();
+  });
 });
 
 describe('Settings', () => {

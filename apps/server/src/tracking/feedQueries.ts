@@ -3,6 +3,7 @@ import {
   type FeedEvent,
   type FeedPage,
   type FeedQuery,
+  findExactPosition,
   getFeedEventKey,
   sortFeedEvents,
   type StopEventType,
@@ -12,6 +13,8 @@ import {
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../database/database';
+import { findEarlierStops } from '../geo/search/earlierStops';
+import { toSearchKey } from '../geo/text/words';
 
 const PAGE_SIZE = 50;
 
@@ -71,6 +74,19 @@ async function listExceptionEvents(database: Database, orgId: string, query: Fee
   return exceptions.map(toExceptionEvent);
 }
 
+async function listSavedPositions(database: Database, orgId: string, events: FeedEvent[]) {
+  const positions = events.flatMap((event) => findExactPosition(event) ?? []);
+  if (positions.length === 0) return [];
+
+  const addresses = positions.map(({ address }) => address);
+  const earlierStops = await findEarlierStops(database, orgId, addresses);
+
+  return positions.filter(({ address, lat, lon }) => {
+    const stop = earlierStops.get(toSearchKey(address));
+    return stop?.coordinatePrecision === 'exact' && stop.lat === lat && stop.lon === lon;
+  });
+}
+
 /** Reads a page of each event type from its own index range, and keeps the newest of them all. */
 export async function readFeedPage(
   database: Database,
@@ -87,10 +103,12 @@ export async function readFeedPage(
   );
 
   const events = sortFeedEvents(eventsByType.flat());
+  const pageEvents = events.slice(0, PAGE_SIZE);
   const cursorEvent = events.length > PAGE_SIZE ? events[PAGE_SIZE - 1] : undefined;
 
   return {
-    events: events.slice(0, PAGE_SIZE),
+    events: pageEvents,
     nextCursor: cursorEvent ? getFeedEventKey(cursorEvent) : null,
+    savedPositions: await listSavedPositions(database, orgId, pageEvents),
   };
 }

@@ -1,6 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 import { z } from 'zod';
 
+import { type AddressPosition, addressPositionSchema } from '../geo/addressSearch';
 import { type Exception, EXCEPTION_TYPES, exceptionSchema } from '../model/exception';
 import { idSchema, timestampSchema } from '../model/fields';
 import type { Move } from '../model/move';
@@ -51,12 +52,25 @@ export const feedPageSchema = z.object({
   events: z.array(feedEventSchema),
   /** The key of the last event, or null on the last page. */
   nextCursor: z.string().nullable(),
+  /** The positions of this page's check-ins that address search now gives for their address. */
+  savedPositions: z.array(addressPositionSchema).default([]),
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
 /** Returns a key that is unique, and sorts by time. */
 export function getFeedEventKey({ at, moveId, id }: FeedEvent): string {
   return [at, moveId, id].join(KEY_SEPARATOR);
+}
+
+/** Returns a check-in's position if it can stand in for a stop's approximate coordinates. */
+export function findExactPosition(event: FeedEvent): AddressPosition | undefined {
+  if (event.type !== 'check_in' || event.undoneAt !== null) return undefined;
+
+  const { stop, lat, lon } = event;
+  if (!stop || stop.coordinatePrecision === 'exact' || lat === null || lon === null)
+    return undefined;
+
+  return { address: stop.address, lat, lon };
 }
 
 /** Newest first. */
@@ -110,7 +124,11 @@ function listMoveEvents(move: Move): FeedEvent[] {
  * Builds the feed from a phone's `moves`, which sync keeps current, and the server's `pages`, which
  * add the other moves. It ends where the pages end, so that it has no gap.
  */
-export function mergeFeed(moves: Move[], pages: FeedPage[], filter: FeedFilter): FeedEvent[] {
+export function mergeFeed(
+  moves: Move[],
+  pages: Pick<FeedPage, 'events' | 'nextCursor'>[],
+  filter: FeedFilter,
+): FeedEvent[] {
   const oldestKey = pages.at(-1)?.nextCursor ?? '';
   const localMoveIds = new Set(moves.map((move) => move.id));
 

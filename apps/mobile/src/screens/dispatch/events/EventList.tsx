@@ -29,7 +29,7 @@ export function EventList({ feed, emptyState }: { feed: EventFeed; emptyState: R
             {day}
           </Text>
         )}
-        <EventRow event={item} />
+        <EventRow event={item} savedPositions={feed.savedPositions} />
       </>
     );
   }

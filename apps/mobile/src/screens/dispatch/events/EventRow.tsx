@@ -1,4 +1,10 @@
-import { type FeedEvent, getFeedEventKey } from '@tiedown/domain';
+import {
+  type AddressPosition,
+  type FeedEvent,
+  findExactPosition,
+  getFeedEventKey,
+} from '@tiedown/domain';
+import isEqual from 'lodash/isEqual';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
@@ -10,13 +16,18 @@ import { formatMoveReference, formatTime, joinDetails } from '@/formatting';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 
 import { useMemberName } from '../shared/useMemberName';
-import { describeEvent, findExactPosition } from './describeEvent';
+import { describeEvent } from './describeEvent';
 import { SavePositionButton } from './SavePositionButton';
 import { useOpenMove } from './useOpenMove';
 
 const ICON_SIZE = 40;
 
-export function EventRow({ event }: { event: FeedEvent }) {
+interface EventRowProps {
+  event: FeedEvent;
+  savedPositions: AddressPosition[];
+}
+
+export function EventRow({ event, savedPositions }: EventRowProps) {
   const styles = useStyles(createStyles);
   const getMemberName = useMemberName();
   const openMove = useOpenMove();
@@ -55,7 +66,11 @@ export function EventRow({ event }: { event: FeedEvent }) {
       {exactPosition && (
         <View style={styles.action}>
           {/* The key resets the button when the list recycles this row. */}
-          <SavePositionButton key={getFeedEventKey(event)} position={exactPosition} />
+          <SavePositionButton
+            key={getFeedEventKey(event)}
+            position={exactPosition}
+            isSaved={savedPositions.some((position) => isEqual(position, exactPosition))}
+          />
         </View>
       )}
     </View>

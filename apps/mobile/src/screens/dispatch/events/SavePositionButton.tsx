@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { AddressPosition } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,15 +11,22 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { showToast } from '@/components/Toast';
 import { useApiMutation } from '@/hooks/useApiMutation';
 
+interface SavePositionButtonProps {
+  position: AddressPosition;
+  isSaved: boolean;
+}
+
 /** Saves where a driver checked in as the position that address search gives for the address. */
-export function SavePositionButton({ position }: { position: AddressPosition }) {
+export function SavePositionButton({ position, isSaved }: SavePositionButtonProps) {
   const { t } = useTranslation(['tracking', 'common']);
+  const queryClient = useQueryClient();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, isPending, isSuccess } = useApiMutation(saveAddressPosition, {
+  const { mutate, isPending } = useApiMutation(saveAddressPosition, {
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['events'] }),
     onError: (error) => showToast(translateRequestError(error), 'error'),
   });
 
-  if (isSuccess) return <Chip tone="success" icon="check" label={t('feed.positionSaved')} />;
+  if (isSaved) return <Chip tone="success" icon="check" label={t('feed.positionSaved')} />;
 
   return (
     <>

@@ -1,4 +1,4 @@
-import type { AddressPosition, FeedEvent, Organisation } from '@tiedown/domain';
+import { type FeedEvent, findExactPosition, type Organisation } from '@tiedown/domain';
 import compact from 'lodash/compact';
 
 import type { IconName } from '@/components/Icon';
@@ -23,17 +23,6 @@ interface EventDescription {
 
 type ExceptionEvent = Extract<FeedEvent, { type: 'exception' }>;
 type DistanceUnit = Organisation['distanceUnit'];
-
-/** Returns a check-in's position if it can stand in for a stop's approximate coordinates. */
-export function findExactPosition(event: FeedEvent): AddressPosition | undefined {
-  if (event.type !== 'check_in' || event.undoneAt !== null) return undefined;
-
-  const { stop, lat, lon } = event;
-  if (!stop || stop.coordinatePrecision === 'exact' || lat === null || lon === null)
-    return undefined;
-
-  return { address: stop.address, lat, lon };
-}
 
 function describeException(event: ExceptionEvent): EventDescription {
   const { exceptionType, reasonCode, description, status } = event;

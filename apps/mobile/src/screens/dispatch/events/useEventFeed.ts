@@ -39,6 +39,7 @@ export function useEventFeed(filter: FeedFilter) {
 
   return {
     events,
+    savedPositions: data?.pages.flatMap((page) => page.savedPositions) ?? [],
     isLoading: canLoadPages && isPending,
     isError,
     hasMore,
