@@ -4,11 +4,14 @@ import {
   buildDepartureItem,
   buildEditItem,
   buildExceptionItem,
+  buildExpenseItem,
+  buildId,
   buildVisitItems,
   DROPOFF_STOP_ID,
   ODYSSEY,
   PICKUP_STOP_ID,
 } from '@tiedown/dev/builders';
+import type { NetworkState } from '@tiedown/dev/fakes/createFakeNetwork';
 import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
 import type { Move } from '@tiedown/domain';
 import type { Page } from 'playwright-core';
@@ -49,6 +52,27 @@ function defineSteps(name: string, steps: Step[], createData?: Scene<Move | null
   });
 }
 
+/** Opens a screen of the demo carrier's move, at the full width of a tablet too. */
+function defineDemoMoveScene(
+  name: string,
+  screenName: 'MoveReview' | 'MoveForm',
+  reference: string,
+  networkState: NetworkState = 'online',
+) {
+  return defineScene({
+    name,
+    role: 'dispatcher',
+    async runSteps({ navigate, getUser, setNetworkState }) {
+      const { moves } = await getUser().pullChanges();
+      const move = moves.find((candidate) => candidate.reference === reference);
+      if (!move) throw new Error(`The demo carrier has no move with reference ${reference}`);
+
+      await setNetworkState(networkState);
+      await navigate(screenName, { moveId: move.id });
+    },
+  });
+}
+
 const OPEN_FIRST_MOVE = pressButton(/TD-\d+/);
 const OPEN_FORM = pressButton(/^Edit$/);
 
@@ -61,8 +85,31 @@ export default [
   defineScene({ name: 'board-empty', role: 'admin', createData: () => null }),
   defineScene({ name: 'board-loading', role: 'dispatcher', networkState: 'stalled' }),
   defineScene({ name: 'board-offline', role: 'dispatcher', networkState: 'offline' }),
+  defineScene({ name: 'board-error', role: 'dispatcher', networkState: 'failing' }),
 
   defineSteps('review', [OPEN_FIRST_MOVE]),
+  defineDemoMoveScene('review-completed', 'MoveReview', 'TD-1002'),
+  defineDemoMoveScene('review-offline', 'MoveReview', 'TD-1004', 'offline'),
+  defineScene({
+    name: 'review-missing',
+    role: 'dispatcher',
+    runSteps: ({ navigate }) => navigate('MoveReview', { moveId: buildId(999) }),
+  }),
+  defineSteps(
+    'review-expenses',
+    [OPEN_FIRST_MOVE, scrollToText('Expenses')],
+    async ({ createMove, driver }) => {
+      const { id: moveId } = await createMove();
+      await driver.applyItems([
+        buildExpenseItem({ moveId }),
+        buildExpenseItem({ moveId, amountMinor: 31_275 }),
+      ]);
+      return null;
+    },
+  ),
+  defineSteps('review-long-stops', [OPEN_FIRST_MOVE, scrollToText('Stops')], ({ createMove }) =>
+    createMove(LONG_PLAN),
+  ),
   defineSteps('review-decisions', [...openMove('TD-1004'), scrollToText('Exceptions')]),
   defineSteps('review-reject', [
     ...openMove('TD-1004'),
@@ -130,6 +177,22 @@ export default [
 
   defineSteps('move-form', [pressButton('Create move')]),
   defineSteps('move-form-errors', [pressButton('Create move'), pressButton('Save move')]),
+  defineDemoMoveScene('move-form-offline', 'MoveForm', 'TD-1010', 'offline'),
+  defineSteps('move-form-long', [OPEN_FIRST_MOVE, OPEN_FORM], ({ createMove }) =>
+    createMove(LONG_PLAN),
+  ),
+  defineSteps(
+    'move-form-address-error',
+    [
+      OPEN_FIRST_MOVE,
+      OPEN_FORM,
+      pressButton('Add drop-off'),
+      (page) => page.getByRole('dialog').getByRole('button', { name: 'Close' }).click(),
+      (page) => page.getByRole('radio', { name: '11–20' }).first().click(),
+      pressButton('Save move'),
+    ],
+    ({ createMove }) => createMove(LONG_PLAN),
+  ),
   defineSteps('move-form-vehicle', [
     pressButton('Create move'),
     pressButton('Add vehicle'),

@@ -40,9 +40,27 @@ function typeQuery({ page }: BrowserPhone, text: string): Promise<void> {
 }
 
 export default [
-  defineSearchScene('address-search', ({ page }) =>
-    page.getByText('Where is this stop?').waitFor(),
+  defineScene({
+    name: 'address-search',
+    role: 'dispatcher',
+    createData: () => null,
+    async runSteps({ page, navigate }) {
+      await navigate('MoveForm');
+      await page.getByRole('button', { name: 'Add drop-off' }).click();
+      await page.getByText('Where is this stop?').waitFor();
+    },
+  }),
+  defineSearchScene('address-recent', ({ page }) =>
+    page
+      .getByText(/Used before/)
+      .first()
+      .waitFor(),
   ),
+  defineSearchScene('address-offline-match', async (phone) => {
+    await phone.setNetworkState('offline');
+    await typeQuery(phone, 'Dallas');
+    await phone.page.getByText(/Showing the stops on this phone/).waitFor();
+  }),
   defineSearchScene('address-results', async (phone) => {
     await typeQuery(phone, 'Dallas');
     await phone.page.getByText(/Used before/).waitFor();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
-import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { DefaultValues, FieldErrors, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
@@ -10,15 +10,15 @@ import { showToast } from '@/components/Toast';
 import { useDraft } from '@/hooks/useDraft';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 
-interface DraftFormOptions<Values, Output> {
+interface DraftFormOptions<Values extends FieldValues, Output> {
   draftKey: string;
   /** Accepts a half-filled form. */
   draftSchema: z.ZodType<Values>;
   /** Accepts a form that is ready to save. */
   schema: z.ZodType<Output>;
   initialValues: NoInfer<Values>;
-  /** Pass false if the screen scrolls to the first error itself. */
-  shouldFocusError?: boolean;
+  /** Replaces the default, which focuses the first invalid text field. */
+  scrollToError?: (errors: FieldErrors<NoInfer<Values>>, values: NoInfer<Values>) => void;
   /** Submits the record, and passes `draftKey` on so that the draft is deleted with the save. */
   saveRecord: (values: Output, options: { draftKey: string }) => Promise<void>;
 }
@@ -37,7 +37,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   draftSchema,
   schema,
   initialValues,
-  shouldFocusError = true,
+  scrollToError,
   saveRecord,
 }: DraftFormOptions<Values, Output>) {
   const { t } = useTranslation('capture');
@@ -47,7 +47,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   // The fields hold a draft's values, which `schema` does not accept until they are complete.
   const form = useZodForm(schema as z.ZodType<Output, Values>, {
     defaultValues: (draft ?? initialValues) as DefaultValues<Values>,
-    shouldFocusError,
+    shouldFocusError: !scrollToError,
   });
   const [isRestored, setIsRestored] = useState(draft !== undefined);
   const [isAtRisk, setIsAtRisk] = useState(false);
@@ -93,8 +93,11 @@ export function useDraftForm<Values extends FieldValues, Output>({
 
   const draftStatus: DraftStatus = { isRestored, isAtRisk, discardDraft };
 
-  // The field with the error may be scrolled out of view.
-  const saveForm = form.handleSubmit(saveValues, () => showToast(t('invalidForm'), 'error'));
+  const saveForm = form.handleSubmit(saveValues, (errors) => {
+    // The field with the error may be scrolled out of view.
+    showToast(t('invalidForm'), 'error');
+    scrollToError?.(errors, form.getValues());
+  });
 
   return { form, draftStatus, saveForm };
 }

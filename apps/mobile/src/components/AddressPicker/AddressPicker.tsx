@@ -22,14 +22,21 @@ interface AddressPickerProps {
   value: PickedAddress | null;
   onChange: (picked: PickedAddress) => void;
   error?: string | null;
+  isInitiallyOpen?: boolean;
 }
 
 /** A form field that opens the address search, and from there or from its pin, the pin editor. */
-export function AddressPicker({ label, value, onChange, error }: AddressPickerProps) {
+export function AddressPicker({
+  label,
+  value,
+  onChange,
+  error,
+  isInitiallyOpen = false,
+}: AddressPickerProps) {
   const { t } = useTranslation('map');
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   // The modal's views: each is null if it is absent, and the pin editor covers the search.
-  const [searchText, setSearchText] = useState<string | null>(null);
+  const [searchText, setSearchText] = useState<string | null>('');
   const [pinDraft, setPinDraft] = useState<PinDraft | null>(null);
 
   function openModal(initialText: string | null, initialDraft: PinDraft | null): void {

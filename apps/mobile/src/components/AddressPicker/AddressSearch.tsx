@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
@@ -12,6 +11,7 @@ import { SearchField } from '@/components/SearchField';
 import { SIZE, SPACING } from '@/constants/theme';
 
 import { formatCoordinates } from './pickedAddress';
+import { RecentAddresses } from './RecentAddresses';
 import { SearchResults } from './SearchResults';
 
 interface AddressSearchProps {
@@ -59,13 +59,7 @@ export function AddressSearch({
         />
       }
     >
-      {query === '' && (
-        <EmptyState
-          illustration="map"
-          title={t('search.promptTitle')}
-          message={t('search.promptMessage')}
-        />
-      )}
+      {query === '' && <RecentAddresses onSelect={onSelect} />}
       {query !== '' && !position && <SearchResults text={query} onSelect={onSelect} />}
       {position && (
         <ListRow

@@ -1,27 +1,14 @@
-import type { GeoResultSource, GeoSearchResult } from '@tiedown/domain';
+import type { GeoSearchResult } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Divider } from '@/components/Divider';
+import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
-import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
 import { SkeletonList } from '@/components/Skeleton';
-import { SPACING } from '@/constants/theme';
-import { joinDetails } from '@/formatting';
+import { useMoves } from '@/hooks/useMoves';
 
+import { AddressList } from './AddressList';
+import { listRecentAddresses } from './listRecentAddresses';
 import { useAddressSearch } from './useAddressSearch';
-
-const SOURCE_ICONS: Record<GeoResultSource, IconName> = {
-  coordinates: 'crosshairs-gps',
-  earlier_stop: 'history',
-  address: 'map-marker-outline',
-  business: 'storefront-outline',
-  street: 'road-variant',
-  postal_code: 'map-marker-radius-outline',
-  town: 'city-variant-outline',
-};
 
 interface SearchResultsProps {
   text: string;
@@ -31,6 +18,22 @@ interface SearchResultsProps {
 export function SearchResults({ text, onSelect }: SearchResultsProps) {
   const { t } = useTranslation(['map', 'common']);
   const { results, isUnreachable, retrySearch } = useAddressSearch(text);
+  const moves = useMoves();
+
+  const localResults = isUnreachable ? listRecentAddresses(moves, text) : [];
+  if (localResults.length > 0) {
+    return (
+      <>
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message={t('search.localOnly')}
+          onPress={retrySearch}
+        />
+        <AddressList results={localResults} onSelect={onSelect} />
+      </>
+    );
+  }
 
   if (isUnreachable) {
     return (
@@ -55,29 +58,5 @@ export function SearchResults({ text, onSelect }: SearchResultsProps) {
     );
   }
 
-  return results.map((result) => (
-    <View key={[result.source, result.name, result.address, result.lat].join()} style={styles.row}>
-      <ListRow
-        isPadded={false}
-        leading={
-          <IconTile
-            icon={SOURCE_ICONS[result.source]}
-            tone={result.source === 'earlier_stop' ? 'primary' : 'neutral'}
-          />
-        }
-        title={result.name ?? result.address}
-        subtitle={joinDetails([
-          result.source === 'earlier_stop' && t('search.earlierStop'),
-          result.name && result.address,
-          result.matchedArea && t('search.approximate', { area: result.matchedArea }),
-        ])}
-        onPress={() => onSelect(result)}
-      />
-      <Divider />
-    </View>
-  ));
+  return <AddressList results={results} onSelect={onSelect} />;
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg },
-});

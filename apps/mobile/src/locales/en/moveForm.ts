@@ -44,6 +44,7 @@ export const moveForm = {
     title: '{{position}}. {{name}}',
     address: { pickup: 'Pick-up address', dropoff: 'Drop-off address' },
     add: { pickup: 'Add pick-up', dropoff: 'Add drop-off' },
+    addReturnTrip: 'Add a return trip',
     moveUp: 'Move stop {{position}} up',
     moveDown: 'Move stop {{position}} down',
     remove: 'Remove stop {{position}}',

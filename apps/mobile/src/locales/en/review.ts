@@ -1,5 +1,6 @@
 export const review = {
   actions: {
+    expand: 'Open the move full screen',
     edit: 'Edit move',
     assign: 'Assign driver',
     reassign: 'Change driver',
@@ -91,6 +92,8 @@ export const review = {
   expenses: {
     title: 'Expenses',
     approve: 'Approve',
+    approveAll: 'Approve all {{expenseCount}}',
+    allApproved: '{{expenseCount}} expenses approved',
     reject: 'Reject',
     reason: 'Reason, for the driver',
     confirm: 'Reject expense',

@@ -42,6 +42,7 @@ export const map: typeof english = {
     emptyMessage: 'Agrega la ciudad o el código postal, o indica tú la posición.',
     unreachableTitle: 'La búsqueda no está disponible',
     unreachableMessage: 'Aún puedes escribir o pegar coordenadas, o elegir un punto en el mapa.',
+    localOnly: 'Sin conexión. Se muestran las paradas de este teléfono.',
     setPosition: 'Ingresar coordenadas o usar el mapa',
     useCoordinates: 'Usar estas coordenadas',
     earlierStop: 'Ya usada',

@@ -46,6 +46,7 @@ export const moveForm: typeof english = {
     title: '{{position}}. {{name}}',
     address: { pickup: 'Dirección de recogida', dropoff: 'Dirección de entrega' },
     add: { pickup: 'Añadir recogida', dropoff: 'Añadir entrega' },
+    addReturnTrip: 'Añadir viaje de regreso',
     moveUp: 'Subir la parada {{position}}',
     moveDown: 'Bajar la parada {{position}}',
     remove: 'Quitar la parada {{position}}',

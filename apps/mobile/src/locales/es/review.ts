@@ -2,6 +2,7 @@ import type { review as english } from '../en/review';
 
 export const review: typeof english = {
   actions: {
+    expand: 'Abrir el traslado en pantalla completa',
     edit: 'Editar traslado',
     assign: 'Asignar conductor',
     reassign: 'Cambiar conductor',
@@ -95,6 +96,8 @@ export const review: typeof english = {
   expenses: {
     title: 'Gastos',
     approve: 'Aprobar',
+    approveAll: 'Aprobar los {{expenseCount}}',
+    allApproved: '{{expenseCount}} gastos aprobados',
     reject: 'Rechazar',
     reason: 'Motivo, para el conductor',
     confirm: 'Rechazar gasto',

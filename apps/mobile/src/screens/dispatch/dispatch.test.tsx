@@ -7,6 +7,7 @@ import {
   buildEditItem,
   buildExceptionItem,
   buildExpenseItem,
+  buildLoad,
   buildReportItem,
   buildScanItem,
   buildVisitItems,
@@ -98,6 +99,20 @@ describe('Board', () => {
     expect(screen.getByText(/Lakeside Auto Group/)).toBeOnTheScreen();
     expectAccessibleControls();
   });
+
+  test('keeps a half-typed note while the pane shows another move', async () => {
+    await driver.applyItems([buildExceptionItem({ moveId })]);
+    setWindowWidth(1024);
+    await renderApp(dispatcher);
+    await pressButton(/Lakeside Auto Group/);
+    await pressButton('Resolve');
+    await fillField('Note (optional)', 'The gate is');
+
+    await pressButton(/Gulf Marine/);
+    await pressButton(/Lakeside Auto Group/);
+
+    expect(await screen.findByDisplayValue('The gate is')).toBeOnTheScreen();
+  });
 });
 
 describe('Move review', () => {
@@ -158,6 +173,29 @@ describe('Move review', () => {
     await pressButton('Approve');
 
     expect((await getSyncedMove()).expenses).toMatchObject([{ status: 'approved' }]);
+  });
+
+  test('Approve all leaves a rejected expense rejected', async () => {
+    await driver.applyItems([buildExpenseItem({ moveId })]);
+    await openScreen('MoveReview');
+    await pressButton('Reject');
+    await fillField('Reason, for the driver', 'No receipt');
+    await pressButton('Reject expense');
+    await driver.applyItems([buildExpenseItem({ moveId }), buildExpenseItem({ moveId })]);
+
+    await pressButton('Approve all 2');
+
+    const statuses = (await getSyncedMove()).expenses.map(({ status }) => status);
+    expect(statuses.sort()).toEqual(['approved', 'approved', 'rejected']);
+  });
+
+  test('shows a large load ten vehicles at a time', async () => {
+    await dispatcher.applyItems([buildEditItem(move, { vehicles: buildLoad(13) })]);
+    await openScreen('MoveReview');
+
+    await pressControl('radio', '11–13');
+
+    expect(screen.getAllByText('Awaiting pick-up')).toHaveLength(3);
   });
 
   test('rejects an expense with a reason', async () => {
@@ -306,6 +344,57 @@ describe('the move form', () => {
       { ...ODYSSEY, removedAt: null },
       { id: ACCORD.id, removalReason: 'edited' },
     ]);
+  });
+
+  test('a failed Save opens the page that has the error', async () => {
+    await dispatcher.applyItems([buildEditItem(move, { vehicles: buildLoad(13) })]);
+    await openScreen('MoveForm');
+    await pressButton('Add vehicle');
+    await pressControl('radio', '1–10');
+
+    await pressButton('Save move');
+
+    await expectText('Vehicle 14');
+  });
+
+  test('a new stop opens the address search, which offers the earlier stops offline', async () => {
+    await openScreen('MoveForm', {});
+    await phone.setNetworkState('offline');
+
+    await pressButton('Add drop-off');
+    await fillField('Address, town or coordinates', 'dealer atlanta');
+
+    await expectText(`Used before · ${ATLANTA_DROPOFF.address}`);
+  });
+
+  test('a return trip takes the next vehicle back to the first pick-up', async () => {
+    await openScreen('MoveForm');
+
+    await pressButton('Add a return trip');
+    await pressButton('Add vehicle');
+    await fillField('VIN', ODYSSEY.identifier);
+    await pressButton('Save move');
+
+    const { stops, vehicles } = await getSyncedMove();
+    expect(stops.slice(2)).toMatchObject([
+      { id: vehicles[1].pickupStopId, address: stops[1].address },
+      { id: vehicles[1].dropoffStopId, address: stops[0].address },
+    ]);
+  });
+
+  test('pasted VINs go to the chosen stop', async () => {
+    await openScreen('MoveForm');
+    await pressButton('Add a return trip');
+    await pressButton('Scan or paste VINs');
+    await fillField('VINs', ODYSSEY.identifier);
+
+    await pressControl('radio', /^1\. /);
+    await pressButton('Add 1 vehicle');
+    await pressButton('Remove stop 3');
+    await pressButton('Remove');
+    await pressButton('Save move');
+
+    expect((await getSyncedMove()).vehicles[1].pickupStopId).toBe(PICKUP_STOP_ID);
   });
 
   test('refuses a drop-off that was moved before its pick-up', async () => {

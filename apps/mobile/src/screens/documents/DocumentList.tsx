@@ -1,19 +1,30 @@
 import type { Move } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+
+import { PageChips } from '@/screens/dispatch/shared/PageChips';
+import { usePagination } from '@/screens/dispatch/shared/usePagination';
 
 import { SectionFallback } from './SectionFallback';
 import { StopDocumentsCard } from './StopDocumentsCard';
 import { listDepartedStops, useDocumentsQuery } from './useDocumentsQuery';
 
 export function DocumentList({ move }: { move: Move }) {
+  const { t } = useTranslation('documents');
   const query = useDocumentsQuery(move);
+  const { pagination, pageEntries } = usePagination(listDepartedStops(move));
   const { data } = query;
   if (!data) return <SectionFallback section="documents" query={query} />;
 
-  return listDepartedStops(move).map((stop) => (
-    <StopDocumentsCard
-      key={stop.id}
-      stop={stop}
-      documents={data.find(({ stopId }) => stopId === stop.id)}
-    />
-  ));
+  return (
+    <>
+      <PageChips {...pagination} label={t('documents.title')} />
+      {pageEntries.map(([, stop]) => (
+        <StopDocumentsCard
+          key={stop.id}
+          stop={stop}
+          documents={data.find(({ stopId }) => stopId === stop.id)}
+        />
+      ))}
+    </>
+  );
 }

@@ -3,11 +3,13 @@ import { canCancelMove, isMoveOpen } from '@tiedown/domain';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DraftBanner } from '@/components/DraftBanner';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { SPACING } from '@/constants/theme';
 import { formatMoveReference } from '@/formatting';
 
 import { CancelMoveSheet } from '../shared/CancelMoveSheet';
@@ -16,20 +18,32 @@ import { ChangesSheet } from './ChangesSheet';
 import { CustomerFields } from './CustomerFields';
 import type { MoveFormSource } from './initialValues';
 import { RoutePreview } from './RoutePreview';
+import { ScrollTarget } from './ScrollTarget';
 import { StopsSection } from './StopsSection';
+import { FormScrollContext } from './useFormScroll';
 import { useMoveForm } from './useMoveForm';
 import { VehiclesSection } from './VehiclesSection';
 
 export function MoveForm(source: MoveFormSource) {
   const { t } = useTranslation(['moveForm', 'review', 'common']);
   const navigation = useNavigation();
-  const { form, draftStatus, saveMove, changeLines, dismissChanges } = useMoveForm(source);
+  const {
+    form,
+    draftStatus,
+    saveMove,
+    changeLines,
+    dismissChanges,
+    formScroll,
+    scrollViewRef,
+    contentRef,
+  } = useMoveForm(source);
   const [isCancelling, setIsCancelling] = useState(false);
   const { move } = source;
 
   return (
     <FormProvider {...form}>
       <Screen
+        scrollViewRef={scrollViewRef}
         header={
           <Header
             title={t(move ? 'editTitle' : 'createTitle')}
@@ -48,10 +62,22 @@ export function MoveForm(source: MoveFormSource) {
           />
         }
       >
-        <CustomerFields />
-        <StopsSection move={move} />
-        <VehiclesSection move={move} />
-        <AssignmentFields move={move} />
+        <FormScrollContext value={formScroll}>
+          <View ref={contentRef} collapsable={false} style={styles.sections}>
+            <ScrollTarget id="customer">
+              <CustomerFields />
+            </ScrollTarget>
+            <ScrollTarget id="stops">
+              <StopsSection move={move} />
+            </ScrollTarget>
+            <ScrollTarget id="vehicles">
+              <VehiclesSection move={move} />
+            </ScrollTarget>
+            <ScrollTarget id="assignment">
+              <AssignmentFields move={move} />
+            </ScrollTarget>
+          </View>
+        </FormScrollContext>
         <RoutePreview />
         {move && canCancelMove(move) && (
           <Button
@@ -74,3 +100,7 @@ export function MoveForm(source: MoveFormSource) {
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.md },
+});

@@ -24,6 +24,8 @@ interface StopEditorProps {
   errors: FieldErrors<StopPlan> | undefined;
   isUnused: boolean;
   isRemovable: boolean;
+  /** A stop that was just added starts with its address search open. */
+  isNew: boolean;
   canMoveTo: (index: number) => boolean;
   onMoveTo: (index: number) => void;
   onChange: (stop: StopPlan) => void;
@@ -63,7 +65,7 @@ function StopActions({ stop, index, isRemovable, canMoveTo, onMoveTo, onRemove }
 
 export function StopEditor(props: StopEditorProps) {
   const { t } = useTranslation(['moveForm', 'common']);
-  const { stop, index, status, errors = {}, isUnused, onChange } = props;
+  const { stop, index, status, errors = {}, isUnused, isNew, onChange } = props;
   const [pickedAddress, setPickedAddress] = useState<PickedAddress | null>(null);
   const title = t('stops.title', { position: index + 1, name: t(`common:stopKind.${stop.kind}`) });
 
@@ -94,6 +96,7 @@ export function StopEditor(props: StopEditorProps) {
       <AddressPicker
         label={t(`stops.address.${stop.kind}`)}
         value={hasAddress(stop) ? stop : null}
+        isInitiallyOpen={isNew && !hasAddress(stop)}
         onChange={pickAddress}
         error={errors.address?.message}
       />

@@ -8,6 +8,7 @@ import {
   type StopKind,
   type StopPlan,
 } from '@tiedown/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -17,14 +18,25 @@ import { OptimizeControl } from '@/components/OptimizeControl';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { buildBlankStop, hasAddress, insertStop, moveStop } from './planRows';
+import { PageChips } from '../shared/PageChips';
+import { usePagination } from '../shared/usePagination';
+import { appendReturnTrip, buildBlankStop, hasAddress, insertStop, moveStop } from './planRows';
+import { ScrollTarget } from './ScrollTarget';
 import { StopEditor } from './StopEditor';
+import { useFormScroll } from './useFormScroll';
 import { useItinerary } from './useItinerary';
 
 export function StopsSection({ move }: { move: Move | undefined }) {
   const { t } = useTranslation('moveForm');
   const { createId } = useSubmit();
   const { stops, vehicles, errors, visitedStopIds, setStops } = useItinerary(move);
+  const { targetId, requestScroll } = useFormScroll();
+  // A form that opens for a redirect starts at its new stop.
+  const [newStopId, setNewStopId] = useState(targetId);
+  const { pagination, pageEntries } = usePagination(
+    stops,
+    stops.findIndex(({ id }) => id === targetId),
+  );
 
   function canMoveTo(index: number): boolean {
     const displacedStop = stops[index];
@@ -32,7 +44,15 @@ export function StopsSection({ move }: { move: Move | undefined }) {
   }
 
   function addStop(kind: StopKind) {
-    setStops(insertStop(stops, buildBlankStop(createId(), kind), visitedStopIds));
+    const stop = buildBlankStop(createId(), kind);
+    setNewStopId(stop.id);
+    requestScroll(stop.id);
+    setStops(insertStop(stops, stop, visitedStopIds));
+  }
+
+  function reorderStop(stop: StopPlan, toIndex: number) {
+    requestScroll(stop.id);
+    setStops(moveStop(stops, stops.indexOf(stop), toIndex));
   }
 
   function replaceStop(stop: StopPlan) {
@@ -42,22 +62,25 @@ export function StopsSection({ move }: { move: Move | undefined }) {
   return (
     <>
       <SectionHeader title={t('sections.stops')} />
-      {stops.map((stop, index) => (
-        <StopEditor
-          key={stop.id}
-          stop={stop}
-          index={index}
-          status={(move && findStop(move, stop.id)?.status) ?? 'pending'}
-          errors={errors.stops?.[index]}
-          isUnused={
-            vehicles.length > 0 && !vehicles.some((vehicle) => isStopOfVehicle(vehicle, stop.id))
-          }
-          isRemovable={stops.some(({ id, kind }) => kind === stop.kind && id !== stop.id)}
-          canMoveTo={canMoveTo}
-          onMoveTo={(toIndex) => setStops(moveStop(stops, index, toIndex))}
-          onChange={replaceStop}
-          onRemove={() => setStops(renumberStops(stops.filter(({ id }) => id !== stop.id)))}
-        />
+      <PageChips {...pagination} label={t('sections.stops')} />
+      {pageEntries.map(([index, stop]) => (
+        <ScrollTarget key={stop.id} id={stop.id}>
+          <StopEditor
+            stop={stop}
+            index={index}
+            status={(move && findStop(move, stop.id)?.status) ?? 'pending'}
+            errors={errors.stops?.[index]}
+            isUnused={
+              vehicles.length > 0 && !vehicles.some((vehicle) => isStopOfVehicle(vehicle, stop.id))
+            }
+            isRemovable={stops.some(({ id, kind }) => kind === stop.kind && id !== stop.id)}
+            isNew={stop.id === newStopId && stop.id === targetId}
+            canMoveTo={canMoveTo}
+            onMoveTo={(toIndex) => reorderStop(stop, toIndex)}
+            onChange={replaceStop}
+            onRemove={() => setStops(renumberStops(stops.filter(({ id }) => id !== stop.id)))}
+          />
+        </ScrollTarget>
       ))}
       {stops.length < MAX_STOP_COUNT ? (
         <ButtonRow>
@@ -73,6 +96,15 @@ export function StopsSection({ move }: { move: Move | undefined }) {
         </ButtonRow>
       ) : (
         <Banner isInline tone="neutral" message={t('stops.limit', { limit: MAX_STOP_COUNT })} />
+      )}
+      {stops.length === 2 && stops.every(hasAddress) && (
+        <Button
+          variant="text"
+          isCompact
+          icon="swap-horizontal"
+          label={t('stops.addReturnTrip')}
+          onPress={() => setStops(appendReturnTrip(stops, createId))}
+        />
       )}
       {/* Without vehicles nothing keeps a pick-up before its drop-off. */}
       {vehicles.length > 0 && stops.every(hasAddress) && (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldMessage } from '@/components/FieldMessage';
 import { SelectField } from '@/components/SelectField';
-import { formatStopTitle } from '@/formatting';
 
+import { formatStopLabel } from './formatStopLabel';
 import { useMoveFormContext } from './moveFormValues';
 
 export interface StopChoices {
@@ -21,7 +21,7 @@ interface VehicleStopFieldProps extends StopChoices {
 
 /** Hidden while the vehicle is at the only stop that it could be at. */
 export function VehicleStopField({ index, kind, stops, openStops }: VehicleStopFieldProps) {
-  const { t } = useTranslation(['moveForm', 'common']);
+  const { t } = useTranslation('moveForm');
   const { control } = useMoveFormContext();
   const { field, fieldState } = useController({ control, name: `vehicles.${index}.${kind}StopId` });
 
@@ -29,10 +29,7 @@ export function VehicleStopField({ index, kind, stops, openStops }: VehicleStopF
     .filter((stop) => stop.kind === kind && (stop.id === field.value || openStops.includes(stop)))
     .map((stop) => ({
       value: stop.id,
-      label: t('stops.title', {
-        position: stop.seq,
-        name: formatStopTitle(stop) || t(`common:stopKind.${kind}`),
-      }),
+      label: formatStopLabel(stop),
       description: stop.address,
     }));
 

@@ -6,7 +6,7 @@ import {
   type VehiclePlan,
 } from '@tiedown/domain';
 import union from 'lodash/union';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -18,11 +18,15 @@ import { VehicleCard } from '@/components/VehicleCard';
 import { formatTown, formatVehicleCount } from '@/formatting';
 import { useSubmit } from '@/hooks/useSubmit';
 
+import { PageChips } from '../shared/PageChips';
+import { usePagination } from '../shared/usePagination';
 import { useOtherOpenMoves } from '../vinList/useOtherOpenMoves';
 import { VehicleWarnings } from '../vinList/VehicleWarnings';
 import { VinListButton } from '../vinList/VinListButton';
 import { LockedVehicle } from './LockedVehicle';
 import { buildBlankVehicle, hasAddress } from './planRows';
+import { ScrollTarget } from './ScrollTarget';
+import { useFormScroll } from './useFormScroll';
 import { useItinerary } from './useItinerary';
 import { VehicleEditor } from './VehicleEditor';
 
@@ -32,24 +36,37 @@ export function VehiclesSection({ move }: { move: Move | undefined }) {
   const { stops, openStops, vehicles, errors, setVehicles } = useItinerary(move);
   const otherMoves = useOtherOpenMoves();
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
+  const { targetId, requestScroll } = useFormScroll();
+  const { pagination, pageEntries } = usePagination(
+    vehicles,
+    vehicles.findIndex(({ id }) => id === targetId),
+  );
 
   // A vehicle that an error expanded stays expanded while the error is corrected.
   const invalidIds = vehicles.filter((_, index) => errors.vehicles?.[index]).map(({ id }) => id);
   if (invalidIds.some((id) => !expandedIds.includes(id)))
     setExpandedIds(union(expandedIds, invalidIds));
 
+  function expandVehicle({ id }: VehiclePlan) {
+    setExpandedIds([id]);
+    requestScroll(id);
+  }
+
   function addVehicle() {
     const vehicle = buildBlankVehicle(createId(), { stops: openStops, vehicles });
     setVehicles([...vehicles, vehicle]);
-    setExpandedIds([vehicle.id]);
+    expandVehicle(vehicle);
   }
 
   function addVehicles(newVehicles: Partial<VehiclePlan>[]) {
     const itinerary = { stops: openStops, vehicles };
-    setVehicles([
-      ...vehicles,
-      ...newVehicles.map((fields) => ({ ...buildBlankVehicle(createId(), itinerary), ...fields })),
-    ]);
+    const addedVehicles = newVehicles.map((fields) => ({
+      ...buildBlankVehicle(createId(), itinerary),
+      ...fields,
+    }));
+
+    setVehicles([...vehicles, ...addedVehicles]);
+    if (addedVehicles[0]) requestScroll(addedVehicles[0].id);
   }
 
   function renderVehicle(vehicle: VehiclePlan, index: number) {
@@ -78,7 +95,7 @@ export function VehiclesSection({ move }: { move: Move | undefined }) {
       .map(({ address }) => formatTown(address));
 
     return (
-      <VehicleCard vehicle={vehicle} onPress={() => setExpandedIds([vehicle.id])}>
+      <VehicleCard vehicle={vehicle} onPress={() => expandVehicle(vehicle)}>
         {stops.length > 2 && towns.length > 0 && <Chip label={towns.join(' → ')} />}
         <VehicleWarnings vehicle={vehicle} otherMove={otherMoves.get(vehicle.identifier)} />
       </VehicleCard>
@@ -91,9 +108,12 @@ export function VehiclesSection({ move }: { move: Move | undefined }) {
         title={t('sections.vehicles')}
         detail={vehicles.length > 0 ? formatVehicleCount(vehicles) : undefined}
       />
-      {vehicles.map((vehicle, index) => (
+      <PageChips {...pagination} label={t('sections.vehicles')} />
+      {pageEntries.map(([index, vehicle]) => (
         // Field names contain the index, so a row whose index changes mounts its fields again.
-        <Fragment key={`${index}:${vehicle.id}`}>{renderVehicle(vehicle, index)}</Fragment>
+        <ScrollTarget key={`${index}:${vehicle.id}`} id={vehicle.id}>
+          {renderVehicle(vehicle, index)}
+        </ScrollTarget>
       ))}
       {vehicles.length < MAX_VEHICLE_COUNT ? (
         <>
@@ -104,7 +124,7 @@ export function VehiclesSection({ move }: { move: Move | undefined }) {
             label={t('vehicles.add')}
             onPress={addVehicle}
           />
-          <VinListButton vehicles={vehicles} onAdd={addVehicles} />
+          <VinListButton vehicles={vehicles} openStops={openStops} onAdd={addVehicles} />
         </>
       ) : (
         <Banner

@@ -52,8 +52,8 @@ export function applyPickedAddress(
   return { ...clearedStop, ...picked };
 }
 
-/** Takes the previous vehicle's class, and its stops as far as they are among `stops`. */
-export function buildBlankVehicle(id: string, { stops, vehicles }: Itinerary): VehiclePlan {
+/** Prefers a stop that no vehicle uses, then the previous vehicle's if that is among `stops`. */
+export function suggestStopIds({ stops, vehicles }: Itinerary) {
   const previous = vehicles.at(-1);
 
   function suggestStopId(kind: StopKind): string {
@@ -68,6 +68,13 @@ export function buildBlankVehicle(id: string, { stops, vehicles }: Itinerary): V
     );
   }
 
+  return { pickupStopId: suggestStopId('pickup'), dropoffStopId: suggestStopId('dropoff') };
+}
+
+/** Takes the previous vehicle's class. */
+export function buildBlankVehicle(id: string, itinerary: Itinerary): VehiclePlan {
+  const previous = itinerary.vehicles.at(-1);
+
   return {
     id,
     identifier: '',
@@ -79,8 +86,7 @@ export function buildBlankVehicle(id: string, { stops, vehicles }: Itinerary): V
     colour: null,
     stockNumber: null,
     isInoperable: false,
-    pickupStopId: suggestStopId('pickup'),
-    dropoffStopId: suggestStopId('dropoff'),
+    ...suggestStopIds(itinerary),
   };
 }
 
@@ -96,6 +102,20 @@ export function insertStop(
   const index = stop.kind === 'pickup' && dropoffIndex >= 0 ? dropoffIndex : stops.length;
 
   return renumberStops([...stops.slice(0, index), stop, ...stops.slice(index)]);
+}
+
+/** Appends the way back, as in a dealer swap: the same places in reverse, with opposite kinds. */
+export function appendReturnTrip(stops: StopPlan[], createId: () => string): StopPlan[] {
+  const returnStops = [...stops].reverse().map((stop): StopPlan => ({
+    ...stop,
+    id: createId(),
+    kind: stop.kind === 'pickup' ? 'dropoff' : 'pickup',
+    instructions: null,
+    windowStart: null,
+    windowEnd: null,
+  }));
+
+  return renumberStops([...stops, ...returnStops]);
 }
 
 export function moveStop(stops: StopPlan[], fromIndex: number, toIndex: number): StopPlan[] {

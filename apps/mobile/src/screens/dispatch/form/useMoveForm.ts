@@ -12,8 +12,11 @@ import { useSubmit } from '@/hooks/useSubmit';
 
 import { useMemberName } from '../shared/useMemberName';
 import { type ChangeLine, describeChanges } from './describeChanges';
+import { findInvalidTargetId } from './findInvalidTargetId';
 import { buildInitialValues, type MoveFormSource } from './initialValues';
 import { moveDraftSchema } from './moveFormValues';
+import { hasAddress } from './planRows';
+import { useFormScrollState } from './useFormScroll';
 
 export function useMoveForm(source: MoveFormSource) {
   const { params, move, failedChange } = source;
@@ -25,12 +28,18 @@ export function useMoveForm(source: MoveFormSource) {
   const moves = useMoves();
   const [initialValues] = useState(() => buildInitialValues(source, moves, createId));
   const [changeLines, setChangeLines] = useState<ChangeLine[]>([]);
+  const redirectStop = params.isRedirect
+    ? initialValues.stops.find((stop) => !hasAddress(stop))
+    : null;
+  const scrollState = useFormScrollState(redirectStop?.id ?? null);
 
   const { form, draftStatus, saveForm } = useDraftForm({
     draftKey: `move:${JSON.stringify(params)}`,
     draftSchema: moveDraftSchema,
     schema: moveEditSchema,
     initialValues,
+    scrollToError: (errors, values) =>
+      scrollState.formScroll.requestScroll(findInvalidTargetId(errors, values)),
     async saveRecord(plan: MoveEdit, options) {
       await submit('move', move ? 'update' : 'create', plan, options);
       if (failedChange) await discardChange(failedChange).catch(handleSaveError);
@@ -63,5 +72,12 @@ export function useMoveForm(source: MoveFormSource) {
     await saveForm();
   }
 
-  return { form, draftStatus, saveMove, changeLines, dismissChanges: () => setChangeLines([]) };
+  return {
+    ...scrollState,
+    form,
+    draftStatus,
+    saveMove,
+    changeLines,
+    dismissChanges: () => setChangeLines([]),
+  };
 }

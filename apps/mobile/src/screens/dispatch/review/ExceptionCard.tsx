@@ -5,7 +5,6 @@ import {
   isVehicleReasonCode,
   type Move,
 } from '@tiedown/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -18,11 +17,12 @@ import { formatDayTime, formatStopTitle, formatVehicleLabel, joinDetails } from 
 import { useDecision } from '../shared/useDecision';
 import { CardHeading } from './CardHeading';
 import { NoteForm } from './NoteForm';
+import { useNoteDraft } from './useNoteDraft';
 
 function Resolution({ exception }: { exception: Exception }) {
   const { t } = useTranslation(['review', 'common']);
   const saveDecision = useDecision();
-  const [isResolving, setIsResolving] = useState(false);
+  const noteDraft = useNoteDraft(exception.id);
 
   function resolveException(resolutionNote: string | null) {
     const { id, moveId } = exception;
@@ -36,12 +36,12 @@ function Resolution({ exception }: { exception: Exception }) {
     return <Banner isInline tone="success" message={message} />;
   }
 
-  return isResolving ? (
+  return noteDraft.isOpen ? (
     <NoteForm
+      draft={noteDraft}
       label={t('exceptions.note')}
       confirmLabel={t('exceptions.confirm')}
       onConfirm={resolveException}
-      onCancel={() => setIsResolving(false)}
     />
   ) : (
     <Button
@@ -49,7 +49,7 @@ function Resolution({ exception }: { exception: Exception }) {
       isCompact
       icon="check"
       label={t('exceptions.resolve')}
-      onPress={() => setIsResolving(true)}
+      onPress={noteDraft.openForm}
     />
   );
 }

@@ -6,43 +6,46 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 
 import { useDecision } from '../shared/useDecision';
+import { buildExpenseReview } from './buildExpenseReview';
 import { NoteForm } from './NoteForm';
+import { useNoteDraft } from './useNoteDraft';
 
 /** Approve and Reject. A decision can be changed, so a mistaken tap needs no confirmation. */
 export function ExpenseDecision({ expense }: { expense: Expense }) {
   const { t } = useTranslation('review');
   const saveDecision = useDecision();
-  const [step, setStep] = useState<'idle' | 'choosing' | 'rejecting'>('idle');
+  const noteDraft = useNoteDraft(expense.id);
+  const [isChanging, setIsChanging] = useState(false);
 
   async function reviewExpense(status: ExpenseReview['status'], rejectionReason: string | null) {
-    const { id, moveId, amountMinor, currency } = expense;
-    const payload = { id, moveId, amountMinor, currency, status, rejectionReason };
     const isSaved = await saveDecision(
-      { entity: 'expense', op: 'update', payload },
+      buildExpenseReview(expense, status, rejectionReason),
       t(`expenses.${status}`),
     );
-    if (isSaved) setStep('idle');
+    if (isSaved) setIsChanging(false);
+
+    return isSaved;
   }
 
-  if (step === 'rejecting') {
+  if (noteDraft.isOpen) {
     return (
       <NoteForm
         isRejection
+        draft={noteDraft}
         label={t('expenses.reason')}
         confirmLabel={t('expenses.confirm')}
         onConfirm={(reason) => reviewExpense('rejected', reason)}
-        onCancel={() => setStep('idle')}
       />
     );
   }
 
-  if (step === 'idle' && expense.status !== 'submitted') {
+  if (!isChanging && expense.status !== 'submitted') {
     return (
       <Button
         variant="text"
         isCompact
         label={t('expenses.change')}
-        onPress={() => setStep('choosing')}
+        onPress={() => setIsChanging(true)}
       />
     );
   }
@@ -53,7 +56,7 @@ export function ExpenseDecision({ expense }: { expense: Expense }) {
         variant="outline"
         isCompact
         label={t('expenses.reject')}
-        onPress={() => setStep('rejecting')}
+        onPress={noteDraft.openForm}
       />
       <Button
         isCompact

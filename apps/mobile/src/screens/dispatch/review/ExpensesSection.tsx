@@ -12,17 +12,32 @@ import { PhotoGrid } from '@/components/PhotoGrid';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SPACING } from '@/constants/theme';
 
+import { useDecision } from '../shared/useDecision';
 import { useMemberName } from '../shared/useMemberName';
+import { buildExpenseReview } from './buildExpenseReview';
 import { ExpenseDecision } from './ExpenseDecision';
 
 export function ExpensesSection({ move }: { move: Move }) {
   const { t } = useTranslation('review');
   const getMemberName = useMemberName();
+  const saveDecision = useDecision();
   if (move.expenses.length === 0) return null;
+
+  const approvals = move.expenses
+    .filter(({ status }) => status === 'submitted')
+    .map((expense) => buildExpenseReview(expense, 'approved'));
+  const expenseCount = approvals.length;
+  const approveAllAction = {
+    label: t('expenses.approveAll', { expenseCount }),
+    onPress: () => saveDecision(approvals, t('expenses.allApproved', { expenseCount })),
+  };
 
   return (
     <>
-      <SectionHeader title={t('expenses.title')} />
+      <SectionHeader
+        title={t('expenses.title')}
+        action={expenseCount > 1 ? approveAllAction : undefined}
+      />
       <Card isPadded={false}>
         {move.expenses.map((expense) => (
           <Fragment key={expense.id}>

@@ -1,33 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Move } from '@tiedown/domain';
+import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
-import { RouteMap } from '@/components/RouteMap';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
-import { SPACING } from '@/constants/theme';
 import { formatMoveReference } from '@/formatting';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { CustomerLinksSection } from '@/screens/documents/CustomerLinksSection';
-import { DocumentsSection } from '@/screens/documents/DocumentsSection';
-import { MoveStats } from '@/components/MoveStats';
 
 import { CancelMoveSheet } from '../shared/CancelMoveSheet';
 import { AssignDriverSheet } from './AssignDriverSheet';
-import { ConflictCards } from './ConflictCards';
-import { ExceptionsSection } from './ExceptionsSection';
-import { ExpensesSection } from './ExpensesSection';
-import { FailedEditBanner } from './FailedEditBanner';
 import { MoveActionSheet } from './MoveActionSheet';
-import { MoveSummary } from './MoveSummary';
-import { StopsSection } from './StopsSection';
-import { UndeliveredVehicles } from './UndeliveredVehicles';
-import { VehiclesSection } from './VehiclesSection';
+import { ReviewSections } from './ReviewSections';
 
-const MAP_HEIGHT = 180;
+const MIN_TWO_COLUMN_WIDTH = 740;
 
 interface MoveReviewProps {
   move: Move;
@@ -38,8 +28,17 @@ interface MoveReviewProps {
 /** Everything on a move, with what awaits the dispatcher's decision first. */
 export function MoveReview({ move, onClosePane }: MoveReviewProps) {
   const { t } = useTranslation(['review', 'common']);
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const { syncNow } = useSyncStatus();
   const [openSheet, setOpenSheet] = useState<'actions' | 'assign' | 'cancel' | null>(null);
+
+  const hasColumns = !onClosePane && width >= MIN_TWO_COLUMN_WIDTH * fontScale;
+
+  function expandPane() {
+    onClosePane?.();
+    navigation.navigate('MoveReview', { moveId: move.id });
+  }
 
   // One sheet opens the next, so a late dismissal must close only its own.
   const buildSheetProps = (sheet: typeof openSheet) => ({
@@ -53,13 +52,18 @@ export function MoveReview({ move, onClosePane }: MoveReviewProps) {
       subtitle={move.customerName}
       backIcon={onClosePane ? 'close' : 'chevron-left'}
       onBack={onClosePane}
-      actions={[
+      actions={compact([
+        onClosePane && {
+          icon: 'arrow-expand-horizontal',
+          label: t('actions.expand'),
+          onPress: expandPane,
+        },
         {
           icon: 'dots-horizontal',
           label: t('common:actions.moreOptions'),
           onPress: () => setOpenSheet('actions'),
         },
-      ]}
+      ])}
     />
   );
 
@@ -77,22 +81,10 @@ export function MoveReview({ move, onClosePane }: MoveReviewProps) {
         )
       }
       isPadded={false}
+      isFullWidth={hasColumns}
       onRefresh={syncNow}
     >
-      <RouteMap move={move} height={MAP_HEIGHT} />
-      <MoveStats move={move} />
-      <View style={styles.sections}>
-        <FailedEditBanner moveId={move.id} />
-        <MoveSummary move={move} />
-        <ConflictCards move={move} />
-        <UndeliveredVehicles move={move} />
-        <ExceptionsSection move={move} />
-        <ExpensesSection move={move} />
-        <StopsSection move={move} />
-        <DocumentsSection move={move} />
-        <CustomerLinksSection move={move} />
-        <VehiclesSection move={move} />
-      </View>
+      <ReviewSections move={move} hasColumns={hasColumns} />
       <MoveActionSheet
         {...buildSheetProps('actions')}
         move={move}
@@ -104,7 +96,3 @@ export function MoveReview({ move, onClosePane }: MoveReviewProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
-});

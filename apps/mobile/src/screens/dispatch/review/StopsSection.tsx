@@ -1,5 +1,6 @@
 import {
   findCustomerUnavailableException,
+  findNextStop,
   findSignature,
   listActiveStops,
   listDueVehicles,
@@ -15,12 +16,14 @@ import { SignatureImage } from '@/components/SignatureImage';
 import { Text } from '@/components/Text';
 import { formatStopTitle, formatWindow, joinDetails } from '@/formatting';
 
+import { PageChips } from '../shared/PageChips';
 import { useMoveEtas } from '../shared/useMoveEtas';
+import { usePagination } from '../shared/usePagination';
 import { CardHeading } from './CardHeading';
 import { StopProgress, type StopProgressProps } from './StopProgress';
 
-function StopCard({ move, stop, eta }: StopProgressProps) {
-  const { t } = useTranslation(['review', 'common']);
+function StopCard({ move, stop, eta, position }: StopProgressProps & { position: number }) {
+  const { t } = useTranslation(['review', 'common', 'moveForm']);
   const isDeparted = stop.status === 'departed';
   const signatures = SIGNER_ROLES.flatMap((role) => findSignature(move, stop.id, role) ?? []);
   const absence = findSignature(move, stop.id, 'customer')
@@ -37,7 +40,7 @@ function StopCard({ move, stop, eta }: StopProgressProps) {
       <CardHeading
         icon={stop.kind === 'pickup' ? 'tray-arrow-up' : 'tray-arrow-down'}
         tone={stop.status === 'pending' ? 'neutral' : 'primary'}
-        title={formatStopTitle(stop)}
+        title={t('moveForm:stops.title', { position, name: formatStopTitle(stop) })}
         detail={stop.address}
       />
       <Text variant="detail">{joinDetails([work, formatWindow(stop)])}</Text>
@@ -69,15 +72,20 @@ export function StopsSection({ move }: { move: Move }) {
   const { t } = useTranslation('review');
   const listEtas = useMoveEtas();
   const etas = listEtas(move);
+  const stops = listActiveStops(move);
+  const nextStop = findNextStop(move);
+  const { pagination, pageEntries } = usePagination(stops, nextStop && stops.indexOf(nextStop));
 
   return (
     <>
       <SectionHeader title={t('stops.title')} />
-      {listActiveStops(move).map((stop) => (
+      <PageChips {...pagination} label={t('stops.title')} />
+      {pageEntries.map(([index, stop]) => (
         <StopCard
           key={stop.id}
           move={move}
           stop={stop}
+          position={index + 1}
           eta={etas.find(({ stopId }) => stopId === stop.id)}
         />
       ))}

@@ -1,4 +1,5 @@
 import { findFollowUpMove, listNewDamage, type Move, type Vehicle } from '@tiedown/domain';
+import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 
 import { Accordion } from '@/components/Accordion';
@@ -10,6 +11,8 @@ import { VEHICLE_ICONS } from '@/components/VehicleCard';
 import { formatMoveReference, formatVehicleLabel, joinDetails } from '@/formatting';
 import { useMoves } from '@/hooks/useMoves';
 
+import { PageChips } from '../shared/PageChips';
+import { usePagination } from '../shared/usePagination';
 import { VehicleComparison } from './VehicleComparison';
 
 /** On a larger load only the vehicles with new damage start expanded. */
@@ -79,16 +82,21 @@ function VehicleReview({ move, vehicle }: { move: Move; vehicle: Vehicle }) {
   );
 }
 
+/** The vehicles with new damage come first. */
 export function VehiclesSection({ move }: { move: Move }) {
   const { t } = useTranslation('review');
   const vehicles = move.vehicles.filter(
     (vehicle) => vehicle.removalReason !== 'edited' || hasRecords(move, vehicle),
   );
+  const { pagination, pageEntries } = usePagination(
+    sortBy(vehicles, (vehicle) => listNewDamage(move, vehicle, vehicle.dropoffStopId).length === 0),
+  );
 
   return (
     <>
       <SectionHeader title={t('vehicles.title')} />
-      {vehicles.map((vehicle) => (
+      <PageChips {...pagination} label={t('vehicles.title')} />
+      {pageEntries.map(([, vehicle]) => (
         <VehicleReview key={vehicle.id} move={move} vehicle={vehicle} />
       ))}
     </>

@@ -1,3 +1,5 @@
+import castArray from 'lodash/castArray';
+
 import { showToast } from '@/components/Toast';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -8,9 +10,12 @@ export function useDecision() {
   const { submitAll } = useSubmit();
   const handleSaveError = useSaveErrorHandler();
 
-  return async (submission: Submission, successMessage: string): Promise<boolean> => {
+  return async (
+    submissions: Submission | Submission[],
+    successMessage: string,
+  ): Promise<boolean> => {
     try {
-      await submitAll([submission]);
+      await submitAll(castArray(submissions));
       showToast(successMessage, 'success');
       return true;
     } catch (error) {

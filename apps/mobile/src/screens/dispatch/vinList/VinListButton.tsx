@@ -1,27 +1,38 @@
-import { MAX_VEHICLE_COUNT, type VehiclePlan } from '@tiedown/domain';
+import { MAX_VEHICLE_COUNT, type StopPlan, type VehiclePlan } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FullScreenModal } from '@/components/FullScreenModal';
 
+import { suggestStopIds } from '../form/planRows';
 import { useVinList } from './useVinList';
 import { VinListEditor } from './VinListEditor';
+import { type VehicleStopIds, VinListStops } from './VinListStops';
 
 interface VinListButtonProps {
   /** The move's vehicles so far. */
   vehicles: VehiclePlan[];
+  /** The stops that a vehicle can still join. */
+  openStops: StopPlan[];
   onAdd: (vehicles: Partial<VehiclePlan>[]) => void;
 }
 
 /** Opens the editor that adds many vehicles at once. Closing it keeps what was entered. */
-export function VinListButton({ vehicles, onAdd }: VinListButtonProps) {
+export function VinListButton({ vehicles, openStops, onAdd }: VinListButtonProps) {
   const { t } = useTranslation('vinList');
   const [isOpen, setIsOpen] = useState(false);
   const vinList = useVinList(vehicles.map(({ identifier }) => identifier.toUpperCase()));
+  const [chosenStopIds, setChosenStopIds] = useState<VehicleStopIds | null>(null);
+  const stopIds = chosenStopIds ?? suggestStopIds({ stops: openStops, vehicles });
+
+  function openEditor() {
+    setChosenStopIds(null);
+    setIsOpen(true);
+  }
 
   function addVehicles() {
-    onAdd(vinList.vehicles);
+    onAdd(vinList.vehicles.map((vehicle) => ({ ...vehicle, ...stopIds })));
     vinList.clearVins();
     setIsOpen(false);
   }
@@ -33,7 +44,7 @@ export function VinListButton({ vehicles, onAdd }: VinListButtonProps) {
         isCompact
         icon="barcode-scan"
         label={t('open')}
-        onPress={() => setIsOpen(true)}
+        onPress={openEditor}
       />
       <FullScreenModal isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <VinListEditor
@@ -41,7 +52,9 @@ export function VinListButton({ vehicles, onAdd }: VinListButtonProps) {
           capacity={MAX_VEHICLE_COUNT - vehicles.length}
           onAdd={addVehicles}
           onClose={() => setIsOpen(false)}
-        />
+        >
+          <VinListStops stops={openStops} value={stopIds} onChange={setChosenStopIds} />
+        </VinListEditor>
       </FullScreenModal>
     </>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -19,9 +19,11 @@ interface VinListEditorProps {
   capacity: number;
   onAdd: () => void;
   onClose: () => void;
+  /** Fields that apply to every vehicle of the list. */
+  children: ReactNode;
 }
 
-export function VinListEditor({ vinList, capacity, onAdd, onClose }: VinListEditorProps) {
+export function VinListEditor({ vinList, capacity, onAdd, onClose, children }: VinListEditorProps) {
   const { t } = useTranslation('vinList');
   const [method, setMethod] = useState<(typeof METHODS)[number]>('paste');
   const count = vinList.vehicles.length;
@@ -63,6 +65,7 @@ export function VinListEditor({ vinList, capacity, onAdd, onClose }: VinListEdit
           autoCorrect={false}
         />
       )}
+      {children}
       <VinListEntries vinList={vinList} />
     </Screen>
   );

@@ -1,0 +1,38 @@
+import {
+  findTimeZone,
+  type GeoSearchResult,
+  listActiveStops,
+  type Move,
+  type Stop,
+} from '@tiedown/domain';
+import orderBy from 'lodash/orderBy';
+import pick from 'lodash/pick';
+import uniqBy from 'lodash/uniqBy';
+
+import { normalizeText } from '@/formatting';
+
+const MAX_RESULT_COUNT = 8;
+
+function toSearchResult(stop: Stop): GeoSearchResult {
+  return {
+    ...pick(stop, 'address', 'lat', 'lon', 'coordinatePrecision'),
+    ...pick(stop, 'name', 'contactName', 'contactPhone', 'contactEmail'),
+    source: 'earlier_stop',
+    matchedArea: null,
+    timeZone: stop.timeZone ?? findTimeZone(stop),
+  };
+}
+
+/** Lists the stops of `moves` whose name and address contain every word of `text`, newest first. */
+export function listRecentAddresses(moves: Move[], text: string): GeoSearchResult[] {
+  const words = normalizeText(text).split(/[\s,]+/);
+  const stops = orderBy(moves, 'createdAt', 'desc').flatMap((move) => listActiveStops(move));
+
+  return uniqBy(stops, 'address')
+    .filter(({ name, address }) => {
+      const stopText = normalizeText([name, address].join(' '));
+      return words.every((word) => stopText.includes(word));
+    })
+    .slice(0, MAX_RESULT_COUNT)
+    .map(toSearchResult);
+}
