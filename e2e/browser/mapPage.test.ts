@@ -146,6 +146,17 @@ test('shows markup in the name of a stop or a driver as text', async () => {
   expect(await page.locator('img').count()).toBe(0);
 });
 
+test('draws a stop that the next stop would cover as a dot with no number', async () => {
+  const { page } = await openMap({
+    stops: [
+      { ...DALLAS, number: 1, title: 'Drop-off', state: 'visited' },
+      { ...DALLAS, number: 2, title: 'Pick-up', state: 'next' },
+    ],
+  });
+
+  await expectTexts(page.locator('.stop .disc'), ['2', '']);
+});
+
 test('draws the travelled part of a route darker', async () => {
   const points = [-1, 1].map((offset) => ({ ...DALLAS, lon: DALLAS.lon + offset }));
   const route = { points, travelledPoints: [], isDashed: false };

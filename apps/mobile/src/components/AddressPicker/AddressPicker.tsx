@@ -23,6 +23,8 @@ interface AddressPickerProps {
   onChange: (picked: PickedAddress) => void;
   error?: string | null;
   isInitiallyOpen?: boolean;
+  /** What the search starts with while `value` is null. */
+  suggestedText?: string;
 }
 
 /** A form field that opens the address search, and from there or from its pin, the pin editor. */
@@ -32,11 +34,12 @@ export function AddressPicker({
   onChange,
   error,
   isInitiallyOpen = false,
+  suggestedText = '',
 }: AddressPickerProps) {
   const { t } = useTranslation('map');
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   // The modal's views: each is null if it is absent, and the pin editor covers the search.
-  const [searchText, setSearchText] = useState<string | null>('');
+  const [searchText, setSearchText] = useState<string | null>(suggestedText);
   const [pinDraft, setPinDraft] = useState<PinDraft | null>(null);
 
   function openModal(initialText: string | null, initialDraft: PinDraft | null): void {
@@ -67,7 +70,7 @@ export function AddressPicker({
         valueText={value?.address}
         icon="magnify"
         error={error}
-        onPress={() => openModal(value?.address ?? '', null)}
+        onPress={() => openModal(value?.address ?? suggestedText, null)}
       />
       {value && (
         <View style={styles.pinRow}>

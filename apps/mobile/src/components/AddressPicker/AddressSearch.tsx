@@ -1,4 +1,9 @@
-import { type Coordinates, type GeoSearchResult, parseCoordinates } from '@tiedown/domain';
+import {
+  type Coordinates,
+  formatCoordinates,
+  type GeoSearchResult,
+  parseCoordinates,
+} from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +15,6 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { SIZE, SPACING } from '@/constants/theme';
 
-import { formatCoordinates } from './pickedAddress';
 import { RecentAddresses } from './RecentAddresses';
 import { SearchResults } from './SearchResults';
 

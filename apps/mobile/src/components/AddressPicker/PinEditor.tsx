@@ -1,4 +1,4 @@
-import { type Coordinates, parseCoordinates } from '@tiedown/domain';
+import { type Coordinates, formatCoordinates, parseCoordinates } from '@tiedown/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,6 @@ import { useStreetTiles } from '@/hooks/useStreetTiles';
 
 import {
   convertPinForm,
-  formatCoordinates,
   getTapPrecision,
   type PickedAddress,
   type PinDraft,

@@ -3,6 +3,7 @@ import {
   type Coordinates,
   describeIssue,
   findTimeZone,
+  formatCoordinates,
   type GeoBounds,
   type GeoSearchResult,
   parseCoordinates,
@@ -36,10 +37,6 @@ export const pinFormSchema = z.object({
       describeIssue('coordinates_format', 'must be a latitude and a longitude'),
     ),
 });
-
-export function formatCoordinates({ lat, lon }: Coordinates): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
-}
 
 export function convertSearchResult(result: GeoSearchResult): PickedAddress {
   const { source, matchedArea, name, contactName, contactPhone, contactEmail, ...place } = result;

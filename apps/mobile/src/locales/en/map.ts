@@ -38,7 +38,7 @@ export const map = {
     emptyTitle: 'No match',
     emptyMessage: 'Add the town or ZIP code, or set the position yourself.',
     unreachableTitle: 'Search isn’t available',
-    unreachableMessage: 'You can still type or paste coordinates, or choose a spot on the map.',
+    unreachableMessage: 'You can still enter coordinates or use the map.',
     localOnly: 'No connection. Showing the stops on this phone.',
     setPosition: 'Enter coordinates or use the map',
     useCoordinates: 'Use these coordinates',

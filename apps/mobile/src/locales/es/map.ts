@@ -41,7 +41,7 @@ export const map: typeof english = {
     emptyTitle: 'Sin resultados',
     emptyMessage: 'Agrega la ciudad o el código postal, o indica tú la posición.',
     unreachableTitle: 'La búsqueda no está disponible',
-    unreachableMessage: 'Aún puedes escribir o pegar coordenadas, o elegir un punto en el mapa.',
+    unreachableMessage: 'Aún puedes escribir coordenadas o usar el mapa.',
     localOnly: 'Sin conexión. Se muestran las paradas de este teléfono.',
     setPosition: 'Ingresar coordenadas o usar el mapa',
     useCoordinates: 'Usar estas coordenadas',

@@ -59,7 +59,12 @@ export function ProblemCard({
         {describeProblem(problem)}
       </Text>
       {field && needsAddress && (
-        <AddressPicker label={t(`fields.${field}`)} value={null} onChange={correctAddress} />
+        <AddressPicker
+          label={t(`fields.${field}`)}
+          value={null}
+          suggestedText={value}
+          onChange={correctAddress}
+        />
       )}
       <ButtonRow>
         <Button
