@@ -5,7 +5,7 @@ export function buildId(index: number): string {
   return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 }
 
-export const ORGANISATION_ID = buildId(1);
+const ORGANISATION_ID = buildId(1);
 
 export const ADMIN: Actor = { id: buildId(10), orgId: ORGANISATION_ID, role: 'admin' };
 export const DISPATCHER: Actor = { id: buildId(11), orgId: ORGANISATION_ID, role: 'dispatcher' };

@@ -10,7 +10,7 @@ import type { createFakeNetwork } from './createFakeNetwork';
 
 type Fakes = ReturnType<typeof createFakeDevice> & ReturnType<typeof createFakeNetwork>;
 
-export type PermissionName = 'camera' | 'location' | 'backgroundLocation' | 'notifications';
+type PermissionName = 'camera' | 'location' | 'backgroundLocation' | 'notifications';
 
 /** Builds the controls that app tests, screenshot scenes and the preview's panel share. */
 export function createPhoneControls(fakes: Fakes, getSession: () => Session) {

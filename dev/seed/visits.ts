@@ -31,7 +31,7 @@ export interface Capture {
   images?: { id: string; svg: string }[];
 }
 
-export interface Visit {
+interface Visit {
   scenario: Scenario;
   plan: MovePlan;
   stop: StopPlan;

@@ -1,6 +1,7 @@
 import { allowPreviewOrigin } from '@tiedown/dev/start/allowPreviewOrigin';
 import { launchChromium, openPhone } from '@tiedown/dev/testing/browser';
 import { drawSignature } from '@tiedown/dev/testing/browser/capture';
+import { pressButton } from '@tiedown/dev/testing/browser/interactions';
 import { swipeToDepart } from '@tiedown/dev/testing/browser/swipeToDepart';
 import { createTestOrganisation, startTestServer } from '@tiedown/dev/testing/server';
 import { expect, onTestFinished, test } from 'vitest';
@@ -17,10 +18,6 @@ async function startServer(environment) {
   onTestFinished(server.close);
 
   return server;
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
 }
 
 async function pickAddress(page, label, town) {

@@ -40,7 +40,7 @@ async function createOutdatedCopy(server) {
   return url;
 }
 
-test('migrates a populated database, and a phone with a non-empty outbox carries on', async () => {
+test('migrates a populated database, and a phone with a non-empty outbox resumes syncing', async () => {
   const server = await startSyncServer();
   onTestFinished(server.close);
   const { phone, move, moveId, pullServerMove } = await startAssignedDriver(server);

@@ -3,6 +3,3 @@ export const IMAGE_URIS = {
   jpg: 'data:image/jpeg;base64,/9j/2wBDAP//////////////////////////////////////////////////////////////////////////////////////2wBDAf//////////////////////////////////////////////////////////////////////////////////////wAARCAAGAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAL/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAAAf/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AJAIf//Z',
   png: 'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAgAAAAGCAIAAABxZ0isAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAEUlEQVQImWNQD+vHihgGUgIApqgyQZi6pRsAAAAASUVORK5CYII=',
 };
-
-/** The content for an API user's `uploadFile`. */
-export const JPEG_CONTENT = Buffer.from(IMAGE_URIS.jpg.replace(/^.*,/, ''), 'base64');

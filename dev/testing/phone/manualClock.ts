@@ -7,7 +7,7 @@ interface Timer {
   callback: () => void;
 }
 
-export interface ManualClock extends Clock {
+interface ManualClock extends Clock {
   /** Fires the timers that are due within `durationMs`, in order. */
   advanceTime: (durationMs: number) => void;
   /** Makes the time of day wrong by `skewMs`. As on a phone, timers are unaffected. */

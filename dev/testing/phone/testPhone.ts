@@ -22,7 +22,7 @@ import { createManualClock } from './manualClock';
 
 type WrapServices = (services: DataServices) => Partial<DataServices>;
 
-export type TestPhone = ReturnType<typeof createTestPhone>;
+type TestPhone = ReturnType<typeof createTestPhone>;
 
 const createDirectory = () => mkdtempSync(join(tmpdir(), 'tiedown-phone-'));
 

@@ -1,6 +1,6 @@
 import type { Clock } from '@tiedown/server/src/clock';
 
-export interface TestClock extends Clock {
+interface TestClock extends Clock {
   advanceTime(durationMs: number): void;
   resetTime(): void;
 }

@@ -6,7 +6,7 @@ import { runStatement } from '../../start/runStatement';
 
 export const DEFAULT_DATABASE_URL = 'postgres://tiedown:tiedown@localhost:5432/tiedown_dev';
 
-export interface TestDatabase {
+interface TestDatabase {
   name: string;
   url: string;
   drop: () => Promise<void>;

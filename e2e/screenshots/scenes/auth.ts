@@ -1,4 +1,5 @@
 import { type Carrier, createCarrier } from '@tiedown/dev/testing/browser';
+import { pressExactButton } from '@tiedown/dev/testing/browser/interactions';
 import { buildWrongCode, createUniqueEmail } from '@tiedown/dev/testing/server/oneTimeCodes';
 import type { Page } from 'playwright-core';
 
@@ -17,10 +18,6 @@ const REJECT_BIOMETRICS_SCRIPT = `
 interface Recipient {
   email: string;
   inbox: Carrier['inbox'];
-}
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 function fillField(page: Page, name: string, text: string) {
@@ -44,7 +41,7 @@ async function inviteDriver(carrier: Carrier, recipient = createRecipient(carrie
 
 async function requestCode(page: Page, { email, inbox }: Recipient): Promise<string> {
   await fillField(page, 'Email', email);
-  await clickButton(page, 'Email me a code');
+  await pressExactButton(page, 'Email me a code');
 
   return inbox.takeCode(email);
 }
@@ -75,7 +72,7 @@ function defineLockScene(name: string, isUsingPassword: boolean) {
       await page.reload();
       await initScript.dispose();
       await page.getByText('Tiedown is locked').waitFor();
-      if (isUsingPassword) await clickButton(page, 'Use password');
+      if (isUsingPassword) await pressExactButton(page, 'Use password');
     },
   });
 }
@@ -87,7 +84,7 @@ export default [
     role: null,
     async runSteps({ page }) {
       await fillField(page, 'Email', 'driver@example');
-      await clickButton(page, 'Sign in');
+      await pressExactButton(page, 'Sign in');
       await page.getByText('This is required.').waitFor();
     },
   }),
@@ -98,7 +95,7 @@ export default [
     async runSteps({ page }) {
       await fillField(page, 'Email', 'driver@example.com');
       await fillField(page, 'Password', 'blue flatbed');
-      await clickButton(page, 'Sign in');
+      await pressExactButton(page, 'Sign in');
       await page.getByText('Can’t reach the server').waitFor();
     },
   }),
@@ -109,7 +106,7 @@ export default [
     async runSteps({ page }) {
       await fillField(page, 'Email', 'driver@example.com');
       await fillField(page, 'Password', 'blue flatbed');
-      await clickButton(page, 'Sign in');
+      await pressExactButton(page, 'Sign in');
       await page.getByRole('progressbar').waitFor();
     },
   }),
@@ -125,7 +122,7 @@ export default [
   defineScene({
     name: 'sign-in-forgot-password',
     role: null,
-    runSteps: ({ page }) => clickButton(page, 'Forgot password?'),
+    runSteps: ({ page }) => pressExactButton(page, 'Forgot password?'),
   }),
   defineScene({
     name: 'sign-in-code',
@@ -155,7 +152,7 @@ export default [
     name: 'create-organisation',
     role: null,
     async runSteps({ page }) {
-      await clickButton(page, 'Create an organisation');
+      await pressExactButton(page, 'Create an organisation');
       await fillField(page, 'Organisation name', 'Red River Auto Transport');
       await fillField(page, 'Your name', 'Alex Morgan');
       await fillField(page, 'Password', 'flatbed');
@@ -176,7 +173,7 @@ export default [
     async runSteps({ page, navigate }) {
       await navigate('ChangePassword');
       await fillField(page, 'New password', 'Password123');
-      await clickButton(page, 'Save password');
+      await pressExactButton(page, 'Save password');
       await page.getByText('Meet every requirement').waitFor();
     },
   }),

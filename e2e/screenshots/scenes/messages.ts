@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { buildEditItem, buildMessageItem } from '@tiedown/dev/builders';
+import type { Carrier } from '@tiedown/dev/testing/browser';
 import type { MessageChannel } from '@tiedown/domain';
 
-import { defineScene, type Scene } from '../scene';
+import { defineScene } from '../scene';
 
-type Carrier = Parameters<Required<Scene>['createData']>[0];
 type UserKey = 'admin' | 'dispatcher' | 'driver' | 'otherDriver';
 type SceneMessage = [
   ageMinutes: number,
@@ -28,7 +26,7 @@ const MESSAGES: SceneMessage[] = [
 async function createMessages(carrier: Carrier): Promise<Carrier> {
   for (const [ageMinutes, from, to, channel, body] of MESSAGES) {
     const sentAt = new Date(Date.now() - ageMinutes * 60_000).toISOString();
-    const payload = { id: randomUUID(), toUserId: carrier[to].id, channel, body, sentAt };
+    const payload = { toUserId: carrier[to].id, channel, body, sentAt };
     await carrier[from].applyItems([buildMessageItem(payload)]);
   }
 

@@ -14,6 +14,7 @@ import {
   createDrivenMove,
   type DrivenMoveOptions,
 } from '@tiedown/dev/testing/backend/createDrivenMove';
+import { pressButton } from '@tiedown/dev/testing/browser/interactions';
 import { swipeToDepart } from '@tiedown/dev/testing/browser/swipeToDepart';
 import type { Move } from '@tiedown/domain';
 import type { Page } from 'playwright-core';
@@ -48,10 +49,6 @@ function defineStopScene(
       await runSteps?.(context, move);
     },
   });
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
 }
 
 async function openCamera(page: Page) {

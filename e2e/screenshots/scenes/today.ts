@@ -7,7 +7,10 @@ import {
   PICKUP_STOP_ID,
   TAMPA_DROPOFF,
 } from '@tiedown/dev/builders';
-import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
+import {
+  createDrivenMove,
+  type DrivenMoveOptions,
+} from '@tiedown/dev/testing/backend/createDrivenMove';
 import type { BrowserPhone, Carrier } from '@tiedown/dev/testing/browser';
 
 import { getHourFromNow, JACKSON_DROPOFF, JETTA, LONG_PLAN, THREE_STOP_PLAN } from '../driverMoves';
@@ -23,7 +26,7 @@ const BOAT = {
   model: '210 Montauk',
 } as const;
 
-const createNothing = () => null;
+const createNoData = () => null;
 
 async function createWorkingDay(carrier: Carrier) {
   await createDrivenMove(carrier, { plan: { vehicles: [BOAT] }, stopId: null });
@@ -46,7 +49,7 @@ async function assignNewMove({ page }: BrowserPhone, { createMove }: Carrier) {
 
 function defineMoveScene(
   name: string,
-  options: Parameters<typeof createDrivenMove>[1],
+  options: DrivenMoveOptions,
   control?: { role: 'tab' | 'button'; name: string },
 ) {
   return defineScene({
@@ -68,23 +71,23 @@ const ASSIGNED = { plan: THREE_STOP_PLAN, stopId: PICKUP_STOP_ID };
 
 export default [
   defineScene({ ...DRIVER, name: 'today', createData: createWorkingDay, runSteps: assignNewMove }),
-  defineScene({ ...DRIVER, name: 'today-empty', createData: createNothing }),
+  defineScene({ ...DRIVER, name: 'today-empty', createData: createNoData }),
   defineScene({
     ...DRIVER,
     name: 'today-loading',
-    createData: createNothing,
+    createData: createNoData,
     networkState: 'stalled',
   }),
   defineScene({
     ...DRIVER,
     name: 'today-error',
-    createData: createNothing,
+    createData: createNoData,
     networkState: 'failing',
   }),
   defineScene({
     ...DRIVER,
     name: 'today-never-synced',
-    createData: createNothing,
+    createData: createNoData,
     networkState: 'offline',
   }),
   defineScene({
@@ -134,13 +137,13 @@ export default [
   defineScene({
     ...DRIVER,
     name: 'active-move-empty',
-    createData: createNothing,
+    createData: createNoData,
     runSteps: ({ navigate }) => navigate('Tabs', { screen: 'ActiveMove' }),
   }),
   defineScene({
     ...DRIVER,
     name: 'active-move-loading',
-    createData: createNothing,
+    createData: createNoData,
     networkState: 'stalled',
     runSteps: ({ navigate }) => navigate('Tabs', { screen: 'ActiveMove' }),
   }),
@@ -152,7 +155,7 @@ export default [
   defineScene({
     name: 'my-moves-empty',
     role: 'admin',
-    createData: createNothing,
+    createData: createNoData,
     runSteps: ({ navigate }) => navigate('MyMoves'),
   }),
   defineMoveScene('move-detail', ASSIGNED),

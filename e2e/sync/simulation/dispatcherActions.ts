@@ -4,6 +4,7 @@ import {
   ACCORD,
   buildCancelItem,
   buildEditItem,
+  buildInAppMessageItem,
   buildItem,
   buildMoveItem,
   ODYSSEY,
@@ -12,8 +13,8 @@ import { canCancelMove, listConflictAuthorIds, type Move, type MoveEdit } from '
 
 import type { ActionContext, UserAction } from './userAction';
 
-function selectDriverId({ users, select }: ActionContext): string | null {
-  return select(users.filter((user) => user.role === 'driver'))?.id ?? null;
+function selectDriverId({ users, selectOption }: ActionContext): string | null {
+  return selectOption(users.filter((user) => user.role === 'driver'))?.id ?? null;
 }
 
 /** Each edit extends the notes, so the final notes show whether an edit was overwritten unseen. */
@@ -32,17 +33,17 @@ const reassignMove: UserAction = (context) => [
   buildTracedEdit(context.move, { driverId: selectDriverId(context) }),
 ];
 
-const replaceVehicles: UserAction = ({ move, select }) => [
-  buildTracedEdit(move, { vehicles: select([[ACCORD, ODYSSEY], [ODYSSEY], [ACCORD]]) }),
+const replaceVehicles: UserAction = ({ move, selectOption }) => [
+  buildTracedEdit(move, { vehicles: selectOption([[ACCORD, ODYSSEY], [ODYSSEY], [ACCORD]]) }),
 ];
 
 const cancelMove: UserAction = ({ move }) =>
   canCancelMove(move) ? [buildCancelItem(move.id)] : [];
 
 /** Accepts conflicting records if there are any, and else approves the expenses. */
-const reviewMove: UserAction = ({ move, select }) => {
-  const authorId = select(listConflictAuthorIds(move));
-  const returnToAuthor = select([true, false]);
+const reviewMove: UserAction = ({ move, selectOption }) => {
+  const authorId = selectOption(listConflictAuthorIds(move));
+  const returnToAuthor = selectOption([true, false]);
   if (authorId)
     return [buildItem('conflict', 'update', { moveId: move.id, authorId, returnToAuthor })];
 
@@ -53,9 +54,8 @@ const reviewMove: UserAction = ({ move, select }) => {
 
 const messageDriver: UserAction = (context) => {
   const toUserId = selectDriverId(context);
-  const payload = { id: randomUUID(), channel: 'in_app', body: 'Call me' } as const;
 
-  return toUserId ? [buildItem('message', 'create', { ...payload, toUserId })] : [];
+  return toUserId ? [buildInAppMessageItem(toUserId)] : [];
 };
 
 /** An action that is listed several times is selected more often. */

@@ -6,6 +6,7 @@ import {
   buildDepartureItem,
   buildExceptionItem,
   buildExpenseItem,
+  buildInAppMessageItem,
   buildItem,
   buildReportItem,
   buildScanItem,
@@ -41,8 +42,8 @@ const workAtStop: UserAction = async ({ move, captureImage }) => {
   return items.length > 0 ? items : [buildDepartureItem(key)];
 };
 
-const amendReport: UserAction = ({ move, select }) => {
-  const report = select(move.conditionReports);
+const amendReport: UserAction = ({ move, selectOption }) => {
+  const report = selectOption(move.conditionReports);
 
   return report
     ? [buildItem('condition_report', 'update', { ...report, notes: randomUUID() })]
@@ -57,25 +58,24 @@ const recordService: UserAction = ({ move }) => [buildServiceRecordItem({ moveId
 
 const addExpense: UserAction = ({ move }) => [buildExpenseItem({ moveId: move.id })];
 
-const editExpense: UserAction = ({ move, select }) => {
-  const expense = select(move.expenses);
+const editExpense: UserAction = ({ move, selectOption }) => {
+  const expense = selectOption(move.expenses);
   if (!expense) return [];
 
   const { status, ...payload } = expense;
   return [buildItem('expense', 'update', { ...payload, amountMinor: expense.amountMinor + 1 })];
 };
 
-const deleteExpense: UserAction = ({ move, select }) => {
-  const expense = select(move.expenses);
+const deleteExpense: UserAction = ({ move, selectOption }) => {
+  const expense = selectOption(move.expenses);
 
   return expense ? [buildItem('expense', 'delete', expense)] : [];
 };
 
-const messageDispatcher: UserAction = ({ users, select }) => {
-  const recipient = select(users.filter((user) => user.role === 'dispatcher'));
-  const payload = { id: randomUUID(), channel: 'in_app', body: 'On my way' } as const;
+const messageDispatcher: UserAction = ({ users, selectOption }) => {
+  const recipient = selectOption(users.filter((user) => user.role === 'dispatcher'));
 
-  return recipient ? [buildItem('message', 'create', { ...payload, toUserId: recipient.id })] : [];
+  return recipient ? [buildInAppMessageItem(recipient.id)] : [];
 };
 
 /** An action that is listed several times is selected more often. */

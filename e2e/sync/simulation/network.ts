@@ -65,7 +65,7 @@ export function createNetwork(server: SimulationServer, onPage: (page: PullRespo
       const exchange = { request, resolve, reject };
       waitingExchanges.push(exchange);
 
-      // A request that the phone gives up on can still arrive.
+      // A request that the phone aborts can still arrive.
       request.signal?.addEventListener?.('abort', () => {
         if (waitingExchanges.includes(exchange)) lateRequests.push(request);
         pull(waitingExchanges, exchange);

@@ -18,9 +18,11 @@ interface ActionOptions {
 /** Saves one user action as a screen would, and notes it on `phone` once the app confirms it. */
 export async function performAction(phone: Phone, { users, sampleImage, choice }: ActionOptions) {
   const { store, outbox, images } = phone.getRuntime();
-  const select = createSelector(choice);
-  const buildItems = select(phone.user.role === 'driver' ? DRIVER_ACTIONS : DISPATCHER_ACTIONS);
-  const move = select(store.getState().moves);
+  const selectOption = createSelector(choice);
+  const buildItems = selectOption(
+    phone.user.role === 'driver' ? DRIVER_ACTIONS : DISPATCHER_ACTIONS,
+  );
+  const move = selectOption(store.getState().moves);
   if (!buildItems || !move) return;
 
   // A JPEG decoder ignores trailing bytes, which make each file unique.
@@ -32,7 +34,7 @@ export async function performAction(phone: Phone, { users, sampleImage, choice }
     return fileId;
   }
 
-  const items = await buildItems({ users, move, select, captureImage });
+  const items = await buildItems({ users, move, selectOption, captureImage });
   if (items.length === 0) return;
 
   try {

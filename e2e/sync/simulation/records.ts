@@ -32,7 +32,8 @@ export function buildExpectedRecords(items: OutboxItem[]): Map<string, object> {
   const fieldsById = new Map<string, object>();
 
   for (const { entity, op, payload } of items) {
-    if (entity === 'conflict' || entity === 'organisation' || 'status' in payload) continue;
+    if (entity === 'conflict' || entity === 'follow_up' || entity === 'organisation') continue;
+    if ('status' in payload) continue;
 
     if (entity === 'move') fieldsById.set(payload.id, {});
     else if (op === 'delete') fieldsById.delete(payload.id);

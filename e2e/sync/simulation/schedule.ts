@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 
 export const PHONE_ROLES = ['driver', 'dispatcher', 'driver', 'dispatcher', 'driver'] as const;
 
-const DAY_MS = 86_400_000;
+const MAX_SKEW_MS = 30 * millisecondsInDay;
 const MAX_STEP_COUNT = 30;
 
 /**
@@ -54,7 +55,7 @@ export const scheduleArbitrary: fc.Arbitrary<Step[]> = fc.array(
     defineStep(12, 'sync', { faults: fc.array(fault, { minLength: 1, maxLength: 4 }) }),
     defineStep(2, 'deliver_late_request', { choice }),
     defineStep(3, 'kill', { afterWriteCount: fc.noBias(fc.nat(24)) }),
-    defineStep(1, 'skew_clock', { skewMs: fc.integer({ min: -30 * DAY_MS, max: 30 * DAY_MS }) }),
+    defineStep(1, 'skew_clock', { skewMs: fc.integer({ min: -MAX_SKEW_MS, max: MAX_SKEW_MS }) }),
     defineStep(1, 'time_out', {}),
     defineStep(1, 'retry_failed', {}),
     defineStep(1, 'sign_out', {}),

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
+import { buildOrganisation, buildUser } from '@tiedown/dev/builders';
 import { createTestImage, type TestServer } from '@tiedown/dev/testing/server';
-import { DEFAULT_ORGANISATION_SETTINGS, type User } from '@tiedown/domain';
+import type { User } from '@tiedown/domain';
 import { addAuthentication } from '@tiedown/server/src/auth/authentication';
 import { authRoutes } from '@tiedown/server/src/auth/authRoutes';
 import { fileRoutes } from '@tiedown/server/src/files/fileRoutes';
@@ -42,18 +41,10 @@ export async function createSimulationServer(testServer: TestServer) {
 
   /** Creates an organisation with one user for each phone. */
   async function createUsers(): Promise<User[]> {
-    const organisation = {
-      ...DEFAULT_ORGANISATION_SETTINGS,
-      id: randomUUID(),
-      name: 'Simulated carrier',
-      createdAt: new Date().toISOString(),
-    };
-    const users = PHONE_ROLES.map((role, index): User => {
-      const id = randomUUID();
-      const contact = { displayName: `${role} ${index}`, email: `${id}@example.com`, phone: null };
-
-      return { ...contact, id, orgId: organisation.id, role, active: true };
-    });
+    const organisation = buildOrganisation();
+    const users = PHONE_ROLES.map((role, index) =>
+      buildUser(organisation.id, role, `${role} ${index}`),
+    );
 
     await testServer.insertOrganisation(
       organisation,

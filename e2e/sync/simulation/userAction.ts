@@ -4,7 +4,7 @@ export interface ActionContext {
   users: User[];
   /** One of the moves that the phone shows. */
   move: Move;
-  select: <Option>(options: Option[]) => Option | undefined;
+  selectOption: <Option>(options: Option[]) => Option | undefined;
   /** Imports a new image, and resolves to its file id. */
   captureImage: () => Promise<string>;
 }

@@ -29,7 +29,7 @@ interface TrackedRows<Row> {
 }
 
 /** The rows that one push reads and changes, so that its items apply without further queries. */
-export interface WorkingSet {
+interface WorkingSet {
   organisation: Change<Organisation>;
   users: ReadonlyMap<string, User>;
   moves: TrackedRows<Move>;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { describeIssue, latitudeSchema, longitudeSchema } from '../model/fields';
 
-export const MIN_STREET_TILE_ZOOM = 10;
+const MIN_STREET_TILE_ZOOM = 10;
 export const MAX_STREET_TILE_ZOOM = 14;
 
 const boundsSchema = z.object({

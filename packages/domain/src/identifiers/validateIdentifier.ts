@@ -11,7 +11,7 @@ const VIN_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
 const CHECK_DIGITS = '0123456789X';
 const CHECK_DIGIT_INDEX = 8;
 
-export type IdentifierValidation =
+type IdentifierValidation =
   | { status: 'valid' }
   | { status: 'check_digit_warning'; reason: 'vin_check_digit' }
   | {

@@ -14,7 +14,7 @@ import { capturedPhotosSchema } from './photo';
 
 const MAX_EXPENSE_AMOUNT = 1_000_000;
 
-export const EXPENSE_STATUSES = ['submitted', 'approved', 'rejected'] as const;
+const EXPENSE_STATUSES = ['submitted', 'approved', 'rejected'] as const;
 export type ExpenseStatus = (typeof EXPENSE_STATUSES)[number];
 
 export function getMaxAmountMinor(currency: string): number {

@@ -6,7 +6,7 @@ import { MAX_SMS_LENGTH } from './limits';
 export const MESSAGE_CHANNELS = ['push', 'sms', 'email', 'in_app'] as const;
 export type MessageChannel = (typeof MESSAGE_CHANNELS)[number];
 
-export const DELIVERY_STATUSES = ['queued', 'sent', 'failed'] as const;
+const DELIVERY_STATUSES = ['queued', 'sent', 'failed'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 
 const contentFields = {

@@ -14,7 +14,7 @@ const SOLAR_OFFSET_MS_PER_DEGREE = 4 * 60_000;
 
 type DriverPosition = Pick<LocationPing, 'lat' | 'lon' | 'recordedAt'>;
 
-export interface EtaContext {
+interface EtaContext {
   now: string;
   /** The driver's latest position, if one is known. */
   position?: DriverPosition | null;

@@ -6,4 +6,3 @@ export * from './outboxItem';
 export * from './protocol';
 export * from './rejection';
 export * from './socket';
-export type { ReducerContext } from './reducers/context';

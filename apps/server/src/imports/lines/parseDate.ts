@@ -3,7 +3,7 @@ import { type DateOrder, dateSchema } from '@tiedown/domain';
 import { foldText } from '../../foldText';
 
 /** The ISO date under each order of day and month. It is null where that order gives no date. */
-export type DateReadings = Record<DateOrder, string | null>;
+type DateReadings = Record<DateOrder, string | null>;
 
 const MONTH_NAMES = [
   ['january', 'enero'],
