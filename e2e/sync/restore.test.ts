@@ -28,6 +28,7 @@ import {
 import { createTestMove } from '@tiedown/dev/testing/server';
 import { createTestDatabase } from '@tiedown/dev/testing/server/testDatabase';
 import { MOVE_PAGE_SIZE } from '@tiedown/server/src/sync/pullPage';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import times from 'lodash/times';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -93,19 +94,20 @@ function visitPickup(phone, moveId) {
   return phone.submitItems(items);
 }
 
-const pickWork = (move) =>
-  pick(move, [
+/** A resent record has a new `receivedAt`. */
+const pickWork = (move) => ({
+  ...pick(move, [
     'status',
     'revision',
     'stops',
     'vehicles',
-    'stopEvents',
     'scans',
     'conditionReports',
-    'exceptions',
     'expenses',
     'photos',
-  ]);
+  ]),
+  events: [...move.stopEvents, ...move.exceptions].map((record) => omit(record, 'receivedAt')),
+});
 
 test.each([
   ['driver', 'dispatcher'],

@@ -11,13 +11,16 @@ import { replaceOwnerPhotos } from './photos';
 
 /**
  * A new report is refused only over a lock that its own author captured, and so has seen.
- * An existing report never changes under a signature, whoever collected it.
+ * An existing report never changes under a signature, whoever collected it. A driver who has the
+ * move back can work a stop again while their first visit waits as a conflict.
  */
 function assertUnlocked(
   move: Move,
   report: ConditionReport,
   existing: ConditionReport | undefined,
 ): void {
+  if (!existing && !report.isConflict) return;
+
   const isAcceptedUpdate = existing !== undefined && !existing.isConflict;
   const isLocked = listLockingRecords(move, report.stopId).some(
     (lock) => lock.authorId === report.authorId || (isAcceptedUpdate && !lock.isConflict),

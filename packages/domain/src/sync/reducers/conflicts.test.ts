@@ -1,4 +1,5 @@
 import {
+  ACCORD,
   applyEdit,
   applyItems,
   applyVisit,
@@ -10,10 +11,12 @@ import {
   buildReportItem,
   buildScanItem,
   buildSignatureItem,
+  buildVisitItems,
   DISPATCHER,
   DRIVER,
   MOVE_ID,
   NOW,
+  ODYSSEY,
   OTHER_DRIVER,
   PICKUP_STOP_ID,
   VEHICLE_ID,
@@ -138,4 +141,37 @@ test('a departure is no dry run while the scan of its driver waits as a conflict
   const move = applyItems(returnedMove, [buildDepartureItem({ moveRevision: 1 })]);
 
   expect(move.status).toBe('in_progress');
+});
+
+test('a driver who gets a move back can inspect again while their departure waits as a conflict', () => {
+  const reassignedMove = applyEdit(buildMove(), { driverId: OTHER_DRIVER.id });
+  const returnedMove = applyEdit(applyVisit(reassignedMove, PICKUP_STOP_ID), {
+    driverId: DRIVER.id,
+  });
+
+  const move = applyItems(returnedMove, [buildReportItem()]);
+
+  expect(findConditionReport(move, VEHICLE_ID, PICKUP_STOP_ID)).toBeDefined();
+});
+
+test('accepted records stay with their vehicle when the new driver has loaded its replacement', () => {
+  const vehicles = [{ ...ODYSSEY, id: VEHICLE_ID }];
+  const editedMove = applyEdit(buildMove(), { driverId: OTHER_DRIVER.id, vehicles });
+  const loadedMove = applyItems(
+    editedMove,
+    buildVisitItems(editedMove, PICKUP_STOP_ID),
+    OTHER_DRIVER,
+  );
+  const conflictMove = applyItems(loadedMove, buildVisitItems(buildMove(), PICKUP_STOP_ID));
+
+  const move = acceptRecords(conflictMove, { returnToAuthor: false });
+
+  const inspections = move.vehicles.map(({ id, identifier }) => [
+    identifier,
+    findConditionReport(move, id, PICKUP_STOP_ID).authorId,
+  ]);
+  expect(inspections).toEqual([
+    [ODYSSEY.identifier, OTHER_DRIVER.id],
+    [ACCORD.identifier, DRIVER.id],
+  ]);
 });

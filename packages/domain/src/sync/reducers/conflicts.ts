@@ -14,6 +14,7 @@ import {
   applyScanEffect,
   applyStopEventEffect,
 } from './itineraryEffects';
+import { separateScannedVehicle } from './replacements';
 
 /** One phone's timestamps give the order of its own scan and exception. */
 function isOverriddenByScan(move: Move, exception: Exception): boolean {
@@ -80,7 +81,8 @@ export function acceptConflict(
     );
   }
 
-  const acceptedMove = acceptRecords(move, authorId);
+  const waitingScans = move.scans.filter((scan) => scan.isConflict && scan.authorId === authorId);
+  const acceptedMove = acceptRecords(waitingScans.reduce(separateScannedVehicle, move), authorId);
 
   // A phone can replay this item over a move that already has it, which must not add a revision.
   const isWithAuthor = move.driverId === authorId && move.status !== 'cancelled';
