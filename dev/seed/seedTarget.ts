@@ -26,6 +26,7 @@ export async function pushAtTime(
   );
 
   const rejection = results.find((result) => result.status === 'rejected');
-  if (rejection)
+  if (rejection) {
     throw new Error(`seed item ${rejection.id} was rejected: ${rejection.error.message}`);
+  }
 }

@@ -35,8 +35,9 @@ const collectSubjects = (rows) => new Set(rows.map(({ subject }) => subject));
 /** Returns the outcome for each actor. They act in the order of the columns. */
 async function collectOutcomes(scenario, getOutcome) {
   const outcomes = {};
-  for (const [name, actor] of Object.entries(scenario.actors))
+  for (const [name, actor] of Object.entries(scenario.actors)) {
     outcomes[name] = await getOutcome(actor);
+  }
 
   return outcomes;
 }
@@ -160,8 +161,9 @@ describe('a socket', () => {
     // Events arrive in order, so `END_FRAME` shows that no other follows.
     const audiences = Object.values(scenario.actors).map(({ id }) => `user:${id}`);
     await server.changeNotifier.publishEvents([{ type: 'frame', audiences, frame: END_FRAME }]);
-    for (const { frames } of readySockets)
+    for (const { frames } of readySockets) {
       await expect.poll(() => frames.at(-1)).toEqual(END_FRAME);
+    }
 
     return readySockets.filter(({ frames }) => hasTopic(frames.slice(0, -1)));
   }

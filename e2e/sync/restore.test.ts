@@ -138,8 +138,9 @@ test.each([
   const lostMoves = await server.syncRepository.loadMoves([move.id, moveId]);
 
   const restored = await restoreBackup(Object.values(phones));
-  for (const role of [...roles, ...roles, ...roles, ...roles])
+  for (const role of [...roles, ...roles, ...roles, ...roles]) {
     await phones[role].advanceTime(30_000);
+  }
 
   for (const lostMove of lostMoves) {
     expect(pickWork(await restored.loadMove(lostMove.id))).toEqual(pickWork(lostMove));

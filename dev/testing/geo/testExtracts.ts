@@ -17,8 +17,9 @@ export function importTestExtract(
 
 export function getExternalExtractPath(fileName: string): string {
   const { TEST_DATA_DIRECTORY } = process.env;
-  if (!TEST_DATA_DIRECTORY)
+  if (!TEST_DATA_DIRECTORY) {
     throw new Error(`TEST_DATA_DIRECTORY must name a directory that contains geo/${fileName}`);
+  }
 
   return path.join(TEST_DATA_DIRECTORY, 'geo', fileName);
 }

@@ -70,8 +70,9 @@ export default [
   ),
   defineDropoffScene('condition-long', 'Condition', async ({ page }) => {
     await pressExactButton(page, 'Add photo: Front');
-    for (let count = 0; count < MAX_PHOTO_COUNT; count += 1)
+    for (let count = 0; count < MAX_PHOTO_COUNT; count += 1) {
       await pressExactButton(page, 'Take photo');
+    }
     await pressExactButton(page, 'Done');
     await page
       .getByRole('button', { name: /^Photo taken at/ })

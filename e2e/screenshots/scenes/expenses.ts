@@ -50,8 +50,9 @@ function defineExpensesScene(name: string, buttonNames: RegExp[] = []) {
     createData: createExpenses,
     async runSteps({ page, navigate }) {
       await navigate('Expenses');
-      for (const buttonName of buttonNames)
+      for (const buttonName of buttonNames) {
         await page.getByRole('button', { name: buttonName }).click();
+      }
     },
   });
 }

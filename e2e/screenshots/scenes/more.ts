@@ -50,8 +50,9 @@ async function leaveDraft(
   move: Move,
 ) {
   await navigate(route, { moveId: move.id, stopId: PICKUP_STOP_ID, vehicleId: VEHICLE_ID });
-  for (const name of ['Add photo', 'Take photo', 'Done'])
+  for (const name of ['Add photo', 'Take photo', 'Done']) {
     await page.getByRole('button', { name, exact: true }).click();
+  }
 
   await page.getByRole('button', { name: /^Photo taken at/ }).waitFor();
   await goBack();

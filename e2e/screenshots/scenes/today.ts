@@ -57,8 +57,9 @@ function defineMoveScene(
     name,
     createData: (carrier) => createDrivenMove(carrier, options),
     async runSteps({ page, navigate, setPermission }, move) {
-      for (const permission of ['location', 'backgroundLocation', 'camera'] as const)
+      for (const permission of ['location', 'backgroundLocation', 'camera'] as const) {
         await setPermission(permission, 'undetermined');
+      }
 
       await navigate('MoveDetail', { moveId: move.id });
       await page.getByText('Distance').waitFor();

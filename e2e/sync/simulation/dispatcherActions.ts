@@ -44,8 +44,9 @@ const cancelMove: UserAction = ({ move }) =>
 const reviewMove: UserAction = ({ move, selectOption }) => {
   const authorId = selectOption(listConflictAuthorIds(move));
   const returnToAuthor = selectOption([true, false]);
-  if (authorId)
+  if (authorId) {
     return [buildItem('conflict', 'update', { moveId: move.id, authorId, returnToAuthor })];
+  }
 
   return move.expenses.map((expense) =>
     buildItem('expense', 'update', { ...expense, status: 'approved' }),

@@ -32,11 +32,15 @@ const workAtStop: UserAction = async ({ move, captureImage }) => {
   const items: OutboxItem[] = [];
 
   for (const { type, ...subject } of listDepartureBlockers(move, stop.id)) {
-    if (type === 'check_in_missing') items.push(buildCheckInItem(key));
-    else if (type === 'scan_missing') items.push(buildScanItem({ ...key, ...subject }));
-    else if (type === 'condition_report_missing')
+    if (type === 'check_in_missing') {
+      items.push(buildCheckInItem(key));
+    } else if (type === 'scan_missing') {
+      items.push(buildScanItem({ ...key, ...subject }));
+    } else if (type === 'condition_report_missing') {
       items.push(buildReportItem({ ...key, ...subject }));
-    else items.push(buildSignatureItem({ ...key, imageFileId: await captureImage() }));
+    } else {
+      items.push(buildSignatureItem({ ...key, imageFileId: await captureImage() }));
+    }
   }
 
   return items.length > 0 ? items : [buildDepartureItem(key)];

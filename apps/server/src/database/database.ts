@@ -66,8 +66,9 @@ export async function executePrepared<Row extends object>(
   values: unknown[],
 ): Promise<Row[]> {
   const pool = poolsByDatabase.get(database);
-  if (!pool)
+  if (!pool) {
     throw new TypeError('database must be the result of createDatabase, not a transaction');
+  }
 
   return (await pool.query<Row>({ ...statement, values })).rows;
 }

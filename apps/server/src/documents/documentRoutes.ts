@@ -97,8 +97,9 @@ export const documentRoutes: FastifyPluginAsyncZod<DocumentDependencies> = async
 
     const drafts = listDrafts(await loadMoveEvidence(database, moveId));
     const stopDraft = drafts.find((draft) => draft.stopId === stopId);
-    if (!stopDraft)
+    if (!stopDraft) {
       throw new ApiError('not_found', `move ${moveId} has no departed stop ${stopId}`);
+    }
 
     return stopDraft;
   });

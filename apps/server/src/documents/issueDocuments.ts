@@ -60,8 +60,9 @@ async function issueVersion(
       .executeTakeFirst();
     if (!insertedRow) return false;
 
-    if (draft.recipient)
+    if (draft.recipient) {
       await queueDocumentEmail(jobQueue, transaction, document.id, draft.recipient);
+    }
     return true;
   });
 }

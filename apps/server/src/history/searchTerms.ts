@@ -59,8 +59,9 @@ export async function saveSearchTerms(database: Database, changes: Change<Move>[
   const edits = changes.filter(({ previous, current }) => previous?.revision !== current.revision);
   const outdatedIds = edits.flatMap(({ previous }) => previous?.id ?? []);
 
-  if (outdatedIds.length > 0)
+  if (outdatedIds.length > 0) {
     await database.deleteFrom('searchTerms').where(matchAnyId('moveId', outdatedIds)).execute();
+  }
   await insertRows(
     database,
     'searchTerms',

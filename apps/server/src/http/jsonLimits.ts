@@ -42,8 +42,9 @@ function findExceededLimit(json: string): string | undefined {
     }
 
     if (enclosingLengths.length > MAX_JSON_DEPTH) return `${MAX_JSON_DEPTH} levels of nesting`;
-    if (length > MAX_JSON_ARRAY_LENGTH)
+    if (length > MAX_JSON_ARRAY_LENGTH) {
       return `${MAX_JSON_ARRAY_LENGTH} values per array or object`;
+    }
     if (objectCount > MAX_JSON_OBJECT_COUNT) return `${MAX_JSON_OBJECT_COUNT} objects`;
     if (valueCount > MAX_JSON_VALUE_COUNT) return `${MAX_JSON_VALUE_COUNT} values`;
   }

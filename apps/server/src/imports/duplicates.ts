@@ -46,9 +46,11 @@ function reportOtherMove(
   const openVehicle = savedVehicles.find(isOnOpenMove);
   const completedVehicle = savedVehicles.find(({ removedAt }) => removedAt === null);
 
-  if (openVehicle) reportProblem('on_open_move', 'identifier', { detail: openVehicle.reference });
-  else if (completedVehicle && !externalReference)
+  if (openVehicle) {
+    reportProblem('on_open_move', 'identifier', { detail: openVehicle.reference });
+  } else if (completedVehicle && !externalReference) {
     reportProblem('on_completed_move', 'identifier', { detail: completedVehicle.reference });
+  }
 }
 
 /** Separates the lines that were imported before, and warns of a vehicle on another move. */
@@ -99,10 +101,11 @@ export function reportRepeatedVehicles(lines: Line[]): void {
       ? (linesByOrderKey.get(orderKey) ?? linesByOrderKey.get(''))
       : firstLine;
 
-    if (sameOrderLine)
+    if (sameOrderLine) {
       line.reportProblem('identifier_repeated', 'identifier', { detail: String(sameOrderLine) });
-    else if (firstLine)
+    } else if (firstLine) {
       line.reportProblem('on_other_line', 'identifier', { detail: String(firstLine) });
+    }
 
     earlierLines.set(
       line.vehicle.identifier,

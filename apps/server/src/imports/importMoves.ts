@@ -66,8 +66,9 @@ export function importMoves(
     const { moves, moveCount, vehicleCount } = plan;
 
     const question = findOpenQuestion(plan, choices);
-    if (question)
+    if (question) {
       throw new ApiError('invalid_request', `body.choices.${question} is required for this source`);
+    }
 
     const batchMoveCount = Math.ceil((BATCH_VEHICLE_COUNT * moveCount) / vehicleCount);
 
@@ -76,8 +77,9 @@ export function importMoves(
       await acquireAdvisoryLock(transaction, LOCK_NAME, orgId);
       await createMoves(dependencies, actor, batch);
     }
-    if (choices.mapping)
+    if (choices.mapping) {
       await saveMapping(transaction, orgId, spreadsheet.columnNames, choices.mapping);
+    }
 
     return { moveCount, vehicleCount };
   }

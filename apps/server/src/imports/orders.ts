@@ -38,8 +38,9 @@ export function reportMissingReferences(lines: Line[]): void {
   if (!lines.some(getOrderKey)) return;
 
   for (const { externalReference, vehicle, reportProblem } of lines) {
-    if (!externalReference && vehicle.identifier)
+    if (!externalReference && vehicle.identifier) {
       reportProblem('reference_missing', 'externalReference');
+    }
   }
 }
 
@@ -60,8 +61,9 @@ function reportLaterDates(order: Line[]): void {
   const detail = findEarliestDate(order);
 
   for (const { plannedDate, reportProblem } of order) {
-    if (plannedDate && plannedDate !== detail)
+    if (plannedDate && plannedDate !== detail) {
       reportProblem('date_differs', 'plannedDate', { detail });
+    }
   }
 }
 

@@ -36,8 +36,9 @@ async function sendSms(
   { recipient, organisationName, text }: AddressedDelivery,
 ): Promise<'sms'> {
   if (!smsGateway) throw new DeliveryError('sms_not_configured', 'SMS_GATEWAY_URL is not set');
-  if (!recipient.phone)
+  if (!recipient.phone) {
     throw new DeliveryError('phone_missing', `user ${recipient.id} has no phone`);
+  }
 
   const prefix = truncate(organisationName, { length: MAX_SMS_PREFIX_LENGTH });
   const body = truncate(text, { length: MAX_SMS_LENGTH });

@@ -18,8 +18,9 @@ import { addStopEvent, undoCheckIn } from './reducers/stopEvents';
 import { RejectionError } from './rejection';
 
 function reduceMove(move: Move | undefined, item: MoveOutboxItem, context: ReducerContext): Move {
-  if (item.entity === 'move' && item.op === 'create')
+  if (item.entity === 'move' && item.op === 'create') {
     return createMove(move, item.payload, context);
+  }
 
   // A move that the actor has no access to is indistinguishable from one that does not exist.
   if (!move || !(canViewMove(context.actor, move) || canCaptureOnMove(context.actor, move))) {

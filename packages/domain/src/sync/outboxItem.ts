@@ -111,8 +111,9 @@ export function formatIssues(issues: z.core.$ZodIssue[]): string {
 /** @throws {RejectionError} `invalid_payload`, with a message that names the fields. */
 export function parseOutboxItem(input: unknown): OutboxItem {
   const result = outboxItemSchema.safeParse(normalizeMoveUpdate(input));
-  if (!result.success)
+  if (!result.success) {
     throw new RejectionError('invalid_payload', formatIssues(result.error.issues));
+  }
 
   return result.data;
 }

@@ -67,8 +67,9 @@ export function findExactPosition(event: FeedEvent): AddressPosition | undefined
   if (event.type !== 'check_in' || event.undoneAt !== null) return undefined;
 
   const { stop, lat, lon } = event;
-  if (!stop || stop.coordinatePrecision === 'exact' || lat === null || lon === null)
+  if (!stop || stop.coordinatePrecision === 'exact' || lat === null || lon === null) {
     return undefined;
+  }
 
   return { address: stop.address, lat, lon };
 }

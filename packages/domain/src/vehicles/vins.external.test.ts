@@ -9,8 +9,9 @@ import { suggestVehicleDetails } from './suggestVehicleDetails';
 
 function readRows(fileName) {
   const { TEST_DATA_DIRECTORY } = process.env;
-  if (!TEST_DATA_DIRECTORY)
+  if (!TEST_DATA_DIRECTORY) {
     throw new Error(`TEST_DATA_DIRECTORY must name a directory that contains vin/${fileName}`);
+  }
 
   return JSON.parse(readFileSync(path.join(TEST_DATA_DIRECTORY, 'vin', fileName), 'utf8'));
 }

@@ -88,8 +88,9 @@ export const customerPageRoutes: FastifyPluginAsyncZod<DocumentDependencies> = a
 
     const link = await findLinkByToken(dependencies, params.token);
     if (!link) return sendPage(404, renderClosedLinkPage('unknown'));
-    if (link.status !== 'active')
+    if (link.status !== 'active') {
       return sendPage(410, renderClosedLinkPage(link.status, link.carrier));
+    }
 
     const view = await loadTrackingView(dependencies, link);
     return sendPage(200, await renderTrackingPage(view, params.token));

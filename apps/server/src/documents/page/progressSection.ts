@@ -50,8 +50,9 @@ function findKeyTime({ record, stage, eta, plannedDate }: TrackingView) {
   if (record.departedAt) return { label: 'Driver left', value: formatTime(record.departedAt) };
   if (record.arrivedAt) return { label: 'Arrived', value: formatTime(record.arrivedAt) };
   if (eta) return { label: 'Estimated arrival', value: formatTime(eta) };
-  if (plannedDate)
+  if (plannedDate) {
     return { label: 'Transport planned for', value: DATE_FORMAT.format(new Date(plannedDate)) };
+  }
 
   return undefined;
 }

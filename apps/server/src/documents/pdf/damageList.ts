@@ -111,12 +111,13 @@ export async function drawNote(pdf: Pdf, title: string, text: string): Promise<v
   const { x, y, width } = await ensureSpace(pdf, 2 * GAP);
 
   drawText(pdf, [{ text: title, style: 'strong' }], { x, y, width });
-  if (text)
+  if (text) {
     drawText(pdf, [{ text, style: 'body' }], {
       x: x + NOTE_TITLE_WIDTH,
       y,
       width: width - NOTE_TITLE_WIDTH,
     });
+  }
   pdf.y += ROW_GAP;
 }
 

@@ -33,8 +33,9 @@ function drawBrand(pdf: Pdf): void {
     .scale(LOGO_SIZE / 100)
     .lineJoin('round');
   pdf.roundedRect(0, 0, 100, 100, 24).fill(palette.gradientStart);
-  for (const { data, width } of LOGO_STROKES)
+  for (const { data, width } of LOGO_STROKES) {
     pdf.lineWidth(width).path(data).stroke(palette.onGradient);
+  }
   pdf.restore();
 }
 

@@ -69,8 +69,9 @@ export async function drawRemarksAndPhotos(
   input: PdfInput,
   subject: Pick<VehicleRecord, 'inspections' | 'remarks'>,
 ): Promise<void> {
-  for (const remark of subject.remarks)
+  for (const remark of subject.remarks) {
     await drawNote(pdf, formatRemarkTitle(remark), remark.description);
+  }
 
   pdf.y += GAP / 4;
   await drawPhotoGrid(pdf, input, listCaptionedPhotos(subject, input.record.site));

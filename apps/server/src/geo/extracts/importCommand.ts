@@ -18,8 +18,9 @@ async function countRows(database: Database, table: 'geo.houses' | 'geo.features
 }
 
 async function runImport([fileName, ...extraArguments]: string[]): Promise<void> {
-  if (!fileName || extraArguments.length > 0)
+  if (!fileName || extraArguments.length > 0) {
     throw new Error('Usage: npm run geo:import -- FILE.osm.pbf');
+  }
 
   // npm runs scripts in the project's root, and passes the user's directory as INIT_CWD.
   const pbfPath = path.resolve(process.env.INIT_CWD ?? '', fileName);

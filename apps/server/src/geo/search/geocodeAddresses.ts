@@ -66,8 +66,9 @@ function matchHouse(
   if (
     !house ||
     otherHouses.some((other) => calculateDistanceM(house, other) > MAX_SAME_HOUSE_DISTANCE_M)
-  )
+  ) {
     return undefined;
+  }
 
   return buildSearchResult(house, {
     source: 'address',

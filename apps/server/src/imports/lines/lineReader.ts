@@ -64,8 +64,9 @@ export function createLineReader(
 
   function readText(field: ImportField, maxLength: number): string | null {
     const text = getCell(field);
-    if (text.length > maxLength)
+    if (text.length > maxLength) {
       return reportProblem('text_too_long', field, { detail: String(maxLength) });
+    }
     if (UNREADABLE_TEXT_PATTERN.test(text)) return reportProblem('unreadable_text', field);
 
     return text || null;
@@ -77,8 +78,9 @@ export function createLineReader(
 
   /** Reads text that a spreadsheet may have taken for a number, such as a stock number. */
   function readCode(field: ImportField): string | null {
-    if (SCIENTIFIC_NOTATION_PATTERN.test(getCell(field)))
+    if (SCIENTIFIC_NOTATION_PATTERN.test(getCell(field))) {
       return reportProblem('number_truncated', field);
+    }
 
     const text = readName(field);
     return text && removeNumberFormat(text);

@@ -41,8 +41,9 @@ function buildDate(year: string, month: string, day: string): string | null {
 }
 
 function splitDate(text: string): string[] {
-  if (SERIAL_NUMBER_PATTERN.test(text))
+  if (SERIAL_NUMBER_PATTERN.test(text)) {
     return splitDate(new Date(Date.UTC(1899, 11, 30 + parseInt(text))).toISOString());
+  }
 
   const dateText = foldText(text)
     .replace(TIME_PATTERN, '')

@@ -31,8 +31,9 @@ function readPlannedDate(
   if (!date) return reportProblem('date_invalid', 'plannedDate');
 
   // A two-digit year can also come first: 27-02-15 reads as a day in 2015.
-  if (!/\d{4}/.test(text) && differenceInYears(date, now) !== 0)
+  if (!/\d{4}/.test(text) && differenceInYears(date, now) !== 0) {
     reportProblem('date_unlikely', 'plannedDate', { detail: date });
+  }
   return date;
 }
 

@@ -49,13 +49,16 @@ export function parseDelimitedText(text: string): Row[] {
 
   function addRow(cells: string[]): null {
     line += 1;
-    if (hasContent(cells))
+    if (hasContent(cells)) {
       rows.push({ line, cells: cells.map((cell) => cell && normalizeCell(cell)) });
+    }
 
-    if (cells.some((cell) => containsOtherRow(cell, delimiter)))
+    if (cells.some((cell) => containsOtherRow(cell, delimiter))) {
       throw new SpreadsheetError('unclosed_quote', line);
-    if (rows.length > MAX_SHEET_ROW_COUNT || line > MAX_LINE_COUNT)
+    }
+    if (rows.length > MAX_SHEET_ROW_COUNT || line > MAX_LINE_COUNT) {
       throw new SpreadsheetError('too_many_rows');
+    }
 
     return null;
   }

@@ -53,11 +53,13 @@ function runWorker(input: SpreadsheetInput): Promise<WorkerResult> {
     worker.on('message', resolve).on('error', reject);
     worker.on('close', (exitCode, signal) => {
       // The heap limit and the timeout both end the process with a signal.
-      if (signal) resolve({ reason: 'unpacked_too_large' });
-      else
+      if (signal) {
+        resolve({ reason: 'unpacked_too_large' });
+      } else {
         reject(
           new Error(`spreadsheet worker exited with code ${String(exitCode)}: ${errorOutput}`),
         );
+      }
     });
     worker.send(input);
   }).finally(() => worker.kill());

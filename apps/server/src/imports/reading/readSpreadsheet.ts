@@ -35,8 +35,9 @@ async function readSheets(content: SpreadsheetInput['content']): Promise<Sheet[]
   const bytes = Buffer.from(content);
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP_SIGNATURE) return readWorkbook(bytes);
-  if (UNSUPPORTED_SIGNATURE_PATTERN.test(signature))
+  if (UNSUPPORTED_SIGNATURE_PATTERN.test(signature)) {
     throw new SpreadsheetError('unsupported_format');
+  }
 
   const chunks = [bytes.subarray(0, FIRST_CHUNK_BYTES), bytes.subarray(FIRST_CHUNK_BYTES)];
   // eslint-disable-next-line @typescript-eslint/no-unsafe-call -- The package declares its export as `any`.

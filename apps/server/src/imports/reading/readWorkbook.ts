@@ -56,8 +56,9 @@ export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   const sheets = await readExcelFile(await inflateArchive(content));
 
   // A workbook stores a repeated text once, so its cells can be far larger than its files.
-  if (sumBy(sheets, ({ data }) => countCharacters(data)) > MAX_UNPACKED_SPREADSHEET_BYTES)
+  if (sumBy(sheets, ({ data }) => countCharacters(data)) > MAX_UNPACKED_SPREADSHEET_BYTES) {
     throw new SpreadsheetError('unpacked_too_large');
+  }
 
   return sheets.map(({ sheet, data }) => ({ name: sheet, rows: listRows(data) }));
 }

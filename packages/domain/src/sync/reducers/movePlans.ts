@@ -103,8 +103,9 @@ export function createMove(
 export function editMove(move: Move, edit: MoveEdit, context: ReducerContext): Move {
   assertDispatcher(context, 'edit a move');
 
-  if (!isMoveOpen(move))
+  if (!isMoveOpen(move)) {
     throw new RejectionError('move_closed', `move ${move.id} is ${move.status}`);
+  }
   if (edit.revision !== move.revision) {
     throw new RejectionError(
       'revision_conflict',
