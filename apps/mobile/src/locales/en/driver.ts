@@ -9,6 +9,7 @@ export const driver = {
       title: 'No moves assigned',
       message: 'New moves appear here as soon as dispatch assigns them.',
       action: 'Check again',
+      adminMessage: 'Choose yourself as a move’s driver, and it appears here.',
     },
   },
   activeMove: {

@@ -11,6 +11,7 @@ export const driver: typeof english = {
       title: 'No hay traslados asignados',
       message: 'Los traslados aparecen aquí en cuanto despacho los asigna.',
       action: 'Volver a revisar',
+      adminMessage: 'Elígete como conductor de un traslado y aparecerá aquí.',
     },
   },
   activeMove: {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { FirstPullGate } from '@/components/FirstPullGate';
 import { usePullToRefresh } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SPACING } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { MoveNotices } from '../shared/MoveNotices';
@@ -30,15 +32,25 @@ function MoveListRow({ row }: { row: Row }) {
 
 /** Before the first pull an empty list means nothing, so the state of that pull is shown. */
 function EmptyMoveList({ onRefresh }: { onRefresh: () => void }) {
-  const { t } = useTranslation('driver');
+  const { t } = useTranslation(['driver', 'board']);
+  const navigation = useNavigation();
+  const isAdmin = useCurrentUser().role === 'admin';
 
   return (
     <FirstPullGate>
       <EmptyState
         illustration="truck"
         title={t('today.empty.title')}
-        message={t('today.empty.message')}
-        action={{ label: t('today.empty.action'), icon: 'refresh', onPress: onRefresh }}
+        message={t(isAdmin ? 'today.empty.adminMessage' : 'today.empty.message')}
+        action={
+          isAdmin
+            ? {
+                label: t('board:createMove'),
+                icon: 'plus',
+                onPress: () => navigation.navigate('MoveForm'),
+              }
+            : { label: t('today.empty.action'), icon: 'refresh', onPress: onRefresh }
+        }
       />
     </FirstPullGate>
   );
