@@ -11,6 +11,7 @@ import {
   buildServiceRecordItem,
   buildSignatureItem,
   NOW,
+  VEHICLE_ID,
 } from '@tiedown/dev/builders';
 import type { Move } from '@tiedown/domain';
 import isMatch from 'lodash/isMatch.js';
@@ -119,6 +120,7 @@ const PLAIN_SAMPLES: Samples = {
   'conflict update': ({ moveId, pastAssignee }) => ({
     payload: { moveId, authorId: pastAssignee.id, returnToAuthor: true },
   }),
+  'follow_up delete': ({ moveId }) => ({ payload: { moveId, vehicleIds: [VEHICLE_ID] } }),
   'message create': ({ driver }) => buildMessage(driver.id, 'push'),
   'message create: a reply to the dispatcher': ({ dispatcher }) =>
     buildMessage(dispatcher.id, 'in_app'),
