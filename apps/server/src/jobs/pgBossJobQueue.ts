@@ -45,11 +45,12 @@ function runSetupExclusively(database: Database, runSetup: () => Promise<unknown
 export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQueue> {
   const { config, changeNotifier, logger } = options;
   const workersByName = new Map<string, JobWorker>();
-  const timers: NodeJS.Timeout[] = [];
+  const closeController = new AbortController();
   const logError = (error: unknown) => logger.warn(error, 'pg-boss reported an error');
 
   function repeatTask(runTask: () => Promise<unknown>, intervalMs: number): void {
-    timers.push(setInterval(() => void runTask().catch(logError), intervalMs));
+    const timer = setInterval(() => void runTask().catch(logError), intervalMs);
+    closeController.signal.addEventListener('abort', () => clearInterval(timer));
   }
 
   // pg-boss's scheduler runs on its own worker, which can end the process: see `startJobWorker`.
@@ -132,7 +133,7 @@ export async function openPgBossJobQueue(options: PgBossOptions): Promise<JobQue
     registerHandler,
     registerHourlyJob,
     async close() {
-      for (const timer of timers) clearInterval(timer);
+      closeController.abort();
       await Promise.all([...workersByName.values()].map((worker) => worker.close()));
       await boss.stop();
     },
