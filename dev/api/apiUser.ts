@@ -11,6 +11,8 @@ import {
 import axios from 'axios';
 import FormData from 'form-data';
 
+import type { Upload } from './buildUploadForm';
+
 export type SignedInUser = User & { token: string };
 export type ApiUser = ReturnType<typeof createApiUser>;
 
@@ -59,7 +61,7 @@ export function createApiUser(apiUrl: string, user: SignedInUser) {
       return move;
     },
 
-    async uploadFile({ id, moveId, content }: { id: string; moveId: string; content: Buffer }) {
+    async uploadFile({ id, moveId, content }: Upload) {
       const form = new FormData();
       form.append('id', id);
       form.append('moveId', moveId);

@@ -1,6 +1,4 @@
 // Checks every cell of the tables in docs/authorization.md.
-import { randomUUID } from 'node:crypto';
-
 import { buildItem, buildMessageItem } from '@tiedown/dev/builders';
 import { openTestSocket, startTestServer } from '@tiedown/dev/testing/server';
 import { outboxItemSchema, serverFrameSchema } from '@tiedown/domain';
@@ -131,7 +129,7 @@ describe('a socket', () => {
   const editMove = ({ dispatcher, plan }) =>
     dispatcher.applyItems([buildItem('move', 'update', { ...plan, revision: 2 })]);
   const sendMessage = ({ dispatcher, driver }) =>
-    dispatcher.applyItems([buildMessageItem({ id: randomUUID(), toUserId: driver.id })]);
+    dispatcher.applyItems([buildMessageItem({ toUserId: driver.id })]);
 
   const TRIGGERS = {
     'invalidate: the move is edited': editMove,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildUploadForm } from '@tiedown/dev/api/buildUploadForm';
 import {
   ACCORD,
   buildCapturedPhoto,
@@ -70,12 +71,7 @@ function pushAnnotation(shapeCount, points) {
 }
 
 function uploadImage(content) {
-  const form = new FormData();
-  form.append('id', randomUUID());
-  form.append('moveId', moveId);
-  form.append('file', new Blob([content]));
-
-  return sendPost(driver, '/files', form);
+  return sendPost(driver, '/files', buildUploadForm({ id: randomUUID(), moveId, content }));
 }
 
 function previewSpreadsheet(content) {

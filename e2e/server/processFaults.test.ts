@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { buildCheckInItem, buildMessageItem } from '@tiedown/dev/builders';
 import { openTestSocket } from '@tiedown/dev/testing/server';
 import { startDatabaseProxy } from '@tiedown/dev/testing/server/databaseProxy';
@@ -33,7 +31,7 @@ async function getHealthStatus() {
 }
 
 function sendEmailMessage() {
-  const item = buildMessageItem({ id: randomUUID(), toUserId: driver.id, channel: 'email' });
+  const item = buildMessageItem({ toUserId: driver.id, channel: 'email' });
 
   return dispatcher.applyItems([item]);
 }

@@ -5,7 +5,6 @@ import { buildSignatureItem } from '@tiedown/dev/builders';
 import { startTestServer, waitForJobs } from '@tiedown/dev/testing/server';
 import { createAnonymousClient } from '@tiedown/dev/testing/server/anonymousClient';
 import { RETENTION_TASKS } from '@tiedown/server/src/retention';
-import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 
 import { addDocument, addPing, addReportPhoto } from './matrix/resources';
@@ -15,23 +14,28 @@ const TEN_YEARS_MS = 10 * 365 * 86_400_000;
 
 let server, initialState, finalState;
 
-async function readState() {
-  const { rows } =
-    await sql`SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`.execute(
-      server.database,
-    );
-
+async function countRowsByTable() {
+  const tables = await server.database
+    .selectFrom('pgTables')
+    .select('tablename')
+    .where('schemaname', '=', 'public')
+    .orderBy('tablename')
+    .execute();
   const rowCounts = {};
-  for (const { tablename } of rows) {
-    rowCounts[tablename] = (
-      await server.database.selectFrom(tablename).selectAll().execute()
-    ).length;
+
+  for (const { tablename } of tables) {
+    const rows = await server.database.selectFrom(tablename).selectAll().execute();
+    rowCounts[tablename] = rows.length;
   }
 
-  const filePaths = await fs.readdir(path.join(server.config.dataDirectory, 'files'), {
-    recursive: true,
-  });
-  return { rowCounts, filePaths: filePaths.sort() };
+  return rowCounts;
+}
+
+async function readState() {
+  const filesDirectory = path.join(server.config.dataDirectory, 'files');
+  const filePaths = await fs.readdir(filesDirectory, { recursive: true });
+
+  return { rowCounts: await countRowsByTable(), filePaths: filePaths.sort() };
 }
 
 beforeAll(async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   buildCheckInItem,
+  buildDraftItem,
   buildMessageItem,
   buildMoveItem,
   buildPing,
@@ -74,9 +75,7 @@ test('an upload to one is served by the other', async () => {
 });
 
 test('moves that are created on both at once get distinct references', async () => {
-  await sendToBoth(dispatcher, 9, (user) =>
-    user.applyItems([buildMoveItem({ id: randomUUID(), driverId: null })]),
-  );
+  await sendToBoth(dispatcher, 9, (user) => user.applyItems([buildDraftItem()]));
 
   const { moves } = await dispatcher.pullChanges();
 
@@ -86,9 +85,7 @@ test('moves that are created on both at once get distinct references', async () 
 });
 
 test('a batch that reaches both runs each of its jobs once', async () => {
-  const items = times(12, () =>
-    buildMessageItem({ id: randomUUID(), toUserId: driver.id, channel: 'email' }),
-  );
+  const items = times(12, () => buildMessageItem({ toUserId: driver.id, channel: 'email' }));
   const countStatuses = async () =>
     countBy((await dispatcher.pullChanges()).messages, 'deliveryStatus');
 

@@ -9,6 +9,7 @@ import {
   ACCORD,
   ATLANTA_DROPOFF,
   buildDepartureItem,
+  buildDraftItem,
   buildEditItem,
   buildExceptionItem,
   buildExpenseItem,
@@ -95,7 +96,7 @@ function visitPickup(phone, moveId) {
 }
 
 /** A resent record has a new `receivedAt`. */
-const pickWork = (move) => ({
+const pickRecoveredFields = (move) => ({
   ...pick(move, [
     'status',
     'revision',
@@ -112,7 +113,7 @@ const pickWork = (move) => ({
 test.each([
   ['driver', 'dispatcher'],
   ['dispatcher', 'driver'],
-])('gets all work back when the %s reconnects before the %s', async (...roles) => {
+])('recovers every change when the %s reconnects before the %s', async (...roles) => {
   const { phone, move, dispatcher, driver } = await startAssignedDriver(server);
   const phones = { driver: phone, dispatcher: await startTestPhone(server, dispatcher) };
   const restoreBackup = await backUpServer();
@@ -143,7 +144,9 @@ test.each([
   }
 
   for (const lostMove of lostMoves) {
-    expect(pickWork(await restored.loadMove(lostMove.id))).toEqual(pickWork(lostMove));
+    expect(pickRecoveredFields(await restored.loadMove(lostMove.id))).toEqual(
+      pickRecoveredFields(lostMove),
+    );
   }
   expect(await restored.hasFile(dispatcher, attachment.photoIds[0])).toBe(true);
   for (const role of roles) {
@@ -165,7 +168,7 @@ test('resends lost reports before a new departure that would lock them out', asy
   });
 });
 
-test('gets back an image whose upload was the only change since the backup', async () => {
+test('recovers an image whose upload was the only change since the backup', async () => {
   const { phone, moveId, dispatcher } = await startAssignedDriver(server);
   const attachment = await phone.capturePhotos(1);
   phone.interceptRequests('/files', dropRequest);
@@ -198,9 +201,7 @@ test('shows a record as failed if its move is not resent within 7 days', async (
 
 test('completes a full pull of several pages', async () => {
   const { dispatcher, move } = await startAssignedDriver(server);
-  await dispatcher.applyItems(
-    times(MOVE_PAGE_SIZE, () => buildMoveItem({ id: randomUUID(), driverId: null })),
-  );
+  await dispatcher.applyItems(times(MOVE_PAGE_SIZE, buildDraftItem));
   const phone = await startTestPhone(server, dispatcher);
   const restoreBackup = await backUpServer();
   await phone.submitItems([buildEditItem(move, { notes: 'Gate 4' })]);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { MovePlan, OutboxItem } from '@tiedown/domain';
 
+import type { Upload } from '../../api/buildUploadForm';
 import { buildItem, buildMovePlan } from '../../builders';
 import { renderJpeg } from '../../seed/images';
 import type { SampleMove } from './sampleMoves';
@@ -10,7 +11,7 @@ import { buildSampleVisit } from './sampleVisits';
 interface User {
   id: string;
   applyItems: (items: OutboxItem[]) => Promise<unknown>;
-  uploadFile: (file: { id: string; moveId: string; content: Buffer }) => Promise<unknown>;
+  uploadFile: (file: Upload) => Promise<unknown>;
 }
 
 interface DriveOptions {

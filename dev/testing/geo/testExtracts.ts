@@ -1,7 +1,6 @@
-import path from 'node:path';
-
 import { importExtract } from '@tiedown/server/src/geo/extracts/importExtract';
 
+import { getTestDataPath } from '../getTestDataPath';
 import type { TestServer } from '../server';
 
 export function importTestExtract(
@@ -16,10 +15,5 @@ export function importTestExtract(
 }
 
 export function getExternalExtractPath(fileName: string): string {
-  const { TEST_DATA_DIRECTORY } = process.env;
-  if (!TEST_DATA_DIRECTORY) {
-    throw new Error(`TEST_DATA_DIRECTORY must name a directory that contains geo/${fileName}`);
-  }
-
-  return path.join(TEST_DATA_DIRECTORY, 'geo', fileName);
+  return getTestDataPath(`geo/${fileName}`);
 }

@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 
 import { createPostgresAuthRepository } from '@tiedown/server/src/auth/postgresAuthRepository';
 import { createDatabase } from '@tiedown/server/src/database/database';
@@ -9,12 +6,10 @@ import { createLogger } from '@tiedown/server/src/logger';
 
 import { createApiUser, type SignedInUser } from '../../api/apiUser';
 import { buildMoveItem } from '../../builders';
+import { createServerResources } from './createServerResources';
 import { insertOrganisation } from './insertOrganisation';
 import { spawnServerProcess } from './serverProcess';
-import { shareDefaultGraphs } from './shareDefaultGraphs';
-import { startSmtpListener } from './smtpListener';
 import { createTestClock } from './testClock';
-import { createTestDatabase } from './testDatabase';
 import { createSignedInOrganisation } from './testOrganisation';
 
 /**
@@ -22,18 +17,14 @@ import { createSignedInOrganisation } from './testOrganisation';
  * processes of the production entry point. `templateName` is that of `createTestDatabase`.
  */
 export async function createTestDeployment(templateName?: string) {
-  const testDatabase = await createTestDatabase(templateName);
-  const database = createDatabase(testDatabase.url, createLogger('silent'));
-  const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'tiedown-test-'));
-  await shareDefaultGraphs(dataDirectory);
-  const smtp = await startSmtpListener();
+  const resources = await createServerResources(templateName);
+  const { DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory } = resources.environment;
+  const database = createDatabase(databaseUrl, createLogger('silent'));
   const serverProcesses: ReturnType<typeof spawnServerProcess>[] = [];
 
   async function startServer(environment: Record<string, string> = {}) {
     const serverProcess = spawnServerProcess({
-      DATABASE_URL: testDatabase.url,
-      DATA_DIRECTORY: dataDirectory,
-      SMTP_URL: smtp.url,
+      ...resources.environment,
       PORT: '0',
       ...environment,
     });
@@ -62,15 +53,15 @@ export async function createTestDeployment(templateName?: string) {
 
   async function close(): Promise<void> {
     await Promise.all(serverProcesses.map((serverProcess) => serverProcess.stopProcess('SIGKILL')));
-    await Promise.all([smtp.close(), database.destroy()]);
-    await Promise.all([testDatabase.drop(), fs.rm(dataDirectory, { recursive: true })]);
+    await database.destroy();
+    await resources.close();
   }
 
   return {
-    databaseUrl: testDatabase.url,
+    databaseUrl,
     database,
     dataDirectory,
-    smtp,
+    smtp: resources.smtp,
     startServer,
     createAssignedMove,
     close,

@@ -1,7 +1,3 @@
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
-
 import { registerFeatures } from '@tiedown/server/src/app';
 import { createPostgresAuthRepository } from '@tiedown/server/src/auth/postgresAuthRepository';
 import { loadConfig } from '@tiedown/server/src/config';
@@ -13,11 +9,9 @@ import {
 import { createHttpServer } from '@tiedown/server/src/http/httpServer';
 import type { FastifyInstance } from 'fastify';
 
+import { createServerResources } from './createServerResources';
 import { insertOrganisation } from './insertOrganisation';
-import { shareDefaultGraphs } from './shareDefaultGraphs';
-import { startSmtpListener } from './smtpListener';
 import { createTestClock } from './testClock';
-import { createTestDatabase } from './testDatabase';
 
 interface TestServerOptions {
   /** Configuration variables, which override those of the test server. */
@@ -32,15 +26,10 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Starts the production server on its own database, data directory, SMTP listener and port. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const testDatabase = await createTestDatabase();
-  const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'tiedown-test-'));
-  await shareDefaultGraphs(dataDirectory);
-  const smtp = await startSmtpListener();
+  const resources = await createServerResources();
 
   const environment = {
-    DATABASE_URL: testDatabase.url,
-    DATA_DIRECTORY: dataDirectory,
-    SMTP_URL: smtp.url,
+    ...resources.environment,
     SIGNUP_ALLOWED_EMAILS: '*',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     ...options.environment,
@@ -56,9 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   async function close(): Promise<void> {
     await app.close();
     await closeDependencies(adapters);
-    await smtp.close();
-    await testDatabase.drop();
-    await fs.rm(dataDirectory, { recursive: true });
+    await resources.close();
   }
 
   return {
@@ -68,7 +55,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     app,
     url,
     environment,
-    smtp,
+    smtp: resources.smtp,
     close,
   };
 }

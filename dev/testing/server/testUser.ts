@@ -1,6 +1,8 @@
 import type { PullResponse, PushResponse, User } from '@tiedown/domain';
 import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fastify';
 
+import { buildUploadForm, type Upload } from '../../api/buildUploadForm';
+
 export type TestUser = ReturnType<typeof createTestUser>;
 
 function assertSuccess(response: LightMyRequestResponse): LightMyRequestResponse {
@@ -40,13 +42,8 @@ export function createTestUser(app: FastifyInstance, user: User, token: string) 
     return move;
   }
 
-  function uploadFile({ id, moveId, content }: { id: string; moveId: string; content: Buffer }) {
-    const form = new FormData();
-    form.append('id', id);
-    form.append('moveId', moveId);
-    form.append('file', new Blob([new Uint8Array(content)]));
-
-    return sendRequest('POST', '/files', form);
+  function uploadFile(upload: Upload) {
+    return sendRequest('POST', '/files', buildUploadForm(upload));
   }
 
   return { ...user, token, sendRequest, pushItems, applyItems, pullChanges, pullMove, uploadFile };

@@ -11,13 +11,11 @@ import {
   PICKUP_STOP_ID,
 } from '@tiedown/dev/builders';
 import { createTestImage } from '@tiedown/dev/testing/server';
-import { createAnonymousClient } from '@tiedown/dev/testing/server/anonymousClient';
 import { createUniqueEmail } from '@tiedown/dev/testing/server/oneTimeCodes';
-import memoize from 'lodash/memoize.js';
 
+import { ACCOUNT_SAMPLES } from './accountSamples';
 import {
   addDocument,
-  addInvitation,
   addLink,
   addOtherMove,
   addOtherMoveLink,
@@ -26,13 +24,9 @@ import {
   addReportPhoto,
   loadMove,
 } from './resources';
-import type { SampleBuilder, SampleRequest } from './sampleRequest';
+import type { RouteSamples, SampleBuilder } from './sampleRequest';
 import { PRIVATE_TEXT, type Scenario } from './scenario';
 
-type Samples = Record<string, SampleBuilder<SampleRequest>>;
-
-const PASSWORD = 'blue flatbed';
-const PROFILE = { displayName: 'Nia Brooks', phone: '+12145550177' };
 const COORDINATES = [DALLAS_PICKUP, ATLANTA_DROPOFF].map(({ lat, lon }) => ({ lat, lon }));
 const DATE_RANGE = { from: '2000-01-01', to: '2999-01-01', timeZone: 'America/Chicago' };
 const IMPORT_BODY = {
@@ -52,66 +46,12 @@ const buildStopRequest = ({ moveId }: Scenario) => ({
   params: { id: moveId, stopId: PICKUP_STOP_ID },
 });
 
-async function requestCode({ server }: Scenario, email: string) {
-  await server.database.deleteFrom('rateLimitCounters').execute();
-
-  return { email, code: await createAnonymousClient(server).requestCode(email) };
-}
-
-const ACCOUNT_SAMPLES: Samples = {
-  'POST /auth/login': memoize(async ({ driver }: Scenario) => {
-    await driver.sendRequest('PUT', '/account/password', { newPassword: PASSWORD });
-    return { body: { email: driver.email, password: PASSWORD } };
-  }),
-  'POST /auth/code/request': () => ({ body: { email: createUniqueEmail() } }),
-  'POST /auth/code/verify': async (scenario) => ({
-    body: await requestCode(scenario, scenario.driver.email),
-  }),
-  'POST /organisations': async (scenario) => {
-    const credentials = await requestCode(scenario, createUniqueEmail());
-    return { body: { ...credentials, name: 'Red River', displayName: 'Alex', password: PASSWORD } };
-  },
-  'PATCH /account': () => ({ body: PROFILE }),
-  'PATCH /account: sets role to admin': ({
-    server,
-    otherDriver,
-    pastAssignee,
-    driver,
-    dispatcher,
-  }) => ({
-    body: { ...PROFILE, role: 'admin' },
-    async isStored() {
-      const userIds = [otherDriver.id, pastAssignee.id, driver.id, dispatcher.id];
-      return (await server.syncRepository.loadUsers(userIds)).some(({ role }) => role === 'admin');
-    },
-  }),
-  'PUT /account/password': () => ({ body: { currentPassword: PASSWORD, newPassword: PASSWORD } }),
-  'GET /invitations': async (scenario) => {
-    await addInvitation(scenario);
-    return {};
-  },
-  'POST /invitations': () => ({ body: { ...PROFILE, email: createUniqueEmail(), role: 'admin' } }),
-  'POST /invitations/:id/resend': async (scenario) => ({
-    params: { id: await addInvitation(scenario) },
-  }),
-  'DELETE /invitations/:id': async (scenario) => ({
-    params: { id: await addInvitation(scenario) },
-  }),
-  'GET /users/:id': ({ driver }) => ({ params: { id: driver.id } }),
-  'PATCH /users/:id': ({ driver }) => ({
-    params: { id: driver.id },
-    body: { ...PROFILE, role: 'admin', active: true },
-  }),
-};
-
-const SYNC_SAMPLES: Samples = {
+const SYNC_SAMPLES: RouteSamples = {
   'POST /sync/push': () => ({ body: { items: [], checkpoint: null } }),
   'GET /sync/pull': () => ({ query: { since: '', checkpoint: '' } }),
   "GET /sync/pull: with a dispatcher's cursor": async ({ dispatcher, driver }) => {
     const { cursor } = await dispatcher.pullChanges();
-    await dispatcher.applyItems([
-      buildMessageItem({ id: randomUUID(), toUserId: driver.id, body: PRIVATE_TEXT }),
-    ]);
+    await dispatcher.applyItems([buildMessageItem({ toUserId: driver.id, body: PRIVATE_TEXT })]);
     return { query: { since: cursor } };
   },
   'POST /acknowledgements': ({ items, moveId }) => ({
@@ -153,7 +93,7 @@ const SYNC_SAMPLES: Samples = {
   }),
 };
 
-const TRACKING_SAMPLES: Samples = {
+const TRACKING_SAMPLES: RouteSamples = {
   'POST /locations': ({ moveId }) => ({
     body: { trackingMode: 'background', pings: [buildPing({ moveId })] },
   }),
@@ -180,7 +120,7 @@ const TRACKING_SAMPLES: Samples = {
   'GET /moves/search': () => ({ query: { q: PRIVATE_TEXT.toLowerCase(), offset: 0 } }),
 };
 
-const PLANNING_SAMPLES: Samples = {
+const PLANNING_SAMPLES: RouteSamples = {
   'GET /geo/search': async ({ dispatcher }) => {
     await dispatcher.sendRequest('PUT', '/geo/address-position', {
       ...COORDINATES[0],
@@ -201,7 +141,7 @@ const PLANNING_SAMPLES: Samples = {
   'GET /exports/:kind: expenses': () => ({ params: { kind: 'expenses' }, query: DATE_RANGE }),
 };
 
-const DOCUMENT_SAMPLES: Samples = {
+const DOCUMENT_SAMPLES: RouteSamples = {
   'GET /moves/:id/documents': buildMoveRequest,
   'POST /moves/:id/stops/:stopId/documents': async (scenario) => {
     await addDocument(scenario);
@@ -241,7 +181,7 @@ async function buildLinkedRequest(
   return { params: { token: (await getLink(scenario)).token, id } };
 }
 
-/** By route, or by `route: case`. A route that takes no input has no entry. */
+/** A route that takes no input has no entry. */
 export const ROUTE_SAMPLES = {
   ...ACCOUNT_SAMPLES,
   ...SYNC_SAMPLES,

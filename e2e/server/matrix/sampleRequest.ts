@@ -17,6 +17,9 @@ export interface SampleRequest {
 
 export type SampleBuilder<Sample> = (scenario: Scenario) => Sample | Promise<Sample>;
 
+/** By route, or by `route: case`. */
+export type RouteSamples = Record<string, SampleBuilder<SampleRequest>>;
+
 function toText(value: unknown): string {
   // The round trip replaces lone surrogates, which a URL cannot hold.
   return Buffer.from(typeof value === 'string' ? value : JSON.stringify(value ?? null)).toString();

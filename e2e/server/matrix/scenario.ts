@@ -66,7 +66,7 @@ export async function createScenario(server: TestServer) {
 
   const plan = await addReassignedMove({ dispatcher, pastAssignee, driver });
   const moveId = plan.id;
-  const message = buildMessageItem({ id: randomUUID(), toUserId: driver.id, body: PRIVATE_TEXT });
+  const message = buildMessageItem({ toUserId: driver.id, body: PRIVATE_TEXT });
   await dispatcher.applyItems([message]);
 
   const checkIn = buildCheckInItem({ moveId });

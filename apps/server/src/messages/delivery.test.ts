@@ -82,7 +82,7 @@ describe('email', () => {
   });
 
   test('is sent once if the response to its push is lost', async () => {
-    const item = buildMessageItem({ id: randomUUID(), toUserId: driver.id, channel: 'email' });
+    const item = buildMessageItem({ toUserId: driver.id, channel: 'email' });
     await dispatcher.applyItems([item]);
 
     await dispatcher.applyItems([item]);

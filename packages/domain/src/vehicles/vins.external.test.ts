@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
+import { getTestDataPath } from '@tiedown/dev/testing/getTestDataPath';
 import countBy from 'lodash/countBy.js';
 import { expect, test } from 'vitest';
 
@@ -8,12 +8,7 @@ import { validateIdentifier } from '../identifiers/validateIdentifier';
 import { suggestVehicleDetails } from './suggestVehicleDetails';
 
 function readRows(fileName) {
-  const { TEST_DATA_DIRECTORY } = process.env;
-  if (!TEST_DATA_DIRECTORY) {
-    throw new Error(`TEST_DATA_DIRECTORY must name a directory that contains vin/${fileName}`);
-  }
-
-  return JSON.parse(readFileSync(path.join(TEST_DATA_DIRECTORY, 'vin', fileName), 'utf8'));
+  return JSON.parse(readFileSync(getTestDataPath(`vin/${fileName}`), 'utf8'));
 }
 
 test.each(readRows('validation.json'))('validates $input as $expected', ({ input, expected }) => {
