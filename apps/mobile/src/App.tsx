@@ -1,6 +1,5 @@
 import '@/locales';
 
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -15,8 +14,6 @@ import type { Services } from '@/device/services';
 import { RootNavigator, type RootNavigatorProps } from '@/navigation/RootNavigator';
 import type { Session } from '@/session/createSession';
 
-const FONTS = { ...FONT_ASSETS, ...MaterialCommunityIcons.font };
-
 interface AppProps extends RootNavigatorProps {
   services: Services;
   /** From `startProcess(services)`. */
@@ -24,7 +21,7 @@ interface AppProps extends RootNavigatorProps {
 }
 
 export function App({ services, session, navigationRef }: AppProps) {
-  const [hasLoadedFonts, fontError] = useFonts(FONTS);
+  const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
 
   return (
     <GestureHandlerRootView>

@@ -44,9 +44,19 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+export function isConnectionError(error: unknown): boolean {
+  return error instanceof ApiError && error.kind !== 'response';
+}
+
 /** True if the server refused the request itself, so that sending it again cannot help. */
-export function isRefusal({ status }: ApiError): boolean {
-  return status !== null && status < 500 && !RETRIED_CLIENT_STATUSES.includes(status);
+export function isRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError) || error.status === null) return false;
+
+  return error.status < 500 && !RETRIED_CLIENT_STATUSES.includes(error.status);
 }
 
 /** Builds the error for a response whose `status` is not 2xx. */

@@ -1,5 +1,4 @@
 import {
-  type AddressPosition,
   type FeedFilter,
   feedPageSchema,
   moveSchema,
@@ -9,7 +8,6 @@ import {
 import type { AxiosInstance } from 'axios';
 
 import { parseResponse } from './ApiError';
-import { NO_CONTENT_CONFIG } from './noContentConfig';
 
 export async function fetchPositions(api: AxiosInstance) {
   return parseResponse(positionsResponseSchema, (await api.get('/positions')).data);
@@ -27,8 +25,4 @@ export async function fetchFeedPage(api: AxiosInstance, filter: FeedFilter, curs
   const { data } = await api.get<unknown>('/events', { params: { ...filter, cursor } });
 
   return parseResponse(feedPageSchema, data);
-}
-
-export async function saveAddressPosition(api: AxiosInstance, position: AddressPosition) {
-  await api.put('/geo/address-position', position, NO_CONTENT_CONFIG);
 }

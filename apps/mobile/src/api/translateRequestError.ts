@@ -9,10 +9,6 @@ function isTranslatedCode(code: string): code is keyof typeof auth.errors {
   return code in auth.errors;
 }
 
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof ApiError && error.code === code;
-}
-
 /** Returns what to tell the user about a failed online request. */
 export function translateRequestError(error: unknown): string {
   const code = error instanceof ApiError ? error.code : 'unknown';

@@ -41,8 +41,8 @@ export function formatMeterReading({
   return meterUnit ? `${reading} ${i18n.t(`meterUnit.${meterUnit}`)}` : reading;
 }
 
-/** Returns "32.77670, -96.79700", or says that the photo has no position. */
-export function formatPhotoPosition({ lat, lon }: Pick<CapturedPhoto, 'lat' | 'lon'>): string {
+/** Returns "32.77670, -96.79700", or says that the record has no position. */
+export function formatPosition({ lat, lon }: Pick<CapturedPhoto, 'lat' | 'lon'>): string {
   if (lat === null || lon === null) return i18n.t('locationUnavailable');
 
   return `${lat.toFixed(COORDINATE_DECIMAL_PLACES)}, ${lon.toFixed(COORDINATE_DECIMAL_PLACES)}`;

@@ -39,10 +39,9 @@ export function formatStopSequence(move: Pick<Move, 'stops'>): string {
   const towns = stops
     .map((stop) => findDistinguishingName(move, stop) ?? formatAddress(stop.address))
     .filter((town, index, allTowns) => town !== allTowns[index - 1]);
-  if (towns.length > MAX_SEQUENCE_LENGTH)
-    towns.splice(MAX_SEQUENCE_LENGTH - 2, towns.length - MAX_SEQUENCE_LENGTH + 1, '…');
+  if (towns.length <= MAX_SEQUENCE_LENGTH) return towns.join(' → ');
 
-  return towns.join(' → ');
+  return [...towns.slice(0, MAX_SEQUENCE_LENGTH - 2), '…', towns.at(-1)].join(' → ');
 }
 
 export function formatMoveReference(move: Pick<Move, 'reference'>): string {

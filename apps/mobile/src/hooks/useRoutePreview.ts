@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import {
   buildPlanPreview,
-  geoRouteSchema,
   isRoadMove,
   type MovePlan,
   type PlanPreview,
   toMoveRoute,
 } from '@tiedown/domain';
 import { useMemo } from 'react';
+
+import { fetchRoute } from '@/api/geoRequests';
 
 import { useApi } from './useApi';
 
@@ -25,8 +26,7 @@ export function useRoutePreview({ stops, vehicles }: Pick<MovePlan, 'stops' | 'v
 
   const { data: roadRoute, isLoading } = useQuery({
     queryKey: ['geo', 'route', coordinates],
-    queryFn: async ({ signal }) =>
-      geoRouteSchema.parse((await api.post('/geo/route', { coordinates }, { signal })).data),
+    queryFn: ({ signal }) => fetchRoute(api, coordinates, signal),
     enabled: isRoutable,
     staleTime: Infinity,
   });

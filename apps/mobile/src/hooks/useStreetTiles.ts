@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { geoCoverageSchema, type StreetTileAddress } from '@tiedown/domain';
-import { fromByteArray } from 'base64-js';
+import type { StreetTileAddress } from '@tiedown/domain';
+
+import { fetchImportedExtract, fetchStreetTile } from '@/api/geoRequests';
 
 import { useApi } from './useApi';
 
@@ -13,22 +14,18 @@ export function useStreetTiles() {
 
   const { data: extract } = useQuery({
     queryKey: ['geo', 'coverage'],
-    queryFn: async ({ signal }) =>
-      geoCoverageSchema.parse((await api.get('/geo/coverage', { signal })).data).extract,
+    queryFn: ({ signal }) => fetchImportedExtract(api, signal),
     staleTime: COVERAGE_STALE_TIME_MS,
   });
 
   /** Resolves to the tile in base64, or to null if it fails: the map works without streets. */
-  function loadStreetTile({ z, x, y }: StreetTileAddress): Promise<string | null> {
-    const path = `/geo/tiles/${z}/${x}/${y}`;
-
-    async function fetchTile(): Promise<string> {
-      const { data } = await api.get<ArrayBuffer>(path, { responseType: 'arraybuffer' });
-      return fromByteArray(new Uint8Array(data));
-    }
-
+  function loadStreetTile(address: StreetTileAddress): Promise<string | null> {
     return queryClient
-      .query({ queryKey: ['geo', extract?.id, path], queryFn: fetchTile, staleTime: Infinity })
+      .query({
+        queryKey: ['geo', extract?.id, address],
+        queryFn: () => fetchStreetTile(api, address),
+        staleTime: Infinity,
+      })
       .catch(() => null);
   }
 

@@ -67,7 +67,7 @@ export function createSession(services: DataServices): Session {
     if (store.getState().runtime === runtime) await endSession(runtime, true);
   }
 
-  async function restore(): Promise<Runtime | null> {
+  async function restoreSession(): Promise<Runtime | null> {
     const { status, runtime } = store.getState();
     if (status === 'signed_in' || status === 'signed_out') return runtime;
 
@@ -105,7 +105,7 @@ export function createSession(services: DataServices): Session {
     await endSession(runtime, false);
   }
 
-  async function close(): Promise<void> {
+  async function closeSession(): Promise<void> {
     const { runtime } = store.getState();
 
     store.setState({ status: 'loading', runtime: null });
@@ -115,9 +115,9 @@ export function createSession(services: DataServices): Session {
   return {
     store,
     anonymousApi: createApiClient(services),
-    restore: () => enqueue(restore),
+    restore: () => enqueue(restoreSession),
     signIn: (response) => enqueue(signIn, response),
     signOut: () => enqueue(signOut),
-    close: () => enqueue(close),
+    close: () => enqueue(closeSession),
   };
 }

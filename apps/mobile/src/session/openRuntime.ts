@@ -76,7 +76,7 @@ async function startRuntime(
   const positions = createPositionStore();
   const unsubscribePositions = services.pushChannel.onPositions(positions.mergePositions);
 
-  async function close(): Promise<void> {
+  async function closeRuntime(): Promise<void> {
     credentials.detachTokenStore();
     unsubscribePositions();
     pings.stop();
@@ -96,7 +96,7 @@ async function startRuntime(
     positions,
     api,
     credentials,
-    close,
+    close: closeRuntime,
   };
 }
 

@@ -32,7 +32,7 @@ function getAccount({ accounts }: Replica, user: User): Account {
 }
 
 /** True if `patch` only queues new items and files or changes drafts, as a form's save does. */
-function isSave(
+function isAppendOnlyPatch(
   replica: Replica,
   { outbox, uploads, drafts, ...otherTables }: ReplicaPatch,
 ): boolean {
@@ -57,7 +57,7 @@ export async function openDataStore(database: SqlDatabase, user: User): Promise<
     if (Object.values(patch).every(isPatchEmpty)) return;
 
     const replica = applyReplicaPatch(state.replica, patch);
-    const nextState = isSave(state.replica, patch)
+    const nextState = isAppendOnlyPatch(state.replica, patch)
       ? extendDataState(state, replica, patch.outbox?.upserts ?? [])
       : deriveDataState(replica, getAccount(replica, user), state);
 

@@ -29,12 +29,16 @@ export interface Change extends Pick<OutboxEntry, 'basePlan'> {
 
 /** An entry is `synced` once the server has both its item and its files. */
 export function getSyncStatus(entry: OutboxEntry, uploads: Table<Upload>) {
-  if (hasStatus(entry, uploads, 'failed')) return 'failed';
+  if (hasItemOrFileWithStatus(entry, uploads, 'failed')) return 'failed';
 
-  return hasStatus(entry, uploads, 'pending') ? 'pending' : 'synced';
+  return hasItemOrFileWithStatus(entry, uploads, 'pending') ? 'pending' : 'synced';
 }
 
-function hasStatus(entry: OutboxEntry, uploads: Table<Upload>, status: Change['status']): boolean {
+function hasItemOrFileWithStatus(
+  entry: OutboxEntry,
+  uploads: Table<Upload>,
+  status: Change['status'],
+): boolean {
   return entry.status === status || entry.fileIds.some((id) => uploads.get(id)?.status === status);
 }
 

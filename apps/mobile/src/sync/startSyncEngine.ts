@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError, hasStatus } from '@/api/ApiError';
+import { ApiError, hasStatus, isConnectionError } from '@/api/ApiError';
 import { StorageFullError } from '@/database/StorageFullError';
 import { TokenUnavailableError } from '@/session/createCredentials';
 
@@ -35,10 +35,6 @@ export interface SyncEngine {
   waitUntilIdle: () => Promise<void>;
   /** Aborts the requests in flight, and resolves once nothing more will be written. */
   stop: () => Promise<void>;
-}
-
-function isConnectionError(error: unknown): boolean {
-  return error instanceof ApiError && error.kind !== 'response';
 }
 
 function isSessionEnded(error: unknown): boolean {

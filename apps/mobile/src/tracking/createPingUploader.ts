@@ -1,7 +1,7 @@
 import { locationsResponseSchema, type TrackingMode } from '@tiedown/domain';
 import type { AxiosInstance } from 'axios';
 
-import { ApiError, isRefusal, parseResponse } from '@/api/ApiError';
+import { isRefusal, parseResponse } from '@/api/ApiError';
 import type { Clock } from '@/device/clock/types';
 import type { SqlDatabase } from '@/device/database/types';
 
@@ -33,7 +33,7 @@ export function createPingUploader({ database, api, clock, signal }: UploaderDep
       parseResponse(locationsResponseSchema, data);
     } catch (error) {
       // A refused batch is dropped, because it would otherwise fail every later cycle.
-      if (!(error instanceof ApiError && isRefusal(error))) throw error;
+      if (!isRefusal(error)) throw error;
     }
 
     lastReport = { trackingMode, moveId };

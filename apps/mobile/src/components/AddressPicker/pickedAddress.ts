@@ -39,9 +39,10 @@ export const pinFormSchema = z.object({
 });
 
 export function convertSearchResult(result: GeoSearchResult): PickedAddress {
-  const { source, matchedArea, name, contactName, contactPhone, contactEmail, ...place } = result;
+  const { source, matchedArea, name, contactName, contactPhone, contactEmail, ...addressFields } =
+    result;
 
-  return { ...place, ...pickBy({ name, contactName, contactPhone, contactEmail }) };
+  return { ...addressFields, ...pickBy({ name, contactName, contactPhone, contactEmail }) };
 }
 
 /** Without an address, the coordinates are all that a driver can navigate to. */

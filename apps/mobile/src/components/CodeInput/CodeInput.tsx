@@ -1,3 +1,4 @@
+import { CODE_LENGTH } from '@tiedown/domain';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -12,14 +13,12 @@ import {
   useStyles,
 } from '@/constants/theme';
 
-const CODE_LENGTH = 6;
-
 interface CodeInputProps {
   /** What a screen reader announces. */
   label: string;
   value: string;
   onChangeText: (code: string) => void;
-  /** Called when the sixth digit is typed or a whole code is pasted. */
+  /** Called when the last digit is typed or a whole code is pasted. */
   onComplete?: (code: string) => unknown;
   error?: string | null;
 }

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import {
   buildPlanPreview,
   calculateDistanceM,
-  geoMatrixSchema,
   isRoadMove,
   optimizeItinerary,
   type PlannedItinerary,
@@ -12,6 +11,7 @@ import {
 import type { AxiosInstance } from 'axios';
 import sortBy from 'lodash/sortBy';
 
+import { fetchDurationMatrix } from '@/api/geoRequests';
 import { useApi } from '@/hooks/useApi';
 
 /** Hermes has no JIT, so the search of a long move ends here with its best order so far. */
@@ -26,11 +26,7 @@ async function fetchDurations(api: AxiosInstance, itinerary: PlannedItinerary) {
   if (!isRoadMove(buildPlanPreview(itinerary))) return null;
 
   const coordinates = itinerary.stops.map(({ lat, lon }) => ({ lat, lon }));
-  try {
-    return geoMatrixSchema.parse((await api.post('/geo/matrix', { coordinates })).data).durationsS;
-  } catch {
-    return null;
-  }
+  return fetchDurationMatrix(api, coordinates).catch(() => null);
 }
 
 async function optimizeStops(api: AxiosInstance, itinerary: PlannedItinerary) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { formatDateTime, formatPhotoPosition } from '@/formatting';
+import { formatDateTime, formatPosition } from '@/formatting';
 
 interface GalleryFooterProps {
   photo: CapturedPhoto;
@@ -36,7 +36,7 @@ export function GalleryFooter({
           {formatDateTime(photo.takenAt, timeZone)}
         </Text>
         <Text variant="detail" color="textSecondary" align="center" isTabular selectable>
-          {formatPhotoPosition(photo)}
+          {formatPosition(photo)}
         </Text>
       </View>
       <IconButton

@@ -13,7 +13,7 @@ import {
   SPACING,
   useStyles,
 } from '@/constants/theme';
-import { formatPhotoPosition, formatTime } from '@/formatting';
+import { formatPosition, formatTime } from '@/formatting';
 
 interface PhotoThumbnailProps {
   photo: CapturedPhoto;
@@ -34,7 +34,7 @@ export function PhotoThumbnail({ photo, timeZone, onPress }: PhotoThumbnailProps
       aria-label={
         angle ? t('photos.angleThumbnail', { angle, time }) : t('photos.thumbnail', { time })
       }
-      accessibilityHint={formatPhotoPosition(photo)}
+      accessibilityHint={formatPosition(photo)}
       onPress={onPress}
     >
       <View style={styles.image}>

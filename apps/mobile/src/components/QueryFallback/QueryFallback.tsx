@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { ApiError } from '@/api/ApiError';
+import { isConnectionError } from '@/api/ApiError';
 import { ErrorState } from '@/components/ErrorState';
 import { SkeletonList } from '@/components/Skeleton';
 
@@ -9,7 +9,7 @@ export function QueryFallback({ query }: { query: UseQueryResult }) {
   const { error, refetch } = query;
   if (!error) return <SkeletonList rowCount={3} />;
 
-  const isOffline = error instanceof ApiError && error.kind !== 'response';
-
-  return <ErrorState variant={isOffline ? 'offline' : 'unavailable'} onRetry={refetch} />;
+  return (
+    <ErrorState variant={isConnectionError(error) ? 'offline' : 'unavailable'} onRetry={refetch} />
+  );
 }

@@ -1,1 +1,2 @@
 export * from './RequestError';
+export * from './showRequestError';

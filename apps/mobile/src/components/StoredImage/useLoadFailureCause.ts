@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 
+import { fetchFileStatus } from '@/api/fileRequests';
 import { useApi } from '@/hooks/useApi';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -14,8 +15,7 @@ export function useLoadFailureCause(fileId: string, failureCount: number) {
 
   const { data: status, isPending } = useQuery({
     queryKey: ['fileStatus', fileId, failureCount],
-    queryFn: async (): Promise<HttpStatusCode> =>
-      (await api.head(`/files/${fileId}?size=thumbnail`, { validateStatus: null })).status,
+    queryFn: () => fetchFileStatus(api, fileId),
     enabled: isOnline,
     placeholderData: keepPreviousData,
     gcTime: 0,

@@ -2,20 +2,23 @@ import type { PermissionResponse } from 'expo';
 
 import type { Permission } from './types';
 
-type ReadPermission = () => Promise<PermissionResponse>;
+type PermissionCall = () => Promise<PermissionResponse>;
 
-export function createExpoPermission(get: ReadPermission, request: ReadPermission): Permission {
+export function createExpoPermission(
+  getPermission: PermissionCall,
+  requestPermission: PermissionCall,
+): Permission {
   return {
     // Android reports notifications as denied before the first prompt, so `status` is not used.
     async getStatus() {
-      const { granted, canAskAgain } = await get();
+      const { granted, canAskAgain } = await getPermission();
       if (granted) return 'granted';
 
       return canAskAgain ? 'undetermined' : 'denied';
     },
 
     async request() {
-      const { granted } = await request();
+      const { granted } = await requestPermission();
 
       return granted ? 'granted' : 'denied';
     },

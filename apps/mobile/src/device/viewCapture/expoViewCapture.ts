@@ -10,13 +10,13 @@ export const expoViewCapture: ViewCapture = {
     // view-shot reads the size as points on iOS and as pixels on Android.
     const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
 
-    const location = await captureRef(viewRef, {
+    const pathOrUri = await captureRef(viewRef, {
       format,
       quality: JPEG_QUALITY,
       ...(size && { width: size.width / pixelsPerUnit, height: size.height / pixelsPerUnit }),
     });
 
     // iOS returns a path, not a URI.
-    return location.startsWith('/') ? `file://${location}` : location;
+    return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
   },
 };

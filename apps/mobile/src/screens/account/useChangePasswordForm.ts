@@ -3,7 +3,8 @@ import { type PasswordChange, passwordChangeSchema } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { changePassword, fetchPasswordStatus } from '@/api/accountRequests';
-import { hasErrorCode, translateRequestError } from '@/api/translateRequestError';
+import { hasErrorCode } from '@/api/ApiError';
+import { translateRequestError } from '@/api/translateRequestError';
 import { useZodForm } from '@/components/Form';
 import { showToast } from '@/components/Toast';
 import { useApi } from '@/hooks/useApi';

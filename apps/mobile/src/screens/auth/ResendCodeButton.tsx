@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { requestCode } from '@/api/authRequests';
-import { translateRequestError } from '@/api/translateRequestError';
 import { Button } from '@/components/Button';
+import { showRequestError } from '@/components/RequestError';
 import { showToast } from '@/components/Toast';
 import { useApiMutation } from '@/hooks/useApiMutation';
 
@@ -20,7 +20,7 @@ export function ResendCodeButton({ email, onResent }: { email: string; onResent:
       onResent();
       showToast(t('code.resent'));
     },
-    onError: (error) => showToast(translateRequestError(error), 'error'),
+    onError: showRequestError,
   });
 
   return (

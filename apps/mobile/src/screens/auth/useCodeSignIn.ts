@@ -2,8 +2,8 @@ import type { InvitationChoice, VerifyCodeResponse } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/ApiError';
 import { findInvitationChoices, verifyCode } from '@/api/authRequests';
-import { hasErrorCode } from '@/api/translateRequestError';
 import { showToast } from '@/components/Toast';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useSession } from '@/hooks/useSession';

@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { type LoginRequest, loginRequestSchema } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/ApiError';
 import { verifyPassword } from '@/api/authRequests';
-import { hasErrorCode, translateRequestError } from '@/api/translateRequestError';
+import { translateRequestError } from '@/api/translateRequestError';
 import { Button } from '@/components/Button';
 import { FormPasswordField, useZodForm } from '@/components/Form';
 import { useSessionContext } from '@/context/SessionProvider';

@@ -20,7 +20,7 @@ interface PageContext {
   createId: () => string;
 }
 
-function keepIfEqual<Value>(previous: Value, next: Value): Value {
+function reuseIfEqual<Value>(previous: Value, next: Value): Value {
   return isEqual(previous, next) ? previous : next;
 }
 
@@ -33,8 +33,8 @@ function advanceAccount(account: Account, page: PullResponse, now: string): Acco
 
   return {
     ...account,
-    user: keepIfEqual(account.user, { ...account.user, ...pulledUser }),
-    organisation: keepIfEqual(account.organisation, page.organisation),
+    user: reuseIfEqual(account.user, { ...account.user, ...pulledUser }),
+    organisation: reuseIfEqual(account.organisation, page.organisation),
     cursor: page.cursor,
     checkpoint: page.cursor,
     hasMore: page.hasMore,

@@ -2,7 +2,7 @@ import { type ApiErrorBody, type PushResponse, pushResponseSchema } from '@tiedo
 import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 
-import { ApiError, isRefusal, parseResponse } from '@/api/ApiError';
+import { ApiError, hasErrorCode, isRefusal, parseResponse } from '@/api/ApiError';
 import { runWithProgressTimeout } from '@/api/runWithProgressTimeout';
 import { listIds } from '@/database/documentTable';
 
@@ -13,7 +13,7 @@ import { settleEntry } from './settleEntry';
 
 /** True if the server was restored from a backup, and applies nothing until the phone has pulled. */
 function isUnknownCheckpoint(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'unknown_cursor';
+  return hasErrorCode(error, 'unknown_cursor');
 }
 
 async function sendBatch(context: SyncContext, batch: OutboxEntry[]): Promise<PushResponse> {
@@ -62,8 +62,7 @@ async function pushBatch(context: SyncContext, batch: OutboxEntry[]): Promise<vo
 
     await storeResults(context, batch, errors, checkpoint);
   } catch (error) {
-    if (!(error instanceof ApiError) || !isRefusal(error) || isUnknownCheckpoint(error))
-      throw error;
+    if (!isRefusal(error) || isUnknownCheckpoint(error)) throw error;
 
     if (batch.length === 1) {
       await storeResults(context, batch, [{ code: error.code, message: error.message }]);
@@ -76,7 +75,7 @@ async function pushBatch(context: SyncContext, batch: OutboxEntry[]): Promise<vo
 }
 
 /**
- * Pushes pending items in order until each has had an answer, or waits behind one that has.
+ * Pushes pending items in order until each has a result, or waits behind one that has.
  *
  * @param onBatchSettled Called after the results of each batch are stored.
  */

@@ -17,7 +17,7 @@ const LOST_EDIT_TIMEOUT_MS = 60 * 60 * 1000;
  * The server carries on after a rejected item. But a resent item may have to wait for another
  * phone's work, and a refused edit changes the base of later edits, so nothing may overtake either.
  */
-function needsAnswerFirst({ item, resendStartedAt }: OutboxEntry): boolean {
+function blocksLaterItems({ item, resendStartedAt }: OutboxEntry): boolean {
   return resendStartedAt !== null || isMoveEdit(item);
 }
 
@@ -56,7 +56,7 @@ export function selectBatch(
     if (isTooLarge || batch.length === MAX_PUSH_ITEM_COUNT) break;
 
     batch.push(entry);
-    if (needsAnswerFirst(entry)) blockedTargetIds.add(entry.targetId);
+    if (blocksLaterItems(entry)) blockedTargetIds.add(entry.targetId);
   }
 
   return batch;

@@ -22,7 +22,12 @@ function isEarlierEditMissing({ account, replica }: DataState, { item }: OutboxE
   return !isSnapshotCurrent || snapshot.move.revision <= item.payload.revision;
 }
 
-function shouldWait(state: DataState, entry: OutboxEntry, code: string, now: string): boolean {
+function shouldStayPending(
+  state: DataState,
+  entry: OutboxEntry,
+  code: string,
+  now: string,
+): boolean {
   if (entry.resendStartedAt === null || isPastRetention(entry.resendStartedAt, now)) return false;
 
   return code === 'revision_conflict'
@@ -60,13 +65,13 @@ export function settleEntry(
   error: ApiErrorBody | null,
   now: string,
 ): OutboxEntry[] {
-  const answeredEntry = { ...entry, attempts: entry.attempts + 1, lastError: error };
+  const attemptedEntry = { ...entry, attempts: entry.attempts + 1, lastError: error };
 
-  if (!error) return [{ ...answeredEntry, status: 'applied', resendStartedAt: null }];
-  if (shouldWait(state, entry, error.code, now)) return [answeredEntry];
+  if (!error) return [{ ...attemptedEntry, status: 'applied', resendStartedAt: null }];
+  if (shouldStayPending(state, entry, error.code, now)) return [attemptedEntry];
 
   return [
-    { ...answeredEntry, status: 'failed', resendStartedAt: null },
+    { ...attemptedEntry, status: 'failed', resendStartedAt: null },
     ...rebaseLaterEdits(state, entry),
   ];
 }

@@ -1,7 +1,7 @@
 import type { ApiErrorBody } from '@tiedown/domain';
 import { HttpStatusCode } from 'axios';
 
-import { ApiError, hasStatus, isRefusal } from '@/api/ApiError';
+import { hasStatus, isRefusal } from '@/api/ApiError';
 import { listRows } from '@/database/documentTable';
 
 import type { Upload } from '../outboxEntry';
@@ -17,8 +17,8 @@ const PER_FILE_STATUSES = [HttpStatusCode.RequestTimeout, HttpStatusCode.Interna
  * move, also one that was created offline or lost in a restore.
  */
 function listDueUploads({ outbox, uploads }: Replica): Upload[] {
-  const answeredEntries = listRows(outbox).filter((entry) => entry.status !== 'pending');
-  const dueFileIds = new Set(answeredEntries.flatMap((entry) => entry.fileIds));
+  const settledEntries = listRows(outbox).filter((entry) => entry.status !== 'pending');
+  const dueFileIds = new Set(settledEntries.flatMap((entry) => entry.fileIds));
 
   return listRows(uploads).filter(({ id, status }) => status === 'pending' && dueFileIds.has(id));
 }
@@ -33,7 +33,7 @@ async function attemptUpload(context: SyncContext, upload: Upload): Promise<ApiE
 
     return null;
   } catch (error) {
-    if (!(error instanceof ApiError) || !isRefusal(error)) throw error;
+    if (!isRefusal(error)) throw error;
 
     return { code: error.code, message: error.message };
   }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { resendInvitation, revokeInvitation } from '@/api/adminRequests';
-import { translateRequestError } from '@/api/translateRequestError';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { showRequestError } from '@/components/RequestError';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { formatRelativeTime, joinDetails } from '@/formatting';
@@ -26,7 +26,7 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
 
   const buildMutationOptions = (successMessage: string) => ({
     onSuccess: () => showToast(successMessage),
-    onError: (error: Error) => showToast(translateRequestError(error), 'error'),
+    onError: showRequestError,
     async onSettled() {
       onClose();
       await queryClient.invalidateQueries({ queryKey: INVITATIONS_QUERY_KEY });

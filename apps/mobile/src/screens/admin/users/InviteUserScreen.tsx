@@ -4,7 +4,8 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { inviteUser } from '@/api/adminRequests';
-import { hasErrorCode, translateRequestError } from '@/api/translateRequestError';
+import { hasErrorCode } from '@/api/ApiError';
+import { translateRequestError } from '@/api/translateRequestError';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormTextField, useZodForm } from '@/components/Form';

@@ -3,12 +3,11 @@ import type { AddressPosition } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { saveAddressPosition } from '@/api/trackingRequests';
-import { translateRequestError } from '@/api/translateRequestError';
+import { saveAddressPosition } from '@/api/geoRequests';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { showToast } from '@/components/Toast';
+import { showRequestError } from '@/components/RequestError';
 import { useApiMutation } from '@/hooks/useApiMutation';
 
 interface SavePositionButtonProps {
@@ -23,7 +22,7 @@ export function SavePositionButton({ position, isSaved }: SavePositionButtonProp
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutate, isPending } = useApiMutation(saveAddressPosition, {
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['events'] }),
-    onError: (error) => showToast(translateRequestError(error), 'error'),
+    onError: showRequestError,
   });
 
   if (isSaved) return <Chip tone="success" icon="check" label={t('feed.positionSaved')} />;

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { fetchMove } from '@/api/trackingRequests';
-import { translateRequestError } from '@/api/translateRequestError';
-import { showToast } from '@/components/Toast';
+import { showRequestError } from '@/components/RequestError';
 import { useHoldMove } from '@/hooks/useHoldMove';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -17,7 +16,7 @@ export function useOpenMove(): (moveId: string) => Promise<void> {
       if (!store.getState().movesById.has(moveId)) await holdMove(await fetchMove(api, moveId));
       navigation.navigate('MoveReview', { moveId });
     } catch (error) {
-      showToast(translateRequestError(error), 'error');
+      showRequestError(error);
     }
   };
 }

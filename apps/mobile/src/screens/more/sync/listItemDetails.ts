@@ -7,7 +7,7 @@ import {
   formatFuelLevel,
   formatMarkDetails,
   formatMeterReading,
-  formatPhotoPosition,
+  formatPosition,
 } from '@/formatting';
 import { i18n } from '@/locales';
 
@@ -44,11 +44,11 @@ function listOptionalDetails(item: OutboxItem): (string | false | null)[] {
     case 'expense':
       return 'date' in item.payload ? [formatDate(item.payload.date), item.payload.note] : [];
     case 'scan':
-      return [i18n.t(`inputMethod.${item.payload.inputMethod}`), formatPhotoPosition(item.payload)];
+      return [i18n.t(`inputMethod.${item.payload.inputMethod}`), formatPosition(item.payload)];
     case 'signature':
       return [i18n.t(`signerRole.${item.payload.signerRole}`)];
     case 'stop_event':
-      return item.op === 'create' ? [formatPhotoPosition(item.payload)] : [];
+      return item.op === 'create' ? [formatPosition(item.payload)] : [];
     default:
       return [];
   }

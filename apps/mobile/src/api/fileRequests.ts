@@ -1,0 +1,8 @@
+import type { AxiosInstance, HttpStatusCode } from 'axios';
+
+/** Resolves to the status with which the server would answer a download of the file's thumbnail. */
+export async function fetchFileStatus(api: AxiosInstance, fileId: string): Promise<HttpStatusCode> {
+  const response = await api.head(`/files/${fileId}?size=thumbnail`, { validateStatus: null });
+
+  return response.status;
+}
