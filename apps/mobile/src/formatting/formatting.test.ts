@@ -2,6 +2,7 @@ import { ACCORD, buildMove, DALLAS_PICKUP } from '@tiedown/dev/builders';
 import { changePhoneTimeZone } from '@tiedown/dev/testing/jest/changePhoneTimeZone';
 
 import {
+  createTextMatcher,
   formatDate,
   formatDayTime,
   formatDistance,
@@ -148,6 +149,15 @@ test.each([
 
 test('takes initials from the first and last name', () => {
   expect(formatInitials('ángel del Río')).toBe('ÁR');
+});
+
+test.each([
+  ['pena', true],
+  ['dallas, PEÑA', true],
+  ['', true],
+  ['pena tampa', false],
+])('matches the query %j against "Peña Motors Dallas": %s', (query, expected) => {
+  expect(createTextMatcher(query)('Peña Motors Dallas')).toBe(expected);
 });
 
 describe('after the phone changes its time zone', () => {

@@ -1,4 +1,5 @@
 export * from './addresses';
+export * from './createTextMatcher';
 export * from './dates';
 export * from './describeNotice';
 export * from './evidence';

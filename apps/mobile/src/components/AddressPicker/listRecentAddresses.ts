@@ -9,7 +9,7 @@ import orderBy from 'lodash/orderBy';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
-import { normalizeText } from '@/formatting';
+import { createTextMatcher } from '@/formatting';
 
 const MAX_RESULT_COUNT = 8;
 
@@ -25,14 +25,11 @@ function toSearchResult(stop: Stop): GeoSearchResult {
 
 /** Lists the stops of `moves` whose name and address contain every word of `text`, newest first. */
 export function listRecentAddresses(moves: Move[], text: string): GeoSearchResult[] {
-  const words = normalizeText(text).split(/[\s,]+/);
+  const matchesText = createTextMatcher(text);
   const stops = orderBy(moves, 'createdAt', 'desc').flatMap((move) => listActiveStops(move));
 
   return uniqBy(stops, 'address')
-    .filter(({ name, address }) => {
-      const stopText = normalizeText([name, address].join(' '));
-      return words.every((word) => stopText.includes(word));
-    })
+    .filter(({ name, address }) => matchesText([name, address].join(' ')))
     .slice(0, MAX_RESULT_COUNT)
     .map(toSearchResult);
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DiscardDraftSheet } from '@/components/DiscardDraftSheet';
 import type { DraftStatus } from '@/hooks/useDraftForm';
 
 export function DraftBanner({ isRestored, isAtRisk, discardDraft }: DraftStatus) {
@@ -15,14 +15,10 @@ export function DraftBanner({ isRestored, isAtRisk, discardDraft }: DraftStatus)
   return (
     <>
       <Banner icon="history" message={t('draft.restored')} onPress={() => setIsConfirming(true)} />
-      <ConfirmSheet
+      <DiscardDraftSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t('draft.discardTitle')}
-        message={t('draft.discardMessage')}
-        confirmLabel={t('draft.discard')}
-        cancelLabel={t('draft.keep')}
-        isDestructive
+
         onConfirm={discardDraft}
       />
     </>

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { FieldMessage, type FieldMessageProps } from '@/components/FieldMessage';
 import { Text } from '@/components/Text';
 import {
   FONT_FAMILIES,
-  MAX_FONT_SCALE,
   type Palette,
   RADIUS,
   SPACING,
   TEXT_VARIANTS,
+  useFontScale,
   useStyles,
 } from '@/constants/theme';
 
@@ -28,10 +28,6 @@ interface FieldFrameProps extends FieldMessageProps {
   children: ReactNode;
   /** A unit or a button inside the right edge. */
   trailing?: ReactNode;
-}
-
-function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }
 
 /** Returns the style that sets a field's value under the floating label at any text size. */

@@ -1,8 +1,8 @@
 import type { Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
-import { PageChips } from '@/screens/dispatch/shared/PageChips';
-import { usePagination } from '@/screens/dispatch/shared/usePagination';
+import { PageChips } from '@/components/PageChips';
+import { usePagination } from '@/hooks/usePagination';
 
 import { SectionFallback } from './SectionFallback';
 import { StopDocumentsCard } from './StopDocumentsCard';

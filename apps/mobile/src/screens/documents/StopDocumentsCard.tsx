@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { CardHeading } from '@/components/CardHeading';
 import { formatStopTitle } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { CardHeading } from '@/screens/dispatch/review/CardHeading';
 
 import { EmailActions } from './EmailActions';
 import { IssueButton } from './IssueButton';

@@ -9,7 +9,7 @@ import { FLOATING_ACTION_CLEARANCE } from '@/components/FloatingActionButton';
 import { usePullToRefresh } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { SPACING } from '@/constants/theme';
-import { normalizeText } from '@/formatting';
+import { createTextMatcher } from '@/formatting';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { useThreadTitle } from './shared/useThreadTitle';
@@ -21,10 +21,8 @@ export function ThreadList({ threads }: { threads: Thread[] }) {
   const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
   const [searchText, setSearchText] = useState('');
 
-  const query = normalizeText(searchText.trim());
-  const matchingThreads = query
-    ? threads.filter(({ driverId }) => normalizeText(getThreadTitle(driverId)).includes(query))
-    : threads;
+  const matchesSearch = createTextMatcher(searchText);
+  const matchingThreads = threads.filter(({ driverId }) => matchesSearch(getThreadTitle(driverId)));
 
   return (
     <>

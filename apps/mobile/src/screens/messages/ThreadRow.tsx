@@ -7,7 +7,7 @@ import { Badge } from '@/components/Badge';
 import { Chip } from '@/components/Chip';
 import { IconTile } from '@/components/IconTile';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useMemberName } from '@/screens/dispatch/shared/useMemberName';
+import { useMemberName } from '@/hooks/useMemberName';
 
 import { InboxRow } from './shared/InboxRow';
 import { useThreadTitle } from './shared/useThreadTitle';

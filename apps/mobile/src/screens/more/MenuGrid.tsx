@@ -1,10 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { PressHandler } from '@/components/Touchable';
-import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { SPACING, useFontScale } from '@/constants/theme';
 
 const MIN_CARD_WIDTH = 128;
 
@@ -16,7 +16,7 @@ export interface MenuItem {
 
 /** Two columns of cards, or one where large text needs the width. An odd last card takes the whole row. */
 export function MenuGrid({ items }: { items: MenuItem[] }) {
-  const minWidth = MIN_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minWidth = MIN_CARD_WIDTH * useFontScale();
 
   return (
     <View style={styles.grid}>

@@ -1,5 +1,4 @@
 import {
-  CURRENCIES,
   DISTANCE_UNITS,
   MAX_TRACKING_INTERVAL_SEC,
   MIN_TRACKING_INTERVAL_SEC,
@@ -16,13 +15,12 @@ import {
 } from '@/components/Form';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { CURRENCY_OPTIONS } from '@/constants/currencyOptions';
 import { SPACING } from '@/constants/theme';
 
 import { ExpenseCategoriesField } from './ExpenseCategoriesField';
 import type { SettingsFormValues } from './settingsForm';
 import { TruckFields } from './TruckFields';
-
-const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
 function SectionIntro({ name }: { name: 'company' | 'drivers' | 'expenses' | 'truck' }) {
   const { t } = useTranslation('admin');

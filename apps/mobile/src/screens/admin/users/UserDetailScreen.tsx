@@ -6,7 +6,7 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { UserSummary } from '@/components/UserSummary';
 import { SPACING } from '@/constants/theme';
-import { useMembers } from '@/hooks/useMembers';
+import { useMember } from '@/hooks/useMember';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { UserForm } from './UserForm';
@@ -15,7 +15,7 @@ import { useUserDetail } from './useUserDetail';
 export function UserDetailScreen({ route }: ScreenProps<'UserDetail'>) {
   const { userId } = route.params;
   const { t } = useTranslation('admin');
-  const member = useMembers().find(({ id }) => id === userId);
+  const member = useMember(userId);
   const detailQuery = useUserDetail(userId);
 
   if (detailQuery.data) return <UserForm user={detailQuery.data} />;

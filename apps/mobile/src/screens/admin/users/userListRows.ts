@@ -2,7 +2,7 @@ import { type Invitation, type Member, type Role, ROLES } from '@tiedown/domain'
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
-import { normalizeText } from '@/formatting';
+import { createTextMatcher, normalizeText } from '@/formatting';
 
 type SectionName = Role | 'invited' | 'deactivated';
 type Person = Member | Invitation;
@@ -13,12 +13,10 @@ export type UserListRow =
   | { type: 'invitation'; id: string; invitation: Invitation };
 
 function searchPeople<Item extends Person>(people: Item[], query: string): Item[] {
-  const terms = normalizeText(query).split(/\s+/);
-  const matches = people.filter(({ displayName, email, phone }) => {
-    const searchedText = normalizeText([displayName, email, phone].join(' '));
-
-    return terms.every((term) => searchedText.includes(term));
-  });
+  const matchesQuery = createTextMatcher(query);
+  const matches = people.filter(({ displayName, email, phone }) =>
+    matchesQuery([displayName, email, phone].join(' ')),
+  );
 
   return sortBy(matches, ({ displayName }) => normalizeText(displayName));
 }

@@ -33,8 +33,9 @@ export function BoardScreen() {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const selectedMove = useMove(isTablet ? selectedMoveId : null);
 
-  const showsList = board.hasMoves || isSearchOpen;
+  const isListVisible = board.hasMoves || isSearchOpen;
   const listWidth = selectedMove ? width - DETAIL_PANE_WIDTH : width;
+  const hasColumns = listWidth >= MIN_TABLE_WIDTH * fontScale;
   const createMove = () => navigation.navigate('MoveForm');
   const openMove = useCallback(
     (moveId: string) => {
@@ -55,17 +56,19 @@ export function BoardScreen() {
           </>
         }
         floatingAction={
-          board.rows.length > 0 && (
+          board.rows.length > 0 &&
+          !hasColumns && (
             <FloatingActionButton icon="plus" label={t('createMove')} onPress={createMove} />
           )
         }
-        isScrollable={!showsList}
-        isFullWidth={showsList}
+        isScrollable={!isListVisible}
+        isFullWidth={isListVisible}
       >
-        {showsList ? (
+        {isListVisible ? (
           <BoardList
             board={board}
-            hasColumns={listWidth >= MIN_TABLE_WIDTH * fontScale}
+            hasColumns={hasColumns}
+            onCreateMove={createMove}
             selectedMoveId={selectedMove?.id}
             onOpenMove={openMove}
           />

@@ -1,5 +1,5 @@
 import { MOVE_STATUSES } from '@tiedown/domain';
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,14 +9,14 @@ import { SearchField } from '@/components/SearchField';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SPACING } from '@/constants/theme';
 import { joinDetails } from '@/formatting';
+import { useMemberName } from '@/hooks/useMemberName';
 
-import { useMemberName } from '../shared/useMemberName';
 import { AttentionBanner } from './AttentionBanner';
 import { OptionsSheet } from './OptionsSheet';
 import type { Board } from './useBoard';
 
-/** The search field, the filters and the attention banner. */
-export function BoardToolbar({ board }: { board: Board }) {
+/** The search field, the filters and the attention banner. `children` end the search row. */
+export function BoardToolbar({ board, children }: PropsWithChildren<{ board: Board }>) {
   const { t } = useTranslation(['board', 'common']);
   const getMemberName = useMemberName();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -47,6 +47,7 @@ export function BoardToolbar({ board }: { board: Board }) {
           label={t('options.title')}
           onPress={() => setIsSheetOpen(true)}
         />
+        {children}
       </View>
       <FilterChips
         label={t('status')}

@@ -1,12 +1,10 @@
-import { canDrive } from '@tiedown/domain';
-import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { FilterChips } from '@/components/FilterChips';
 import { SectionHeader } from '@/components/SectionHeader';
-import { useMembers } from '@/hooks/useMembers';
+import { useDrivers } from '@/hooks/useDrivers';
 
 import { SORT_ORDERS } from './boardRows';
 import type { Board } from './useBoard';
@@ -23,9 +21,10 @@ export function OptionsSheet({
   onClose,
 }: OptionsSheetProps) {
   const { t } = useTranslation(['board', 'common']);
-  const driverOptions = sortBy(useMembers(), 'displayName')
-    .filter(({ active, role }) => active && canDrive(role))
-    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+  const driverOptions = useDrivers().map(({ id, displayName }) => ({
+    value: id,
+    label: displayName,
+  }));
 
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={t('options.title')}>

@@ -7,6 +7,7 @@ import {
 } from '@tiedown/domain';
 import orderBy from 'lodash/orderBy';
 
+import { createTextMatcher } from '@/formatting';
 import { normalizeText } from '@/formatting/normalizeText';
 
 import type { ListEtas } from '../shared/createEtaLister';
@@ -76,18 +77,16 @@ function buildSearchText({ move, driverName }: BoardRow): string {
   ]);
   const moveTexts = [move.reference, move.externalReference, move.customerName, driverName];
 
-  return normalizeText([...moveTexts, ...stopTexts, ...vehicleTexts].join(' '));
+  return [...moveTexts, ...stopTexts, ...vehicleTexts].join(' ');
 }
 
 /** Keeps the rows that contain every word of `searchText`. */
 export function searchRows(rows: BoardRow[], searchText: string): BoardRow[] {
-  const words = normalizeText(searchText).match(/\S+/g);
-  if (!words) return rows;
+  if (searchText.trim() === '') return rows;
 
-  return rows.filter((row) => {
-    const rowText = buildSearchText(row);
-    return words.every((word) => rowText.includes(word));
-  });
+  const matchesSearch = createTextMatcher(searchText);
+
+  return rows.filter((row) => matchesSearch(buildSearchText(row)));
 }
 
 /** Rows that are equal in `sortOrder` have the newest first, and a missing date sorts last. */

@@ -1,9 +1,9 @@
 import countBy from 'lodash/countBy';
 import { useDeferredValue, useMemo, useState } from 'react';
 
+import { useMemberName } from '@/hooks/useMemberName';
 import { useMoves } from '@/hooks/useMoves';
 
-import { useMemberName } from '../shared/useMemberName';
 import { useMoveEtas } from '../shared/useMoveEtas';
 import {
   type BoardFilters,

@@ -14,8 +14,8 @@ import { Touchable } from '@/components/Touchable';
 import { type Palette, SPACING, useStyles } from '@/constants/theme';
 import { formatMoveReference, formatTime, joinDetails } from '@/formatting';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import { useMemberName } from '@/hooks/useMemberName';
 
-import { useMemberName } from '../shared/useMemberName';
 import { describeEvent } from './describeEvent';
 import { SavePositionButton } from './SavePositionButton';
 import { useOpenMove } from './useOpenMove';

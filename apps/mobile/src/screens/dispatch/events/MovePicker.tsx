@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { StatusChip } from '@/components/StatusChip';
 import { SPACING } from '@/constants/theme';
-import { formatMoveReference, formatMoveTitle, joinDetails } from '@/formatting';
+import { createTextMatcher, formatMoveReference, formatMoveTitle, joinDetails } from '@/formatting';
 import { useMoves } from '@/hooks/useMoves';
 
 interface MovePickerProps {
@@ -39,9 +39,8 @@ export function MovePicker({ onSelect, onClose }: MovePickerProps) {
   const [searchText, setSearchText] = useState('');
 
   const options = useMemo(() => listMoveOptions(moves), [moves]);
-  const matches = options.filter(({ title, subtitle }) =>
-    `${title} ${subtitle}`.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
+  const matchesSearch = createTextMatcher(searchText);
+  const matches = options.filter(({ title, subtitle }) => matchesSearch(`${title} ${subtitle}`));
 
   return (
     <Screen

@@ -12,6 +12,7 @@ import { fetchExportCounts } from '@/api/historyRequests';
 import { useZodForm } from '@/components/Form';
 import { showToast } from '@/components/Toast';
 import { useServices } from '@/context/ServicesContext';
+import { getPhoneTimeZone } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -22,7 +23,7 @@ export function useExportForm(kind: ExportKind) {
   const { api, credentials } = useRuntime();
   const { sharing } = useServices();
   const ranges = getPeriodRanges(useNow());
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = getPhoneTimeZone();
 
   const form = useZodForm(exportQuerySchema, { defaultValues: { ...ranges.thisMonth, timeZone } });
   const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });

@@ -10,7 +10,7 @@ import { useRoutePreview } from '@/hooks/useRoutePreview';
 import { MoveStats } from '@/components/MoveStats';
 
 import { useMoveFormContext } from './moveFormValues';
-import { hasAddress } from './planRows';
+import { hasAddress } from './stopPlans';
 
 const MAP_HEIGHT = 180;
 

@@ -12,10 +12,10 @@ import { Text } from '@/components/Text';
 import { formatStopTitle, formatWindow, joinDetails } from '@/formatting';
 
 import { OptionalFields } from './OptionalFields';
-import { applyPickedAddress, hasAddress } from './planRows';
 import { RemoveButton } from './RemoveButton';
 import { RowHeading } from './RowHeading';
 import { StopDetailFields } from './StopDetailFields';
+import { applyPickedAddress, hasAddress } from './stopPlans';
 
 interface StopEditorProps {
   stop: StopPlan;

@@ -15,14 +15,14 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { OptimizeControl } from '@/components/OptimizeControl';
+import { PageChips } from '@/components/PageChips';
 import { SectionHeader } from '@/components/SectionHeader';
+import { usePagination } from '@/hooks/usePagination';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { PageChips } from '../shared/PageChips';
-import { usePagination } from '../shared/usePagination';
-import { appendReturnTrip, buildBlankStop, hasAddress, insertStop, moveStop } from './planRows';
 import { ScrollTarget } from './ScrollTarget';
 import { StopEditor } from './StopEditor';
+import { appendReturnTrip, buildBlankStop, hasAddress, insertStop, moveStop } from './stopPlans';
 import { useFormScroll } from './useFormScroll';
 import { useItinerary } from './useItinerary';
 

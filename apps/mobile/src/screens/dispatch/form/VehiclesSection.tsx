@@ -13,22 +13,23 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { FieldMessage } from '@/components/FieldMessage';
+import { PageChips } from '@/components/PageChips';
 import { SectionHeader } from '@/components/SectionHeader';
 import { VehicleCard } from '@/components/VehicleCard';
 import { formatTown, formatVehicleCount } from '@/formatting';
+import { usePagination } from '@/hooks/usePagination';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { PageChips } from '../shared/PageChips';
-import { usePagination } from '../shared/usePagination';
 import { useOtherOpenMoves } from '../vinList/useOtherOpenMoves';
 import { VehicleWarnings } from '../vinList/VehicleWarnings';
 import { VinListButton } from '../vinList/VinListButton';
 import { LockedVehicle } from './LockedVehicle';
-import { buildBlankVehicle, hasAddress } from './planRows';
 import { ScrollTarget } from './ScrollTarget';
+import { hasAddress } from './stopPlans';
 import { useFormScroll } from './useFormScroll';
 import { useItinerary } from './useItinerary';
 import { VehicleEditor } from './VehicleEditor';
+import { buildBlankVehicle } from './vehiclePlans';
 
 export function VehiclesSection({ move }: { move: Move | undefined }) {
   const { t } = useTranslation('moveForm');

@@ -14,7 +14,7 @@ import type { StackParamList } from '@/navigation/routes';
 import type { Change } from '@/sync/changes';
 
 import type { MoveFormValues } from './moveFormValues';
-import { buildBlankStop, insertStop } from './planRows';
+import { buildBlankStop, insertStop } from './stopPlans';
 
 /** What the form was opened with. */
 export interface MoveFormSource {

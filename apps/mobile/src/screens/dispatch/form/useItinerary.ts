@@ -7,7 +7,7 @@ import {
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { useMoveFormContext } from './moveFormValues';
-import { relinkVehicles } from './planRows';
+import { relinkVehicles } from './vehiclePlans';
 
 /** The form's stops and vehicles, with the setters that keep them consistent. */
 export function useItinerary(move: Move | undefined) {

@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import { useChanges } from '@/hooks/useChanges';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { useMemberName } from '@/hooks/useMemberName';
 import { useMoves } from '@/hooks/useMoves';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { useMemberName } from '../shared/useMemberName';
 import { type ChangeLine, describeChanges } from './describeChanges';
 import { findInvalidTargetId } from './findInvalidTargetId';
 import { buildInitialValues, type MoveFormSource } from './initialValues';
 import { moveDraftSchema } from './moveFormValues';
-import { hasAddress } from './planRows';
+import { hasAddress } from './stopPlans';
 import { useFormScrollState } from './useFormScroll';
 
 export function useMoveForm(source: MoveFormSource) {

@@ -13,7 +13,7 @@ import { StopTimeline } from '@/components/StopTimeline';
 import { SPACING } from '@/constants/theme';
 import { formatMoveTitle } from '@/formatting';
 import { useDialPhone } from '@/hooks/useDialPhone';
-import { useMembers } from '@/hooks/useMembers';
+import { useMember } from '@/hooks/useMember';
 
 import { describeProgress } from '../board/describeProgress';
 import { useMessageDriverAction } from '../review/useMessageDriverAction';
@@ -26,7 +26,7 @@ export function DriverDetail({ driver, onClose }: { driver: LiveDriver; onClose:
   const navigation = useNavigation();
   const dialPhone = useDialPhone();
   const messageAction = useMessageDriverAction(move);
-  const phone = useMembers().find((member) => member.id === driver.id)?.phone;
+  const phone = useMember(driver.id)?.phone;
 
   const stopEta = findNextStopEta(move, { now, position: fix });
   const eta = stopEta?.stopId === findNextStop(move)?.id ? stopEta?.eta : undefined;

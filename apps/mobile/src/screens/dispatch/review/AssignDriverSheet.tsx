@@ -2,10 +2,10 @@ import { type Move, toMoveEdit } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/SelectField';
+import { useMemberName } from '@/hooks/useMemberName';
 
 import { useDecision } from '../shared/useDecision';
 import { useDriverOptions } from '../shared/useDriverOptions';
-import { useMemberName } from '../shared/useMemberName';
 
 interface AssignDriverSheetProps {
   move: Move;

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CardHeading } from '@/components/CardHeading';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useMemberName } from '@/hooks/useMemberName';
 
 import { useDecision } from '../shared/useDecision';
 import { useDriverOptions } from '../shared/useDriverOptions';
-import { useMemberName } from '../shared/useMemberName';
-import { CardHeading } from './CardHeading';
 import { ConflictRecords } from './ConflictRecords';
 
 function ConflictCard({ move, authorId }: { move: Move; authorId: string }) {

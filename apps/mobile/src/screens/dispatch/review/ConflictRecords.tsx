@@ -14,7 +14,8 @@ import { ReportAccordion } from './ReportAccordion';
 /** Everything that one driver captured and that awaits acceptance. */
 export function ConflictRecords({ move, authorId }: { move: Move; authorId: string }) {
   const { t } = useTranslation(['review', 'common']);
-  const isWaiting = (record: Authorship) => record.isConflict && record.authorId === authorId;
+  const isConflictOfAuthor = (record: Authorship) =>
+    record.isConflict && record.authorId === authorId;
 
   function describeVehicle(vehicleId: string): string {
     const vehicle = findVehicle(move, vehicleId);
@@ -27,13 +28,13 @@ export function ConflictRecords({ move, authorId }: { move: Move; authorId: stri
   }
 
   const eventRows = move.stopEvents
-    .filter((event) => isWaiting(event) && event.undoneAt === null)
+    .filter((event) => isConflictOfAuthor(event) && event.undoneAt === null)
     .map((event) => ({
       ...event,
       icon: 'map-marker-check-outline' as const,
       title: t(`common:stopEventType.${event.type}`),
     }));
-  const scanRows = move.scans.filter(isWaiting).map((scan) => ({
+  const scanRows = move.scans.filter(isConflictOfAuthor).map((scan) => ({
     ...scan,
     at: scan.scannedAt,
     icon: 'barcode-scan' as const,
@@ -53,16 +54,16 @@ export function ConflictRecords({ move, authorId }: { move: Move; authorId: stri
           />
         ))}
       </View>
-      {move.conditionReports.filter(isWaiting).map((report) => (
+      {move.conditionReports.filter(isConflictOfAuthor).map((report) => (
         <ReportAccordion key={report.id} move={move} report={report} />
       ))}
-      {move.serviceRecords.filter(isWaiting).map((record) => (
+      {move.serviceRecords.filter(isConflictOfAuthor).map((record) => (
         <ServiceRecordCard key={record.id} move={move} record={record} />
       ))}
-      {move.exceptions.filter(isWaiting).map((exception) => (
+      {move.exceptions.filter(isConflictOfAuthor).map((exception) => (
         <ExceptionCard key={exception.id} move={move} exception={exception} />
       ))}
-      {move.signatures.filter(isWaiting).map((signature) => (
+      {move.signatures.filter(isConflictOfAuthor).map((signature) => (
         <SignatureImage
           key={signature.id}
           signature={signature}

@@ -10,12 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CardHeading } from '@/components/CardHeading';
 import { PhotoGrid } from '@/components/PhotoGrid';
 import { Text } from '@/components/Text';
 import { formatDayTime, formatStopTitle, formatVehicleLabel, joinDetails } from '@/formatting';
 
 import { useDecision } from '../shared/useDecision';
-import { CardHeading } from './CardHeading';
 import { NoteForm } from './NoteForm';
 import { useNoteDraft } from './useNoteDraft';
 

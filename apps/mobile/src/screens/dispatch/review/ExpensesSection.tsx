@@ -11,9 +11,9 @@ import { ExpenseTotals } from '@/components/ExpenseTotals';
 import { PhotoGrid } from '@/components/PhotoGrid';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SPACING } from '@/constants/theme';
+import { useMemberName } from '@/hooks/useMemberName';
 
 import { useDecision } from '../shared/useDecision';
-import { useMemberName } from '../shared/useMemberName';
 import { buildExpenseReview } from './buildExpenseReview';
 import { ExpenseDecision } from './ExpenseDecision';
 

@@ -10,11 +10,11 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 import { formatMoveTitle, formatRelativeDate, joinDetails } from '@/formatting';
 import { ContactRow } from '@/components/ContactRow';
+import { useMemberName } from '@/hooks/useMemberName';
 
-import { useMemberName } from '../shared/useMemberName';
 import { useMessageDriverAction } from './useMessageDriverAction';
 
 export function MoveSummary({ move }: { move: Move }) {
@@ -22,11 +22,12 @@ export function MoveSummary({ move }: { move: Move }) {
   const navigation = useNavigation();
   const getMemberName = useMemberName();
   const messageAction = useMessageDriverAction(move);
+  const hasLargeText = useHasLargeText();
   const { driverId, externalReference: orderNumber, plannedDate, notes } = move;
 
   return (
     <>
-      <View style={styles.titleRow}>
+      <View style={[styles.heading, !hasLargeText && styles.headingRow]}>
         <View style={styles.title}>
           <Text role="heading" variant="title">
             {formatMoveTitle(move)}
@@ -79,6 +80,7 @@ export function MoveSummary({ move }: { move: Move }) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1, gap: SPACING.xs },
+  heading: { gap: SPACING.md },
+  headingRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 });

@@ -1,10 +1,10 @@
 import { findStopEvent, type Move, type Stop, type StopEta } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
+import { CheckInFlag } from '@/components/CheckInFlag';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { formatDayTime, formatDistance, joinDetails } from '@/formatting';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import { formatDayTime, joinDetails } from '@/formatting';
 
 export interface StopProgressProps {
   move: Move;
@@ -15,7 +15,6 @@ export interface StopProgressProps {
 /** When the driver is expected at a stop, or when and where they checked in and departed. */
 export function StopProgress({ move, stop, eta }: StopProgressProps) {
   const { t } = useTranslation(['review', 'common']);
-  const distanceUnit = useDistanceUnit();
   const checkIn = findStopEvent(move, stop.id, 'check_in');
   const formatStopTime = (timestamp: string) => formatDayTime(timestamp, stop.timeZone);
 
@@ -40,19 +39,7 @@ export function StopProgress({ move, stop, eta }: StopProgressProps) {
         {stop.departedAt !== null && (
           <Chip label={t('stops.departed', { time: formatStopTime(stop.departedAt) })} />
         )}
-        {checkIn.distanceM === null && (
-          <Chip tone="warning" icon="crosshairs-off" label={t('common:locationUnavailable')} />
-        )}
-        {checkIn.distanceM !== null && checkIn.isOffSite && (
-          <Chip
-            tone="warning"
-            icon="map-marker-alert-outline"
-            label={joinDetails([
-              t('common:offSite'),
-              formatDistance(checkIn.distanceM, distanceUnit),
-            ])}
-          />
-        )}
+        <CheckInFlag checkIn={checkIn} />
       </ChipRow>
       {checkIn.isOffSite && stop.coordinatePrecision !== 'exact' && (
         <Text variant="detail" color="textSecondary">

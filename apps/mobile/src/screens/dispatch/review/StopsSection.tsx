@@ -11,29 +11,29 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { CardHeading } from '@/components/CardHeading';
+import { PageChips } from '@/components/PageChips';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SignatureImage } from '@/components/SignatureImage';
 import { Text } from '@/components/Text';
 import { formatStopTitle, formatWindow, joinDetails } from '@/formatting';
+import { usePagination } from '@/hooks/usePagination';
 
-import { PageChips } from '../shared/PageChips';
 import { useMoveEtas } from '../shared/useMoveEtas';
-import { usePagination } from '../shared/usePagination';
-import { CardHeading } from './CardHeading';
 import { StopProgress, type StopProgressProps } from './StopProgress';
 
 function StopCard({ move, stop, eta, position }: StopProgressProps & { position: number }) {
   const { t } = useTranslation(['review', 'common', 'moveForm']);
   const isDeparted = stop.status === 'departed';
   const signatures = SIGNER_ROLES.flatMap((role) => findSignature(move, stop.id, role) ?? []);
-  const absence = findSignature(move, stop.id, 'customer')
+  const unavailableException = findSignature(move, stop.id, 'customer')
     ? undefined
     : findCustomerUnavailableException(move, stop.id);
 
-  const work = t(`common:stopWork.${isDeparted ? 'done' : 'due'}.${stop.kind}`, {
+  const workText = t(`common:stopWork.${isDeparted ? 'done' : 'due'}.${stop.kind}`, {
     vehicleCount: listDueVehicles(move, stop.id).length,
   });
-  const access = joinDetails([stop.contactName, stop.contactPhone, stop.instructions]);
+  const contactText = joinDetails([stop.contactName, stop.contactPhone, stop.instructions]);
 
   return (
     <Card>
@@ -43,21 +43,22 @@ function StopCard({ move, stop, eta, position }: StopProgressProps & { position:
         title={t('moveForm:stops.title', { position, name: formatStopTitle(stop) })}
         detail={stop.address}
       />
-      <Text variant="detail">{joinDetails([work, formatWindow(stop)])}</Text>
-      {access !== '' && (
+      <Text variant="detail">{joinDetails([workText, formatWindow(stop)])}</Text>
+      {contactText !== '' && (
         <Text variant="detail" color="textSecondary" selectable>
-          {access}
+          {contactText}
         </Text>
       )}
       <StopProgress move={move} stop={stop} eta={eta} />
-      {absence && (
+      {unavailableException && (
         <Banner
           isInline
           tone="warning"
           icon="draw"
           message={joinDetails([
             t('stops.subjectToInspection'),
-            absence.reasonCode && t(`common:reasonCode.${absence.reasonCode}`),
+            unavailableException.reasonCode &&
+              t(`common:reasonCode.${unavailableException.reasonCode}`),
           ])}
         />
       )}

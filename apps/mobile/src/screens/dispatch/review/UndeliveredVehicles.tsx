@@ -11,12 +11,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CardHeading } from '@/components/CardHeading';
 import { Chip } from '@/components/Chip';
 import { VehicleCard } from '@/components/VehicleCard';
 import { useMoves } from '@/hooks/useMoves';
 
 import { useDecision } from '../shared/useDecision';
-import { CardHeading } from './CardHeading';
 
 const TASK_STYLES = {
   dropoff: { icon: 'truck-alert-outline', tone: 'danger' },

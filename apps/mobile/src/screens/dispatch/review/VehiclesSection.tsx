@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Accordion } from '@/components/Accordion';
 import { IconTile } from '@/components/IconTile';
 import { Identifier } from '@/components/Identifier';
+import { PageChips } from '@/components/PageChips';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { VEHICLE_ICONS } from '@/components/VehicleCard';
 import { formatMoveReference, formatVehicleLabel, joinDetails } from '@/formatting';
 import { useMoves } from '@/hooks/useMoves';
+import { usePagination } from '@/hooks/usePagination';
 
-import { PageChips } from '../shared/PageChips';
-import { usePagination } from '../shared/usePagination';
 import { VehicleComparison } from './VehicleComparison';
 
 /** On a larger load only the vehicles with new damage start expanded. */

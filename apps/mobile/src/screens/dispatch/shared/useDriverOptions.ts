@@ -1,17 +1,16 @@
-import { canDrive, isMoveOpen, type Move } from '@tiedown/domain';
+import { isMoveOpen, type Move } from '@tiedown/domain';
 import groupBy from 'lodash/groupBy';
-import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 
 import type { Option } from '@/components/SelectField';
 import { joinDetails } from '@/formatting';
-import { useMembers } from '@/hooks/useMembers';
+import { useDrivers } from '@/hooks/useDrivers';
 import { useMoves } from '@/hooks/useMoves';
 
 /** Lists the users whom `move` can be assigned to, each with their current workload. */
 export function useDriverOptions(move: Move | undefined): Option<string | null>[] {
   const { t } = useTranslation('review');
-  const drivers = useMembers().filter(({ active, role }) => active && canDrive(role));
+  const drivers = useDrivers();
   const openMovesByDriverId = groupBy(useMoves().filter(isMoveOpen), 'driverId');
 
   function describeWorkload(openMoves: Move[] = []): string {
@@ -23,7 +22,7 @@ export function useDriverOptions(move: Move | undefined): Option<string | null>[
     ]);
   }
 
-  const options = sortBy(drivers, 'displayName').map(({ id, displayName }): Option<string> => ({
+  const options = drivers.map(({ id, displayName }): Option<string> => ({
     value: id,
     label: displayName,
     description: describeWorkload(openMovesByDriverId[id]),

@@ -19,12 +19,12 @@ export function VinCamera({ onScan }: { onScan: (vin: string) => void }) {
   const styles = useStyles(createStyles);
   const { BarcodeView, permission } = useServices().camera;
   const { status, requestPermission } = usePermission(permission);
-  const [isConfirmedFrame] = useState(createFrameFilter);
+  const [isConfirmingFrame] = useState(createFrameFilter);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [problem, setProblem] = useState<'camera_failed' | 'no_vin' | null>(null);
 
   function handleBarcode(payload: string) {
-    if (!isConfirmedFrame(payload, Date.now())) return;
+    if (!isConfirmingFrame(payload, Date.now())) return;
 
     const [vin] = parseVinList(payload).vins;
     void notificationAsync(vin ? NotificationFeedbackType.Success : NotificationFeedbackType.Error);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { FullScreenModal } from '@/components/FullScreenModal';
 
-import { suggestStopIds } from '../form/planRows';
+import { suggestStopIds } from '../form/vehiclePlans';
 import { useVinList } from './useVinList';
 import { VinListEditor } from './VinListEditor';
 import { type VehicleStopIds, VinListStops } from './VinListStops';

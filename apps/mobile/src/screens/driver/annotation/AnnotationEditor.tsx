@@ -35,12 +35,12 @@ export function AnnotationEditor({
 }: AnnotationEditorProps) {
   const { t } = useTranslation('capture');
   const palette = usePalette();
-  const stage = useLayoutSize();
+  const container = useLayoutSize();
   const [isFinishing, setIsFinishing] = useState(false);
   const { canvasRef, flattenPhoto, imageProps } = useFlattening(photo, annotation);
 
   const { aspectRatio } = annotation;
-  const canvasWidth = Math.min(stage.width, stage.height * aspectRatio);
+  const canvasWidth = Math.min(container.width, container.height * aspectRatio);
 
   const editing = useShapeEditing(annotation.shapes, (shapes) => {
     // A shape that arrived during flattening would be missing from the flattened image.
@@ -75,7 +75,7 @@ export function AnnotationEditor({
         <AnnotationToolbar editing={editing} isFinishing={isFinishing} onDone={finishEditing} />
       }
     >
-      <View onLayout={stage.onLayout} style={styles.stage}>
+      <View onLayout={container.onLayout} style={styles.container}>
         <View
           ref={canvasRef}
           collapsable={false}
@@ -99,5 +99,5 @@ export function AnnotationEditor({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

@@ -1,8 +1,8 @@
-import { DEFAULT_ORGANISATION_SETTINGS, listMeterUnits, listRecordPhotos } from '@tiedown/domain';
+import { listMeterUnits, listRecordPhotos } from '@tiedown/domain';
 
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useOrganisation } from '@/hooks/useOrganisation';
 import { useSubmit } from '@/hooks/useSubmit';
 
 import { buildPhotoFields } from '../photos/photoList';
@@ -12,7 +12,7 @@ import type { Inspection } from './inspection';
 export function useConditionForm({ move, stop, vehicle, report, pickupReport }: Inspection) {
   const user = useCurrentUser();
   const { submit, createId, getTimestamp } = useSubmit();
-  const { distanceUnit } = useOrganisation() ?? DEFAULT_ORGANISATION_SETTINGS;
+  const distanceUnit = useDistanceUnit();
   const meterUnits = listMeterUnits(vehicle.class, distanceUnit);
 
   // A previous driver's report and its photos cannot be changed. A new report supersedes it.

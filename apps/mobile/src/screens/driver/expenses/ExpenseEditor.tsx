@@ -1,4 +1,4 @@
-import { CURRENCIES, type Expense, MAX_NAME_LENGTH, type Move } from '@tiedown/domain';
+import { type Expense, MAX_NAME_LENGTH, type Move } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormDateField, FormPickerField, FormSelectField, FormTextField } from '@/components/Form';
 import { Header } from '@/components/Header';
+import { CURRENCY_OPTIONS } from '@/constants/currencyOptions';
 import { formatMoney, formatMoveLabel, joinDetails } from '@/formatting';
 
 import { CaptureScreen } from '../capture/CaptureScreen';
@@ -14,8 +15,6 @@ import { QuantityRow } from '../capture/QuantityRow';
 import { PhotoField } from '../photos/PhotoField';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
 import { useExpenseForm } from './useExpenseForm';
-
-const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 interface ExpenseEditorProps {
   move: Move;

@@ -42,7 +42,7 @@ function getAppearance({ status }: ScanMatch) {
 }
 
 /** Names the stop of a vehicle that belongs elsewhere, and otherwise what is left to scan. */
-function useAdvice({ move, problem, unscannedVehicles }: ScanProblemSheetProps): string {
+function useProblemMessage({ move, problem, unscannedVehicles }: ScanProblemSheetProps): string {
   const { t } = useTranslation('driver');
   const expectedStop = problem.status === 'wrong_stop' && findStop(move, problem.expectedStopId);
 
@@ -69,7 +69,7 @@ export function ScanProblemSheet(props: ScanProblemSheetProps) {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
-  const advice = useAdvice(props);
+  const message = useProblemMessage(props);
   const { titleKey, icon, tone } = getAppearance(problem);
   const identifier =
     problem.status === 'not_on_move' ? problem.identifier : problem.vehicle.identifier;
@@ -96,7 +96,7 @@ export function ScanProblemSheet(props: ScanProblemSheetProps) {
         </View>
       </View>
       <Text variant="detail" color="textSecondary">
-        {advice}
+        {message}
       </Text>
       <Button label={t('scan.scanAgain')} onPress={onClose} />
       {problem.status === 'not_on_move' && (

@@ -8,14 +8,14 @@ const OUT_OF_VIEW_TIMEOUT_MS = 3_000;
  * frame. A misread seldom repeats, so it never passes.
  */
 export function createFrameFilter(): (payload: string, nowMs: number) => boolean {
-  const sightings = new Map<string, { frameCount: number; lastSeenMs: number }>();
+  const framesByPayload = new Map<string, { frameCount: number; lastSeenMs: number }>();
 
   return (payload, nowMs) => {
-    const previous = sightings.get(payload);
+    const previous = framesByPayload.get(payload);
     const isStillInView = previous && nowMs - previous.lastSeenMs <= OUT_OF_VIEW_TIMEOUT_MS;
     const frameCount = isStillInView ? previous.frameCount + 1 : 1;
 
-    sightings.set(payload, { frameCount, lastSeenMs: nowMs });
+    framesByPayload.set(payload, { frameCount, lastSeenMs: nowMs });
     return frameCount === CONFIRMING_FRAME_COUNT;
   };
 }

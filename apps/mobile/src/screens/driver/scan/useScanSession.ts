@@ -56,11 +56,11 @@ export function useScanSession({ move, stop }: MoveStop) {
   const [matchedVehicles, setMatchedVehicles] = useState<Vehicle[]>([]);
   const [problem, setProblem] = useState<ScanMatch | null>(null);
 
-  async function acceptVehicle(vehicle: Vehicle, saveScan: () => Promise<void> | undefined) {
+  async function acceptVehicle(vehicle: Vehicle, saveScan?: () => Promise<void>) {
     acceptedVehicleIds.add(vehicle.id);
 
     try {
-      await saveScan();
+      await saveScan?.();
       setProblem(null);
       setMatchedVehicles((vehicles) => [...vehicles, vehicle]);
     } catch (error) {
@@ -69,38 +69,46 @@ export function useScanSession({ move, stop }: MoveStop) {
     }
   }
 
+  function submitScan(vehicle: Vehicle, inputMethod: InputMethod, rawValue: string) {
+    return submit('scan', 'create', {
+      id: createId(),
+      moveId: move.id,
+      stopId: stop.id,
+      vehicleId: vehicle.id,
+      rawValue,
+      inputMethod,
+      lat: fixRef.current?.lat,
+      lon: fixRef.current?.lon,
+      scannedAt: getTimestamp(),
+    });
+  }
+
   /** `rawValue` differs from `payload` where the driver typed a suffix and confirmed a vehicle. */
   function handlePayload(payload: string, inputMethod: InputMethod, rawValue = payload): void {
     const match = matchScan(move, stop.id, payload);
     if ('vehicle' in match && acceptedVehicleIds.has(match.vehicle.id)) return;
 
     if (match.status === 'matched') {
-      const { lat, lon } = fixRef.current ?? {};
-      const scan = {
-        id: createId(),
-        moveId: move.id,
-        stopId: stop.id,
-        vehicleId: match.vehicle.id,
-        rawValue,
-        inputMethod,
-        lat,
-        lon,
-        scannedAt: getTimestamp(),
-      };
+      void acceptVehicle(match.vehicle, () => submitScan(match.vehicle, inputMethod, rawValue));
+      return;
+    }
 
-      void acceptVehicle(match.vehicle, () => submit('scan', 'create', scan));
-    } else if (
+    // A second scan leads on to the condition report that the first one left open.
+    if (
       match.status === 'already_scanned' &&
       !findConditionReport(move, match.vehicle.id, stop.id)
     ) {
-      void acceptVehicle(match.vehicle, () => undefined);
-    } else if (
-      inputMethod !== 'camera' ||
-      (!isUnrelatedBarcode(move, match) && isConfirmingFrame(payload, clock.now().getTime()))
-    ) {
-      void notificationAsync(NotificationFeedbackType.Error);
-      setProblem(match);
+      void acceptVehicle(match.vehicle);
+      return;
     }
+
+    if (inputMethod === 'camera') {
+      if (isUnrelatedBarcode(move, match)) return;
+      if (!isConfirmingFrame(payload, clock.now().getTime())) return;
+    }
+
+    void notificationAsync(NotificationFeedbackType.Error);
+    setProblem(match);
   }
 
   return { handlePayload, matchedVehicles, problem, dismissProblem: () => setProblem(null) };

@@ -3,7 +3,7 @@ import type { Move, Vehicle } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { formatVehicleTitle, getIdentifierSuffix, joinDetails } from '@/formatting';
+import { formatVehicleLabel } from '@/formatting';
 
 interface VehicleActionSheetProps {
   move: Move;
@@ -39,7 +39,7 @@ export function VehicleActionSheet({
   return (
     <ActionSheet
       {...sheetProps}
-      title={joinDetails([formatVehicleTitle(vehicle), getIdentifierSuffix(vehicle.identifier)])}
+      title={formatVehicleLabel(vehicle)}
       actions={[
         ...leadingActions,
         {

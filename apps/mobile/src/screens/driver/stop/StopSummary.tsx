@@ -4,19 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { CheckInFlag } from '@/components/CheckInFlag';
 import { Chip, ChipRow } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
-import {
-  formatDayTime,
-  formatDistance,
-  formatStopTitle,
-  formatWindow,
-  joinDetails,
-} from '@/formatting';
+import { formatDayTime, formatStopTitle, formatWindow } from '@/formatting';
 import { useDialPhone } from '@/hooks/useDialPhone';
-import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 
 import type { MoveStop } from '../shared/useDriverMove';
@@ -24,8 +18,7 @@ import { useStopEvents } from './useStopEvents';
 
 /** Shows the window before the check-in, and afterwards the times and flags of the visit. */
 function VisitChips({ move, stop }: MoveStop) {
-  const { t } = useTranslation(['driver', 'common']);
-  const distanceUnit = useDistanceUnit();
+  const { t } = useTranslation('driver');
   const checkIn = findStopEvent(move, stop.id, 'check_in');
   const windowText = formatWindow(stop);
 
@@ -38,18 +31,7 @@ function VisitChips({ move, stop }: MoveStop) {
         icon="map-marker-check"
         label={t('stop.checkedIn', { time: formatDayTime(checkIn.at, stop.timeZone) })}
       />
-      {checkIn.distanceM === null && (
-        <Chip tone="warning" icon="crosshairs-off" label={t('common:locationUnavailable')} />
-      )}
-      {checkIn.distanceM !== null && checkIn.isOffSite && (
-        <Chip
-          tone="warning"
-          label={joinDetails([
-            t('common:offSite'),
-            formatDistance(checkIn.distanceM, distanceUnit),
-          ])}
-        />
-      )}
+      <CheckInFlag checkIn={checkIn} />
       {stop.departedAt !== null && (
         <Chip
           icon="truck-fast-outline"

@@ -1,12 +1,10 @@
-import { canDrive } from '@tiedown/domain';
-import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useMembers } from '@/hooks/useMembers';
+import { useDrivers } from '@/hooks/useDrivers';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { ComposeForm } from './ComposeForm';
@@ -14,14 +12,10 @@ import { ComposeForm } from './ComposeForm';
 export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
   const { t } = useTranslation('messages');
   const user = useCurrentUser();
-  const drivers = useMembers().filter(
-    ({ id, role, active }) => active && canDrive(role) && id !== user.id,
-  );
+  const drivers = useDrivers().filter(({ id }) => id !== user.id);
 
   if (drivers.length > 0) {
-    return (
-      <ComposeForm drivers={sortBy(drivers, 'displayName')} initialUserId={route.params?.userId} />
-    );
+    return <ComposeForm drivers={drivers} initialUserId={route.params?.userId} />;
   }
 
   const inviteAction = {

@@ -3,9 +3,9 @@ import orderBy from 'lodash/orderBy';
 import { useMemo } from 'react';
 
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useMemberName } from '@/hooks/useMemberName';
 import { useNotices } from '@/hooks/useNotices';
 import { useBoardRows } from '@/screens/dispatch/board/useBoard';
-import { useMemberName } from '@/screens/dispatch/shared/useMemberName';
 
 import { useThreads } from '../shared/useThreads';
 import {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useMemberName } from '@/screens/dispatch/shared/useMemberName';
+import { useMemberName } from '@/hooks/useMemberName';
 
 /** Returns a function that names a thread after its other side. */
 export function useThreadTitle(): (driverId: string) => string {

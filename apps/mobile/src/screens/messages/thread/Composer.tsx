@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { FieldMessage } from '@/components/FieldMessage';
 import { Gradient } from '@/components/Gradient';
@@ -13,6 +13,7 @@ import {
   SIZE,
   SPACING,
   TEXT_VARIANTS,
+  useFontScale,
   usePalette,
   useStyles,
 } from '@/constants/theme';
@@ -33,7 +34,7 @@ export function Composer(options: ComposerOptions) {
   const hasText = body.value.trim() !== '';
 
   // An explicit height collapses the field to one line as soon as its text is sent.
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const singleLineHeight = SIZE.touchTarget + TEXT_VARIANTS.body.lineHeight * (fontScale - 1);
 
   return (

@@ -10,7 +10,7 @@ import type { PressHandler } from '@/components/Touchable';
 import { type Palette, SPACING, useStyles } from '@/constants/theme';
 import { formatTime, joinDetails } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useMemberName } from '@/screens/dispatch/shared/useMemberName';
+import { useMemberName } from '@/hooks/useMemberName';
 
 import { describeDelivery, describeFailure } from './describeDelivery';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/Header';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDialPhone } from '@/hooks/useDialPhone';
-import { useMembers } from '@/hooks/useMembers';
+import { useMember } from '@/hooks/useMember';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { useSupportCall } from '@/hooks/useSupportCall';
 
@@ -16,7 +16,7 @@ export function ThreadHeader({ driverId }: { driverId: string }) {
   const supportCall = useSupportCall();
   const dialPhone = useDialPhone();
   const title = useThreadTitle()(driverId);
-  const phone = useMembers().find(({ id }) => id === driverId)?.phone;
+  const phone = useMember(driverId)?.phone;
 
   if (driverId === user.id) {
     return (

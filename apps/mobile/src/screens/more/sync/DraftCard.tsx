@@ -6,7 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DiscardDraftSheet } from '@/components/DiscardDraftSheet';
 import { formatVehicleLabel, joinDetails } from '@/formatting';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import type { CaptureDraft } from '@/screens/driver/drafts/useCaptureDrafts';
@@ -69,14 +69,10 @@ export function DraftCard({ draft }: { draft: CaptureDraft }) {
           />
         )}
       </ButtonRow>
-      <ConfirmSheet
+      <DiscardDraftSheet
         isOpen={isDiscarding}
         onClose={() => setIsDiscarding(false)}
-        title={t('draft.discardTitle')}
-        message={t('draft.discardMessage')}
-        confirmLabel={t('draft.discard')}
-        cancelLabel={t('draft.keep')}
-        isDestructive
+
         onConfirm={() => deleteDraft().catch(handleSaveError)}
       />
     </Card>

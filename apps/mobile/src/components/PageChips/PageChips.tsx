@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FilterChips } from '@/components/FilterChips';
 import { SPACING } from '@/constants/theme';
-
-import type { Pagination } from './usePagination';
+import type { Pagination } from '@/hooks/usePagination';
 
 interface PageChipsProps extends Pagination {
   /** The list's name for screen readers. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMembers } from '@/hooks/useMembers';
+import { useMembers } from './useMembers';
 
 /** Returns a function that gives a user's display name. */
 export function useMemberName(): (userId: string) => string {

@@ -1,0 +1,11 @@
+import { canDrive, type Member } from '@tiedown/domain';
+import sortBy from 'lodash/sortBy';
+
+import { useMembers } from './useMembers';
+
+/** Lists the active users who can drive, by name. */
+export function useDrivers(): Member[] {
+  const drivers = useMembers().filter(({ active, role }) => active && canDrive(role));
+
+  return sortBy(drivers, 'displayName');
+}

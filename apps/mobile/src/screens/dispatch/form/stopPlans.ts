@@ -1,0 +1,80 @@
+import { renumberStops, type StopKind, type StopPlan } from '@tiedown/domain';
+
+import type { PickedAddress } from '@/components/AddressPicker';
+
+const SITE_FIELDS = ['name', 'contactName', 'contactPhone', 'contactEmail'] as const;
+
+/** Its coordinates are never saved: the address is required, and is set together with them. */
+export function buildBlankStop(id: string, kind: StopKind): StopPlan {
+  return {
+    id,
+    kind,
+    seq: 0,
+    address: '',
+    lat: 0,
+    lon: 0,
+    coordinatePrecision: 'exact',
+    timeZone: null,
+    name: null,
+    contactName: null,
+    contactPhone: null,
+    contactEmail: null,
+    instructions: null,
+    windowStart: null,
+    windowEnd: null,
+  };
+}
+
+export function hasAddress(stop: StopPlan): boolean {
+  return stop.address !== '';
+}
+
+/** Clears the name and contact that came with `previous`, and keeps those that were typed. */
+export function applyPickedAddress(
+  stop: StopPlan,
+  picked: PickedAddress,
+  previous: PickedAddress | null,
+): StopPlan {
+  const clearedStop = { ...stop };
+  for (const field of SITE_FIELDS) {
+    if (stop[field] === previous?.[field] && picked.address !== stop.address)
+      clearedStop[field] = null;
+  }
+
+  return { ...clearedStop, ...picked };
+}
+
+/** A drop-off goes last. A pick-up goes before the first drop-off that the driver has not reached. */
+export function insertStop(
+  stops: StopPlan[],
+  stop: StopPlan,
+  visitedStopIds: string[] = [],
+): StopPlan[] {
+  const dropoffIndex = stops.findIndex(
+    ({ id, kind }) => kind === 'dropoff' && !visitedStopIds.includes(id),
+  );
+  const index = stop.kind === 'pickup' && dropoffIndex >= 0 ? dropoffIndex : stops.length;
+
+  return renumberStops([...stops.slice(0, index), stop, ...stops.slice(index)]);
+}
+
+/** Appends the way back, as in a dealer swap: the same addresses in reverse, with opposite kinds. */
+export function appendReturnTrip(stops: StopPlan[], createId: () => string): StopPlan[] {
+  const returnStops = [...stops].reverse().map((stop): StopPlan => ({
+    ...stop,
+    id: createId(),
+    kind: stop.kind === 'pickup' ? 'dropoff' : 'pickup',
+    instructions: null,
+    windowStart: null,
+    windowEnd: null,
+  }));
+
+  return renumberStops([...stops, ...returnStops]);
+}
+
+export function moveStop(stops: StopPlan[], fromIndex: number, toIndex: number): StopPlan[] {
+  const reordered = [...stops];
+  reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
+
+  return renumberStops(reordered);
+}
