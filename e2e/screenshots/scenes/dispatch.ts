@@ -38,7 +38,11 @@ function scrollToText(text: string): Step {
 }
 
 function openMove(reference: string): Step[] {
-  return [fillField('VIN, reference or customer', reference), pressButton(reference)];
+  return [
+    fillField('VIN, reference or customer', reference),
+    (page) => page.getByRole('radio', { name: 'All 1', exact: true }).waitFor(),
+    pressButton(reference),
+  ];
 }
 
 function defineSteps(name: string, steps: Step[], createData?: Scene<Move | null>['createData']) {
@@ -78,6 +82,7 @@ const OPEN_FORM = pressButton(/^Edit$/);
 
 export default [
   defineSteps('board', []),
+  { ...defineSteps('board-detail', [pressButton('TD-1004')]), dependsOnWidth: true },
   defineSteps('board-attention', [pressButton('open exception')]),
   defineSteps('board-options', [pressButton('Sort and filter'), scrollToText('Sort by')]),
   defineSteps('board-no-matches', [fillField('VIN, reference or customer', 'Anchorage')]),

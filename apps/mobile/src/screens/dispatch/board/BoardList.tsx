@@ -2,9 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FLOATING_ACTION_CLEARANCE } from '@/components/FloatingActionButton';
 import { usePullToRefresh } from '@/components/Screen';
+import { LimitedFontScale } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { HistoryResults } from '../search/HistoryResults';
@@ -19,11 +22,18 @@ interface BoardListProps {
   board: Board;
   hasColumns: boolean;
   selectedMoveId: string | undefined;
+  onCreateMove: () => void;
   /** Must keep its identity, or every row re-renders. */
   onOpenMove: (moveId: string) => void;
 }
 
-export function BoardList({ board, hasColumns, selectedMoveId, onOpenMove }: BoardListProps) {
+export function BoardList({
+  board,
+  hasColumns,
+  selectedMoveId,
+  onCreateMove,
+  onOpenMove,
+}: BoardListProps) {
   const { t } = useTranslation('board');
   const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
   const history = useHistorySearch(board.filters);
@@ -43,7 +53,20 @@ export function BoardList({ board, hasColumns, selectedMoveId, onOpenMove }: Boa
       )}
       ListHeaderComponent={
         <>
-          <BoardToolbar board={board} />
+          <LimitedFontScale>
+            <BoardToolbar board={board}>
+              {/* A floating button would cover the status column. */}
+              {hasColumns && (
+                <Button
+                  isCompact
+                  icon="plus"
+                  label={t('createMove')}
+                  onPress={onCreateMove}
+                  style={styles.createButton}
+                />
+              )}
+            </BoardToolbar>
+          </LimitedFontScale>
           {hasColumns && <TableHeader />}
         </>
       }
@@ -70,5 +93,6 @@ export function BoardList({ board, hasColumns, selectedMoveId, onOpenMove }: Boa
 }
 
 const styles = StyleSheet.create({
+  createButton: { marginRight: SPACING.md },
   content: { paddingBottom: FLOATING_ACTION_CLEARANCE },
 });

@@ -44,5 +44,5 @@ const createStyles = (palette: Palette) =>
       borderBottomWidth: 1,
       borderBottomColor: palette.border,
     },
-    selected: { backgroundColor: palette.surface },
+    selected: { backgroundColor: palette.surface, boxShadow: `inset 4px 0 0 ${palette.accent}` },
   });

@@ -86,5 +86,5 @@ const createStyles = (palette: Palette) =>
     move: { flex: 5 },
     customer: { flex: 4 },
     driver: { flex: 4 },
-    status: { flex: 4 },
+    status: { flex: 4.5 },
   });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { findNextStop, findNextStopEta } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,18 +17,16 @@ import { useMember } from '@/hooks/useMember';
 import { describeProgress } from '../board/describeProgress';
 import { useMessageDriverAction } from '../review/useMessageDriverAction';
 import { DriverRow } from './DriverRow';
-import type { LiveDriver } from './liveDrivers';
+import { findDriverEta, type LiveDriver } from './liveDrivers';
 
 export function DriverDetail({ driver, onClose }: { driver: LiveDriver; onClose: () => void }) {
   const { t } = useTranslation(['tracking', 'common']);
-  const { move, fix, restriction, now } = driver;
+  const { move, restriction } = driver;
   const navigation = useNavigation();
   const dialPhone = useDialPhone();
   const messageAction = useMessageDriverAction(move);
   const phone = useMember(driver.id)?.phone;
-
-  const stopEta = findNextStopEta(move, { now, position: fix });
-  const eta = stopEta?.stopId === findNextStop(move)?.id ? stopEta?.eta : undefined;
+  const eta = findDriverEta(driver);
 
   return (
     <>
@@ -42,7 +39,7 @@ export function DriverDetail({ driver, onClose }: { driver: LiveDriver; onClose:
           <ListRow
             hasChevron
             title={formatMoveTitle(move)}
-            subtitle={describeProgress({ move, eta: eta ?? null })}
+            subtitle={describeProgress({ move, eta })}
             onPress={() => navigation.navigate('MoveReview', { moveId: move.id })}
           />
         </Card>
@@ -63,7 +60,7 @@ export function DriverDetail({ driver, onClose }: { driver: LiveDriver; onClose:
         {restriction && (
           <Banner isInline tone="warning" message={t(`map.modeReason.${restriction}`)} />
         )}
-        <StopTimeline move={move} titleKind="name" eta={eta} />
+        <StopTimeline move={move} titleKind="name" eta={eta ?? undefined} />
       </View>
     </>
   );

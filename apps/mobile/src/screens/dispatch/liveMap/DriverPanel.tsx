@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';
 
+import { DriverCard } from './DriverCard';
 import { DriverDetail } from './DriverDetail';
 import { DriverRow } from './DriverRow';
 import type { LiveDriver } from './liveDrivers';
@@ -69,11 +70,15 @@ export function DriverPanel({
   return (
     <PanelList
       data={isLoading ? [] : drivers}
-      renderItem={({ item }: { item: LiveDriver }) => (
-        <Touchable onPress={() => onSelectDriver(item.id)}>
-          <DriverRow driver={item} />
-        </Touchable>
-      )}
+      renderItem={({ item }: { item: LiveDriver }) =>
+        isInSheet ? (
+          <Touchable onPress={() => onSelectDriver(item.id)}>
+            <DriverRow driver={item} />
+          </Touchable>
+        ) : (
+          <DriverCard driver={item} onPress={() => onSelectDriver(item.id)} />
+        )
+      }
       ListEmptyComponent={isLoading ? <SkeletonList rowCount={3} /> : <NoDrivers />}
       // Each mounted row computes its ETAs again when positions arrive.
       windowSize={3}

@@ -18,7 +18,7 @@ import { FleetMap } from './FleetMap';
 import { listMarkers } from './liveDrivers';
 import { useLiveDrivers } from './useLiveDrivers';
 
-const SIDE_PANEL_WIDTH = 360;
+const SIDE_PANEL_WIDTH = 380;
 
 /** Room for three drivers, or for one driver's move and buttons. */
 const MAX_COLLAPSED_SHEET_HEIGHT = 248;

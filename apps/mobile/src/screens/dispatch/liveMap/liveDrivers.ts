@@ -1,6 +1,7 @@
 import {
   type DriverPosition,
   findNextStop,
+  findNextStopEta,
   isFixStale,
   listStopEtas,
   type Move,
@@ -48,6 +49,13 @@ export function listMarkers(drivers: LiveDriver[]): MapDriver[] {
       caption: restriction ? `${t(`common:trackingMode.${restriction}`)}\n${age}` : age,
     };
   });
+}
+
+/** Returns null while the driver is checked in, and for a move with no ETA. */
+export function findDriverEta({ move, fix, now }: LiveDriver): string | null {
+  const stopEta = findNextStopEta(move, { now, position: fix });
+
+  return stopEta && stopEta.stopId === findNextStop(move)?.id ? stopEta.eta : null;
 }
 
 export function formatLastSeen({ fix, now }: LiveDriver): string {

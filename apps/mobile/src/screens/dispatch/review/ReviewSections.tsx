@@ -18,9 +18,15 @@ import { VehiclesSection } from './VehiclesSection';
 
 const MAP_HEIGHT = 180;
 
-/** The summary and what awaits a decision, then the proof: beside them if `hasColumns`. */
+/** The summary and what awaits a decision, then the stops and vehicles: beside them if `hasColumns`. */
 export function ReviewSections({ move, hasColumns }: { move: Move; hasColumns: boolean }) {
   const styles = useStyles(createStyles);
+  const sharingSections = (
+    <>
+      <DocumentsSection move={move} />
+      <CustomerLinksSection move={move} />
+    </>
+  );
 
   return (
     <View style={hasColumns && styles.columns}>
@@ -36,13 +42,13 @@ export function ReviewSections({ move, hasColumns }: { move: Move; hasColumns: b
           <UndeliveredVehicles move={move} />
           <ExceptionsSection move={move} />
           <ExpensesSection move={move} />
+          {hasColumns && sharingSections}
         </View>
       </View>
       <View style={hasColumns && styles.column}>
         <View style={styles.sections}>
           <StopsSection move={move} />
-          <DocumentsSection move={move} />
-          <CustomerLinksSection move={move} />
+          {!hasColumns && sharingSections}
           <VehiclesSection move={move} />
         </View>
       </View>
