@@ -19,7 +19,7 @@ function buildDatabaseUrl(databaseName: string): URL {
   return url;
 }
 
-async function runMaintenanceStatement(statement: string): Promise<void> {
+async function runMaintenanceStatements(...statements: string[]): Promise<void> {
   const url = buildDatabaseUrl('postgres');
 
   try {
