@@ -1,5 +1,5 @@
 import { canDispatch, organisationSchema, userSchema } from '@tiedown/domain';
-import type { RowPosition } from '@tiedown/server/src/sync/cursor';
+import type { RowPosition, Version } from '@tiedown/server/src/sync/cursor';
 import type { PageRange, SyncReader, SyncScope } from '@tiedown/server/src/sync/syncRepository';
 
 import { buildItemKey, getRow, type MemoryState } from './memoryState';
@@ -38,6 +38,16 @@ function listUsers(state: MemoryState, { orgId, driverId }: SyncScope) {
     .filter((user) => !driverId || canDispatch(user.role) || user.wasDispatcher);
 }
 
+function isVersionIssued(
+  state: MemoryState,
+  orgId: string,
+  { changeCounter, changeToken }: Version,
+) {
+  const issued = state.changeTokens.get(changeToken);
+
+  return issued?.orgId === orgId && issued.changeCounter === changeCounter;
+}
+
 export function createMemorySyncReader(state: MemoryState): SyncReader {
   return {
     getHead(userId) {
@@ -53,10 +63,17 @@ export function createMemorySyncReader(state: MemoryState): SyncReader {
       });
     },
 
-    isVersionIssued(orgId, { changeCounter, changeToken }) {
-      const issued = state.changeTokens.get(changeToken);
+    isVersionIssued: (orgId, version) => Promise.resolve(isVersionIssued(state, orgId, version)),
 
-      return Promise.resolve(issued?.orgId === orgId && issued.changeCounter === changeCounter);
+    isDriverUpToDate({ orgId, id: driverId }, version) {
+      const scope = { orgId, driverId, closedSince: '' };
+      const moves = [...state.moves.values()].filter((move) => move.assigneeIds.includes(driverId));
+      const rows = [...moves, ...listMessages(state, scope), ...listUsers(state, scope)];
+
+      return Promise.resolve(
+        isVersionIssued(state, orgId, version) &&
+          rows.every((row) => row.changeCounter <= version.changeCounter),
+      );
     },
 
     loadMoves: (ids) =>

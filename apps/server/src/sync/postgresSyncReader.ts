@@ -1,5 +1,5 @@
 import { messageSchema, organisationSchema } from '@tiedown/domain';
-import { sql, type SqlBool } from 'kysely';
+import { CompiledQuery, sql, type SqlBool } from 'kysely';
 
 import { matchAnyId } from '../database/batchQueries';
 import type { Database } from '../database/database';
@@ -10,6 +10,18 @@ import type { SyncHead, SyncReader, SyncScope } from './syncRepository';
 
 const MESSAGE_COLUMNS = messageSchema.keyof().options;
 const ORGANISATION_COLUMNS = organisationSchema.keyof().options;
+
+// Every ping is followed by this query, and building it would cost more than running it.
+// $1: the organisation, $2: the driver, $3 and $4: the version.
+const IS_DRIVER_UP_TO_DATE = `
+  SELECT FROM change_tokens
+  WHERE org_id = $1 AND change_counter = $3 AND change_token = $4 AND NOT EXISTS (
+    SELECT FROM moves WHERE org_id = $1 AND change_counter > $3 AND $2 = ANY (assignee_ids)
+    UNION ALL
+    SELECT FROM messages WHERE org_id = $1 AND change_counter > $3 AND $2 IN (from_user_id, to_user_id)
+    UNION ALL
+    SELECT FROM users WHERE org_id = $1 AND change_counter > $3 AND (role <> 'driver' OR was_dispatcher)
+  )`;
 
 async function getHead(database: Database, userId: string): Promise<SyncHead> {
   const row = await database
@@ -77,6 +89,17 @@ export function createPostgresSyncReader(database: Database): SyncReader {
         .executeTakeFirst();
 
       return row?.changeToken === changeToken;
+    },
+
+    async isDriverUpToDate({ orgId, id }, { changeCounter, changeToken }) {
+      const query = CompiledQuery.raw(IS_DRIVER_UP_TO_DATE, [
+        orgId,
+        id,
+        changeCounter,
+        changeToken,
+      ]);
+
+      return (await database.executeQuery(query)).rows.length > 0;
     },
 
     loadMoves: (moveIds) => loadMoves(database, moveIds),

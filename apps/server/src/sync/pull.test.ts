@@ -100,6 +100,23 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
     expect(page.visibleMoveIds).toBeUndefined();
   });
 
+  test("advances a driver's cursor past another driver's change", async () => {
+    const { cursor } = await otherDriver.pullChanges();
+    await driver.applyItems([buildExpenseItem({ moveId: move.id })]);
+
+    const page = await otherDriver.pullChanges(cursor);
+
+    expect(page).toMatchObject({ moves: [], cursor: (await otherDriver.pullChanges()).cursor });
+    expect(page.visibleMoveIds).toBeUndefined();
+  });
+
+  test('sends a driver a message that is the only change', async () => {
+    const { cursor } = await driver.pullChanges();
+    await dispatcher.applyItems([buildInAppMessageItem(driver.id)]);
+
+    expect((await driver.pullChanges(cursor)).messages).toHaveLength(1);
+  });
+
   test('tells a past assignee to drop the move', async () => {
     const { cursor } = await driver.pullChanges();
     await dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]);

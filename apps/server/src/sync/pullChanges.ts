@@ -1,7 +1,7 @@
 import type { Actor, PullResponse } from '@tiedown/domain';
 
 import { isCheckpointUnknown } from './checkpoints';
-import { decodeCursor, encodeCursor } from './cursor';
+import { decodeCursor, encodeCursor, type Version } from './cursor';
 import { readPullPage } from './pullPage';
 import type { SyncDependencies } from './syncDependencies';
 import type { SyncHead, SyncReader } from './syncRepository';
@@ -14,11 +14,27 @@ interface PullQuery {
   checkpoint?: string;
 }
 
-function isUpToDate({ user, version }: SyncHead, query: PullQuery, currentDate: string): boolean {
-  const { since, checkpoint = since } = query;
-  const latestCursor = encodeCursor({ version, role: user.role, visibilityDate: currentDate });
+/** Returns the latest cursor if the user lacks nothing, which needs no snapshot to establish. */
+async function findLatestCursor(
+  reader: SyncReader,
+  { user, version }: SyncHead,
+  { since, checkpoint = since }: PullQuery,
+  currentDate: string,
+): Promise<string | undefined> {
+  const encodeLastPage = (pageVersion: Version) =>
+    encodeCursor({ version: pageVersion, role: user.role, visibilityDate: currentDate });
 
-  return since === latestCursor && checkpoint === latestCursor;
+  const pulledVersion = since ? decodeCursor(since)?.version : undefined;
+  if (!pulledVersion || since !== encodeLastPage(pulledVersion) || checkpoint !== since)
+    return undefined;
+
+  // `version` was read first, so a row that changes during this check has a later counter.
+  const latestCursor = encodeLastPage(version);
+  const isUpToDate =
+    since === latestCursor ||
+    (user.role === 'driver' && (await reader.isDriverUpToDate(user, pulledVersion)));
+
+  return isUpToDate ? latestCursor : undefined;
 }
 
 async function readChanges(
@@ -58,8 +74,8 @@ export async function pullChanges(
     await syncRepository.saveLastSyncTime(actor.id, now);
   }
 
-  if (query.since && isUpToDate(head, query, currentDate)) {
-    const cursor = query.since;
+  const cursor = await findLatestCursor(syncRepository, head, query, currentDate);
+  if (cursor) {
     return { cursor, hasMore: false, moves: [], users: [user], messages: [], organisation };
   }
 

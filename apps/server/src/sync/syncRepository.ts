@@ -31,6 +31,11 @@ export interface PageRange {
 export interface SyncReader {
   getHead(userId: string): Promise<SyncHead>;
   isVersionIssued(orgId: string, version: Version): Promise<boolean>;
+  /**
+   * Returns whether `version` was issued, and no row that the driver sees has changed after it. That
+   * includes the moves that were ever assigned to the driver.
+   */
+  isDriverUpToDate(driver: User, version: Version): Promise<boolean>;
   loadMoves(moveIds: string[]): Promise<Move[]>;
   loadMessages(messageIds: string[]): Promise<Message[]>;
   loadUsers(userIds: string[]): Promise<User[]>;

@@ -18,6 +18,7 @@ import {
 } from '@tiedown/dev/testing/phone';
 import { createTestMove } from '@tiedown/dev/testing/server';
 import { MOVE_PAGE_SIZE } from '@tiedown/server/src/sync/pullPage';
+import { updateMove } from '@tiedown/server/src/sync/serverUpdates';
 import times from 'lodash/times';
 import { beforeAll, describe, expect, test } from 'vitest';
 
@@ -207,11 +208,10 @@ test('replaces what the phone holds when a dispatcher becomes a driver', async (
 test('pulls a stop whose time zone the phone does not know', async () => {
   const { driver, moveId } = await startAssignedDriver(server);
   const timeZone = 'America/Newly_Defined';
-  await server.database
-    .updateTable('stops')
-    .set({ timeZone })
-    .where('moveId', '=', moveId)
-    .execute();
+  await updateMove(server, { orgId: driver.orgId, moveId }, (move) => ({
+    ...move,
+    stops: move.stops.map((stop) => ({ ...stop, timeZone })),
+  }));
 
   const phone = await startTestPhone(server, driver);
 
