@@ -16,6 +16,9 @@ import { registerOpenApi } from './openApi';
 const MIN_COMPRESSED_BYTES = 4_096;
 const MAX_CLIENT_FRAME_BYTES = 1_024;
 
+/** Ids and coordinates gain little from the default level's slower search. */
+const GZIP_LEVEL = 3;
+
 /** Long enough for an image of the maximum size at 20 kB/s. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
 
@@ -53,6 +56,7 @@ export async function createHttpServer({
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: MIN_COMPRESSED_BYTES,
+    zlibOptions: { level: GZIP_LEVEL },
     globalDecompression: false,
   });
   await app.register(websocket, { options: { maxPayload: MAX_CLIENT_FRAME_BYTES } });

@@ -1,4 +1,4 @@
-import type { Coordinates, DriverPosition } from '@tiedown/domain';
+import type { Coordinates } from '@tiedown/domain';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
@@ -8,20 +8,21 @@ const MAX_TRAIL_POINT_COUNT = 500;
 /** A week at the shortest tracking interval. */
 const MAX_SAMPLED_PING_COUNT = 20_000;
 
-/** Lists the positions of the drivers who have a move in progress. */
-export function listLivePositions(database: Database, orgId: string): Promise<DriverPosition[]> {
-  const driverIds = database
-    .selectFrom('moves')
-    .select('driverId')
-    .where('orgId', '=', orgId)
-    .where('status', '=', 'in_progress');
+/**
+ * Lists the positions of the drivers who have a move in progress, as the JSON of `DriverPosition[]`.
+ * Parsing and serialising a large fleet here would block every other request.
+ */
+export async function readLivePositionsJson(database: Database, orgId: string): Promise<string> {
+  const { rows } = await sql<{ json: string | null }>`
+    SELECT json_agg(position)::text AS json FROM (
+      SELECT driver_id AS "driverId", tracking_mode AS "trackingMode", fix - 'phoneTime' AS fix
+      FROM driver_positions
+      WHERE org_id = ${orgId}
+        AND driver_id IN (SELECT driver_id FROM moves WHERE org_id = ${orgId} AND status = 'in_progress')
+    ) position
+  `.execute(database);
 
-  return database
-    .selectFrom('driverPositions')
-    .select(['driverId', 'trackingMode', sql<DriverPosition['fix']>`fix - 'phoneTime'`.as('fix')])
-    .where('orgId', '=', orgId)
-    .where('driverId', 'in', driverIds)
-    .execute();
+  return rows[0]?.json ?? '[]';
 }
 
 /** Samples a move's pings evenly, oldest first. The newest is always included. */

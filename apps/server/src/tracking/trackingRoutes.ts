@@ -16,7 +16,7 @@ import { loadMoves } from '../moves/loadMoves';
 import { assertMoveVisible } from '../moves/moveAccess';
 import { readFeedPage } from './feedQueries';
 import { parsePings } from './parsePings';
-import { listLivePositions, listTrailPoints } from './positionQueries';
+import { listTrailPoints, readLivePositionsJson } from './positionQueries';
 import { createReportWriter } from './reportWriter';
 
 type TrackingOptions = Pick<AppDependencies, 'changeNotifier' | 'clock' | 'database' | 'logger'>;
@@ -36,8 +36,6 @@ const positionsRoute = {
     summary: 'List the latest position of each driver with a move in progress',
     response: { 200: positionsResponseSchema },
   },
-  // Every dispatcher polls this route, and its rows were validated on arrival.
-  serializerCompiler: () => JSON.stringify,
 };
 
 const feedRoute = {
@@ -88,7 +86,12 @@ export const trackingRoutes: FastifyPluginCallbackZod<TrackingOptions> = (app, o
     return { rejectedPings };
   });
 
-  app.get('/positions', positionsRoute, ({ actor }) => listLivePositions(database, actor.orgId));
+  // Fastify sends a string as it is. The rows were validated on arrival.
+  app.get<{ Reply: string }>('/positions', positionsRoute, async ({ actor }, reply) => {
+    const json = await readLivePositionsJson(database, actor.orgId);
+
+    return reply.type('application/json').send(json);
+  });
 
   app.get('/events', feedRoute, ({ actor, query }) => readFeedPage(database, actor.orgId, query));
 
