@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 /** Published as untranspiled source or as ES modules only. Matched as name prefixes. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
@@ -30,11 +32,13 @@ function createProject(platform) {
         'babel-jest',
         {
           configFile: './dev/testing/jest/babel.config.cjs',
-          caller: { name: 'metro', bundler: 'jest', platform },
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
         },
       ],
     },
     clearMocks: true,
+    // A global is slow to look up in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
@@ -50,5 +54,7 @@ export default {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/dev/testing/jest/globalSetup.ts',
   globalTeardown: '<rootDir>/dev/testing/jest/globalTeardown.ts',
+  // A worker idles while it waits for the server, so one extra keeps every core busy.
+  maxWorkers: Math.min(availableParallelism() + 1, 6),
   testTimeout: 180_000,
 };

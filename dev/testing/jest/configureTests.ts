@@ -23,5 +23,9 @@ afterEach(runTeardowns);
 
 failOnConsole();
 
+// React's development build captures a stack trace for every element, and Jest's limit is 100 frames.
+// It cannot go much lower, because jest-expo finds a native module's mock in the stack trace.
+Error.stackTraceLimit = 10;
+
 // An idle keep-alive socket would outlive the test file that opened it.
 http.globalAgent = new http.Agent({ keepAlive: false });
