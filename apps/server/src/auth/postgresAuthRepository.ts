@@ -1,23 +1,11 @@
-import type { Actor } from '@tiedown/domain';
 import { sql } from 'kysely';
 
 import { incrementChangeCounter } from '../database/changeCounter';
-import { type Database, type DatabaseTransaction, executePrepared } from '../database/database';
+import { type Database, type DatabaseTransaction } from '../database/database';
 import { insertUser } from '../organisations/insertUser';
 import { USER_COLUMNS } from '../organisations/userColumns';
-import type { AuthRepository, PendingInvitation, Session } from './authRepository';
-
-// Every authenticated request runs this statement.
-const FIND_SESSION = {
-  name: 'find_session',
-  text: `
-    SELECT users.id, org_id AS "orgId", role, sign_in_method AS "signInMethod",
-      sessions.created_at AS "createdAt", expires_at AS "expiresAt"
-    FROM sessions JOIN users ON users.id = sessions.user_id
-    WHERE token_hash = $1 AND expires_at > $2 AND active`,
-};
-
-type SessionRow = Actor & Omit<Session, 'actor' | 'tokenHash'>;
+import type { AuthRepository, PendingInvitation } from './authRepository';
+import { createSessionFinder } from './sessionFinder';
 
 function isTransaction(database: Database): database is DatabaseTransaction {
   return database.isTransaction;
@@ -83,13 +71,7 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
       await database.insertInto('sessions').values(session).execute();
     },
 
-    async findSession(tokenHash, now) {
-      const [row] = await executePrepared<SessionRow>(database, FIND_SESSION, [tokenHash, now]);
-      if (!row) return undefined;
-
-      const { id, orgId, role, ...session } = row;
-      return { ...session, tokenHash, actor: { id, orgId, role } };
-    },
+    findSession: createSessionFinder(database),
 
     async extendSession(tokenHash, expiresAt) {
       await database

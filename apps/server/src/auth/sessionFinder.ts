@@ -1,0 +1,41 @@
+import type { Actor } from '@tiedown/domain';
+import DataLoader from 'dataloader';
+import keyBy from 'lodash/keyBy.js';
+
+import { type Database, executePrepared } from '../database/database';
+import type { AuthRepository, Session } from './authRepository';
+
+const FIND_SESSIONS = {
+  name: 'find_sessions',
+  text: `
+    SELECT token_hash AS "tokenHash", users.id, org_id AS "orgId", role,
+      sign_in_method AS "signInMethod", sessions.created_at AS "createdAt", expires_at AS "expiresAt"
+    FROM sessions JOIN users ON users.id = sessions.user_id
+    -- The subquery hides the array's length, for which PostgreSQL would plan each call anew.
+    WHERE token_hash = ANY ((SELECT $1::text[])::text[]) AND active`,
+};
+
+type SessionRow = Actor & Omit<Session, 'actor'>;
+
+/**
+ * Requests that arrive in the same turn of the event loop share one query. Nothing is cached, so a
+ * revocation applies to the next request in every server process.
+ */
+export function createSessionFinder(database: Database): AuthRepository['findSession'] {
+  async function loadRows(tokenHashes: readonly string[]) {
+    const rows = await executePrepared<SessionRow>(database, FIND_SESSIONS, [tokenHashes]);
+    const rowsByHash = keyBy(rows, (row) => row.tokenHash);
+
+    return tokenHashes.map((tokenHash) => rowsByHash[tokenHash]);
+  }
+
+  const loader = new DataLoader(loadRows, { cache: false, batchScheduleFn: setImmediate });
+
+  return async (tokenHash, now) => {
+    const row = await loader.load(tokenHash);
+    if (!row || row.expiresAt <= now) return undefined;
+
+    const { id, orgId, role, ...session } = row;
+    return { ...session, actor: { id, orgId, role } };
+  };
+}
