@@ -19,7 +19,7 @@ function buildDatabaseUrl(databaseName: string): URL {
   return url;
 }
 
-async function runMaintenanceStatements(...statements: string[]): Promise<void> {
+async function runMaintenanceStatement(statement: string): Promise<void> {
   const url = buildDatabaseUrl('postgres');
 
   try {
@@ -28,6 +28,15 @@ async function runMaintenanceStatements(...statements: string[]): Promise<void> 
     const reason = describeDatabaseError(error);
     throw new Error(`Tests need PostgreSQL at DATABASE_URL (${url.host}): ${reason}`);
   }
+}
+
+/** Avoids `WITH (FORCE)`, which an ordinary role may not use while autovacuum is connected. */
+async function dropDatabase(name: string): Promise<void> {
+  await runMaintenanceStatement(`
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = '${name}' AND usename = current_user
+  `);
+  await runMaintenanceStatement(`DROP DATABASE ${name}`);
 }
 
 /**
@@ -43,6 +52,6 @@ export async function createTestDatabase(
   return {
     name,
     url: buildDatabaseUrl(name).href,
-    drop: () => runMaintenanceStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+    drop: () => dropDatabase(name),
   };
 }
