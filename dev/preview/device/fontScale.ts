@@ -7,16 +7,25 @@ const FITTING_STEP = 0.05;
 
 interface Fiber {
   memoizedProps: TextProps | null;
+  alternate: Fiber | null;
   return: Fiber | null;
   stateNode: unknown;
 }
 
 let fontScale = 1;
 
+/** An element has two fibers that alternate, and the current one holds the element's props. */
+function findCurrentFiber(element: HTMLElement): Fiber | null | undefined {
+  const findProperty = (prefix: string): unknown =>
+    Object.entries(element).find(([key]) => key.startsWith(prefix))?.[1];
+  const fiber = findProperty('__reactFiber$') as Fiber | undefined;
+
+  return fiber?.memoizedProps === findProperty('__reactProps$') ? fiber : fiber?.alternate;
+}
+
 /** The DOM omits the scaling props, so they are read from the components that rendered `element`. */
 function getTextProps(element: HTMLElement): TextProps {
-  const entries = Object.entries(element) as [string, Fiber][];
-  let fiber = entries.find(([key]) => key.startsWith('__reactFiber$'))?.[1].return;
+  let fiber = findCurrentFiber(element)?.return;
   let props: TextProps = {};
 
   for (; fiber && !(fiber.stateNode instanceof Element); fiber = fiber.return) {

@@ -33,7 +33,7 @@ export function DamageList({ marks, newMarks, onMarkPress }: DamageListProps) {
               mark.severity && t(`common:damageSeverity.${mark.severity}`),
               mark.note,
             ])}
-            trailing={
+            trailingLabel={
               newMarks && (
                 <Chip
                   label={t(isNew ? 'damage.new' : 'damage.atPickup')}

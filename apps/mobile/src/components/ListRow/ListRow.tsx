@@ -26,6 +26,9 @@ interface ListRowProps {
   tone?: Tone;
   /** An avatar or a thumbnail in place of `icon`. */
   leading?: ReactNode;
+  /** A chip or a short text at the right. Large text moves it under the subtitle. */
+  trailingLabel?: ReactNode;
+  /** An icon or an icon button, which stays at the right. */
   trailing?: ReactNode;
   onPress?: PressHandler;
   /** Shows that the row opens another screen. */
@@ -45,6 +48,7 @@ export function ListRow({
   icon,
   tone = 'neutral',
   leading,
+  trailingLabel,
   trailing,
   onPress,
   hasChevron,
@@ -71,9 +75,12 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-        {hasLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
+        {hasLargeText && trailingLabel ? (
+          <View style={styles.stackedLabel}>{trailingLabel}</View>
+        ) : null}
       </View>
-      {!hasLargeText && trailing}
+      {!hasLargeText && trailingLabel}
+      {trailing}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -99,5 +106,5 @@ const createStyles = (palette: Palette) =>
     padded: { paddingHorizontal: SPACING.lg },
     tinted: { backgroundColor: palette.primaryContainer },
     texts: { flex: 1 },
-    stackedTrailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    stackedLabel: { alignItems: 'flex-start' },
   });

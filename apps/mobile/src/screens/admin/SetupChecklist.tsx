@@ -35,7 +35,7 @@ export function SetupChecklist() {
               icon="check-circle"
               tone="success"
               title={t(`setup.${name}.title`)}
-              trailing={<Chip label={t('setup.done')} tone="success" />}
+              trailingLabel={<Chip label={t('setup.done')} tone="success" />}
             />
           ) : (
             <ListRow

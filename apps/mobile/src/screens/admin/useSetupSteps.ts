@@ -17,7 +17,7 @@ export function useSetupSteps() {
   return listSetupSteps(organisation, memberCount + invitationCount).map(
     ({ focusedField, ...step }) => ({
       ...step,
-      openStep() {
+      openStep: () => {
         if (focusedField) navigation.navigate('OrganisationSettings', { focusedField });
         else navigation.navigate('InviteUser');
       },

@@ -27,7 +27,7 @@ function MemberRow({ member }: { member: Member }) {
       subtitle={member.email}
       isSubtitleSingleLine
       leading={<Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />}
-      trailing={isCurrentUser && <Chip label={t('users.you')} tone="primary" />}
+      trailingLabel={isCurrentUser && <Chip label={t('users.you')} tone="primary" />}
       hasChevron
       onPress={() => navigation.navigate('UserDetail', { userId: member.id })}
     />

@@ -60,7 +60,7 @@ export function MovePicker({ onSelect, onClose }: MovePickerProps) {
         renderItem={({ item: { move, ...texts } }) => (
           <ListRow
             {...texts}
-            trailing={<StatusChip move={move} />}
+            trailingLabel={<StatusChip move={move} />}
             onPress={() => onSelect(move.id)}
           />
         )}

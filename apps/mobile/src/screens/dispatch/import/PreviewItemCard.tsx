@@ -40,7 +40,7 @@ export function PreviewItemCard({
             icon="debug-step-over"
             title={t('line', { line: item.line })}
             subtitle={t('skipped')}
-            trailing={
+            trailingLabel={
               <Button
                 isCompact
                 variant="text"

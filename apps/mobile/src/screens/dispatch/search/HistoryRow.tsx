@@ -29,7 +29,7 @@ export function HistoryRow({ move }: { move: MoveSummary }) {
       <ListRow
         title={formatMoveTitle(move)}
         subtitle={lines.join('\n')}
-        trailing={<StatusChip move={move} />}
+        trailingLabel={<StatusChip move={move} />}
         onPress={() => openMove(move.id)}
       />
       <Divider />

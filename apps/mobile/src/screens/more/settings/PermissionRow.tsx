@@ -43,7 +43,7 @@ export function PermissionRow({ name, permission, blockedReason }: PermissionRow
     <ListRow
       {...rowProps}
       onPress={isDenied ? links.openSettings : promptAndReport}
-      trailing={
+      trailingLabel={
         <Text variant="label" color="primary" align="right" style={styles.action}>
           {isDenied ? t('common:actions.openSettings') : t('permissions.allow')}
         </Text>
