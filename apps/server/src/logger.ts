@@ -29,3 +29,8 @@ export function createLogger(
     destination,
   );
 }
+
+/** Returns the level for a route that phones call constantly: by default only its failures. */
+export function getFrequentRouteLogLevel(logger: Logger): 'warn' | undefined {
+  return logger.level === 'info' ? 'warn' : undefined;
+}

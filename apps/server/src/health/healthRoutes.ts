@@ -2,6 +2,7 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { ApiError } from '../errors';
+import { getFrequentRouteLogLevel } from '../logger';
 
 interface HealthOptions {
   /** Rejects if the database does not answer. */
@@ -15,8 +16,7 @@ const healthSchema = {
 };
 
 export const healthRoutes: FastifyPluginCallbackZod<HealthOptions> = (app, options, done) => {
-  // Every phone polls this route, so the default level logs only its failures.
-  const logLevel = app.log.level === 'info' ? 'warn' : undefined;
+  const logLevel = getFrequentRouteLogLevel(app.log);
 
   app.get('/health', { schema: healthSchema, logLevel }, async () => {
     try {

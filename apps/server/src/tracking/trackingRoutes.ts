@@ -12,6 +12,7 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { DISPATCH_CONFIG, DRIVER_CONFIG } from '../auth/routeRoles';
 import type { AppDependencies } from '../dependencies';
 import { idParamsSchema } from '../http/paramsSchemas';
+import { getFrequentRouteLogLevel } from '../logger';
 import { loadMoves } from '../moves/loadMoves';
 import { assertMoveVisible } from '../moves/moveAccess';
 import { readFeedPage } from './feedQueries';
@@ -71,8 +72,7 @@ export const trackingRoutes: FastifyPluginCallbackZod<TrackingOptions> = (app, o
 
   app.addHook('onClose', flushPositions);
 
-  // Two lines per request on this route would be most of the default log.
-  const logLevel = app.log.level === 'info' ? 'warn' : undefined;
+  const logLevel = getFrequentRouteLogLevel(app.log);
 
   app.post('/locations', { ...locationsRoute, logLevel }, async ({ actor, body }) => {
     const { pings, rejectedPings } = parsePings(body.pings);
