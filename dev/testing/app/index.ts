@@ -2,4 +2,5 @@ export { createCarrier } from '../backend/backendClient';
 export { setWindowWidth } from '../jest/window';
 export { expectAccessibleControls } from './expectAccessibleControls';
 export * from './interactions';
+export { listUnwrappedTexts } from './listUnwrappedTexts';
 export { renderApp } from './renderApp';

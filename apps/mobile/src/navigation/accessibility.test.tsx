@@ -12,7 +12,12 @@ import {
   PICKUP_STOP_ID,
   VEHICLE_ID,
 } from '@tiedown/dev/builders';
-import { createCarrier, expectAccessibleControls, renderApp } from '@tiedown/dev/testing/app';
+import {
+  createCarrier,
+  expectAccessibleControls,
+  listUnwrappedTexts,
+  renderApp,
+} from '@tiedown/dev/testing/app';
 
 /** Gives `role` a move with records of most kinds, so that lists have rows. */
 async function openApp(role) {
@@ -101,6 +106,7 @@ async function expectAccessibleRoutes(routeNames, screens, openRoute) {
       await openRoute(routeName, params);
       await screen.findAllByText(text);
       expectAccessibleControls();
+      expect(listUnwrappedTexts()).toEqual([]);
     } catch (error) {
       throw new Error(`route ${routeName} failed: ${error.message}`, { cause: error });
     }

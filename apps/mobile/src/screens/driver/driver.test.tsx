@@ -19,6 +19,7 @@ import {
 import {
   createCarrier,
   expectAccessibleControls,
+  listUnwrappedTexts,
   pressButton,
   pressControl,
   renderApp,
@@ -37,11 +38,11 @@ const TWO_DROPOFFS = {
 
 async function openToday({ stopId = PICKUP_STOP_ID, settings = {} } = {}) {
   const carrier = await createCarrier(settings);
-  const app = await renderApp(carrier.driver);
+  const phone = await renderApp(carrier.driver);
   const move = await createDrivenMove(carrier, { stopId });
-  await app.syncNow();
+  await phone.syncNow();
 
-  return { ...app, carrier, move };
+  return { ...phone, carrier, move };
 }
 
 async function reportVehicle(reason) {
@@ -100,11 +101,11 @@ describe('Today', () => {
   });
 
   test('labels an assignment "New" until the driver opens it', async () => {
-    const app = await openToday();
+    const phone = await openToday();
     await screen.findByText('New');
 
     await pressButton(MOVE_ROW);
-    await app.goBack();
+    await phone.goBack();
 
     await waitFor(() => expect(screen.queryByText('New')).toBeNull());
   });
@@ -132,6 +133,17 @@ describe('Today', () => {
   });
 });
 
+describe('Active move', () => {
+  test('renders its empty state with no text outside a Text', async () => {
+    await renderApp((await createCarrier()).driver);
+
+    await pressControl('tab', 'Active move');
+    await screen.findByRole('heading', { name: 'Active move' });
+
+    expect(listUnwrappedTexts()).toEqual([]);
+  });
+});
+
 describe('Move detail', () => {
   test("Call support dials the organisation's number", async () => {
     const { services } = await openToday({ settings: { supportPhone: '+12145550142' } });
@@ -153,8 +165,8 @@ describe('Move detail', () => {
   });
 
   test('Start move explains a permission, and opens the first stop after a denial', async () => {
-    const app = await openToday();
-    await app.setPermission('camera', 'undetermined', 'denied');
+    const phone = await openToday();
+    await phone.setPermission('camera', 'undetermined', 'denied');
 
     await pressButton(MOVE_ROW);
     await pressButton('Start move');
@@ -162,7 +174,7 @@ describe('Move detail', () => {
     await pressButton('Continue');
 
     expect(await screen.findByText('Stop 1 of 2')).toBeOnTheScreen();
-    expect(await app.services.camera.permission.getStatus()).toBe('denied');
+    expect(await phone.services.camera.permission.getStatus()).toBe('denied');
   });
 });
 
@@ -171,8 +183,8 @@ describe('Check in', () => {
     ['off-site', ATLANTA_DROPOFF],
     ['location unavailable', null],
   ])('succeeds with the flag "%s"', async (flag, position) => {
-    const app = await openStop();
-    await app.setPosition(position);
+    const phone = await openStop();
+    await phone.setPosition(position);
 
     await pressButton('Check in');
 
@@ -180,28 +192,28 @@ describe('Check in', () => {
   });
 
   test('works offline, and counts as one change in the banner', async () => {
-    const app = await openStop();
-    await app.setNetworkState('offline');
+    const phone = await openStop();
+    await phone.setNetworkState('offline');
 
     await pressButton('Check in');
     await screen.findByText('Scan next vehicle');
-    await app.goBack();
+    await phone.goBack();
 
     expect(await screen.findByText('Offline · 1 change waiting to sync')).toBeOnTheScreen();
   });
 
   test('can be undone before anything is captured', async () => {
-    const app = await openStop({ nextEntity: 'scan' });
+    const phone = await openStop({ nextEntity: 'scan' });
 
     await pressButton('Undo check-in');
     await screen.findByText('Check in');
 
-    expect((await app.getSyncedMove()).status).toBe('assigned');
+    expect((await phone.getSyncedMove()).status).toBe('assigned');
   });
 
   test('takes a confirmation at a stop that is not the next', async () => {
-    const app = await openStop({ plan: TWO_DROPOFFS, stopId: DROPOFF_STOP_ID });
-    await app.navigate('Stop', { moveId: app.move.id, stopId: SECOND_DROPOFF_STOP_ID });
+    const phone = await openStop({ plan: TWO_DROPOFFS, stopId: DROPOFF_STOP_ID });
+    await phone.navigate('Stop', { moveId: phone.move.id, stopId: SECOND_DROPOFF_STOP_ID });
 
     await pressButton('Check in');
     await screen.findByText(/The next planned stop is Lakeside Atlanta/);
@@ -211,9 +223,9 @@ describe('Check in', () => {
   });
 
   test('is disabled at a drop-off whose vehicle is not picked up', async () => {
-    const app = await openStop();
+    const phone = await openStop();
 
-    await app.navigate('Stop', { moveId: app.move.id, stopId: DROPOFF_STOP_ID });
+    await phone.navigate('Stop', { moveId: phone.move.id, stopId: DROPOFF_STOP_ID });
 
     expect(await screen.findByText('1 vehicle is not picked up yet')).toBeDisabled();
   });
@@ -289,11 +301,11 @@ describe('Depart', () => {
 
   test('takes at most 20 taps from Check in for nine cars with no damage', async () => {
     const vehicles = buildLoad(9);
-    const app = await openStop({ plan: { vehicles } });
+    const phone = await openStop({ plan: { vehicles } });
     const taps = [
       () => pressButton('Check in'),
       ...vehicles.flatMap(({ identifier }) => [
-        () => app.openCamera().then(() => app.showBarcode(identifier)),
+        () => phone.openCamera().then(() => phone.showBarcode(identifier)),
         () => pressButton('Save condition'),
       ]),
       () => swipeButton('Depart'),

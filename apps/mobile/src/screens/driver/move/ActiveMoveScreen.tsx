@@ -46,7 +46,7 @@ export function ActiveMoveScreen() {
           message={t('activeMove.empty.message')}
           action={action}
         />
-      </FirstPullGate>{' '}
+      </FirstPullGate>
     </Screen>
   );
 }
