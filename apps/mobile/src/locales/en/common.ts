@@ -105,14 +105,8 @@ export const common = {
     cancelled: 'Cancelled',
   },
   stopKind: { pickup: 'Pick-up', dropoff: 'Drop-off' },
-  stopStatus: { pending: 'Pending', arrived: 'Checked in', departed: 'Departed' },
+  stopStatus: { arrived: 'Checked in' },
   stopEventType: { check_in: 'Check-in', departure: 'Departure' },
-  coordinatePrecision: {
-    exact: 'Exact address',
-    street: 'Street',
-    postal_code: 'Postal code',
-    town: 'Town',
-  },
   vehicleClass: { car: 'Car', truck: 'Truck', boat: 'Boat', aircraft: 'Aircraft', other: 'Other' },
   unnamedVehicle: 'Vehicle',
   idKind: { vin: 'VIN', hull: 'Hull number', tail: 'Tail number', other: 'Other' },
@@ -166,12 +160,6 @@ export const common = {
     foreground: 'limited tracking',
     disabled: 'tracking off',
     permission_denied: 'location denied',
-  },
-  routeSource: {
-    imported: 'Truck route',
-    default_network: 'Approximate route',
-    estimated: 'Estimated',
-    great_circle: 'Straight line',
   },
   rejection: {
     invalid_payload: 'Some details are missing or not valid.',

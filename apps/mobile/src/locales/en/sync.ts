@@ -20,7 +20,6 @@ export const sync = {
   pendingSection: 'Waiting to sync',
   pendingFiles_one: '{{count}} image to upload',
   pendingFiles_other: '{{count}} images to upload',
-  refusedFile: 'The server didn’t accept one of its images.',
   refusedChange: 'The server didn’t accept this change.',
   review: 'Review',
   discard: {

@@ -107,18 +107,8 @@ export const common: typeof english = {
     cancelled: 'Cancelado',
   },
   stopKind: { pickup: 'Recogida', dropoff: 'Entrega' },
-  stopStatus: {
-    pending: 'Pendiente',
-    arrived: 'Llegada registrada',
-    departed: 'Salida registrada',
-  },
+  stopStatus: { arrived: 'Llegada registrada' },
   stopEventType: { check_in: 'Llegada', departure: 'Salida' },
-  coordinatePrecision: {
-    exact: 'Dirección exacta',
-    street: 'Calle',
-    postal_code: 'Código postal',
-    town: 'Localidad',
-  },
   vehicleClass: {
     car: 'Auto',
     truck: 'Camioneta',
@@ -182,12 +172,6 @@ export const common: typeof english = {
     foreground: 'rastreo limitado',
     disabled: 'rastreo desactivado',
     permission_denied: 'ubicación denegada',
-  },
-  routeSource: {
-    imported: 'Ruta para camión',
-    default_network: 'Ruta aproximada',
-    estimated: 'Estimada',
-    great_circle: 'Línea recta',
   },
   rejection: {
     invalid_payload: 'Faltan datos o no son válidos.',

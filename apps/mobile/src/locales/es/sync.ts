@@ -22,7 +22,6 @@ export const sync: typeof english = {
   pendingSection: 'Por sincronizar',
   pendingFiles_one: '{{count}} imagen por subir',
   pendingFiles_other: '{{count}} imágenes por subir',
-  refusedFile: 'El servidor no aceptó una de sus imágenes.',
   refusedChange: 'El servidor no aceptó este cambio.',
   review: 'Revisar',
   discard: {
