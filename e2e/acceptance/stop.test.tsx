@@ -5,10 +5,10 @@ import { drawSignature } from '@tiedown/dev/testing/app/capture';
 import { openStop } from '@tiedown/dev/testing/app/openStop';
 
 test('4. Mismatch scan', async () => {
-  const app = await openStop({ nextEntity: 'scan' });
-  await app.openCamera();
+  const phone = await openStop({ nextEntity: 'scan' });
+  await phone.openCamera();
 
-  await app.showFrames([ODYSSEY.identifier, ODYSSEY.identifier]);
+  await phone.showFrames([ODYSSEY.identifier, ODYSSEY.identifier]);
   expect(await screen.findByText('Not on this move')).toBeOnTheScreen();
 
   await pressButton('Report exception');
@@ -27,7 +27,7 @@ test('5. Depart gate', async () => {
 });
 
 test('6. Signature rule', async () => {
-  const app = await openStop({ stopId: DROPOFF_STOP_ID, nextEntity: 'signature' });
+  const phone = await openStop({ stopId: DROPOFF_STOP_ID, nextEntity: 'signature' });
   await pressButton('Get customer signature');
   await fillField('Signer name', 'Dana Whitfield');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -37,5 +37,5 @@ test('6. Signature rule', async () => {
   await swipeButton('Depart');
 
   expect(await screen.findByText('Move completed')).toBeOnTheScreen();
-  expect((await app.getSyncedMove()).status).toBe('completed');
+  expect((await phone.getSyncedMove()).status).toBe('completed');
 });

@@ -35,7 +35,7 @@ beforeEach(async () => {
   ({ driver, dispatcher } = carrier);
 });
 
-const createMoveOnRoad = () => createDrivenMove(carrier, { stopId: DROPOFF_STOP_ID });
+const createMoveInProgress = () => createDrivenMove(carrier, { stopId: DROPOFF_STOP_ID });
 
 function waitForUpdates(phone, expectedUpdates) {
   return waitFor(() =>
@@ -50,7 +50,7 @@ function waitForPosition(expectedPosition) {
 }
 
 async function startTrackedPhone() {
-  const move = await createMoveOnRoad();
+  const move = await createMoveInProgress();
   const phone = await renderApp(driver);
   await waitForUpdates(phone, { mode: 'background', intervalSec: 45 });
 
@@ -148,7 +148,7 @@ describe('location updates', () => {
 });
 
 test("the Board's ETA follows the driver's position", async () => {
-  const move = await createMoveOnRoad();
+  const move = await createMoveInProgress();
   const ping = buildPing({ ageMinutes: 5 });
   await driver.sendPings([ping]);
 
@@ -169,7 +169,7 @@ describe('the live map', () => {
   }
 
   test('shows a position that arrives over the socket', async () => {
-    await createMoveOnRoad();
+    await createMoveInProgress();
     const phone = await openTab('LiveMap');
     await screen.findByText(/no position yet/);
 
@@ -182,7 +182,7 @@ describe('the live map', () => {
   });
 
   test('turns a marker grey after 10 minutes without new data', async () => {
-    await createMoveOnRoad();
+    await createMoveInProgress();
     await driver.sendPings([buildPing()]);
     const clock = createManualClock();
     const phone = await openTab('LiveMap', { services: { clock } });
@@ -196,7 +196,7 @@ describe('the live map', () => {
   });
 
   test("draws the selected driver's trail", async () => {
-    const move = await createMoveOnRoad();
+    const move = await createMoveInProgress();
     await driver.sendPings([buildPing({ moveId: move.id, lon: -95, ageMinutes: 60 }), buildPing()]);
     const phone = await openTab('LiveMap');
 
@@ -207,7 +207,7 @@ describe('the live map', () => {
   });
 
   test('calls a driver who switched tracking off', async () => {
-    await createMoveOnRoad();
+    await createMoveInProgress();
     await driver.sendPings([], 'disabled');
     const phone = await openTab('LiveMap');
 
@@ -262,8 +262,8 @@ describe('the event feed', () => {
   });
 
   test("filters the phone's own events by move and type while offline", async () => {
-    await createMoveOnRoad();
-    const move = await createMoveOnRoad();
+    await createMoveInProgress();
+    const move = await createMoveInProgress();
     const phone = await openTab('Events');
     await phone.setNetworkState('offline');
 

@@ -48,16 +48,16 @@ function postMapEvent(event) {
 
 describe('the map', () => {
   test('sends only the drivers that changed', () => {
-    const [parked, moving, gone] = ['parked', 'moving', 'gone'].map((id) => ({ id, lat: 1 }));
+    const [parked, moving, removed] = ['parked', 'moving', 'removed'].map((id) => ({ id, lat: 1 }));
     const moved = { ...moving, lat: 2 };
 
     const commands = listMapCommands(
-      { drivers: [parked, moving, gone] },
+      { drivers: [parked, moving, removed] },
       { drivers: [{ ...parked }, moved] },
     );
 
     expect(commands).toEqual([
-      { type: 'update_drivers', changedDrivers: [moved], removedIds: ['gone'] },
+      { type: 'update_drivers', changedDrivers: [moved], removedIds: ['removed'] },
     ]);
   });
 
@@ -68,7 +68,7 @@ describe('the map', () => {
   });
 
   test('sends the stops again when the page has reloaded', async () => {
-    const app = await renderForDispatcher(<RouteMap move={buildMove()} />, OFFLINE);
+    const phone = await renderForDispatcher(<RouteMap move={buildMove()} />, OFFLINE);
 
     await postMapEvent({ type: 'ready' });
 
@@ -76,11 +76,11 @@ describe('the map', () => {
       { number: 1, title: 'Dallas' },
       { number: 2, title: 'Atlanta' },
     ];
-    expect(listCommands(app, 'set_stops')).toMatchObject([{ stops }, { stops }]);
+    expect(listCommands(phone, 'set_stops')).toMatchObject([{ stops }, { stops }]);
   });
 
   test('answers a street tile request that fails, so that the page does not wait', async () => {
-    const app = await renderForDispatcher(<RouteMap move={buildMove()} />, OFFLINE);
+    const phone = await renderForDispatcher(<RouteMap move={buildMove()} />, OFFLINE);
 
     await postMapEvent({
       type: 'street_tile_request',
@@ -89,7 +89,7 @@ describe('the map', () => {
     });
 
     await waitFor(() => {
-      expect(listCommands(app, 'street_tile')).toMatchObject([{ requestId: 7, base64: null }]);
+      expect(listCommands(phone, 'street_tile')).toMatchObject([{ requestId: 7, base64: null }]);
     });
   });
 
@@ -115,19 +115,19 @@ describe('the route preview', () => {
   });
 
   test('is a dashed estimate offline', async () => {
-    const app = await renderForDispatcher(<PlanMap plan={buildMovePlan()} />, OFFLINE);
+    const phone = await renderForDispatcher(<PlanMap plan={buildMovePlan()} />, OFFLINE);
 
     expect(await screen.findByText('Estimated')).toBeOnTheScreen();
-    expect(listCommands(app, 'set_lines')).toMatchObject([{ route: { isDashed: true } }]);
+    expect(listCommands(phone, 'set_lines')).toMatchObject([{ route: { isDashed: true } }]);
   });
 
   test('requests no road route for an aircraft', async () => {
-    const app = await renderForDispatcher(
+    const phone = await renderForDispatcher(
       <PlanMap plan={buildMovePlan({ vehicles: [AIRCRAFT] })} />,
     );
 
     expect(await screen.findByText('Straight line')).toBeOnTheScreen();
-    expect(app.services.requests).not.toContain('POST /geo/route');
+    expect(phone.services.requests).not.toContain('POST /geo/route');
   });
 });
 
@@ -171,12 +171,12 @@ describe('Optimize', () => {
   });
 
   test('requests no durations for an aircraft', async () => {
-    const app = await renderForDispatcher(<StopEditor vehicles={[AIRCRAFT]} />);
+    const phone = await renderForDispatcher(<StopEditor vehicles={[AIRCRAFT]} />);
 
     await pressButton('Optimize');
 
     await screen.findByText(/^Saved/);
-    expect(app.services.requests).not.toContain('POST /geo/matrix');
+    expect(phone.services.requests).not.toContain('POST /geo/matrix');
   });
 
   test('Undo restores the order', async () => {
@@ -189,12 +189,12 @@ describe('Optimize', () => {
   });
 
   test('discards its result if the stops were edited meanwhile', async () => {
-    const app = await renderForDispatcher(<StopEditor />, { networkState: 'stalled' });
+    const phone = await renderForDispatcher(<StopEditor />, { networkState: 'stalled' });
     await pressButton('Optimize');
     await screen.findByRole('button', { name: 'Optimize', busy: true });
 
     await pressButton('Reverse');
-    await app.setNetworkState('offline');
+    await phone.setNetworkState('offline');
 
     await screen.findByRole('button', { name: 'Optimize', busy: false });
     expect(screen.getByText('A S B D')).toBeOnTheScreen();

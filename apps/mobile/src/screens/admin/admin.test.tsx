@@ -17,7 +17,7 @@ import { buildUserListRows } from './users/userListRows';
 
 let admin, driver, createMove, inbox, phone;
 
-async function createTeam(settings) {
+async function setUpCarrier(settings) {
   ({ admin, driver, createMove, inbox } = await createCarrier(settings));
 }
 
@@ -62,7 +62,7 @@ describe('the user list', () => {
 
 describe('inviting', () => {
   beforeEach(async () => {
-    await createTeam();
+    await setUpCarrier();
     await openScreen('Users');
     await pressButton('Invite user');
     await fillField('Name', 'Nia Brooks');
@@ -87,7 +87,7 @@ describe('inviting', () => {
 });
 
 test('the empty Board counts a set-up step once it is saved', async () => {
-  await createTeam();
+  await setUpCarrier();
   await renderApp(admin);
   await pressButton('Add a support phone');
 
@@ -101,7 +101,7 @@ describe('a pending invitation', () => {
   let email;
 
   beforeEach(async () => {
-    await createTeam();
+    await setUpCarrier();
     email = createUniqueEmail();
     await admin.api.post('/invitations', { email, role: 'driver', displayName: 'Nia Brooks' });
     await inbox.takeMessage(email);
@@ -123,7 +123,7 @@ describe('a pending invitation', () => {
 });
 
 describe('a user', () => {
-  beforeEach(() => createTeam());
+  beforeEach(() => setUpCarrier());
 
   test('gets another role', async () => {
     await openScreen('Users');
@@ -177,7 +177,7 @@ describe('a user', () => {
 
 describe('organisation settings', () => {
   beforeEach(async () => {
-    await createTeam({ truckHeightM: 4.11, expenseCategories: ['Fuel', 'Tolls'] });
+    await setUpCarrier({ truckHeightM: 4.11, expenseCategories: ['Fuel', 'Tolls'] });
     await openScreen('OrganisationSettings');
   });
 

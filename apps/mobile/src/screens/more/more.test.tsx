@@ -17,35 +17,35 @@ import { openStop } from '@tiedown/dev/testing/app/openStop';
 
 /** Saves a condition report with no signal. */
 async function saveOfflineReport() {
-  const app = await openStop({ nextEntity: 'condition_report' });
-  const { payload } = buildReportItem({ moveId: app.move.id, notes: 'Hail on the roof' });
+  const phone = await openStop({ nextEntity: 'condition_report' });
+  const { payload } = buildReportItem({ moveId: phone.move.id, notes: 'Hail on the roof' });
 
-  await app.setNetworkState('offline');
-  await app
+  await phone.setNetworkState('offline');
+  await phone
     .getSession()
     .store.getState()
     .runtime.outbox.submit('condition_report', 'create', payload);
 
-  return app;
+  return phone;
 }
 
 /** The server rejects the report, because a signature from another phone has locked the stop. */
 async function openRejectedReport() {
-  const app = await saveOfflineReport();
-  await app.carrier.driver.applyItems([
-    buildSignatureItem({ moveId: app.move.id, stopId: PICKUP_STOP_ID }),
+  const phone = await saveOfflineReport();
+  await phone.carrier.driver.applyItems([
+    buildSignatureItem({ moveId: phone.move.id, stopId: PICKUP_STOP_ID }),
   ]);
 
-  await app.setNetworkState('online');
-  await app.navigate('SyncStatus');
+  await phone.setNetworkState('online');
+  await phone.navigate('SyncStatus');
 
-  return app;
+  return phone;
 }
 
 test('sign-out says how many changes are unsynced', async () => {
-  const app = await saveOfflineReport();
+  const phone = await saveOfflineReport();
 
-  await app.navigate('Tabs', { screen: 'More' });
+  await phone.navigate('Tabs', { screen: 'More' });
   await pressButton('Sign out');
 
   expect(await screen.findByText('1 change is not synced')).toBeOnTheScreen();
@@ -71,13 +71,13 @@ test('evidence can be shared before it is discarded', async () => {
 });
 
 test('a report that the server locked out can be sent as an exception', async () => {
-  const app = await openRejectedReport();
+  const phone = await openRejectedReport();
 
   await pressButton('Report exception');
   await pressButton('Save exception');
   await screen.findByText('Everything is synced');
 
-  expect((await app.getSyncedMove()).exceptions).toMatchObject([
+  expect((await phone.getSyncedMove()).exceptions).toMatchObject([
     { type: 'damage', description: expect.stringContaining('Hail on the roof') },
   ]);
 });
@@ -93,41 +93,41 @@ test('a rejected change is discarded after the confirmation', async () => {
 
 describe('a draft with a photo', () => {
   async function leaveDraft(routeName, params) {
-    const app = await openStop({ nextEntity: 'departure' });
-    await app.navigate(routeName, {
-      moveId: app.move.id,
+    const phone = await openStop({ nextEntity: 'departure' });
+    await phone.navigate(routeName, {
+      moveId: phone.move.id,
       stopId: PICKUP_STOP_ID,
       vehicleId: VEHICLE_ID,
       ...params,
     });
     await takePhotos(1, 'Add photo');
-    await app.goBack();
+    await phone.goBack();
 
-    return app;
+    return phone;
   }
 
   test('is offered by an Exception form with another prefill', async () => {
-    const app = await leaveDraft('Exception', { type: 'damage' });
+    const phone = await leaveDraft('Exception', { type: 'damage' });
 
-    await app.navigate('Exception', { moveId: app.move.id });
+    await phone.navigate('Exception', { moveId: phone.move.id });
     await pressButton('Unsaved exception · 1 photo');
 
     expect(await screen.findByRole('button', { name: /^Photo taken at/ })).toBeOnTheScreen();
   });
 
   test('becomes an exception once its condition report is locked', async () => {
-    const app = await leaveDraft('Condition');
-    await app.carrier.driver.applyItems([
-      buildSignatureItem({ moveId: app.move.id, stopId: PICKUP_STOP_ID }),
+    const phone = await leaveDraft('Condition');
+    await phone.carrier.driver.applyItems([
+      buildSignatureItem({ moveId: phone.move.id, stopId: PICKUP_STOP_ID }),
     ]);
 
-    await app.navigate('Tabs');
+    await phone.navigate('Tabs');
     await pressButton('1 draft isn’t saved yet');
     await pressButton('Report exception');
     await pressButton('Save exception');
     await screen.findByText('Sync now');
 
-    expect((await app.getSyncedMove()).exceptions).toMatchObject([
+    expect((await phone.getSyncedMove()).exceptions).toMatchObject([
       { type: 'damage', vehicleId: VEHICLE_ID, photoIds: [expect.any(String)] },
     ]);
   });

@@ -45,13 +45,18 @@ const HOOD = [80, 150];
 const ROOF = [210, 150];
 const LEFT_REAR_DOOR = [216, 258];
 const HOOD_SCRATCH = { zone: 'hood', type: 'scratch' };
+const ROOF_DENT = { zone: 'roof', type: 'dent' };
 const THUMBNAIL = /^Photo taken at/;
+
+const WITH_TWO_MARKS = {
+  buildItems: (ids) => [buildReportItem({ ...ids, marks: [HOOD_SCRATCH, ROOF_DENT] })],
+};
 
 /** Checks the driver in at a stop. At the drop-off, the car was picked up with a scratched hood. */
 async function startAtStop(stopId, { plan, buildItems = () => [], ...appOptions } = {}) {
   const carrier = await createCarrier();
   const move = await carrier.createMove(plan);
-  const key = { moveId: move.id, stopId, vehicleId: VEHICLE_ID };
+  const ids = { moveId: move.id, stopId, vehicleId: VEHICLE_ID };
 
   const pickupItems = buildVisitItems(move, PICKUP_STOP_ID).map((item) =>
     item.entity === 'condition_report'
@@ -65,9 +70,9 @@ async function startAtStop(stopId, { plan, buildItems = () => [], ...appOptions 
   );
   await carrier.driver.applyItems([
     ...(stopId === DROPOFF_STOP_ID ? pickupItems : []),
-    buildCheckInItem(key),
-    buildScanItem(key),
-    ...buildItems(key),
+    buildCheckInItem(ids),
+    buildScanItem(ids),
+    ...buildItems(ids),
   ]);
 
   const phone = await renderApp(carrier.driver, appOptions);
@@ -85,9 +90,9 @@ async function startAtStop(stopId, { plan, buildItems = () => [], ...appOptions 
   return {
     ...carrier,
     phone,
-    key,
+    ids,
     getSavedMove,
-    openScreen: (name, params) => phone.navigate(name, { ...key, ...params }),
+    openScreen: (name, params) => phone.navigate(name, { ...ids, ...params }),
   };
 }
 
@@ -124,25 +129,30 @@ describe('Condition', () => {
     ]);
   });
 
-  test('edits one mark of a saved report and removes another', async () => {
-    const { openScreen, getSavedMove } = await startAtStop(PICKUP_STOP_ID, {
-      buildItems: (key) => [
-        buildReportItem({ ...key, marks: [HOOD_SCRATCH, { zone: 'roof', type: 'dent' }] }),
-      ],
-    });
+  test('edits a mark of a saved report', async () => {
+    const { openScreen, getSavedMove } = await startAtStop(PICKUP_STOP_ID, WITH_TWO_MARKS);
     await openScreen('Condition');
 
     await tapDiagram(HOOD);
     await pressControl('radio', 'Severe');
     await fillField('Note', 'Down to the metal');
     await pressButton('Done');
+    await pressButton('Save condition');
+
+    expect((await getSavedMove()).conditionReports).toMatchObject([
+      { marks: [{ ...HOOD_SCRATCH, severity: 'severe', note: 'Down to the metal' }, ROOF_DENT] },
+    ]);
+  });
+
+  test('removes a mark of a saved report', async () => {
+    const { openScreen, getSavedMove } = await startAtStop(PICKUP_STOP_ID, WITH_TWO_MARKS);
+    await openScreen('Condition');
+
     await pressButton(/Dent · Roof/);
     await pressButton('Remove');
     await pressButton('Save condition');
 
-    expect((await getSavedMove()).conditionReports).toMatchObject([
-      { marks: [{ ...HOOD_SCRATCH, severity: 'severe', note: 'Down to the metal' }] },
-    ]);
+    expect((await getSavedMove()).conditionReports).toMatchObject([{ marks: [HOOD_SCRATCH] }]);
   });
 
   test('inspects a boat from the zone list, with an hour meter', async () => {
@@ -201,8 +211,8 @@ describe('Condition', () => {
   test('closes the camera at the twentieth photo', async () => {
     const photos = Array.from({ length: 19 }, () => buildCapturedPhoto());
     const { openScreen } = await startAtStop(PICKUP_STOP_ID, {
-      buildItems: (key) => [
-        buildReportItem({ ...key, photos, photoIds: photos.map(({ id }) => id) }),
+      buildItems: (ids) => [
+        buildReportItem({ ...ids, photos, photoIds: photos.map(({ id }) => id) }),
       ],
     });
     await openScreen('Condition');
@@ -214,10 +224,18 @@ describe('Condition', () => {
     expect(screen.queryByLabelText(/^Add photo/)).not.toBeOnTheScreen();
   });
 
-  test('is read-only after departure, and leads to a damage exception', async () => {
+  test('is read-only after departure', async () => {
+    const { openScreen } = await startAtStop(DROPOFF_STOP_ID);
+
+    await openScreen('Condition', { stopId: PICKUP_STOP_ID });
+
+    await screen.findByText('Scratch · Hood');
+    expect(screen.queryByText('Save condition')).not.toBeOnTheScreen();
+  });
+
+  test('leads to a damage exception after departure', async () => {
     const { openScreen } = await startAtStop(DROPOFF_STOP_ID);
     await openScreen('Condition', { stopId: PICKUP_STOP_ID });
-    expect(screen.queryByText('Save condition')).not.toBeOnTheScreen();
 
     await pressButton('Report exception');
 
@@ -226,7 +244,7 @@ describe('Condition', () => {
 });
 
 describe('Drafts', () => {
-  const withReport = { buildItems: (key) => [buildReportItem(key)] };
+  const withReport = { buildItems: (ids) => [buildReportItem(ids)] };
   const UNSAVED_WARNING = /has changes that aren’t saved/;
 
   test('keeps no draft of a form that was only opened', async () => {
@@ -341,7 +359,7 @@ describe('Photos', () => {
   test('says "Not loaded" when the server answers with an error other than 404', async () => {
     const photo = buildCapturedPhoto();
     const { phone, openScreen } = await startAtStop(PICKUP_STOP_ID, {
-      buildItems: (key) => [buildReportItem({ ...key, photos: [photo], photoIds: [photo.id] })],
+      buildItems: (ids) => [buildReportItem({ ...ids, photos: [photo], photoIds: [photo.id] })],
     });
     await openScreen('Condition');
 
@@ -356,7 +374,7 @@ describe('Photos', () => {
     const photo = buildCapturedPhoto();
     const { openScreen } = await startAtStop(PICKUP_STOP_ID, {
       services: { clock },
-      buildItems: (key) => [buildReportItem({ ...key, photos: [photo], photoIds: [photo.id] })],
+      buildItems: (ids) => [buildReportItem({ ...ids, photos: [photo], photoIds: [photo.id] })],
     });
     await openScreen('Condition');
     await finishImageLoads('failed');
@@ -372,12 +390,6 @@ describe('Photos', () => {
 });
 
 describe('Signature', () => {
-  const withInspection = {
-    buildItems: (key) => [
-      buildReportItem({ ...key, marks: [HOOD_SCRATCH, { zone: 'roof', type: 'dent' }] }),
-    ],
-  };
-
   test('offers the customer no pad while a vehicle lacks its report', async () => {
     const { openScreen } = await startAtStop(DROPOFF_STOP_ID);
 
@@ -388,7 +400,7 @@ describe('Signature', () => {
   });
 
   test('keeps the name and the ink through a save that fails on full storage', async () => {
-    const { phone, openScreen, getSavedMove } = await startAtStop(DROPOFF_STOP_ID, withInspection);
+    const { phone, openScreen, getSavedMove } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
     jest
       .spyOn(phone.services.fileStore, 'importFile')
       .mockRejectedValueOnce(new Error('No space left on device'));
@@ -406,7 +418,7 @@ describe('Signature', () => {
   });
 
   test('restores unsaved ink only while the reports are those that the signer saw', async () => {
-    const { phone, openScreen, getSavedMove } = await startAtStop(DROPOFF_STOP_ID, withInspection);
+    const { phone, openScreen, getSavedMove } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
     await openScreen('Signature');
     await drawSignature();
     await phone.restartApp();
@@ -425,7 +437,7 @@ describe('Signature', () => {
   });
 
   test('re-renders only the pad for a stroke', async () => {
-    const { openScreen } = await startAtStop(DROPOFF_STOP_ID, withInspection);
+    const { openScreen } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
     await openScreen('Signature');
     await drawSignature();
     // A view receives a new props object whenever its parent renders.
@@ -446,7 +458,7 @@ describe('Signature', () => {
   });
 
   test('leads to "customer unavailable", whose reason replaces the signature', async () => {
-    const { openScreen, getSavedMove } = await startAtStop(DROPOFF_STOP_ID, withInspection);
+    const { openScreen, getSavedMove } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
     await openScreen('Signature');
 
     await pressButton('Customer unavailable');
@@ -463,10 +475,10 @@ describe('Signature', () => {
 
 describe('Exception', () => {
   test('takes a missing vehicle off the move after a confirmation', async () => {
-    const { phone, key, getSavedMove } = await startAtStop(PICKUP_STOP_ID, {
+    const { phone, ids, getSavedMove } = await startAtStop(PICKUP_STOP_ID, {
       plan: { vehicles: [ACCORD, ODYSSEY] },
     });
-    await phone.navigate('Exception', { moveId: key.moveId });
+    await phone.navigate('Exception', { moveId: ids.moveId });
 
     await pressControl('switch', 'Vehicle unavailable');
     await pressButton('Save exception');
@@ -484,7 +496,7 @@ describe('Exception', () => {
 
   test('keeps a vehicle undelivered when the customer refuses it over damage', async () => {
     const { openScreen, getSavedMove } = await startAtStop(DROPOFF_STOP_ID, {
-      buildItems: (key) => [buildReportItem(key)],
+      buildItems: (ids) => [buildReportItem(ids)],
     });
     await openScreen('Exception', { type: 'damage' });
 
@@ -555,9 +567,9 @@ describe('Service record', () => {
 
 describe('Expenses', () => {
   const withExpenses = {
-    buildItems: (key) => [
-      buildExpenseItem(key),
-      buildExpenseItem({ ...key, category: 'Tolls', amountMinor: 1250 }),
+    buildItems: (ids) => [
+      buildExpenseItem(ids),
+      buildExpenseItem({ ...ids, category: 'Tolls', amountMinor: 1250 }),
     ],
   };
 
@@ -571,27 +583,38 @@ describe('Expenses', () => {
     expect(await screen.findByText(/could be thousands or decimals/)).toBeOnTheScreen();
   });
 
-  test('edits one submitted expense and deletes another', async () => {
+  test('edits a submitted expense', async () => {
     const { phone, getSavedMove } = await startAtStop(PICKUP_STOP_ID, withExpenses);
     await phone.navigate('Expenses');
 
     await pressButton(/^Fuel/);
     await fillField('Amount', '45,10');
     await pressButton('Save expense');
+    await waitFor(() => expect(phone.getRoute().name).toBe('Expenses'));
+    await phone.goBack();
+
+    expect((await getSavedMove()).expenses).toMatchObject([
+      { category: 'Fuel', amountMinor: 4510 },
+      { category: 'Tolls' },
+    ]);
+  });
+
+  test('deletes a submitted expense', async () => {
+    const { phone, getSavedMove } = await startAtStop(PICKUP_STOP_ID, withExpenses);
+    await phone.navigate('Expenses');
+
     await pressButton(/^Tolls/);
     await pressButton('Delete expense');
     await pressButton('Delete');
     await screen.findByText('Expense deleted');
     await phone.goBack();
 
-    expect((await getSavedMove()).expenses).toMatchObject([
-      { category: 'Fuel', amountMinor: 4510 },
-    ]);
+    expect((await getSavedMove()).expenses).toMatchObject([{ category: 'Fuel' }]);
   });
 
   test('shows a rejection with its reason, leaves it out of the total and locks it', async () => {
-    const { phone, key, dispatcher } = await startAtStop(PICKUP_STOP_ID, withExpenses);
-    const [{ id, moveId }] = (await dispatcher.getMove(key.moveId)).expenses;
+    const { phone, ids, dispatcher } = await startAtStop(PICKUP_STOP_ID, withExpenses);
+    const [{ id, moveId }] = (await dispatcher.getMove(ids.moveId)).expenses;
     await phone.navigate('Expenses');
 
     await dispatcher.applyItems([

@@ -29,10 +29,10 @@ const FRAMINGS = [
 ];
 
 async function openScan(vehicles = [ACCORD, ODYSSEY]) {
-  const app = await openStop({ plan: { vehicles }, nextEntity: 'scan' });
-  await app.openCamera();
+  const phone = await openStop({ plan: { vehicles }, nextEntity: 'scan' });
+  await phone.openCamera();
 
-  return app;
+  return phone;
 }
 
 /** Submits each text as the input's whole content, with no pause between them. */
@@ -43,53 +43,57 @@ async function submitScannerTexts(texts) {
 }
 
 /** Waits for the Condition screen that follows a match, and returns the server's scans. */
-async function listSavedScans(app) {
-  await waitFor(() => expect(app.getRoute().name).toBe('Condition'));
+async function listSavedScans(phone) {
+  await waitFor(() => expect(phone.getRoute().name).toBe('Condition'));
 
-  return (await app.getSyncedMove()).scans;
+  return (await phone.getSyncedMove()).scans;
 }
 
 describe('the camera', () => {
   test('matches a door label with a leading I', async () => {
-    const app = await openScan();
+    const phone = await openScan();
 
-    await app.showBarcode('I5FNRL38488B411196');
+    await phone.showBarcode('I5FNRL38488B411196');
 
-    expect(await listSavedScans(app)).toMatchObject([
+    expect(await listSavedScans(phone)).toMatchObject([
       { vehicleId: ODYSSEY.id, rawValue: 'I5FNRL38488B411196', inputMethod: 'camera' },
     ]);
   });
 
   test('matches a VIN within each prefix and suffix', async () => {
     const vehicles = buildLoad(FRAMINGS.length);
-    const app = await openScan(vehicles);
+    const phone = await openScan(vehicles);
 
-    await app.showFrames(vehicles.map(({ identifier }, index) => FRAMINGS[index].join(identifier)));
+    await phone.showFrames(
+      vehicles.map(({ identifier }, index) => FRAMINGS[index].join(identifier)),
+    );
 
-    expect(await listSavedScans(app)).toMatchObject(vehicles.map(({ id }) => ({ vehicleId: id })));
+    expect(await listSavedScans(phone)).toMatchObject(
+      vehicles.map(({ id }) => ({ vehicleId: id })),
+    );
   });
 
   test('records one scan and no mismatch from truncated, wrong, correct and correct frames', async () => {
-    const app = await openScan();
+    const phone = await openScan();
 
-    await app.showFrames(['1HGCM8263', '1HGCM82633A004353']);
+    await phone.showFrames(['1HGCM8263', '1HGCM82633A004353']);
     expect(screen.queryByText('Not on this move')).toBeNull();
-    await app.showFrames([ACCORD.identifier, ACCORD.identifier]);
+    await phone.showFrames([ACCORD.identifier, ACCORD.identifier]);
 
-    expect(await listSavedScans(app)).toMatchObject([{ vehicleId: ACCORD.id }]);
+    expect(await listSavedScans(phone)).toMatchObject([{ vehicleId: ACCORD.id }]);
   });
 
   test('reports a foreign VIN once while it stays in view', async () => {
-    const app = await openScan();
+    const phone = await openScan();
     const frozenNow = new Date();
-    jest.spyOn(app.services.clock, 'now').mockReturnValue(frozenNow);
+    jest.spyOn(phone.services.clock, 'now').mockReturnValue(frozenNow);
 
-    await app.showFrames([FOREIGN_VIN, FOREIGN_VIN]);
+    await phone.showFrames([FOREIGN_VIN, FOREIGN_VIN]);
     await pressButton('Scan again');
-    await app.showFrames([FOREIGN_VIN, FOREIGN_VIN]);
+    await phone.showFrames([FOREIGN_VIN, FOREIGN_VIN]);
 
     expect(screen.queryByText('Not on this move')).toBeNull();
-    app.services.clock.now.mockRestore();
+    phone.services.clock.now.mockRestore();
   });
 
   test('reports a foreign VIN again after it has left the view', () => {
@@ -103,18 +107,18 @@ describe('the camera', () => {
   });
 
   test('does not match a VIN that differs in one character and passes the check digit', async () => {
-    const app = await openScan([{ ...ACCORD, identifier: 'WBANE53517CK92498' }]);
+    const phone = await openScan([{ ...ACCORD, identifier: 'WBANE53517CK92498' }]);
 
-    await app.showFrames(['WBANE53517CK924R8', 'WBANE53517CK924R8']);
+    await phone.showFrames(['WBANE53517CK924R8', 'WBANE53517CK924R8']);
 
     expect(await screen.findByText('Not on this move')).toBeOnTheScreen();
-    expect((await app.getSyncedMove()).scans).toEqual([]);
+    expect((await phone.getSyncedMove()).scans).toEqual([]);
   });
 
   test("ignores a label's other barcodes", async () => {
-    const app = await openScan();
+    const phone = await openScan();
 
-    await app.showFrames(['NH-578', 'NH-578']);
+    await phone.showFrames(['NH-578', 'NH-578']);
 
     expect(screen.queryByText('Not on this move')).toBeNull();
   });
@@ -124,14 +128,14 @@ describe('the camera', () => {
       stops: [DALLAS_PICKUP, ATLANTA_DROPOFF, TAMPA_DROPOFF],
       vehicles: [ACCORD, { ...ODYSSEY, dropoffStopId: SECOND_DROPOFF_STOP_ID }],
     };
-    const app = await openStop({ plan, stopId: DROPOFF_STOP_ID, nextEntity: 'scan' });
-    await app.openCamera();
+    const phone = await openStop({ plan, stopId: DROPOFF_STOP_ID, nextEntity: 'scan' });
+    await phone.openCamera();
 
-    await app.showFrames([ODYSSEY.identifier, ODYSSEY.identifier]);
+    await phone.showFrames([ODYSSEY.identifier, ODYSSEY.identifier]);
 
     expect(await screen.findByText(/goes to Bayview Motors/)).toBeOnTheScreen();
     expect(
-      (await app.getSyncedMove()).scans.filter(({ stopId }) => stopId === DROPOFF_STOP_ID),
+      (await phone.getSyncedMove()).scans.filter(({ stopId }) => stopId === DROPOFF_STOP_ID),
     ).toEqual([]);
   });
 
@@ -148,62 +152,62 @@ describe('the camera', () => {
 describe('a Bluetooth scanner', () => {
   test('matches a VIN within each prefix and suffix', async () => {
     const vehicles = buildLoad(FRAMINGS.length);
-    const app = await openScan(vehicles);
+    const phone = await openScan(vehicles);
 
     await submitScannerTexts(
       vehicles.map(({ identifier }, index) => FRAMINGS[index].join(identifier)),
     );
 
-    expect(await listSavedScans(app)).toMatchObject(
+    expect(await listSavedScans(phone)).toMatchObject(
       vehicles.map(({ id }) => ({ vehicleId: id, inputMethod: 'scanner' })),
     );
   });
 
   test('scans two vehicles once each when the second read arrives before the input is cleared', async () => {
-    const app = await openScan();
+    const phone = await openScan();
 
     await submitScannerTexts([ACCORD.identifier, ACCORD.identifier + ODYSSEY.identifier]);
 
-    expect(await listSavedScans(app)).toMatchObject([
+    expect(await listSavedScans(phone)).toMatchObject([
       { vehicleId: ACCORD.id },
       { vehicleId: ODYSSEY.id },
     ]);
   });
 
   test('matches a read whose Tab suffix moves the focus', async () => {
-    const app = await openScan();
+    const phone = await openScan();
     await pressButton('Use scanner');
     const input = screen.getByLabelText('Bluetooth scanner input');
 
     await fireEventAsync.changeText(input, ACCORD.identifier);
     await fireEventAsync(input, 'blur');
 
-    expect(await listSavedScans(app)).toMatchObject([{ vehicleId: ACCORD.id }]);
+    expect(await listSavedScans(phone)).toMatchObject([{ vehicleId: ACCORD.id }]);
   });
 });
 
 describe('manual entry', () => {
   test('replaces a denied camera, and confirms a vehicle by its last six characters', async () => {
-    const app = await openStop({ nextEntity: 'scan' });
-    await app.setPermission('camera', 'denied');
+    const phone = await openStop({ nextEntity: 'scan' });
+    await phone.setPermission('camera', 'denied');
 
     await pressButton('Scan next vehicle');
     await fillField('VIN or identifier', '004352');
     await pressButton(/2003 Honda Accord/);
 
-    expect(await listSavedScans(app)).toMatchObject([
+    expect(await listSavedScans(phone)).toMatchObject([
       { vehicleId: ACCORD.id, rawValue: '004352', inputMethod: 'manual' },
     ]);
   });
 
   test('accepts a whole tail number that is shorter than six characters', async () => {
     const vehicles = [{ ...ACCORD, class: 'aircraft', idKind: 'tail', identifier: 'N72B' }];
-    const app = await openStop({ plan: { vehicles }, nextEntity: 'scan' });
+    const phone = await openStop({ plan: { vehicles }, nextEntity: 'scan' });
 
     await pressButton('Scan next vehicle');
     await fillField('VIN or identifier', ' n72b ');
     await pressButton('Look up');
 
-    expect(await listSavedScans(app)).toMatchObject([{ vehicleId: ACCORD.id }]);
+    expect(await listSavedScans(phone)).toMatchObject([{ vehicleId: ACCORD.id }]);
   });
 });
