@@ -9,7 +9,7 @@ import type { Scan } from '../../model/scan';
 import type { StopPlan } from '../../model/stop';
 import type { VehiclePlan } from '../../model/vehicle';
 import { findRecordPosition, isOffSiteCheckIn, measureStopEvent } from '../../moves/checkIn';
-import { findFirstScan, findStopEvent } from '../../moves/records';
+import { findFirstScan, findScan, findStopEvent } from '../../moves/records';
 import { isReadingOf } from '../../moves/scanMatching';
 import { toStopPlan, toVehiclePlan } from '../../moves/toMoveEdit';
 import { calculateDistanceM } from '../../routes/distance';
@@ -81,7 +81,8 @@ export function restoreScannedVehicle(move: Move, scan: Scan): Move {
  */
 export function separateScannedVehicle(move: Move, scan: Scan): Move {
   const vehicle = requireById(move.vehicles, scan.vehicleId, 'vehicleId');
-  if (vehicle.pickedUpAt === null || isReadingOf(vehicle.identifier, scan.rawValue)) return move;
+  const isSettled = findScan(move, vehicle.id, vehicle.pickupStopId) !== undefined;
+  if (!isSettled || isReadingOf(vehicle.identifier, scan.rawValue)) return move;
 
   const scannedPlan = findScannedPlan(move, scan);
   const scannedVehicle =
