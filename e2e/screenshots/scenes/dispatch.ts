@@ -156,7 +156,7 @@ export default [
   ),
   defineSteps(
     'review-added-after-departure',
-    [OPEN_FIRST_MOVE, scrollToText('Distance')],
+    [OPEN_FIRST_MOVE, scrollToText('Left behind')],
     async ({ createMove, dispatcher, driver }) => {
       const move = await createMove();
       await dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
