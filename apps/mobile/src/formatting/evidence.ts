@@ -2,6 +2,8 @@ import {
   type CapturedPhoto,
   type ConditionReport,
   type DamageMark,
+  type Exception,
+  isVehicleReasonCode,
   isZoneId,
 } from '@tiedown/domain';
 
@@ -59,4 +61,15 @@ export function formatFuelLevel(fuelPct: number): string {
   ];
 
   return quarters[fuelPct / 25] ?? formatNumber(fuelPct / 100, { style: 'percent' });
+}
+
+/** Returns "Customer unavailable · After hours". A reason about a vehicle needs no type before it. */
+export function formatExceptionTitle({
+  type,
+  reasonCode,
+}: Pick<Exception, 'type' | 'reasonCode'>): string {
+  return joinDetails([
+    !isVehicleReasonCode(reasonCode) && i18n.t(`exceptionType.${type}`),
+    reasonCode && i18n.t(`reasonCode.${reasonCode}`),
+  ]);
 }

@@ -110,6 +110,13 @@ test('titles a move by its first and last town', () => {
   expect(formatMoveTitle(buildMove())).toBe('Dallas → Atlanta');
 });
 
+test('titles a round trip with the town between its ends', () => {
+  const [pickup, dropoff] = buildMove().stops;
+  const stops = [pickup, dropoff, { ...dropoff, seq: 3, address: pickup.address }];
+
+  expect(formatMoveTitle({ stops })).toBe('Dallas → Atlanta → Dallas');
+});
+
 test('elides the middle of a long stop sequence', () => {
   const towns = ['Dallas', 'Tyler', 'Waco', 'Austin', 'Bryan', 'Laredo'];
   const stops = towns.map((town) => ({

@@ -1,4 +1,5 @@
 import { listActiveStops, type Move, type StopPlan } from '@tiedown/domain';
+import compact from 'lodash/compact';
 
 import { i18n } from '@/locales';
 
@@ -12,14 +13,20 @@ export function formatStopTitle(stop: Pick<StopPlan, 'name' | 'address'>): strin
   return stop.name === null || stop.name === '' ? formatTownAndRegion(stop.address) : stop.name;
 }
 
-/** Returns "Dallas → Atlanta", or the one town of a move with a single remaining stop. */
+/**
+ * Returns "Dallas → Atlanta", "Dallas → Tyler → Dallas" for a round trip, or the one town of a move
+ * with a single remaining stop.
+ */
 export function formatMoveTitle(move: Pick<Move, 'stops'>): string {
   const stops = listActiveStops(move);
-
-  return stops
+  const [origin, destination] = stops
     .filter((_, index) => index === 0 || index === stops.length - 1)
-    .map((stop) => formatTown(stop.address))
-    .join(' → ');
+    .map((stop) => formatTown(stop.address));
+  const waypoint =
+    origin === destination &&
+    stops.map((stop) => formatTown(stop.address)).find((town) => town !== origin);
+
+  return compact([origin, waypoint, destination]).join(' → ');
 }
 
 /** Returns the stop's name if its town does not identify it, because another stop is there too. */

@@ -3,7 +3,7 @@ import compact from 'lodash/compact';
 
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/constants/theme';
-import { formatDistance, formatStopTitle, joinDetails } from '@/formatting';
+import { formatDistance, formatExceptionTitle, formatStopTitle, joinDetails } from '@/formatting';
 import { i18n } from '@/locales';
 
 const t = i18n.getFixedT(null, ['tracking', 'common']);
@@ -31,10 +31,7 @@ function describeException(event: ExceptionEvent): EventDescription {
   return {
     icon: 'alert-outline',
     tone,
-    title: joinDetails([
-      t(`common:exceptionType.${exceptionType}`),
-      reasonCode && t(`common:reasonCode.${reasonCode}`),
-    ]),
+    title: formatExceptionTitle({ type: exceptionType, reasonCode }),
     note: description,
     flags: [{ label: t(`common:exceptionStatus.${status}`), tone }],
   };

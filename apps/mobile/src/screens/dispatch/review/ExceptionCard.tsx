@@ -1,10 +1,4 @@
-import {
-  type Exception,
-  findStop,
-  findVehicle,
-  isVehicleReasonCode,
-  type Move,
-} from '@tiedown/domain';
+import { type Exception, findStop, findVehicle, type Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -13,7 +7,13 @@ import { Card } from '@/components/Card';
 import { CardHeading } from '@/components/CardHeading';
 import { PhotoGrid } from '@/components/PhotoGrid';
 import { Text } from '@/components/Text';
-import { formatDayTime, formatStopTitle, formatVehicleLabel, joinDetails } from '@/formatting';
+import {
+  formatDayTime,
+  formatExceptionTitle,
+  formatStopTitle,
+  formatVehicleLabel,
+  joinDetails,
+} from '@/formatting';
 
 import { useDecision } from '../shared/useDecision';
 import { NoteForm } from './NoteForm';
@@ -55,8 +55,7 @@ function Resolution({ exception }: { exception: Exception }) {
 }
 
 export function ExceptionCard({ move, exception }: { move: Move; exception: Exception }) {
-  const { t } = useTranslation();
-  const { type, reasonCode, description } = exception;
+  const { description } = exception;
   const stop = findStop(move, exception.stopId);
   const vehicle = findVehicle(move, exception.vehicleId);
   const tone = exception.status === 'open' ? 'danger' : 'neutral';
@@ -66,10 +65,7 @@ export function ExceptionCard({ move, exception }: { move: Move; exception: Exce
       <CardHeading
         icon="alert-outline"
         tone={tone}
-        title={joinDetails([
-          !isVehicleReasonCode(reasonCode) && t(`exceptionType.${type}`),
-          reasonCode && t(`reasonCode.${reasonCode}`),
-        ])}
+        title={formatExceptionTitle(exception)}
         detail={joinDetails([
           vehicle && formatVehicleLabel(vehicle),
           stop && formatStopTitle(stop),

@@ -41,7 +41,9 @@ function StopCard({ move, stop, eta, position }: StopProgressProps & { position:
         icon={stop.kind === 'pickup' ? 'tray-arrow-up' : 'tray-arrow-down'}
         tone={stop.status === 'pending' ? 'neutral' : 'primary'}
         title={t('moveForm:stops.title', { position, name: formatStopTitle(stop) })}
-        detail={stop.address}
+        detail={
+          stop.address === formatStopTitle(stop) ? t(`common:stopKind.${stop.kind}`) : stop.address
+        }
       />
       <Text variant="detail">{joinDetails([workText, formatWindow(stop)])}</Text>
       {contactText !== '' && (
