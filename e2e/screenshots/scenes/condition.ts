@@ -73,7 +73,6 @@ export default [
     for (let count = 0; count < MAX_PHOTO_COUNT; count += 1) {
       await pressExactButton(page, 'Take photo');
     }
-    await pressExactButton(page, 'Done');
     await page
       .getByRole('button', { name: /^Photo taken at/ })
       .last()

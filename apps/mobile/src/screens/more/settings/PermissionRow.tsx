@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/constants/theme';
 import { PERMISSION_ICONS } from '@/constants/permissionIcons';
 import { useServices } from '@/context/ServicesContext';
 import type { usePermission } from '@/hooks/usePermission';
@@ -19,6 +20,7 @@ interface PermissionRowProps {
 /** A permission's state. Tapping it shows the system prompt, or after a denial the system settings. */
 export function PermissionRow({ name, permission, blockedReason }: PermissionRowProps) {
   const { t } = useTranslation(['settings', 'common']);
+  const hasLargeText = useHasLargeText();
   const { links } = useServices();
   const { syncNow } = useSyncStatus();
   const { status, requestPermission } = permission;
@@ -44,7 +46,7 @@ export function PermissionRow({ name, permission, blockedReason }: PermissionRow
       {...rowProps}
       onPress={isDenied ? links.openSettings : promptAndReport}
       trailingLabel={
-        <Text variant="label" color="primary" align="right" style={styles.action}>
+        <Text variant="label" color="primary" style={!hasLargeText && styles.action}>
           {isDenied ? t('common:actions.openSettings') : t('permissions.allow')}
         </Text>
       }
@@ -53,5 +55,5 @@ export function PermissionRow({ name, permission, blockedReason }: PermissionRow
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: '40%' },
+  action: { maxWidth: '40%', textAlign: 'right' },
 });
