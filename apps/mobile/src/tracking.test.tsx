@@ -13,7 +13,6 @@ import {
 import {
   createCarrier,
   expectAccessibleControls,
-  fillField,
   pressButton,
   pressControl,
   renderApp,
@@ -25,7 +24,6 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import times from 'lodash/times';
 
 import { formatDayTime } from '@/formatting';
-import { applyLanguage } from '@/locales';
 import { startProcess } from '@/startProcess';
 
 let carrier, driver, dispatcher;
@@ -319,47 +317,5 @@ describe('Settings', () => {
 
     await screen.findByText('Dispatch can see that tracking is off');
     expect(phone.services.location.getRunningUpdates()).toBeNull();
-  });
-
-  test('warns a driver about the battery', async () => {
-    await (await renderApp(driver)).navigate('Settings');
-
-    expect(
-      await screen.findByText(/drain the battery.*Contact your system administrator/),
-    ).toBeOnTheScreen();
-    expectAccessibleControls();
-  });
-
-  test('opens the system settings for a denied permission', async () => {
-    const phone = await renderApp(dispatcher);
-    await phone.setPermission('notifications', 'denied');
-    await phone.navigate('Settings');
-
-    await pressButton(/Open Settings/);
-
-    expect(phone.services.links.openedLinks).toEqual([{ app: 'settings' }]);
-  });
-
-  test('keeps the chosen language across a restart', async () => {
-    const phone = await renderApp(dispatcher);
-    await phone.navigate('Settings');
-    await pressControl('radio', 'Español');
-    await screen.findByText('Idioma');
-
-    // A new process starts in the phone's language.
-    await applyLanguage(null);
-    await phone.restartApp();
-    await phone.navigate('Settings');
-
-    expect(await screen.findByText('Idioma')).toBeOnTheScreen();
-  });
-
-  test('Scanner help shows the VIN in a test scan', async () => {
-    await (await renderApp(driver)).navigate('ScannerHelp');
-
-    await fillField('Tap here, then scan', ']A0I5FNRL38488B411196\r');
-
-    expect(await screen.findByText(/Your scanner works/)).toBeOnTheScreen();
-    expect(screen.getByText('5FNRL38488B411196')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import type { Option } from '@/components/SelectField';
+import type { Option } from '@/components/OptionSheet';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';
 

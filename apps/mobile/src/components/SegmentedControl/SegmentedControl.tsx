@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 
-import type { Option } from '@/components/SelectField';
+import type { Option } from '@/components/OptionSheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';

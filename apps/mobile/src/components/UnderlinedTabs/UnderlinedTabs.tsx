@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Option } from '@/components/SelectField';
+import type { Option } from '@/components/OptionSheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { FIXED_LAYOUT_FONT_SCALE, type Palette, SIZE, SPACING, useStyles } from '@/constants/theme';

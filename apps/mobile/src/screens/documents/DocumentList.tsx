@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { PageChips } from '@/components/PageChips';
 import { usePagination } from '@/hooks/usePagination';
 
+import { listDepartedStops } from './listDepartedStops';
 import { SectionFallback } from './SectionFallback';
 import { StopDocumentsCard } from './StopDocumentsCard';
-import { listDepartedStops, useDocumentsQuery } from './useDocumentsQuery';
+import { useDocumentsQuery } from './useDocumentsQuery';
 
 export function DocumentList({ move }: { move: Move }) {
   const { t } = useTranslation('documents');

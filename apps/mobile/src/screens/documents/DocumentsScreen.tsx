@@ -10,7 +10,7 @@ import { useMove } from '@/hooks/useMove';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { DocumentList } from './DocumentList';
-import { listDepartedStops } from './useDocumentsQuery';
+import { listDepartedStops } from './listDepartedStops';
 
 export function DocumentsScreen({ route }: ScreenProps<'Documents'>) {
   const { t } = useTranslation('documents');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@/components/SectionHeader';
 
 import { DocumentList } from './DocumentList';
-import { listDepartedStops } from './useDocumentsQuery';
+import { listDepartedStops } from './listDepartedStops';
 
 export function DocumentsSection({ move }: { move: Move }) {
   const { t } = useTranslation('documents');

@@ -1,16 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { Move, Stop, StopDocuments } from '@tiedown/domain';
+import type { Move, StopDocuments } from '@tiedown/domain';
 
 import { fetchDocuments } from '@/api/documentRequests';
 import { useApi } from '@/hooks/useApi';
 
+import { listDepartedStops } from './listDepartedStops';
+
 const PENDING_POLL_INTERVAL_MS = 3_000;
 const IDLE_POLL_INTERVAL_MS = 20_000;
-
-export function listDepartedStops(move: Move): Stop[] {
-  return move.stops.filter((stop) => stop.status === 'departed');
-}
 
 function isSettled({ versions: [latest] }: StopDocuments): boolean {
   return latest !== undefined && latest.emailStatus !== 'queued';

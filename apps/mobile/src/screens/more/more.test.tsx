@@ -9,11 +9,15 @@ import {
 import {
   createCarrier,
   expectAccessibleControls,
+  fillField,
   pressButton,
+  pressControl,
   renderApp,
 } from '@tiedown/dev/testing/app';
 import { takePhotos } from '@tiedown/dev/testing/app/capture';
 import { openStop } from '@tiedown/dev/testing/app/openStop';
+
+import { applyLanguage } from '@/locales';
 
 /** Saves a condition report with no signal. */
 async function saveOfflineReport() {
@@ -145,4 +149,55 @@ describe('a draft with a photo', () => {
 
     expect(phone.services.sharing.sharedItems).toMatchObject([{ mimeType: 'image/jpeg' }]);
   });
+});
+
+describe('Settings', () => {
+  let driver, dispatcher;
+
+  beforeEach(async () => {
+    ({ driver, dispatcher } = await createCarrier());
+  });
+
+  test('warns a driver about the battery', async () => {
+    await (await renderApp(driver)).navigate('Settings');
+
+    expect(
+      await screen.findByText(/drain the battery.*Contact your system administrator/),
+    ).toBeOnTheScreen();
+    expectAccessibleControls();
+  });
+
+  test('opens the system settings for a denied permission', async () => {
+    const phone = await renderApp(dispatcher);
+    await phone.setPermission('notifications', 'denied');
+    await phone.navigate('Settings');
+
+    await pressButton(/Open Settings/);
+
+    expect(phone.services.links.openedLinks).toEqual([{ app: 'settings' }]);
+  });
+
+  test('keeps the chosen language across a restart', async () => {
+    const phone = await renderApp(dispatcher);
+    await phone.navigate('Settings');
+    await pressControl('radio', 'Español');
+    await screen.findByText('Idioma');
+
+    // A new process starts in the phone's language.
+    await applyLanguage(null);
+    await phone.restartApp();
+    await phone.navigate('Settings');
+
+    expect(await screen.findByText('Idioma')).toBeOnTheScreen();
+  });
+});
+
+test('Scanner help shows the VIN in a test scan', async () => {
+  const { driver } = await createCarrier();
+  await (await renderApp(driver)).navigate('ScannerHelp');
+
+  await fillField('Tap here, then scan', ']A0I5FNRL38488B411196\r');
+
+  expect(await screen.findByText(/Your scanner works/)).toBeOnTheScreen();
+  expect(screen.getByText('5FNRL38488B411196')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { type Move, toMoveEdit } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet } from '@/components/SelectField';
+import { OptionSheet } from '@/components/OptionSheet';
 import { useMemberName } from '@/hooks/useMemberName';
 
 import { useDecision } from '../shared/useDecision';

@@ -2,7 +2,7 @@ import { isMoveOpen, type Move } from '@tiedown/domain';
 import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
 
-import type { Option } from '@/components/SelectField';
+import type { Option } from '@/components/OptionSheet';
 import { joinDetails } from '@/formatting';
 import { useDrivers } from '@/hooks/useDrivers';
 import { useMoves } from '@/hooks/useMoves';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { FieldMessage } from '@/components/FieldMessage';
 import { FilterChips } from '@/components/FilterChips';
+import type { Option } from '@/components/OptionSheet';
 import { SectionHeader } from '@/components/SectionHeader';
-import type { Option } from '@/components/SelectField';
 
 interface FormChipsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
