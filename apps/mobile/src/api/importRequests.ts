@@ -1,7 +1,7 @@
 import {
+  completedImportSchema,
   importPreviewSchema,
   type ImportRequest,
-  importResultSchema,
   type SpreadsheetRefusal,
   spreadsheetRefusalSchema,
 } from '@tiedown/domain';
@@ -28,7 +28,7 @@ export async function fetchImportPreview(
 export async function importMoves(api: AxiosInstance, request: ImportRequest) {
   const response = await api.post('/imports', request, { timeout: IMPORT_TIMEOUT_MS });
 
-  return parseResponse(importResultSchema, response.data);
+  return parseResponse(completedImportSchema, response.data);
 }
 
 /** Returns why the server refused the whole file, if that is what `error` is. */

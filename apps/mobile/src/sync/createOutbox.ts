@@ -6,6 +6,7 @@ import {
   parseOutboxItem,
   toMoveEdit,
 } from '@tiedown/domain';
+import groupBy from 'lodash/groupBy';
 
 import { listIds } from '@/database/documentTable';
 import type { DataServices } from '@/session/dataServices';
@@ -94,11 +95,11 @@ function buildEntry(
 function assertApplicable(state: DataState, entries: OutboxEntry[]): void {
   const { user, organisation, movesById, messages } = state;
 
-  for (const targetId of new Set(entries.map((entry) => entry.targetId))) {
+  for (const [targetId, targetEntries] of Object.entries(groupBy(entries, 'targetId'))) {
     let move = movesById.get(targetId);
     let message = messages.find(({ id }) => id === targetId);
 
-    for (const entry of entries.filter((candidate) => candidate.targetId === targetId)) {
+    for (const entry of targetEntries) {
       if (isMoveItem(entry.item)) move = applyMoveEntry(move, entry, user);
       else if (entry.item.entity === 'message') message = applyMessageEntry(message, entry, user);
       else applyOrganisationEntry(organisation ?? undefined, entry, user);

@@ -186,7 +186,7 @@ describe('import', () => {
   });
 
   test('leaves out a skipped line', async () => {
-    expect(await importContent(BROKER, { skippedLines: [4] })).toEqual({
+    expect(await importContent(BROKER, { skippedLines: [4] })).toMatchObject({
       moveCount: 1,
       vehicleCount: 2,
     });
@@ -195,7 +195,7 @@ describe('import', () => {
   test('splits an order that is over the vehicle limit', async () => {
     const text = buildText(...buildLoad(101).map(({ identifier }) => ({ VIN: identifier })));
 
-    expect(await importContent(text)).toEqual({ moveCount: 2, vehicleCount: 101 });
+    expect(await importContent(text)).toMatchObject({ moveCount: 2, vehicleCount: 101 });
   });
 
   test.each([
@@ -207,6 +207,7 @@ describe('import', () => {
     expect(await importContent(content, AUCTION_CHOICES)).toEqual({
       moveCount: 0,
       vehicleCount: 0,
+      plans: [],
     });
   });
 

@@ -1,8 +1,8 @@
 import {
   type Actor,
+  type CompletedImport,
   findOpenQuestion,
   type ImportChoices,
-  type ImportResult,
 } from '@tiedown/domain';
 import chunk from 'lodash/chunk.js';
 import pLimit from 'p-limit';
@@ -51,11 +51,11 @@ export function importMoves(
   actor: Actor,
   spreadsheet: Spreadsheet,
   choices: ImportChoices,
-): Promise<ImportResult> {
+): Promise<CompletedImport> {
   const { database } = dependencies;
   const { orgId } = actor;
 
-  async function runImport(transaction: DatabaseTransaction): Promise<ImportResult> {
+  async function runImport(transaction: DatabaseTransaction): Promise<CompletedImport> {
     await acquireAdvisoryLock(transaction, LOCK_NAME, orgId);
     const plan = await planImport(
       { ...dependencies, database: transaction },
@@ -81,7 +81,7 @@ export function importMoves(
       await saveMapping(transaction, orgId, spreadsheet.columnNames, choices.mapping);
     }
 
-    return { moveCount, vehicleCount };
+    return { moveCount, vehicleCount, plans: moves };
   }
 
   return limitImportCount(() => database.transaction().execute(runImport));

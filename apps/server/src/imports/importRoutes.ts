@@ -1,7 +1,7 @@
 import {
+  completedImportSchema,
   importPreviewSchema,
   importRequestSchema,
-  importResultSchema,
   MAX_BODY_BYTES,
   MAX_SPREADSHEET_BYTES,
 } from '@tiedown/domain';
@@ -29,7 +29,7 @@ const previewSchema = {
 const importSchema = {
   summary: 'Create draft moves from a spreadsheet',
   body: importRequestSchema,
-  response: { 200: importResultSchema },
+  response: { 200: completedImportSchema },
 };
 
 export const importRoutes: FastifyPluginCallbackZod<ImportDependencies> = (

@@ -32,7 +32,12 @@ const previewMoveSchema = z.object({
 export type PreviewMove = z.infer<typeof previewMoveSchema>;
 
 export const importResultSchema = z.object({ moveCount: z.int(), vehicleCount: z.int() });
-export type ImportResult = z.infer<typeof importResultSchema>;
+
+export const completedImportSchema = importResultSchema.extend({
+  /** The `move` payload of each created move. Validated when saved, and not again when sent. */
+  plans: z.array(z.looseObject({})),
+});
+export type CompletedImport = z.infer<typeof completedImportSchema>;
 
 export const importPreviewSchema = importResultSchema.extend({
   /** The sheets that have rows. Text has one, with an empty name. */

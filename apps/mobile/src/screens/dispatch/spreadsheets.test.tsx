@@ -56,6 +56,18 @@ describe('Import moves', () => {
     ]);
   });
 
+  test('keeps imported moves in the outbox, to resend them after a restore', async () => {
+    await chooseFile(readSample('broker.csv'));
+
+    await pressButton('Import 2 moves');
+    await screen.findByText(/^2 moves imported/);
+    await phone.syncNow();
+
+    const { outbox } = phone.getSession().store.getState().runtime.store.getState().replica;
+    const retainedEntry = { status: 'reconciled', item: { entity: 'move', op: 'create' } };
+    expect([...outbox.values()]).toMatchObject([retainedEntry, retainedEntry]);
+  });
+
   test('asks for the date order of pasted rows', async () => {
     await openScreen('ImportMoves');
     await fillField('Pasted rows', `VIN\tShip date\n${ACCORD.identifier}\t3/4/2027`);

@@ -2,15 +2,13 @@ import { findOpenQuestion, type ImportPreview, type ImportRequest } from '@tiedo
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { importMoves } from '@/api/importRequests';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { RequestError } from '@/components/RequestError';
 import { showToast } from '@/components/Toast';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { countErrorLines, hasIdentifierColumn } from './previewItems';
+import { useImportMutation } from './useImportMutation';
 
 interface ImportButtonProps {
   preview: ImportPreview;
@@ -28,17 +26,13 @@ function findMissingInput(preview: ImportPreview, { choices }: ImportRequest) {
 
 export function ImportButton({ preview, request, isOutdated, onImported }: ImportButtonProps) {
   const { t } = useTranslation('imports');
-  const { syncNow } = useSyncStatus();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, isPending, error } = useApiMutation(importMoves, {
-    onSuccess({ moveCount }) {
-      showToast(
-        moveCount > 0 ? t('submit.done', { count: moveCount }) : t('submit.alreadyDone'),
-        'success',
-      );
-      void syncNow();
-      onImported();
-    },
+  const { mutate, isPending, error } = useImportMutation((moveCount) => {
+    showToast(
+      moveCount > 0 ? t('submit.done', { count: moveCount }) : t('submit.alreadyDone'),
+      'success',
+    );
+    onImported();
   });
 
   const errorLineCount = countErrorLines(preview);
