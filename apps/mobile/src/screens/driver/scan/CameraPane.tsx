@@ -82,7 +82,13 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     pane: { flex: 1, overflow: 'hidden', backgroundColor: palette.neutralContainer },
     // Equal halves centre the frame, because iOS reads a linear barcode only across the centre.
-    half: { zIndex: 1, flex: 1, gap: SPACING.lg, padding: SPACING.lg },
+    half: {
+      zIndex: 1,
+      flex: 1,
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.sm,
+    },
     // The shadow's spread dims the preview outside the frame.
     frame: {
       width: '86%',
