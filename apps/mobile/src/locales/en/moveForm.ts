@@ -50,6 +50,7 @@ export const moveForm = {
     remove: 'Remove stop {{position}}',
     details: 'Contact, instructions and window',
     localTime: 'Local time at the stop',
+    restoreDetails: 'Same place? Restore its name, contact and instructions.',
     unused: 'No vehicle uses this stop yet.',
     departed: 'The driver has left this stop, so it can’t change.',
     limit: 'A move can have up to {{limit}} stops.',

@@ -52,6 +52,7 @@ export const moveForm: typeof english = {
     remove: 'Quitar la parada {{position}}',
     details: 'Contacto, instrucciones y horario',
     localTime: 'Hora local de la parada',
+    restoreDetails: '¿Es el mismo lugar? Recupera su nombre, contacto e instrucciones.',
     unused: 'Ningún vehículo usa aún esta parada.',
     departed: 'El conductor ya salió de esta parada, así que no puede cambiar.',
     limit: 'Un traslado puede tener hasta {{limit}} paradas.',

@@ -1,4 +1,5 @@
 import type { StopPlan, StopStatus } from '@tiedown/domain';
+import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { OptionalFields } from './OptionalFields';
 import { RemoveButton } from './RemoveButton';
 import { RowHeading } from './RowHeading';
 import { StopDetailFields } from './StopDetailFields';
-import { applyPickedAddress, hasAddress } from './stopPlans';
+import { applyPickedAddress, getSiteDetails, hasAddress } from './stopPlans';
 
 interface StopEditorProps {
   stop: StopPlan;
@@ -66,12 +67,17 @@ function StopActions({ stop, index, isRemovable, canMoveTo, onMoveTo, onRemove }
 export function StopEditor(props: StopEditorProps) {
   const { t } = useTranslation(['moveForm', 'common']);
   const { stop, index, status, errors = {}, isUnused, isNew, onChange } = props;
-  const [pickedAddress, setPickedAddress] = useState<PickedAddress | null>(null);
+  const [clearedDetails, setClearedDetails] = useState<Partial<StopPlan>>({});
   const title = t('stops.title', { position: index + 1, name: t(`common:stopKind.${stop.kind}`) });
 
   function pickAddress(picked: PickedAddress) {
-    onChange(applyPickedAddress(stop, picked, pickedAddress));
-    if (picked.address !== stop.address) setPickedAddress(picked);
+    onChange(applyPickedAddress(stop, picked));
+    if (picked.address !== stop.address) setClearedDetails(getSiteDetails(stop));
+  }
+
+  function restoreDetails() {
+    onChange({ ...stop, ...clearedDetails });
+    setClearedDetails({});
   }
 
   if (status === 'departed') {
@@ -100,6 +106,15 @@ export function StopEditor(props: StopEditorProps) {
         onChange={pickAddress}
         error={errors.address?.message}
       />
+      {!isEmpty(clearedDetails) && (
+        <Banner
+          isInline
+          tone="info"
+          icon="undo"
+          message={t('stops.restoreDetails')}
+          onPress={restoreDetails}
+        />
+      )}
       {isUnused && <Banner isInline tone="warning" message={t('stops.unused')} />}
       {/* A window is chosen in the time zone of the address. */}
       {hasAddress(stop) && (

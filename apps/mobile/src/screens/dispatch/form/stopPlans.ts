@@ -1,8 +1,15 @@
 import { renumberStops, type StopKind, type StopPlan } from '@tiedown/domain';
+import pickBy from 'lodash/pickBy';
 
 import type { PickedAddress } from '@/components/AddressPicker';
 
-const SITE_FIELDS = ['name', 'contactName', 'contactPhone', 'contactEmail'] as const;
+const BLANK_SITE_DETAILS = {
+  name: null,
+  contactName: null,
+  contactPhone: null,
+  contactEmail: null,
+  instructions: null,
+};
 
 /** Its coordinates are never saved: the address is required, and is set together with them. */
 export function buildBlankStop(id: string, kind: StopKind): StopPlan {
@@ -15,11 +22,7 @@ export function buildBlankStop(id: string, kind: StopKind): StopPlan {
     lon: 0,
     coordinatePrecision: 'exact',
     timeZone: null,
-    name: null,
-    contactName: null,
-    contactPhone: null,
-    contactEmail: null,
-    instructions: null,
+    ...BLANK_SITE_DETAILS,
     windowStart: null,
     windowEnd: null,
   };
@@ -29,19 +32,16 @@ export function hasAddress(stop: StopPlan): boolean {
   return stop.address !== '';
 }
 
-/** Clears the name and contact that came with `previous`, and keeps those that were typed. */
-export function applyPickedAddress(
-  stop: StopPlan,
-  picked: PickedAddress,
-  previous: PickedAddress | null,
-): StopPlan {
-  const clearedStop = { ...stop };
-  for (const field of SITE_FIELDS) {
-    if (stop[field] === previous?.[field] && picked.address !== stop.address)
-      clearedStop[field] = null;
-  }
+/** Returns the name, contact and instructions that are filled in. */
+export function getSiteDetails(stop: StopPlan): Partial<StopPlan> {
+  return pickBy(stop, (value, field) => field in BLANK_SITE_DETAILS && Boolean(value));
+}
 
-  return { ...clearedStop, ...picked };
+/** Another address clears the site's details, or its documents would go to the previous contact. */
+export function applyPickedAddress(stop: StopPlan, picked: PickedAddress): StopPlan {
+  return picked.address === stop.address
+    ? { ...stop, ...picked }
+    : { ...stop, ...BLANK_SITE_DETAILS, ...picked };
 }
 
 /** A drop-off goes last. A pick-up goes before the first drop-off that the driver has not reached. */
