@@ -8,6 +8,7 @@ import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 export function MoveStats({ move }: { move: PlanPreview }) {
   const { t } = useTranslation('driver');
   const distanceUnit = useDistanceUnit();
+  const vehicleCount = listActiveVehicles(move).length;
 
   return (
     <StatRow
@@ -17,7 +18,10 @@ export function MoveStats({ move }: { move: PlanPreview }) {
         move.routeDurationS === null
           ? { label: t('move.stops'), value: formatNumber(listActiveStops(move).length) }
           : { label: t('move.driving'), value: formatDuration(move.routeDurationS) },
-        { label: t('move.vehicles'), value: formatNumber(listActiveVehicles(move).length) },
+        {
+          label: t('move.vehicleStat', { count: vehicleCount }),
+          value: formatNumber(vehicleCount),
+        },
       ]}
     />
   );

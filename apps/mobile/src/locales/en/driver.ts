@@ -35,6 +35,8 @@ export const driver = {
     driving: 'Driving',
     stops: 'Stops',
     vehicles: 'Vehicles',
+    vehicleStat_one: 'Vehicle',
+    vehicleStat_other: 'Vehicles',
     expenses: 'Expenses',
     customer: 'Customer',
     orderNumber: 'Order {{orderNumber}}',

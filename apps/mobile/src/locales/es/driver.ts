@@ -37,6 +37,8 @@ export const driver: typeof english = {
     driving: 'Conducción',
     stops: 'Paradas',
     vehicles: 'Vehículos',
+    vehicleStat_one: 'Vehículo',
+    vehicleStat_other: 'Vehículos',
     expenses: 'Gastos',
     customer: 'Cliente',
     orderNumber: 'Pedido {{orderNumber}}',
