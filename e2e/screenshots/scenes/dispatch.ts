@@ -37,6 +37,10 @@ function scrollToText(text: string): Step {
       .evaluate((element) => element.scrollIntoView());
 }
 
+function waitForText(text: string): Step {
+  return (page) => page.getByText(text, { exact: true }).waitFor();
+}
+
 function openMove(reference: string): Step[] {
   return [
     fillField('VIN, reference or customer', reference),
@@ -84,7 +88,7 @@ export default [
   defineSteps('board', []),
   { ...defineSteps('board-detail', [pressButton('TD-1004')]), dependsOnWidth: true },
   defineSteps('board-attention', [pressButton('open exception')]),
-  defineSteps('board-options', [pressButton('Sort and filter'), scrollToText('Sort by')]),
+  defineSteps('board-options', [pressButton('Sort and filter'), waitForText('Sort by')]),
   defineSteps('board-no-matches', [fillField('VIN, reference or customer', 'Anchorage')]),
   defineSteps('board-long', [], ({ createMove }) => createMove(LONG_PLAN)),
   defineScene({ name: 'board-empty', role: 'admin', createData: () => null }),
@@ -127,7 +131,7 @@ export default [
   defineSteps('review-actions', [
     ...openMove('TD-1007'),
     pressButton('More options'),
-    scrollToText('Edit move'),
+    waitForText('Edit move'),
   ]),
   defineSteps('review-assign', [...openMove('TD-1011'), pressButton('Assign driver')]),
   defineSteps('review-long', [OPEN_FIRST_MOVE], ({ createMove }) => createMove(LONG_PLAN)),

@@ -37,6 +37,7 @@ export function BoardList({
   const { t } = useTranslation('board');
   const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
   const history = useHistorySearch(board.filters);
+  const hasCustomerColumn = selectedMoveId === undefined;
 
   return (
     <FlashList
@@ -47,6 +48,7 @@ export function BoardList({
         <MoveRow
           row={item}
           hasColumns={hasColumns}
+          hasCustomerColumn={hasCustomerColumn}
           isSelected={item.move.id === selectedMoveId}
           onOpenMove={onOpenMove}
         />
@@ -67,7 +69,7 @@ export function BoardList({
               )}
             </BoardToolbar>
           </LimitedFontScale>
-          {hasColumns && <TableHeader />}
+          {hasColumns && <TableHeader hasCustomerColumn={hasCustomerColumn} />}
         </>
       }
       ListEmptyComponent={

@@ -12,6 +12,7 @@ import { TableCells } from './TableCells';
 interface MoveRowProps {
   row: BoardRow;
   hasColumns: boolean;
+  hasCustomerColumn: boolean;
   isSelected: boolean;
   onOpenMove: (moveId: string) => void;
 }
@@ -20,6 +21,7 @@ interface MoveRowProps {
 export const MoveRow = memo(function MoveRow({
   row,
   hasColumns,
+  hasCustomerColumn,
   isSelected,
   onOpenMove,
 }: MoveRowProps) {
@@ -31,7 +33,11 @@ export const MoveRow = memo(function MoveRow({
       onPress={() => onOpenMove(row.move.id)}
       style={[styles.row, isSelected && styles.selected]}
     >
-      {hasColumns ? <TableCells row={row} /> : <StackedCells row={row} />}
+      {hasColumns ? (
+        <TableCells row={row} hasCustomerColumn={hasCustomerColumn} />
+      ) : (
+        <StackedCells row={row} />
+      )}
     </Touchable>
   );
 }, isEqual);

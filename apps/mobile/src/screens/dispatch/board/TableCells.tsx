@@ -19,13 +19,18 @@ import { describeProgress } from './describeProgress';
 
 const COLUMNS = ['move', 'customer', 'driver', 'status'] as const;
 
-export function TableHeader() {
+interface TableProps {
+  /** False beside the detail pane, which leaves no room for it. */
+  hasCustomerColumn: boolean;
+}
+
+export function TableHeader({ hasCustomerColumn }: TableProps) {
   const { t } = useTranslation('board');
   const styles = useStyles(createStyles);
 
   return (
     <View style={[styles.row, styles.header]}>
-      {COLUMNS.map((column) => (
+      {COLUMNS.filter((column) => hasCustomerColumn || column !== 'customer').map((column) => (
         <Text
           key={column}
           variant="caption"
@@ -40,7 +45,7 @@ export function TableHeader() {
   );
 }
 
-export function TableCells({ row }: { row: BoardRow }) {
+export function TableCells({ row, hasCustomerColumn }: TableProps & { row: BoardRow }) {
   const { t } = useTranslation('board');
   const styles = useStyles(createStyles);
   const { move } = row;
@@ -53,12 +58,14 @@ export function TableCells({ row }: { row: BoardRow }) {
           {joinDetails([formatMoveReference(move), formatVehicleCount(listActiveVehicles(move))])}
         </Text>
       </View>
-      <View style={styles.customer}>
-        <Text variant="detail">{move.customerName}</Text>
-        <Text variant="detail" color="textSecondary">
-          {move.externalReference}
-        </Text>
-      </View>
+      {hasCustomerColumn && (
+        <View style={styles.customer}>
+          <Text variant="detail">{move.customerName}</Text>
+          <Text variant="detail" color="textSecondary">
+            {move.externalReference}
+          </Text>
+        </View>
+      )}
       <View style={styles.driver}>
         <Text variant="detail">{row.driverName ?? t('noDriver')}</Text>
         <Text variant="detail" color="textSecondary">
@@ -85,6 +92,6 @@ const createStyles = (palette: Palette) =>
     },
     move: { flex: 5 },
     customer: { flex: 4 },
-    driver: { flex: 4 },
+    driver: { flex: 4.5 },
     status: { flex: 4.5 },
   });
