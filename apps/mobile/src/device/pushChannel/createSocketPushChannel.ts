@@ -39,7 +39,7 @@ export function createSocketPushChannel(options: SocketPushChannelOptions): Push
     }
   }
 
-  function register(sessionToken: string): Promise<string | null> {
+  function startRegistration(sessionToken: string): Promise<string | null> {
     endRegistration?.();
 
     return new Promise((resolve) => {
@@ -61,5 +61,5 @@ export function createSocketPushChannel(options: SocketPushChannelOptions): Push
     });
   }
 
-  return { ...subscriptions, register, unregister: () => endRegistration?.() };
+  return { ...subscriptions, register: startRegistration, unregister: () => endRegistration?.() };
 }
