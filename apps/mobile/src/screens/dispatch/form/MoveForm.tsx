@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { DraftBanner } from '@/components/DraftBanner';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { SyncBanner } from '@/components/SyncBanner';
 import { SPACING } from '@/constants/theme';
 import { formatMoveReference } from '@/formatting';
 
@@ -50,7 +51,12 @@ export function MoveForm(source: MoveFormSource) {
             subtitle={move && formatMoveReference(move)}
           />
         }
-        banner={<DraftBanner {...draftStatus} />}
+        banner={
+          <>
+            <SyncBanner />
+            <DraftBanner {...draftStatus} />
+          </>
+        }
         footer={
           <Button
             label={t('save')}

@@ -33,6 +33,8 @@ export function StopsSection({ move }: { move: Move | undefined }) {
   const { targetId, requestScroll } = useFormScroll();
   // A form that opens for a redirect starts at its new stop.
   const [newStopId, setNewStopId] = useState(targetId);
+  if (newStopId !== null && newStopId !== targetId) setNewStopId(null);
+
   const { pagination, pageEntries } = usePagination(
     stops,
     stops.findIndex(({ id }) => id === targetId),
@@ -74,7 +76,7 @@ export function StopsSection({ move }: { move: Move | undefined }) {
               vehicles.length > 0 && !vehicles.some((vehicle) => isStopOfVehicle(vehicle, stop.id))
             }
             isRemovable={stops.some(({ id, kind }) => kind === stop.kind && id !== stop.id)}
-            isNew={stop.id === newStopId && stop.id === targetId}
+            isNew={stop.id === newStopId}
             canMoveTo={canMoveTo}
             onMoveTo={(toIndex) => reorderStop(stop, toIndex)}
             onChange={replaceStop}
