@@ -7,6 +7,7 @@ import { seedTrails } from '../../seed/demoFleet';
 import { createPostgresSeedTarget } from '../../seed/postgresSeedTarget';
 import { allowPreviewOrigin } from '../../start/allowPreviewOrigin';
 import { createTestOrganisation, startTestServer, waitForJobs } from '../server';
+import { cacheDefaultGraph } from '../server/shareDefaultGraphs';
 import type { BackendUrls } from './backendClient';
 
 /** Starts a test server, its inbox, and a control server that creates test data in it. */
@@ -16,6 +17,7 @@ export async function startBackend(previewUrl?: string) {
     environment: { SMTP_URL: inbox.smtpUrl, SMS_GATEWAY_URL: inbox.smsGatewayUrl },
     configureApp: (app) => previewUrl && allowPreviewOrigin(app, previewUrl),
   });
+  await cacheDefaultGraph();
 
   const controlServer = fastify({ forceCloseConnections: true });
   controlServer.post<{ Body: Partial<OrganisationSettings> }>('/organisations', ({ body }) =>
