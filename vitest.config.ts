@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { configDefaults, defineConfig } from 'vitest/config';
@@ -8,6 +9,8 @@ const exclude = [...configDefaults.exclude, '**/*.external.test.ts'];
 
 export default defineConfig({
   test: {
+    // A worker idles while it waits for PostgreSQL, whose default 100 connections set the maximum.
+    maxWorkers: Math.min(availableParallelism() + 1, 4),
     projects: [
       {
         test: {
@@ -49,7 +52,8 @@ export default defineConfig({
           exclude,
           ...SERVER_TEST_OPTIONS,
           globalSetup: ['dev/testing/browser/startPreview.ts'],
-          // The first test that opens the app waits for Metro to compile it.
+          // Metro compiles the app while the other projects run. Run alone, a test waits for that.
+          sequence: { groupOrder: 1 },
           testTimeout: 360_000,
         },
       },
