@@ -5,6 +5,8 @@ import { fetchFileStatus } from '@/api/fileRequests';
 import { useApi } from '@/hooks/useApi';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
+const NOT_UPLOADED_STATUS: number = HttpStatusCode.NotFound;
+
 /**
  * Asks the server why an image did not load, because expo-image reports no HTTP status. A 404 means
  * that the file is still on the phone that captured it. Returns null until the server answers.
@@ -24,5 +26,5 @@ export function useLoadFailureCause(fileId: string, failureCount: number) {
   if (!isOnline) return 'offline';
   if (isPending) return null;
 
-  return status === HttpStatusCode.NotFound ? 'uploading' : 'notLoaded';
+  return status === NOT_UPLOADED_STATUS ? 'uploading' : 'notLoaded';
 }
