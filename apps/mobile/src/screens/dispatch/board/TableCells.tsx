@@ -20,7 +20,7 @@ import { describeProgress } from './describeProgress';
 const COLUMNS = ['move', 'customer', 'driver', 'status'] as const;
 
 interface TableProps {
-  /** False beside the detail pane, which leaves no room for it. */
+  /** False beside the detail pane, where the move column names the customer. */
   hasCustomerColumn: boolean;
 }
 
@@ -55,7 +55,10 @@ export function TableCells({ row, hasCustomerColumn }: TableProps & { row: Board
       <View style={styles.move}>
         <Text variant="label">{formatMoveTitle(move)}</Text>
         <Text variant="detail" color="textSecondary">
-          {joinDetails([formatMoveReference(move), formatVehicleCount(listActiveVehicles(move))])}
+          {joinDetails([
+            formatMoveReference(move),
+            hasCustomerColumn ? formatVehicleCount(listActiveVehicles(move)) : move.customerName,
+          ])}
         </Text>
       </View>
       {hasCustomerColumn && (
@@ -90,7 +93,7 @@ const createStyles = (palette: Palette) =>
       paddingVertical: SPACING.sm,
       backgroundColor: palette.surface,
     },
-    move: { flex: 5 },
+    move: { flex: 5.5 },
     customer: { flex: 4 },
     driver: { flex: 4.5 },
     status: { flex: 4.5 },
