@@ -62,6 +62,12 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
     expect(page).toMatchObject({ moves: [], visibleMoveIds: [], messages: [] });
   });
 
+  test("shares no page between two drivers' concurrent pulls", async () => {
+    const pages = await Promise.all([driver.pullChanges(), otherDriver.pullChanges()]);
+
+    expect(pages.map((page) => listIds(page.moves))).toEqual([[move.id], []]);
+  });
+
   test('sends a driver the dispatchers without their contact details', async () => {
     const [self, ...others] = (await driver.pullChanges()).users;
 

@@ -1,8 +1,9 @@
-import type { Actor, PullResponse } from '@tiedown/domain';
+import { type Actor, canDispatch, type PullResponse } from '@tiedown/domain';
 
 import { isCheckpointUnknown } from './checkpoints';
 import { decodeCursor, encodeCursor, type Version } from './cursor';
 import { readPullPage } from './pullPage';
+import { sharePageRead } from './sharePageRead';
 import type { SyncDependencies } from './syncDependencies';
 import type { SyncHead, SyncReader } from './syncRepository';
 
@@ -79,7 +80,8 @@ export async function pullChanges(
     return { cursor, hasMore: false, moves: [], users: [user], messages: [], organisation };
   }
 
-  return syncRepository.runInSnapshot((snapshot) =>
-    readChanges(snapshot, actor, query, currentDate),
-  );
+  const readPage = () =>
+    syncRepository.runInSnapshot((snapshot) => readChanges(snapshot, actor, query, currentDate));
+
+  return canDispatch(user.role) ? sharePageRead(head, query, readPage) : readPage();
 }
