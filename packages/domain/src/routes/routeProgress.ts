@@ -20,6 +20,14 @@ interface RoutePoint extends Coordinates {
   offsetM: number;
 }
 
+interface Leg {
+  fromStop: RouteStop;
+  toStop: RouteStop;
+  startM: number;
+  endM: number;
+  points: RoutePoint[];
+}
+
 interface LegProgress {
   /** The point of the leg that is nearest to the position. */
   point: RoutePoint;
@@ -52,8 +60,30 @@ function findStopOffsetM(route: MoveRoute, points: RoutePoint[], stop: RouteStop
   return nearestPoint?.offsetM ?? 0;
 }
 
-function projectOntoSegment(position: Coordinates, start: RoutePoint, end: RoutePoint): RoutePoint {
-  const lonWeight = Math.cos((position.lat * Math.PI) / 180) ** 2;
+/** A dispatcher's phone locates every driver twice a minute, and a leg changes only at a stop. */
+const latestLegsByRoute = new WeakMap<MoveRoute, Leg>();
+
+function getLeg(route: MoveRoute, fromStop: RouteStop, toStop: RouteStop): Leg {
+  const latestLeg = latestLegsByRoute.get(route);
+  if (latestLeg?.fromStop === fromStop && latestLeg.toStop === toStop) return latestLeg;
+
+  const routePoints = listRoutePoints(route);
+  const startM = findStopOffsetM(route, routePoints, fromStop);
+  const endM = findStopOffsetM(route, routePoints, toStop);
+  const points = routePoints.filter(({ offsetM }) => offsetM >= startM && offsetM <= endM);
+
+  const leg = { fromStop, toStop, startM, endM, points };
+  latestLegsByRoute.set(route, leg);
+
+  return leg;
+}
+
+function projectOntoSegment(
+  position: Coordinates,
+  lonWeight: number,
+  start: RoutePoint,
+  end: RoutePoint,
+): RoutePoint {
   const latSpan = end.lat - start.lat;
   const lonSpan = end.lon - start.lon;
 
@@ -69,22 +99,29 @@ function projectOntoSegment(position: Coordinates, start: RoutePoint, end: Route
   };
 }
 
+/** Treats the earth as flat around `position`, which is exact enough within a route's deviation. */
+function findNearestPoint(points: RoutePoint[], position: Coordinates): RoutePoint | undefined {
+  const lonWeight = Math.cos((position.lat * Math.PI) / 180) ** 2;
+  const projections = points.map((end, index) =>
+    projectOntoSegment(position, lonWeight, points[index - 1] ?? end, end),
+  );
+
+  return minBy(
+    projections,
+    ({ lat, lon }) => (lat - position.lat) ** 2 + (lon - position.lon) ** 2 * lonWeight,
+  );
+}
+
 /** Locates `position` on the leg between two consecutive stops. Returns undefined off the route. */
 export function findLegProgress(
   route: MoveRoute,
   [fromStop, toStop]: [RouteStop, RouteStop],
   position: Coordinates,
 ): LegProgress | undefined {
-  const points = listRoutePoints(route);
-  const startM = findStopOffsetM(route, points, fromStop);
-  const endM = findStopOffsetM(route, points, toStop);
+  const { startM, endM, points } = getLeg(route, fromStop, toStop);
   if (endM <= startM) return undefined;
 
-  const legPoints = points.filter(({ offsetM }) => offsetM >= startM && offsetM <= endM);
-  const projections = legPoints.map((end, index) =>
-    projectOntoSegment(position, legPoints[index - 1] ?? end, end),
-  );
-  const point = minBy(projections, (projection) => calculateDistanceM(projection, position));
+  const point = findNearestPoint(points, position);
   if (!point || calculateDistanceM(point, position) > MAX_ROUTE_DEVIATION_M) return undefined;
 
   return { point, remainingFraction: (endM - point.offsetM) / (endM - startM) };
