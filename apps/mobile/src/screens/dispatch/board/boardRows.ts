@@ -7,7 +7,7 @@ import {
 } from '@tiedown/domain';
 import orderBy from 'lodash/orderBy';
 
-import { createTextMatcher } from '@/formatting';
+import { createTextMatcher } from '@/formatting/createTextMatcher';
 import { normalizeText } from '@/formatting/normalizeText';
 
 import type { ListEtas } from '../shared/createEtaLister';
