@@ -49,7 +49,7 @@ function handleCommand(command: MapCommand): void {
         paddingRight: `${command.padding.right}px`,
         paddingBottom: `${command.padding.bottom}px`,
       });
-      viewport.update({ padding: command.padding });
+      viewport.applyChanges({ padding: command.padding });
       break;
     case 'set_stops':
       stopLayer.setStops(command.stops);
@@ -69,10 +69,10 @@ function handleCommand(command: MapCommand): void {
       driverLayer.selectDriver(command.driverId);
       break;
     case 'fit':
-      viewport.update({ points: command.points });
+      viewport.applyChanges({ points: command.points });
       break;
     case 'set_street_bounds':
-      viewport.update({ streetBounds: command.bounds });
+      viewport.applyChanges({ streetBounds: command.bounds });
       basemap.setStreetBounds(command.bounds);
       break;
     case 'street_tile':

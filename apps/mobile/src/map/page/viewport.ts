@@ -45,7 +45,7 @@ export function createViewport(map: L.Map) {
     map.fitBounds(bounds, { paddingTopLeft, paddingBottomRight, maxZoom, animate: false });
   }
 
-  function update(changes: Partial<ViewportState>): void {
+  function applyChanges(changes: Partial<ViewportState>): void {
     state = { ...state, ...changes };
     if (changes.points) hasUserMoved = false;
     applyFit();
@@ -57,5 +57,5 @@ export function createViewport(map: L.Map) {
     hasUserMoved = true;
   });
 
-  return { update };
+  return { applyChanges };
 }
