@@ -45,6 +45,7 @@ export default defineConfig({
           ...SERVER_TEST_OPTIONS,
         },
       },
+      { test: { name: 'scenes', include: ['e2e/screenshots/**/*.test.ts'] } },
       {
         test: {
           name: 'browser',

@@ -27,7 +27,15 @@ async function createPhone(apiUrl: string) {
     session,
     navigationRef,
     permissions,
-    controls: { ...controls, signIn, setPhotoSubject, foregroundApp, applyLanguage, setFontScale },
+    controls: {
+      ...controls,
+      signIn,
+      setStorageState: services.setStorageState,
+      setPhotoSubject,
+      foregroundApp,
+      applyLanguage,
+      setFontScale,
+    },
   };
 }
 

@@ -10,6 +10,7 @@ import type { ViewCapture } from '@/device/viewCapture/types';
 
 import { createFakeDevice } from '../../fakes/createFakeDevice';
 import { createFakeNetwork } from '../../fakes/createFakeNetwork';
+import { createFakeStorage } from '../../fakes/createFakeStorage';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { createBrowserFileUploader } from './createBrowserFileUploader';
@@ -40,6 +41,7 @@ export async function createBrowserServices(apiUrl: string) {
 
   return {
     ...network,
+    ...createFakeStorage(openExpoDatabase),
     ...createFakeDevice(drawnCamera),
     apiUrl,
     createId: () => crypto.randomUUID(),
@@ -48,7 +50,6 @@ export async function createBrowserServices(apiUrl: string) {
     documentPicker: browserDocumentPicker,
     fileStore: await openBrowserFileStore(),
     fileUploader: createBrowserFileUploader(network.httpAdapter),
-    openDatabase: openExpoDatabase,
     preferences: AsyncStorage,
     tokenStore,
     viewCapture,

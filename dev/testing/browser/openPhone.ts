@@ -35,6 +35,7 @@ export async function startApp(
     goBack: bindControl(page, 'goBack'),
     syncNow: bindControl(page, 'syncNow'),
     setNetworkState: bindControl(page, 'setNetworkState'),
+    setStorageState: bindControl(page, 'setStorageState'),
     setPermission: bindControl(page, 'setPermission'),
     foregroundApp: bindControl(page, 'foregroundApp'),
     setPosition: bindControl(page, 'setPosition'),
