@@ -1,5 +1,4 @@
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 
 import {
   DateField,
@@ -16,7 +15,8 @@ import { SelectField, type SelectFieldProps } from '@/components/SelectField';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { Toggle, type ToggleProps } from '@/components/Toggle';
 
-import { useTextBinding, useValueBinding } from './fieldBindings';
+import { useTextBinding } from './useTextBinding';
+import { ValueField } from './ValueField';
 
 /** A field's own props, with `control` and `name` in place of its value, handler and error. */
 type Controlled<Props, Values extends FieldValues, Output> = Omit<
@@ -58,7 +58,11 @@ export function FormSelectField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Controlled<SelectFieldProps<unknown>, Values, Output>) {
-  return <SelectField {...useValueBinding(control, name)} {...props} />;
+  return (
+    <ValueField control={control} name={name}>
+      {(binding) => <SelectField {...binding} {...props} />}
+    </ValueField>
+  );
 }
 
 export function FormPickerField<Values extends FieldValues, Output>({
@@ -66,7 +70,11 @@ export function FormPickerField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Controlled<SelectFieldProps<string>, Values, Output>) {
-  return <PickerField {...useValueBinding(control, name)} {...props} />;
+  return (
+    <ValueField control={control} name={name}>
+      {(binding) => <PickerField {...binding} {...props} />}
+    </ValueField>
+  );
 }
 
 export function FormDateField<Values extends FieldValues, Output>({
@@ -74,7 +82,11 @@ export function FormDateField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Controlled<DateFieldProps, Values, Output>) {
-  return <DateField {...useValueBinding(control, name)} {...props} />;
+  return (
+    <ValueField control={control} name={name}>
+      {(binding) => <DateField {...binding} {...props} />}
+    </ValueField>
+  );
 }
 
 export function FormDateTimeField<Values extends FieldValues, Output>({
@@ -82,7 +94,11 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Controlled<DateTimeFieldProps, Values, Output>) {
-  return <DateTimeField {...useValueBinding(control, name)} {...props} />;
+  return (
+    <ValueField control={control} name={name}>
+      {(binding) => <DateTimeField {...binding} {...props} />}
+    </ValueField>
+  );
 }
 
 export function FormToggle<Values extends FieldValues, Output>({
@@ -90,7 +106,11 @@ export function FormToggle<Values extends FieldValues, Output>({
   name,
   ...props
 }: Controlled<ToggleProps, Values, Output>) {
-  return <Toggle {...useValueBinding(control, name)} {...props} />;
+  return (
+    <ValueField control={control} name={name}>
+      {(binding) => <Toggle {...binding} {...props} />}
+    </ValueField>
+  );
 }
 
 export function FormSegmentedControl<Values extends FieldValues, Output>({
@@ -98,12 +118,14 @@ export function FormSegmentedControl<Values extends FieldValues, Output>({
   name,
   ...props
 }: Controlled<SegmentedControlProps<unknown>, Values, Output>) {
-  const { error, ...binding } = useValueBinding(control, name);
-
   return (
-    <View>
-      <SegmentedControl {...binding} {...props} />
-      <FieldMessage error={error} />
-    </View>
+    <ValueField control={control} name={name}>
+      {({ error, ...binding }) => (
+        <>
+          <SegmentedControl {...binding} {...props} />
+          <FieldMessage error={error} />
+        </>
+      )}
+    </ValueField>
   );
 }

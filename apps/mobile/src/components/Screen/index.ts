@@ -1,2 +1,3 @@
 export * from './Screen';
+export { ScrollToViewContext } from './scrollToView';
 export * from './usePullToRefresh';

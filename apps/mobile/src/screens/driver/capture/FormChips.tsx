@@ -1,8 +1,8 @@
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { View } from 'react-native';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { FieldMessage } from '@/components/FieldMessage';
 import { FilterChips } from '@/components/FilterChips';
+import { ValueField } from '@/components/Form';
 import type { Option } from '@/components/OptionSheet';
 import { SectionHeader } from '@/components/SectionHeader';
 
@@ -20,19 +20,15 @@ export function FormChips<Values extends FieldValues, Output>({
   label,
   options,
 }: FormChipsProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
-
   return (
-    <View>
-      <SectionHeader title={label} />
-      <FilterChips
-        isWrapping
-        label={label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      <FieldMessage error={fieldState.error?.message} />
-    </View>
+    <ValueField control={control} name={name}>
+      {({ error, ...binding }) => (
+        <>
+          <SectionHeader title={label} />
+          <FilterChips isWrapping label={label} options={options} {...binding} />
+          <FieldMessage error={error} />
+        </>
+      )}
+    </ValueField>
   );
 }

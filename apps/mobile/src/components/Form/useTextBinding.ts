@@ -16,13 +16,3 @@ export function useTextBinding<Values extends FieldValues, Output>(
     error: fieldState.error?.message,
   };
 }
-
-/** Returns the props that connect a control with no keyboard focus to the form field `name`. */
-export function useValueBinding<Values extends FieldValues, Output>(
-  control: Control<Values, unknown, Output>,
-  name: FieldPath<Values>,
-) {
-  const { value, onChangeText, error } = useTextBinding(control, name);
-
-  return { value, onChange: onChangeText, error };
-}
