@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, useState } from 'react';
-import { StyleSheet, type TouchableOpacityProps, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, type TouchableOpacityProps, View } from 'react-native';
 import SwipeRail from 'rn-swipe-button';
 
 import { Gradient } from '@/components/Gradient';
@@ -16,7 +16,7 @@ interface SwipeButtonProps {
   label: string;
   /** The text on the unlocked rail, such as "Swipe to depart". */
   instruction: string;
-  /** The thumb returns to the start when this settles. */
+  /** The thumb shows a spinner until this settles, and then returns to the start. */
   onConfirm: PressHandler;
   /** Locks the control, and says what is missing. */
   lockedReason?: string | null;
@@ -26,10 +26,15 @@ function ThumbIcon() {
   return <Icon name="chevron-double-right" size={28} color="gradientEnd" />;
 }
 
+function ThumbSpinner() {
+  return <ActivityIndicator color={usePalette().gradientEnd} />;
+}
+
 /** Confirms an action that cannot be undone. A screen reader activates it like a button. */
 export function SwipeButton({ label, instruction, onConfirm, lockedReason }: SwipeButtonProps) {
   const palette = usePalette();
   const [confirmationCount, setConfirmationCount] = useState(0);
+  const [isConfirming, setIsConfirming] = useState(false);
   const isConfirmingRef = useRef(false);
 
   if (lockedReason) return <LockedRail label={label} reason={lockedReason} />;
@@ -38,15 +43,18 @@ export function SwipeButton({ label, instruction, onConfirm, lockedReason }: Swi
     if (isConfirmingRef.current) return;
 
     isConfirmingRef.current = true;
+    setIsConfirming(true);
     void impactAsync(ImpactFeedbackStyle.Medium);
     await onConfirm();
 
     isConfirmingRef.current = false;
+    setIsConfirming(false);
     setConfirmationCount((count) => count + 1);
   }
 
   // The library passes these on to its touchable, although its types omit them.
   const touchableProps: TouchableOpacityProps = {
+    'aria-busy': isConfirming,
     accessibilityHint: undefined,
     accessibilityActions: [{ name: 'activate', label }],
     onAccessibilityAction: () => void confirmAction(),
@@ -70,7 +78,7 @@ export function SwipeButton({ label, instruction, onConfirm, lockedReason }: Swi
         thumbIconBackgroundColor={palette.onGradient}
         thumbIconBorderColor={palette.onGradient}
         thumbIconStyles={styles.thumb}
-        thumbIconComponent={ThumbIcon}
+        thumbIconComponent={isConfirming ? ThumbSpinner : ThumbIcon}
         titleComponent={() => (
           <Text
             variant="bodyStrong"
