@@ -15,17 +15,17 @@ import { Stack } from './navigators';
 export const driverScreens = (
   <Stack.Group>
     <Stack.Screen name="MoveDetail" component={MoveDetailScreen} />
-    {/* From iOS 26 a swipe anywhere goes back, which would take the swipe to depart or a stroke. */}
+    <Stack.Screen name="Scan" component={ScanScreen} options={{ animation: 'fade' }} />
+    <Stack.Screen name="Expenses" component={ExpensesScreen} />
+    <Stack.Screen name="Documents" component={DocumentsScreen} />
+    {/* From iOS 26 a swipe anywhere goes back. Here one departs, draws or pages through photos. */}
     <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Stop" component={StopScreen} />
       <Stack.Screen name="Signature" component={SignatureScreen} />
       <Stack.Screen name="Exception" component={ExceptionScreen} />
-      <Stack.Screen name="Documents" component={DocumentsScreen} />
+      <Stack.Screen name="Condition" component={ConditionScreen} />
+      <Stack.Screen name="ServiceRecord" component={ServiceRecordScreen} />
+      <Stack.Screen name="Expense" component={ExpenseScreen} />
     </Stack.Group>
-    <Stack.Screen name="Scan" component={ScanScreen} options={{ animation: 'fade' }} />
-    <Stack.Screen name="Condition" component={ConditionScreen} />
-    <Stack.Screen name="ServiceRecord" component={ServiceRecordScreen} />
-    <Stack.Screen name="Expense" component={ExpenseScreen} />
-    <Stack.Screen name="Expenses" component={ExpensesScreen} />
   </Stack.Group>
 );
