@@ -20,7 +20,8 @@ interface RouteMapProps {
   move: RoutedStops;
   /** The driver's latest position, up to which the route is drawn as travelled. */
   position?: Coordinates | null;
-  height?: number;
+  /** `fill` takes the height that its parent has left. */
+  height?: number | 'fill';
 }
 
 /** A move's route and stops. It scrolls with its screen, and a tap opens it full screen. */
@@ -37,7 +38,7 @@ export function RouteMap({ move, position, height = 220 }: RouteMapProps) {
   });
 
   return (
-    <View style={{ height }}>
+    <View style={height === 'fill' ? styles.fill : { height }}>
       <MapView
         accessibilityLabel={description}
         isInteractive={false}
@@ -69,6 +70,7 @@ export function RouteMap({ move, position, height = 220 }: RouteMapProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    fill: { flex: 1 },
     cover: { position: 'absolute', inset: 0, alignItems: 'flex-end', padding: SPACING.sm },
     expandIcon: {
       padding: 6,

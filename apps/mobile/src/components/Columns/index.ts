@@ -1,0 +1,2 @@
+export * from './Columns';
+export * from './useHasColumns';
