@@ -1,6 +1,7 @@
 import {
   createdCustomerLinkSchema,
   customerLinkSchema,
+  failedEmailSchema,
   type Stop,
   stopDocumentsSchema,
 } from '@tiedown/domain';
@@ -26,6 +27,12 @@ export async function emailDocument(
   { documentId, recipient }: { documentId: string; recipient: string },
 ) {
   await api.post(`/documents/${documentId}/email`, { recipient }, NO_CONTENT_CONFIG);
+}
+
+export async function fetchFailedEmails(api: AxiosInstance) {
+  const response = await api.get('/documents/failed-emails');
+
+  return parseResponse(failedEmailSchema.array(), response.data);
 }
 
 export async function fetchCustomerLinks(api: AxiosInstance, moveId: string) {

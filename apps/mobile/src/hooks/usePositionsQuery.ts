@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { canDispatch } from '@tiedown/domain';
 
 import { fetchPositions } from '@/api/trackingRequests';
 
+import { useCurrentUser } from './useCurrentUser';
 import { useRuntime } from './useRuntime';
 
 /** The socket delivers positions as they change. Polling covers the frames that it missed. */
@@ -10,6 +12,7 @@ const POLL_INTERVAL_MS = 30_000;
 /** Keeps `runtime.positions` filled. `data` is its state as of the last poll. */
 export function usePositionsQuery() {
   const { api, positions } = useRuntime();
+  const { role } = useCurrentUser();
 
   return useQuery({
     queryKey: ['positions'],
@@ -18,6 +21,7 @@ export function usePositionsQuery() {
 
       return positions.getState();
     },
+    enabled: canDispatch(role),
     refetchInterval: POLL_INTERVAL_MS,
   });
 }

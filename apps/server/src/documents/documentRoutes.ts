@@ -1,4 +1,9 @@
-import { type Actor, documentEmailRequestSchema, stopDocumentsSchema } from '@tiedown/domain';
+import {
+  type Actor,
+  documentEmailRequestSchema,
+  failedEmailSchema,
+  stopDocumentsSchema,
+} from '@tiedown/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -15,6 +20,7 @@ import { EMAIL_JOB, queueDocumentEmail, runEmailJob } from './emailJob';
 import { issueDocuments } from './issueDocuments';
 import { ISSUE_JOB } from './issueJob';
 import { linkRoutes } from './links/linkRoutes';
+import { listFailedEmails } from './listFailedEmails';
 import { loadMoveEvidence } from './moveEvidence';
 import { customerPageRoutes } from './page/customerPageRoutes';
 import { loadFonts } from './pdf/fonts';
@@ -51,6 +57,14 @@ const emailRoute = {
     summary: 'Email a version of a document, unless its email is queued or sent',
     params: idParamsSchema,
     body: documentEmailRequestSchema,
+  },
+};
+
+const failedEmailsRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'List the stops of open and recent moves whose document could not be emailed',
+    response: { 200: z.array(failedEmailSchema) },
   },
 };
 
@@ -103,6 +117,10 @@ export const documentRoutes: FastifyPluginAsyncZod<DocumentDependencies> = async
 
     return stopDraft;
   });
+
+  app.get('/documents/failed-emails', failedEmailsRoute, ({ actor }) =>
+    listFailedEmails(dependencies, actor.orgId),
+  );
 
   app.get('/documents/:id', downloadRoute, async ({ actor, params }, reply) => {
     const document = await getVisibleDocument(database, actor, params.id);

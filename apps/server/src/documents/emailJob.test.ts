@@ -38,6 +38,33 @@ describe("a document's email", () => {
     });
   });
 
+  async function listFailedEmails(dispatcher) {
+    return (await dispatcher.sendRequest('GET', '/documents/failed-emails')).json();
+  }
+
+  test('is listed as failed for the Board', async () => {
+    const { dispatcher, move } = await issueWhileSmtpIsDown();
+
+    expect(await listFailedEmails(dispatcher)).toEqual([
+      { moveId: move.id, stopId: PICKUP_STOP_ID },
+    ]);
+  });
+
+  test('is not listed as failed for another organisation', async () => {
+    await issueWhileSmtpIsDown();
+    const { dispatcher } = await createSplitLoad(server);
+
+    expect(await listFailedEmails(dispatcher)).toEqual([]);
+  });
+
+  test('is no longer listed as failed once it is sent', async () => {
+    const { dispatcher } = await issueWhileSmtpIsDown();
+
+    await waitForJobs(server, { includeDelayed: true });
+
+    expect(await listFailedEmails(dispatcher)).toEqual([]);
+  });
+
   test('is retried without the dispatcher', async () => {
     const { pickupEmail } = await issueWhileSmtpIsDown();
 

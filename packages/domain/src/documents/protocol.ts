@@ -32,6 +32,10 @@ export const stopDocumentsSchema = z.object({
 });
 export type StopDocuments = z.infer<typeof stopDocumentsSchema>;
 
+/** A stop whose latest document could not be emailed. */
+export const failedEmailSchema = z.object({ moveId: idSchema, stopId: idSchema });
+export type FailedEmail = z.infer<typeof failedEmailSchema>;
+
 export const documentEmailRequestSchema = z.object({ recipient: emailSchema });
 
 export const customerLinkSchema = z.object({

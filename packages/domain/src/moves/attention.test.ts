@@ -54,6 +54,10 @@ test('counts each kind, the most urgent first', () => {
   ]);
 });
 
+test('marks a document that could not be emailed', () => {
+  expect(listTypes(checkedInMove, { failedEmailCount: 1 })).toEqual(['email_failed']);
+});
+
 test('marks an unacknowledged assignment', () => {
   expect(listTypes(buildMove())).toEqual(['assignment_unacknowledged']);
 });

@@ -12,6 +12,7 @@ export const ATTENTION_TYPES = [
   'open_exception',
   'follow_up_needed',
   'past_window',
+  'email_failed',
   'expense_to_review',
   'assignment_unacknowledged',
   'off_site',
@@ -28,6 +29,8 @@ interface AttentionContext {
   moves: Move[];
   /** True if the ETA of any pending stop is after its window. */
   isPastWindow: boolean;
+  /** How many of the move's documents could not be emailed. Only the server knows it. */
+  failedEmailCount?: number;
 }
 
 export function listOpenExceptions(move: Move): Exception[] {
@@ -88,6 +91,7 @@ export function listAttentionItems(move: Move, context: AttentionContext): Atten
       (vehicle) => !isFollowUpDeclined(move, vehicle),
     ).length,
     past_window: Number(context.isPastWindow),
+    email_failed: context.failedEmailCount ?? 0,
     expense_to_review: move.expenses.filter(({ status }) => status === 'submitted').length,
     assignment_unacknowledged: Number(isAssignmentUnacknowledged(move)),
     off_site: countOffSiteCheckIns(move),

@@ -1,6 +1,7 @@
 export const board = {
   title: 'Board',
   search: 'VIN, reference or customer',
+  shortSearch: 'Search',
   createMove: 'Create move',
   status: 'Status',
   all: 'All',
@@ -25,7 +26,7 @@ export const board = {
   sort: { status: 'Status', plannedDate: 'Planned date', newest: 'Newest', customer: 'Customer' },
   filtered: { attention: 'Needs attention', showAll: 'Show all' },
   columns: { move: 'Move', customer: 'Customer', driver: 'Driver', status: 'Status' },
-  moreItems: '+{{itemCount}}',
+  moreItems: '{{itemCount}} more',
   summary: {
     conflict_one: '{{count}} conflict',
     conflict_other: '{{count}} conflicts',
@@ -37,6 +38,8 @@ export const board = {
     follow_up_needed_other: '{{count}} vehicles need a follow-up',
     past_window_one: '{{count}} running late',
     past_window_other: '{{count}} running late',
+    email_failed_one: '{{count}} document not emailed',
+    email_failed_other: '{{count}} documents not emailed',
     expense_to_review_one: '{{count}} expense to review',
     expense_to_review_other: '{{count}} expenses to review',
     assignment_unacknowledged_one: '{{count}} assignment not received',
@@ -50,6 +53,7 @@ export const board = {
     open_exception: '{{count}} exceptions',
     follow_up_needed: 'Needs follow-up',
     past_window: 'Late',
+    email_failed: 'Email failed',
     expense_to_review_one: '{{count}} expense',
     expense_to_review_other: '{{count}} expenses',
     assignment_unacknowledged: 'Not received',

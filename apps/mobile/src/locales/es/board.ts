@@ -3,6 +3,7 @@ import type { board as english } from '../en/board';
 export const board: typeof english = {
   title: 'Tablero',
   search: 'VIN, referencia o cliente',
+  shortSearch: 'Buscar',
   createMove: 'Crear traslado',
   status: 'Estado',
   all: 'Todos',
@@ -32,7 +33,7 @@ export const board: typeof english = {
   },
   filtered: { attention: 'Requiere atención', showAll: 'Mostrar todo' },
   columns: { move: 'Traslado', customer: 'Cliente', driver: 'Conductor', status: 'Estado' },
-  moreItems: '+{{itemCount}}',
+  moreItems: '{{itemCount}} más',
   summary: {
     conflict_one: '{{count}} conflicto',
     conflict_other: '{{count}} conflictos',
@@ -44,6 +45,8 @@ export const board: typeof english = {
     follow_up_needed_other: '{{count}} vehículos necesitan otro traslado',
     past_window_one: '{{count}} con retraso',
     past_window_other: '{{count}} con retraso',
+    email_failed_one: '{{count}} documento sin enviar',
+    email_failed_other: '{{count}} documentos sin enviar',
     expense_to_review_one: '{{count}} gasto por revisar',
     expense_to_review_other: '{{count}} gastos por revisar',
     assignment_unacknowledged_one: '{{count}} asignación sin recibir',
@@ -57,6 +60,7 @@ export const board: typeof english = {
     open_exception: '{{count}} incidencias',
     follow_up_needed: 'Necesita otro traslado',
     past_window: 'Con retraso',
+    email_failed: 'Correo no enviado',
     expense_to_review_one: '{{count}} gasto',
     expense_to_review_other: '{{count}} gastos',
     assignment_unacknowledged: 'Sin recibir',

@@ -8,6 +8,7 @@ export const ATTENTION_TONES: Record<AttentionType, Tone> = {
   open_exception: 'danger',
   follow_up_needed: 'warning',
   past_window: 'warning',
+  email_failed: 'warning',
   expense_to_review: 'info',
   assignment_unacknowledged: 'warning',
   off_site: 'warning',

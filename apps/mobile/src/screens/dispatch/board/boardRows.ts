@@ -1,10 +1,12 @@
 import {
   type AttentionItem,
+  type FailedEmail,
   findNextStop,
   listAttentionItems,
   type Move,
   type MoveStatus,
 } from '@tiedown/domain';
+import countBy from 'lodash/countBy';
 import orderBy from 'lodash/orderBy';
 
 import { createTextMatcher } from '@/formatting/createTextMatcher';
@@ -52,17 +54,21 @@ export function buildRows(
   moves: Move[],
   getMemberName: (userId: string) => string,
   listEtas: ListEtas,
+  failedEmails: FailedEmail[] = [],
 ): BoardRow[] {
+  const failedEmailCounts = countBy(failedEmails, 'moveId');
+
   return moves.map((move) => {
     const etas = listEtas(move);
     const nextStopId = findNextStop(move)?.id;
     const isPastWindow = etas.some((eta) => eta.isPastWindow);
+    const failedEmailCount = failedEmailCounts[move.id];
 
     return {
       move,
       driverName: move.driverId && getMemberName(move.driverId),
       eta: etas.find(({ stopId }) => stopId === nextStopId)?.eta ?? null,
-      attentionItems: listAttentionItems(move, { moves, isPastWindow }),
+      attentionItems: listAttentionItems(move, { moves, isPastWindow, failedEmailCount }),
     };
   });
 }

@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useMemberName } from '@/hooks/useMemberName';
 import { useMoves } from '@/hooks/useMoves';
+import { useFailedEmails } from '@/screens/documents/useFailedEmails';
 
 import { useMoveEtas } from '../shared/useMoveEtas';
 import {
@@ -18,8 +19,12 @@ export function useBoardRows(): BoardRow[] {
   const moves = useMoves();
   const getMemberName = useMemberName();
   const listEtas = useMoveEtas();
+  const failedEmails = useFailedEmails();
 
-  return useMemo(() => buildRows(moves, getMemberName, listEtas), [moves, getMemberName, listEtas]);
+  return useMemo(
+    () => buildRows(moves, getMemberName, listEtas, failedEmails),
+    [moves, getMemberName, listEtas, failedEmails],
+  );
 }
 
 export type Board = ReturnType<typeof useBoard>;
