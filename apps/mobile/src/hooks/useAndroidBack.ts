@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While the component is mounted, Android's back button calls `onBack` and not the navigator. */
-export function useAndroidBack(onBack: () => void): void {
+/** While mounted and `isEnabled`, Android's back button calls `onBack` and not the navigator. */
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (!isEnabled || Platform.OS !== 'android') return;
 
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
@@ -14,5 +14,5 @@ export function useAndroidBack(onBack: () => void): void {
     });
 
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
-import { SPACING, type Tone } from '@/constants/theme';
+import { SPACING, type Tone, useHasLargeText } from '@/constants/theme';
 
 interface CardHeadingProps {
   icon: IconName;
@@ -13,9 +13,11 @@ interface CardHeadingProps {
 }
 
 export function CardHeading({ icon, tone, title, detail }: CardHeadingProps) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} tone={tone} size={40} />
+      {!hasLargeText && <IconTile icon={icon} tone={tone} size={40} />}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="detail" color="textSecondary">

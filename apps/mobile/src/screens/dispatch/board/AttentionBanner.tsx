@@ -1,13 +1,16 @@
 import { ATTENTION_TYPES } from '@tiedown/domain';
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { useIsTablet } from '@/constants/theme';
 import { joinDetails } from '@/formatting';
 
 import { ATTENTION_TONES } from './attentionTones';
 import type { BoardRow } from './boardRows';
+
+/** About the width of one total, such as "2 expenses to review". */
+const TOTAL_WIDTH = 240;
 
 interface AttentionBannerProps {
   rows: BoardRow[];
@@ -17,7 +20,8 @@ interface AttentionBannerProps {
 /** Totals what needs attention in `rows`, and names the most urgent kinds. */
 export function AttentionBanner({ rows, onPress }: AttentionBannerProps) {
   const { t } = useTranslation('board');
-  const namedCount = useIsTablet() ? 3 : 2;
+  const { width, fontScale } = useWindowDimensions();
+  const namedCount = Math.max(1, Math.round(width / fontScale / TOTAL_WIDTH));
 
   const items = rows.flatMap((row) => row.attentionItems);
   const totals = ATTENTION_TYPES.map((type) => ({

@@ -9,7 +9,7 @@ export function BoardHeader() {
   const navigation = useNavigation();
   const bell = useNotificationBell();
   const importAction = {
-    icon: 'file-import-outline',
+    icon: 'tray-arrow-down',
     label: t('imports:title'),
     onPress: () => navigation.navigate('ImportMoves'),
   } as const;

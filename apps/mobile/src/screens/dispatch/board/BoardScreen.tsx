@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,6 +7,7 @@ import { FloatingActionButton } from '@/components/FloatingActionButton';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
 import { type Palette, useIsTablet, useStyles } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useMove } from '@/hooks/useMove';
 import { OwnMoveBanner } from '@/screens/driver/today/OwnMoveBanner';
@@ -32,6 +33,10 @@ export function BoardScreen() {
   const [selectedMoveId, setSelectedMoveId] = useState<string | null>(null);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const selectedMove = useMove(isTablet ? selectedMoveId : null);
+  const isFocused = useIsFocused();
+
+  const closePane = () => setSelectedMoveId(null);
+  useAndroidBack(closePane, isFocused && selectedMove !== undefined);
 
   const isListVisible = board.hasMoves || isSearchOpen;
   const listWidth = selectedMove ? width - DETAIL_PANE_WIDTH : width;
@@ -78,11 +83,7 @@ export function BoardScreen() {
       </Screen>
       {selectedMove && (
         <View style={styles.detailPane}>
-          <MoveReview
-            key={selectedMove.id}
-            move={selectedMove}
-            onClosePane={() => setSelectedMoveId(null)}
-          />
+          <MoveReview key={selectedMove.id} move={selectedMove} onClosePane={closePane} />
         </View>
       )}
     </View>

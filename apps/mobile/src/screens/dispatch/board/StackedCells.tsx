@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '@/components/Chip';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 import {
   formatMoveReference,
   formatMoveTitle,
   formatVehicleCount,
   joinDetails,
 } from '@/formatting';
+import { preventLineBreaks } from '@/formatting/preventLineBreaks';
 
 import { AttentionChips } from './AttentionChips';
 import type { BoardRow } from './boardRows';
@@ -20,11 +21,12 @@ import { describeProgress } from './describeProgress';
 /** A move in three lines, for a list too narrow for columns. */
 export function StackedCells({ row }: { row: BoardRow }) {
   const { t } = useTranslation('board');
+  const hasLargeText = useHasLargeText();
   const { move } = row;
 
   return (
     <>
-      <View style={styles.line}>
+      <View style={hasLargeText ? styles.line : styles.titleLine}>
         <Text variant="bodyStrong" style={styles.lead}>
           {formatMoveTitle(move)}
         </Text>
@@ -34,7 +36,7 @@ export function StackedCells({ row }: { row: BoardRow }) {
         {joinDetails([
           formatMoveReference(move),
           move.customerName,
-          formatVehicleCount(listActiveVehicles(move)),
+          preventLineBreaks(formatVehicleCount(listActiveVehicles(move))),
         ])}
       </Text>
       <View style={[styles.line, styles.lastLine]}>
@@ -53,6 +55,7 @@ export function StackedCells({ row }: { row: BoardRow }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   lastLine: { marginTop: SPACING.xs },
   lead: { flexGrow: 1, flexShrink: 1 },
 });

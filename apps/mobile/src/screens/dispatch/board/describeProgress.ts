@@ -1,6 +1,7 @@
 import { findNextStop, listActiveStops } from '@tiedown/domain';
 
 import { formatDayTime, formatRelativeDate, joinDetails } from '@/formatting';
+import { preventLineBreaks } from '@/formatting/preventLineBreaks';
 import { i18n } from '@/locales';
 
 import type { BoardRow } from './boardRows';
@@ -13,7 +14,8 @@ export function describeProgress({ move, eta }: Pick<BoardRow, 'move' | 'eta'>):
   const nextStop = findNextStop(move);
   if (!nextStop) return null;
 
-  const etaText = eta && i18n.t('format.eta', { time: formatDayTime(eta, nextStop.timeZone) });
+  const time = eta && preventLineBreaks(formatDayTime(eta, nextStop.timeZone));
+  const etaText = time && i18n.t('format.eta', { time });
   if (move.status === 'in_progress') {
     const position = stops.indexOf(nextStop) + 1;
     return joinDetails([i18n.t('stopPosition', { position, total: stops.length }), etaText]);

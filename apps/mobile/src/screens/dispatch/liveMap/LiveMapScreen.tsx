@@ -1,4 +1,5 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,6 +9,7 @@ import { Header } from '@/components/Header';
 import type { MapViewHandle } from '@/components/MapView';
 import { Screen } from '@/components/Screen';
 import { type Palette, useIsTablet, useStyles } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { usePositionsQuery } from '@/hooks/usePositionsQuery';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -35,6 +37,8 @@ export function LiveMapScreen() {
   const [selectedDriverId, setSelectedDriverId] = useState<string | null>(null);
   const mapRef = useRef<MapViewHandle>(null);
   const sheetRef = useRef<BottomSheet>(null);
+  const selectedDriver = drivers.find((driver) => driver.id === selectedDriverId);
+  const isFocused = useIsFocused();
 
   function selectDriver(driverId: string | null) {
     setSelectedDriverId(driverId);
@@ -45,6 +49,8 @@ export function LiveMapScreen() {
     selectDriver(null);
     mapRef.current?.fitTo(listMarkers(drivers));
   }
+
+  useAndroidBack(() => selectDriver(null), isFocused && selectedDriver !== undefined);
 
   if (!hasPulled && isError) {
     return (
@@ -57,14 +63,10 @@ export function LiveMapScreen() {
     );
   }
 
-  const selection = {
-    drivers,
-    selectedDriver: drivers.find((driver) => driver.id === selectedDriverId),
-    onSelectDriver: selectDriver,
-  };
+  const selection = { drivers, selectedDriver, onSelectDriver: selectDriver };
   const isLoading = !hasPulled || (isOnline && isPending);
   const panel = <DriverPanel {...selection} isLoading={isLoading} isInSheet={!isTablet} />;
-  const sheetHeight = selection.selectedDriver
+  const sheetHeight = selectedDriver
     ? MAX_COLLAPSED_SHEET_HEIGHT
     : Math.min(MAX_COLLAPSED_SHEET_HEIGHT, windowHeight * MAX_COLLAPSED_SHEET_FRACTION);
 
