@@ -1,36 +1,43 @@
-import { documentEmailRequestSchema, type DocumentVersion } from '@tiedown/domain';
-import { useState } from 'react';
+import { documentEmailRequestSchema, type DocumentVersion, type Stop } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { emailDocument } from '@/api/documentRequests';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { FormTextField, useZodForm } from '@/components/Form';
+import { FormTextField } from '@/components/Form';
 import { EMAIL_INPUT_PROPS } from '@/constants/inputProps';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useInlineForm } from '@/hooks/useInlineForm';
 
 import { useRefreshOptions } from './useRefreshOptions';
 
+const emailDraftSchema = z.object({ recipient: z.string() });
+
 /** Retries a failed email. A departed stop cannot be edited, so another address is typed here. */
-export function EmailActions({ version }: { version: DocumentVersion }) {
+export function EmailActions({ stop, version }: { stop: Stop; version: DocumentVersion }) {
   const { id: documentId, recipient, emailStatus } = version;
   const { t } = useTranslation(['documents', 'common']);
-  const [isEditing, setIsEditing] = useState(false);
-  const form = useZodForm(documentEmailRequestSchema, {
-    defaultValues: { recipient: recipient ?? '' },
+  const { form, isOpen, isRestored, openForm, closeForm } = useInlineForm({
+    // By stop, so that the typed address also outlasts a new version.
+    draftKey: `documentEmail:${stop.moveId}:${stop.id}`,
+    draftSchema: emailDraftSchema,
+    schema: documentEmailRequestSchema,
+    initialValues: { recipient: recipient ?? '' },
   });
   const mutation = useApiMutation(emailDocument, {
     ...useRefreshOptions('documents'),
-    onSuccess: () => setIsEditing(false),
+    onSuccess: closeForm,
   });
   if (emailStatus === 'queued' || emailStatus === 'sent') return null;
 
-  if (isEditing) {
+  if (isOpen) {
     return (
       <>
         <FormTextField
           {...EMAIL_INPUT_PROPS}
-          autoFocus
+          autoComplete="off"
+          autoFocus={!isRestored}
           control={form.control}
           name="recipient"
           label={t('email.address')}
@@ -40,7 +47,7 @@ export function EmailActions({ version }: { version: DocumentVersion }) {
             isCompact
             variant="outline"
             label={t('common:actions.cancel')}
-            onPress={() => setIsEditing(false)}
+            onPress={closeForm}
           />
           <Button
             isCompact
@@ -59,7 +66,7 @@ export function EmailActions({ version }: { version: DocumentVersion }) {
         isCompact
         variant="text"
         label={t(recipient === null ? 'email.addAddress' : 'email.changeAddress')}
-        onPress={() => setIsEditing(true)}
+        onPress={openForm}
       />
       {recipient !== null && (
         <Button

@@ -44,7 +44,9 @@ export function StopDocumentsCard({ stop, documents }: StopDocumentsCardProps) {
       {pendingMessage && <Banner isInline icon="progress-clock" message={pendingMessage} />}
       {documents?.versions.map((version) => (
         <VersionRow key={version.id} version={version} timeZone={stop.timeZone}>
-          {isDispatcher && version === latestVersion && <EmailActions version={version} />}
+          {isDispatcher && version === latestVersion && (
+            <EmailActions stop={stop} version={version} />
+          )}
         </VersionRow>
       ))}
       {isDispatcher && documents?.canIssue && <IssueButton stop={stop} documents={documents} />}

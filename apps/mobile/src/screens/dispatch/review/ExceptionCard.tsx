@@ -17,12 +17,12 @@ import {
 
 import { useDecision } from '../shared/useDecision';
 import { NoteForm } from './NoteForm';
-import { useNoteDraft } from './useNoteDraft';
+import { useNoteForm } from './useNoteForm';
 
 function Resolution({ exception }: { exception: Exception }) {
   const { t } = useTranslation(['review', 'common']);
   const saveDecision = useDecision();
-  const noteDraft = useNoteDraft(exception.id);
+  const noteForm = useNoteForm(exception.id, { isRequired: false });
 
   function resolveException(resolutionNote: string | null) {
     const { id, moveId } = exception;
@@ -36,9 +36,9 @@ function Resolution({ exception }: { exception: Exception }) {
     return <Banner isInline tone="success" message={message} />;
   }
 
-  return noteDraft.isOpen ? (
+  return noteForm.isOpen ? (
     <NoteForm
-      draft={noteDraft}
+      state={noteForm}
       label={t('exceptions.note')}
       confirmLabel={t('exceptions.confirm')}
       onConfirm={resolveException}
@@ -49,7 +49,7 @@ function Resolution({ exception }: { exception: Exception }) {
       isCompact
       icon="check"
       label={t('exceptions.resolve')}
-      onPress={noteDraft.openForm}
+      onPress={noteForm.openForm}
     />
   );
 }

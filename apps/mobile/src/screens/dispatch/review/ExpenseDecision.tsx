@@ -8,13 +8,13 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { useDecision } from '../shared/useDecision';
 import { buildExpenseReview } from './buildExpenseReview';
 import { NoteForm } from './NoteForm';
-import { useNoteDraft } from './useNoteDraft';
+import { useNoteForm } from './useNoteForm';
 
 /** Approve and Reject. A decision can be changed, so a mistaken tap needs no confirmation. */
 export function ExpenseDecision({ expense }: { expense: Expense }) {
   const { t } = useTranslation('review');
   const saveDecision = useDecision();
-  const noteDraft = useNoteDraft(expense.id);
+  const noteForm = useNoteForm(expense.id, { isRequired: true });
   const [isChanging, setIsChanging] = useState(false);
 
   async function reviewExpense(status: ExpenseReview['status'], rejectionReason: string | null) {
@@ -27,11 +27,11 @@ export function ExpenseDecision({ expense }: { expense: Expense }) {
     return isSaved;
   }
 
-  if (noteDraft.isOpen) {
+  if (noteForm.isOpen) {
     return (
       <NoteForm
-        isRejection
-        draft={noteDraft}
+        isDestructive
+        state={noteForm}
         label={t('expenses.reason')}
         confirmLabel={t('expenses.confirm')}
         onConfirm={(reason) => reviewExpense('rejected', reason)}
@@ -56,7 +56,7 @@ export function ExpenseDecision({ expense }: { expense: Expense }) {
         variant="outline"
         isCompact
         label={t('expenses.reject')}
-        onPress={noteDraft.openForm}
+        onPress={noteForm.openForm}
       />
       <Button
         isCompact

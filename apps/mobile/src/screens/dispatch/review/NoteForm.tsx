@@ -1,46 +1,24 @@
-import { textSchema } from '@tiedown/domain';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { FormTextField, useZodForm } from '@/components/Form';
+import { FormTextField } from '@/components/Form';
 
-import type { NoteDraft } from './useNoteDraft';
-
-const optionalNoteSchema = z.object({ note: textSchema });
-const requiredNoteSchema = z.object({ note: textSchema.min(1) });
+import type { NoteFormState } from './useNoteForm';
 
 interface NoteFormProps {
-  draft: NoteDraft;
+  state: NoteFormState;
   label: string;
   confirmLabel: string;
-  /** Requires the note, and colours the button as destructive. */
-  isRejection?: boolean;
+  isDestructive?: boolean;
   /** Resolves to true if the decision was saved, which closes the form. */
   onConfirm: (note: string | null) => Promise<boolean>;
 }
 
 /** The note that goes with a decision, typed under the record that it is about. */
-export function NoteForm({ draft, label, confirmLabel, isRejection, onConfirm }: NoteFormProps) {
+export function NoteForm({ state, label, confirmLabel, isDestructive, onConfirm }: NoteFormProps) {
   const { t } = useTranslation();
-  const { initialNote, saveNote, closeForm } = draft;
-  const { control, formState, handleSubmit, subscribe } = useZodForm(
-    isRejection ? requiredNoteSchema : optionalNoteSchema,
-    { defaultValues: { note: initialNote } },
-  );
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ type, values }) {
-          if (type === 'change') saveNote(values.note);
-        },
-      }),
-    [subscribe, saveNote],
-  );
+  const { form, isRestored, closeForm } = state;
 
   async function confirmDecision({ note }: { note: string }) {
     if (await onConfirm(note || null)) closeForm();
@@ -49,20 +27,20 @@ export function NoteForm({ draft, label, confirmLabel, isRejection, onConfirm }:
   return (
     <>
       <FormTextField
-        control={control}
+        control={form.control}
         name="note"
         label={label}
         multiline
-        autoFocus={initialNote === ''}
+        autoFocus={!isRestored}
       />
       <ButtonRow>
         <Button variant="outline" isCompact label={t('actions.cancel')} onPress={closeForm} />
         <Button
-          variant={isRejection ? 'destructive' : 'primary'}
+          variant={isDestructive ? 'destructive' : 'primary'}
           isCompact
           label={confirmLabel}
-          isLoading={formState.isSubmitting}
-          onPress={handleSubmit(confirmDecision)}
+          isLoading={form.formState.isSubmitting}
+          onPress={form.handleSubmit(confirmDecision)}
         />
       </ButtonRow>
     </>
