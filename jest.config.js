@@ -22,10 +22,11 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/dev/testing/app', '<rootDir>/e2e/acceptance'],
-    // Vitest runs the data layer's tests.
-    testPathIgnorePatterns: [
-      '/node_modules/',
-      '/apps/mobile/src/(database|session|sync|tracking)/',
+    // Vitest runs the other `.test.ts` files, which need no native module.
+    testMatch: [
+      '**/*.test.tsx',
+      '**/src/{device,formatting,locales}/**/*.test.ts',
+      '**/app.config.test.ts',
     ],
     transform: {
       '\\.[jt]sx?$': [

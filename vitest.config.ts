@@ -33,15 +33,12 @@ export default defineConfig({
         },
       },
       {
-        // The phone's data layer has no React, so it runs in plain Node against the real server.
+        // The app's data layer and pure functions run in plain Node, against the real server.
         resolve: { alias: { '@': path.join(import.meta.dirname, 'apps/mobile/src') } },
         test: {
           name: 'sync',
-          include: [
-            'apps/mobile/src/{database,session,sync,tracking}/**/*.test.ts',
-            'e2e/sync/**/*.test.ts',
-          ],
-          exclude,
+          include: ['apps/mobile/src/**/*.test.ts', 'e2e/sync/**/*.test.ts'],
+          exclude: [...exclude, 'apps/mobile/src/{device,formatting,locales}/**'],
           ...SERVER_TEST_OPTIONS,
         },
       },

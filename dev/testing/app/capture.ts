@@ -7,6 +7,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { pressButton } from './interactions';
 
+/** Points on the diagram of a car. */
+export const HOOD: Point = [80, 150];
+export const ROOF: Point = [210, 150];
+export const LEFT_REAR_DOOR: Point = [216, 258];
+
 const SURFACE_SIZE = 100;
 
 const SIGNATURE_POINTS: Point[] = [
@@ -55,6 +60,11 @@ export async function tapDiagram([x, y]: Point): Promise<void> {
     );
     return Promise.resolve();
   });
+}
+
+export async function addMark(point: Point, typeLabel: string): Promise<void> {
+  await tapDiagram(point);
+  await pressButton(typeLabel);
 }
 
 /** Opens the camera from the tile with `tileLabel`, takes the photos and returns to the form. */

@@ -22,7 +22,7 @@ import { addTeardown } from '../jest/teardown';
 import { setAppState } from './appState';
 import { createTestServices } from './createTestServices';
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   /** Unless it is `online`, the app starts before its first pull. */
   networkState?: NetworkState;
   /** Replacements for single services, such as the clock. */

@@ -1,49 +1,26 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   ACCORD,
-  applyItems,
   ATLANTA_DROPOFF,
-  buildCheckInItem,
-  buildEditItem,
   buildLoad,
-  buildMove,
-  buildReportItem,
-  buildScanItem,
   DALLAS_PICKUP,
   DROPOFF_STOP_ID,
   ODYSSEY,
-  PICKUP_STOP_ID,
   SECOND_DROPOFF_STOP_ID,
   TAMPA_DROPOFF,
 } from '@tiedown/dev/builders';
 import {
-  createCarrier,
   expectAccessibleControls,
-  listUnwrappedTexts,
   pressButton,
   pressControl,
-  renderApp,
   swipeButton,
 } from '@tiedown/dev/testing/app';
 import { openStop } from '@tiedown/dev/testing/app/openStop';
-import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
 
-import { listVehicleStates } from './stop/vehicleStates';
-
-const MOVE_ROW = /Dallas, TX → Atlanta, GA/;
 const TWO_DROPOFFS = {
   stops: [DALLAS_PICKUP, ATLANTA_DROPOFF, TAMPA_DROPOFF],
   vehicles: [ACCORD, { ...ODYSSEY, dropoffStopId: SECOND_DROPOFF_STOP_ID }],
 };
-
-async function openToday({ stopId = PICKUP_STOP_ID, settings = {} } = {}) {
-  const carrier = await createCarrier(settings);
-  const phone = await renderApp(carrier.driver);
-  const move = await createDrivenMove(carrier, { stopId });
-  await phone.syncNow();
-
-  return { ...phone, carrier, move };
-}
 
 async function reportVehicle(reason) {
   await pressButton(/^Options for 2003 Honda Accord/);
@@ -56,127 +33,6 @@ async function reportCustomerUnavailable(reason) {
   await pressControl('radio', reason);
   await pressButton('Save exception');
 }
-
-test('the Board opens the move that an administrator drives', async () => {
-  const { admin, createMove } = await createCarrier();
-  await createMove({ driverId: admin.id });
-  await renderApp(admin);
-
-  await pressButton('You’re driving Dallas → Atlanta');
-
-  expect(await screen.findByText('Start move')).toBeOnTheScreen();
-});
-
-test('a stop lists the vehicles that need work first', () => {
-  const move = applyItems(buildMove({ vehicles: [ACCORD, ODYSSEY] }), [
-    buildCheckInItem(),
-    buildScanItem(),
-    buildReportItem(),
-  ]);
-
-  expect(listVehicleStates(move, PICKUP_STOP_ID)).toMatchObject([
-    { vehicle: { id: ODYSSEY.id }, state: 'unscanned' },
-    { vehicle: { id: ACCORD.id }, state: 'ready' },
-  ]);
-});
-
-describe('Today', () => {
-  test('shows "No moves assigned" to a driver with none', async () => {
-    await renderApp((await createCarrier()).driver);
-
-    expect(await screen.findByText('No moves assigned')).toBeOnTheScreen();
-  });
-
-  test('does not claim an empty list before the first pull', async () => {
-    await renderApp((await createCarrier()).driver, { networkState: 'offline' });
-
-    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
-  });
-
-  test("shows the next stop's ETA on a move in progress", async () => {
-    await openToday({ stopId: DROPOFF_STOP_ID });
-
-    expect(await screen.findByText(/^ETA .*[AP]M/)).toBeOnTheScreen();
-    expectAccessibleControls();
-  });
-
-  test('labels an assignment "New" until the driver opens it', async () => {
-    const phone = await openToday();
-    await screen.findByText('New');
-
-    await pressButton(MOVE_ROW);
-    await phone.goBack();
-
-    await waitFor(() => expect(screen.queryByText('New')).toBeNull());
-  });
-
-  test('tells the driver what dispatch changed while the phone was offline', async () => {
-    const { carrier, move, setNetworkState } = await openToday();
-    await setNetworkState('offline');
-
-    await carrier.dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
-    await setNetworkState('online');
-
-    expect(await screen.findByText(`Vehicle added: ${ODYSSEY.identifier}`)).toBeOnTheScreen();
-  });
-
-  test("lists only an administrator's own moves under My moves", async () => {
-    const { admin, createMove } = await createCarrier();
-    await createMove();
-    await createMove({ driverId: admin.id });
-    await renderApp(admin);
-
-    await pressControl('tab', 'More');
-    await pressButton('My moves');
-
-    expect(await screen.findAllByText(MOVE_ROW)).toHaveLength(1);
-  });
-});
-
-describe('Active move', () => {
-  test('renders its empty state with no text outside a Text', async () => {
-    await renderApp((await createCarrier()).driver);
-
-    await pressControl('tab', 'Active move');
-    await screen.findByRole('heading', { name: 'Active move' });
-
-    expect(listUnwrappedTexts()).toEqual([]);
-  });
-});
-
-describe('Move detail', () => {
-  test("Call support dials the organisation's number", async () => {
-    const { services } = await openToday({ settings: { supportPhone: '+12145550142' } });
-
-    await pressButton(MOVE_ROW);
-    await pressButton('Call support');
-
-    expect(services.links.openedLinks).toEqual([{ app: 'dialler', phone: '+12145550142' }]);
-  });
-
-  test('hides Call support when no number is set', async () => {
-    await openToday({ settings: { supportPhone: null } });
-
-    await pressButton(MOVE_ROW);
-    await screen.findByText('Start move');
-
-    expect(screen.queryByText('Call support')).toBeNull();
-    expectAccessibleControls();
-  });
-
-  test('Start move explains a permission, and opens the first stop after a denial', async () => {
-    const phone = await openToday();
-    await phone.setPermission('camera', 'undetermined', 'denied');
-
-    await pressButton(MOVE_ROW);
-    await pressButton('Start move');
-    await screen.findByText('Scans VINs and takes condition photos.');
-    await pressButton('Continue');
-
-    expect(await screen.findByText('Stop 1 of 2')).toBeOnTheScreen();
-    expect(await phone.services.camera.permission.getStatus()).toBe('denied');
-  });
-});
 
 describe('Check in', () => {
   test.each([

@@ -1,33 +1,24 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createCarrier,
-  expectAccessibleControls,
   fillField,
   pressButton,
   pressControl,
   renderApp,
 } from '@tiedown/dev/testing/app';
 import { createUniqueEmail } from '@tiedown/dev/testing/server/oneTimeCodes';
-import { DEFAULT_ORGANISATION_SETTINGS } from '@tiedown/domain';
 
-import { appendCategory } from './settings/settingsForm';
-import { toFeetAndInches } from './settings/truckUnits';
-import { listSetupSteps } from './setupSteps';
-import { buildUserListRows } from './users/userListRows';
+import { buildUserListRows } from './userListRows';
 
 let admin, driver, createMove, inbox, phone;
 
-async function setUpCarrier(settings) {
-  ({ admin, driver, createMove, inbox } = await createCarrier(settings));
-}
+beforeEach(async () => {
+  ({ admin, driver, createMove, inbox } = await createCarrier());
+});
 
 async function openScreen(routeName, params) {
   phone = await renderApp(admin);
   await phone.navigate(routeName, params);
-}
-
-async function fetchFromServer(route) {
-  return (await act(() => admin.api.get(route))).data;
 }
 
 describe('the user list', () => {
@@ -62,7 +53,6 @@ describe('the user list', () => {
 
 describe('inviting', () => {
   beforeEach(async () => {
-    await setUpCarrier();
     await openScreen('Users');
     await pressButton('Invite user');
     await fillField('Name', 'Nia Brooks');
@@ -86,22 +76,10 @@ describe('inviting', () => {
   });
 });
 
-test('the empty Board counts a set-up step once it is saved', async () => {
-  await setUpCarrier();
-  await renderApp(admin);
-  await pressButton('Add a support phone');
-
-  await fillField('Support phone', '214 555 0100');
-  await pressButton('Save');
-
-  expect(await screen.findByText('2 of 4 done')).toBeOnTheScreen();
-});
-
 describe('a pending invitation', () => {
   let email;
 
   beforeEach(async () => {
-    await setUpCarrier();
     email = createUniqueEmail();
     await admin.api.post('/invitations', { email, role: 'driver', displayName: 'Nia Brooks' });
     await inbox.takeMessage(email);
@@ -123,8 +101,6 @@ describe('a pending invitation', () => {
 });
 
 describe('a user', () => {
-  beforeEach(() => setUpCarrier());
-
   test('gets another role', async () => {
     await openScreen('Users');
     await pressButton('Luis Ortega');
@@ -133,7 +109,8 @@ describe('a user', () => {
     await pressButton('Save');
     await screen.findByText('Changes saved');
 
-    expect(await fetchFromServer(`/users/${driver.id}`)).toMatchObject({ role: 'dispatcher' });
+    const { data: user } = await admin.api.get(`/users/${driver.id}`);
+    expect(user).toMatchObject({ role: 'dispatcher' });
   });
 
   test('is deactivated only after a warning with their open moves and last sync', async () => {
@@ -173,91 +150,4 @@ describe('a user', () => {
 
     expect(await screen.findByRole('button', { name: 'Deactivate user' })).toBeDisabled();
   });
-});
-
-describe('organisation settings', () => {
-  beforeEach(async () => {
-    await setUpCarrier({ truckHeightM: 4.11, expenseCategories: ['Fuel', 'Tolls'] });
-    await openScreen('OrganisationSettings');
-  });
-
-  async function saveSettings() {
-    await pressButton('Save');
-    await screen.findByText('Settings saved');
-    await phone.setNetworkState('online');
-    await phone.syncNow();
-
-    return (await fetchFromServer('/sync/pull')).organisation;
-  }
-
-  test('have accessible controls', () => {
-    expectAccessibleControls();
-  });
-
-  test('saved offline keep what another administrator changed meanwhile', async () => {
-    const payload = { usdotNumber: '2841937' };
-    await phone.setNetworkState('offline');
-    await act(() =>
-      admin.applyItems([
-        { id: phone.services.createId(), entity: 'organisation', op: 'update', payload },
-      ]),
-    );
-
-    await fillField('Tracking interval', '120');
-
-    expect(await saveSettings()).toMatchObject({ ...payload, trackingIntervalSec: 120 });
-  });
-
-  test('store feet as metres', async () => {
-    await fillField('Height', '13.5');
-
-    expect((await saveSettings()).truckHeightM).toBeCloseTo(4.1148, 6);
-  });
-
-  test('keep the exact dimensions when only the units change', async () => {
-    await pressControl('radio', 'Kilometres');
-
-    expect(await saveSettings()).toMatchObject({ distanceUnit: 'km', truckHeightM: 4.11 });
-  });
-
-  test('save the edited categories, including one that was only typed', async () => {
-    await pressButton('Remove Tolls');
-    await fillField('New category', 'Permits');
-    await pressButton('Add category');
-    await fillField('New category', 'Ferries');
-
-    expect((await saveSettings()).expenseCategories).toEqual(['Fuel', 'Permits', 'Ferries']);
-  });
-
-  test.each([
-    ['Tracking interval', '29', 'Enter 30 or more.'],
-    ['Height', '136', 'Enter more than 0, up to 32.'],
-  ])('refuse the %s %s', async (label, text, expectedMessage) => {
-    await fillField(label, text);
-
-    await pressButton('Save');
-
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  });
-});
-
-test.each(['  ', ' fuel '])('the category %j is not added to Fuel', (name) => {
-  expect(appendCategory(['Fuel'], name)).toEqual(['Fuel']);
-});
-
-test.each([
-  [13.5, { feet: 13, inches: 6 }],
-  [13.99, { feet: 14, inches: 0 }],
-])('%d feet are %j', (decimalFeet, expected) => {
-  expect(toFeetAndInches(decimalFeet)).toEqual(expected);
-});
-
-test.each([
-  [{}, 1, []],
-  [{ supportPhone: '214 555 0100' }, 2, ['invite', 'supportPhone']],
-  [{ address: 'Dallas, TX', truckHeightM: 4 }, 1, ['company', 'truck']],
-])('the settings %j with a team of %i complete the steps %j', (settings, teamSize, expected) => {
-  const steps = listSetupSteps({ ...DEFAULT_ORGANISATION_SETTINGS, ...settings }, teamSize);
-
-  expect(steps.filter((step) => step.isDone).map((step) => step.name)).toEqual(expected);
 });

@@ -1,0 +1,76 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildExceptionItem, buildExpenseItem, ODYSSEY } from '@tiedown/dev/builders';
+import {
+  createCarrier,
+  expectAccessibleControls,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  setWindowWidth,
+} from '@tiedown/dev/testing/app';
+
+let dispatcher, driver, moveId;
+
+beforeEach(async () => {
+  const carrier = await createCarrier();
+  ({ dispatcher, driver } = carrier);
+  ({ id: moveId } = await carrier.createMove());
+  await carrier.createMove({ customerName: 'Gulf Marine', driverId: null, vehicles: [ODYSSEY] });
+});
+
+function expectOnlyRow(customerName) {
+  return waitFor(() =>
+    expect(screen.getByText(/^TD-/)).toHaveTextContent(customerName, { exact: false }),
+  );
+}
+
+test('finds a move by the end of a VIN', async () => {
+  await renderApp(dispatcher);
+
+  await fillField('VIN, reference or customer', 'b411196');
+
+  await expectOnlyRow('Gulf Marine');
+});
+
+test('filters by status', async () => {
+  await renderApp(dispatcher);
+
+  await pressControl('radio', 'Draft 1');
+
+  await expectOnlyRow('Gulf Marine');
+});
+
+test('the banner filters to the moves that need attention', async () => {
+  await driver.applyItems([buildExceptionItem({ moveId }), buildExpenseItem({ moveId })]);
+  await renderApp(dispatcher);
+
+  await pressButton(/^1 open exception · 1 expense to review/);
+
+  await expectOnlyRow('Lakeside Auto Group');
+});
+
+test('opens a move beside the list on a tablet', async () => {
+  setWindowWidth(1024);
+  await renderApp(dispatcher);
+
+  await pressButton(/Gulf Marine/);
+
+  expect(await screen.findByRole('button', { name: 'Assign driver' })).toBeOnTheScreen();
+  expect(screen.getByText(/Lakeside Auto Group/)).toBeOnTheScreen();
+  expectAccessibleControls();
+});
+
+test('keeps a half-typed note while the pane shows another move', async () => {
+  await driver.applyItems([buildExceptionItem({ moveId })]);
+  setWindowWidth(1024);
+  await renderApp(dispatcher);
+  await pressButton(/Lakeside Auto Group/);
+  await pressButton('Resolve');
+  await fillField('Note (optional)', 'The gate is');
+
+  await pressButton(/Gulf Marine/);
+  await pressButton(/Lakeside Auto Group/);
+
+  expect(await screen.findByDisplayValue('The gate is')).toBeOnTheScreen();
+});

@@ -1,0 +1,214 @@
+import { screen } from '@testing-library/react-native';
+import {
+  ACCORD,
+  ATLANTA_DROPOFF,
+  buildEditItem,
+  buildLoad,
+  buildVisitItems,
+  ODYSSEY,
+  PICKUP_STOP_ID,
+} from '@tiedown/dev/builders';
+import {
+  createCarrier,
+  expectAccessibleControls,
+  expectText,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@tiedown/dev/testing/app';
+import { pickAddress } from '@tiedown/dev/testing/app/moveForm';
+
+let admin, dispatcher, driver, otherDriver, move, moveId, phone;
+
+beforeEach(async () => {
+  const carrier = await createCarrier();
+  ({ admin, dispatcher, driver, otherDriver } = carrier);
+  move = await carrier.createMove();
+  moveId = move.id;
+});
+
+async function openScreen(name, params = { moveId }) {
+  phone = await renderApp(dispatcher);
+  await phone.navigate(name, params);
+}
+
+async function getSyncedMove() {
+  await phone.syncNow();
+  return dispatcher.getMove(moveId);
+}
+
+async function getCreatedMove() {
+  await phone.syncNow();
+  return (await dispatcher.pullChanges()).moves.find(({ id }) => id !== moveId);
+}
+
+test('restores what was typed after a restart', async () => {
+  await openScreen('MoveForm', {});
+  await pressButton('Add vehicle');
+  await fillField('VIN', '1HGCM8');
+
+  await phone.restartApp();
+  await pressButton('Create move');
+
+  await expectText('1HGCM8');
+});
+
+test('saves a VIN with a failed check digit, after a warning', async () => {
+  await openScreen('MoveForm', { duplicateOfMoveId: moveId });
+  await pressButton('Add vehicle');
+
+  await fillField('VIN', '1HGCM82633A004353');
+  await expectText(/^The check digit doesn’t match/);
+  await pressButton('Save move');
+
+  expect((await getCreatedMove()).vehicles).toMatchObject([{ identifier: '1HGCM82633A004353' }]);
+});
+
+test('removing a vehicle leaves the fields of the next one', async () => {
+  await dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
+  await openScreen('MoveForm');
+
+  await pressButton(/2003 Honda Accord/);
+  await pressButton('Remove vehicle 1');
+  await pressButton('Remove');
+  await pressButton('Save move');
+
+  expect((await getSyncedMove()).vehicles).toMatchObject([
+    { ...ODYSSEY, removedAt: null },
+    { id: ACCORD.id, removalReason: 'edited' },
+  ]);
+});
+
+test('a failed Save opens the page that has the error', async () => {
+  await dispatcher.applyItems([buildEditItem(move, { vehicles: buildLoad(13) })]);
+  await openScreen('MoveForm');
+  await pressButton('Add vehicle');
+  await pressControl('radio', '1–10');
+
+  await pressButton('Save move');
+
+  await expectText('Vehicle 14');
+});
+
+test('a new stop opens the address search, which offers the earlier stops offline', async () => {
+  await openScreen('MoveForm', {});
+  await phone.setNetworkState('offline');
+
+  await pressButton('Add drop-off');
+  await fillField('Address, town or coordinates', 'dealer atlanta');
+
+  await expectText(`Used before · ${ATLANTA_DROPOFF.address}`);
+});
+
+test('a return trip takes the next vehicle back to the first pick-up', async () => {
+  await openScreen('MoveForm');
+
+  await pressButton('Add a return trip');
+  await pressButton('Add vehicle');
+  await fillField('VIN', ODYSSEY.identifier);
+  await pressButton('Save move');
+
+  const { stops, vehicles } = await getSyncedMove();
+  expect(stops.slice(2)).toMatchObject([
+    { id: vehicles[1].pickupStopId, address: stops[1].address },
+    { id: vehicles[1].dropoffStopId, address: stops[0].address },
+  ]);
+});
+
+test('pasted VINs go to the chosen stop', async () => {
+  await openScreen('MoveForm');
+  await pressButton('Add a return trip');
+  await pressButton('Scan or paste VINs');
+  await fillField('VINs', ODYSSEY.identifier);
+
+  await pressControl('radio', /^1\. /);
+  await pressButton('Add 1 vehicle');
+  await pressButton('Remove stop 3');
+  await pressButton('Remove');
+  await pressButton('Save move');
+
+  expect((await getSyncedMove()).vehicles[1].pickupStopId).toBe(PICKUP_STOP_ID);
+});
+
+test('refuses a drop-off that was moved before its pick-up', async () => {
+  await openScreen('MoveForm');
+
+  await pressButton('Move stop 2 up');
+  await pressButton('Save move');
+
+  await expectText('The drop-off must come after the pick-up.');
+});
+
+test('a new address replaces the name that came with the previous one', async () => {
+  await openScreen('MoveForm', {});
+  await pressButton('Drop-off address');
+  await fillField('Address, town or coordinates', ATLANTA_DROPOFF.name);
+  await pressButton(/200 Dealer Dr/);
+
+  await pickAddress(/^Drop-off address/, 'Tampa, FL');
+
+  await expectText('Tampa, FL');
+  expect(screen.queryByText(ATLANTA_DROPOFF.name)).toBeNull();
+});
+
+test('shows a departed stop and a scanned vehicle as locked', async () => {
+  await driver.applyItems(buildVisitItems(move, PICKUP_STOP_ID));
+
+  await openScreen('MoveForm');
+
+  await expectText('The driver has left this stop, so it can’t change.');
+  await expectText('Scanned: only its drop-off can change');
+  expectAccessibleControls();
+});
+
+describe('two dispatchers edit one move', () => {
+  const saveFirstEdit = (changes) => admin.applyItems([buildEditItem(move, changes)]);
+
+  beforeEach(async () => {
+    await openScreen('MoveReview');
+    await pressButton('Edit');
+    await fillField('Notes for the driver', 'Call first');
+  });
+
+  test('the second sees the change at Save, and saving again keeps both', async () => {
+    await saveFirstEdit({ driverId: otherDriver.id });
+    await phone.syncNow();
+
+    await pressButton('Save move');
+    await expectText('Driver: Sam Okafor');
+    await pressButton('Check the form');
+    await pressButton('Save move');
+
+    expect(await getSyncedMove()).toMatchObject({ driverId: otherDriver.id, notes: 'Call first' });
+  });
+
+  test('the second is told which typed value replaces a change', async () => {
+    await saveFirstEdit({ notes: 'Gate 2' });
+    await phone.syncNow();
+
+    await pressButton('Save move');
+
+    await expectText('Notes for the driver: Gate 2');
+    await expectText('Saving replaces this with yours: Call first');
+  });
+
+  test('an edit refused at a later sync reopens, and saving again keeps both', async () => {
+    await phone.setNetworkState('offline');
+    await pressButton('Save move');
+    await saveFirstEdit({ vehicles: [ACCORD, ODYSSEY] });
+    await phone.setNetworkState('online');
+    await phone.syncNow();
+
+    await pressButton(/^Your edit wasn’t saved/);
+    await expectText(`Vehicle added: ${ODYSSEY.identifier}`);
+    await pressButton('Check the form');
+    await pressButton('Save move');
+
+    expect(await getSyncedMove()).toMatchObject({
+      vehicles: [ACCORD, ODYSSEY],
+      notes: 'Call first',
+    });
+    expect(screen.queryByText(/^Your edit wasn’t saved/)).toBeNull();
+  });
+});

@@ -1,0 +1,146 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildCheckInItem,
+  buildEditItem,
+  buildExceptionItem,
+  buildExpenseItem,
+  buildLoad,
+  buildReportItem,
+  buildScanItem,
+  buildVisitItems,
+  DROPOFF_STOP_ID,
+  PICKUP_STOP_ID,
+} from '@tiedown/dev/builders';
+import {
+  createCarrier,
+  expectText,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@tiedown/dev/testing/app';
+
+let dispatcher, driver, move, moveId, phone;
+
+beforeEach(async () => {
+  const carrier = await createCarrier();
+  ({ dispatcher, driver } = carrier);
+  move = await carrier.createMove();
+  moveId = move.id;
+});
+
+async function openMoveReview() {
+  phone = await renderApp(dispatcher);
+  await phone.navigate('MoveReview', { moveId });
+}
+
+async function getSyncedMove() {
+  await phone.syncNow();
+  return dispatcher.getMove(moveId);
+}
+
+test('shows how far off-site a check-in was', async () => {
+  await driver.applyItems([buildCheckInItem({ moveId, lat: 32.7967, lon: -96.797 })]);
+
+  await openMoveReview();
+
+  await expectText('off-site · 1.4 mi');
+});
+
+test('marks the damage that is new at the drop-off', async () => {
+  const dropoff = { moveId, stopId: DROPOFF_STOP_ID };
+  await driver.applyItems([
+    ...buildVisitItems(move, PICKUP_STOP_ID),
+    buildScanItem(dropoff),
+    buildReportItem({ ...dropoff, marks: [{ zone: 'hood', type: 'dent' }] }),
+  ]);
+
+  await openMoveReview();
+
+  await expectText('Delivered · 1 new mark');
+  await expectText('Dent · Hood');
+});
+
+test('says that an after-hours delivery is subject to inspection', async () => {
+  await driver.applyItems([
+    buildExceptionItem({
+      moveId,
+      stopId: DROPOFF_STOP_ID,
+      type: 'customer_unavailable',
+      reasonCode: 'after_hours',
+    }),
+  ]);
+
+  await openMoveReview();
+
+  await expectText('Subject to inspection · After hours');
+});
+
+test('resolves an exception with a note', async () => {
+  await driver.applyItems([buildExceptionItem({ moveId })]);
+  await openMoveReview();
+
+  await pressButton('Resolve');
+  await fillField('Note (optional)', 'The gate is open now');
+  await pressButton('Mark resolved');
+
+  expect((await getSyncedMove()).exceptions).toMatchObject([
+    { status: 'resolved', resolutionNote: 'The gate is open now' },
+  ]);
+});
+
+test('approves an expense', async () => {
+  await driver.applyItems([buildExpenseItem({ moveId })]);
+  await openMoveReview();
+
+  await pressButton('Approve');
+
+  expect((await getSyncedMove()).expenses).toMatchObject([{ status: 'approved' }]);
+});
+
+test('rejects an expense with a reason', async () => {
+  await driver.applyItems([buildExpenseItem({ moveId })]);
+  await openMoveReview();
+
+  await pressButton('Reject');
+  await fillField('Reason, for the driver', 'No receipt');
+  await pressButton('Reject expense');
+
+  expect((await getSyncedMove()).expenses).toMatchObject([
+    { status: 'rejected', rejectionReason: 'No receipt' },
+  ]);
+});
+
+test('Approve all leaves a rejected expense rejected', async () => {
+  await driver.applyItems([buildExpenseItem({ moveId })]);
+  await openMoveReview();
+  await pressButton('Reject');
+  await fillField('Reason, for the driver', 'No receipt');
+  await pressButton('Reject expense');
+  await driver.applyItems([buildExpenseItem({ moveId }), buildExpenseItem({ moveId })]);
+
+  await pressButton('Approve all 2');
+
+  const statuses = (await getSyncedMove()).expenses.map(({ status }) => status);
+  expect(statuses.sort()).toEqual(['approved', 'approved', 'rejected']);
+});
+
+test('shows a large load ten vehicles at a time', async () => {
+  await dispatcher.applyItems([buildEditItem(move, { vehicles: buildLoad(13) })]);
+  await openMoveReview();
+
+  await pressControl('radio', '11–13');
+
+  expect(screen.getAllByText('Awaiting pick-up')).toHaveLength(3);
+});
+
+test('cancels a move that has not started', async () => {
+  await openMoveReview();
+
+  await pressButton('More options');
+  await pressButton('Cancel move');
+  await expectText('Cancel this move?');
+  await pressButton('Cancel move');
+
+  expect((await getSyncedMove()).status).toBe('cancelled');
+});

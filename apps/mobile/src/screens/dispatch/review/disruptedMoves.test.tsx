@@ -1,0 +1,124 @@
+import {
+  ACCORD,
+  buildCheckInItem,
+  buildDepartureItem,
+  buildEditItem,
+  buildExceptionItem,
+  buildVisitItems,
+  DROPOFF_STOP_ID,
+  ODYSSEY,
+  PICKUP_STOP_ID,
+} from '@tiedown/dev/builders';
+import { createCarrier, expectText, pressButton, renderApp } from '@tiedown/dev/testing/app';
+import { pickAddress } from '@tiedown/dev/testing/app/moveForm';
+
+let dispatcher, driver, otherDriver, move, moveId, phone;
+
+beforeEach(async () => {
+  const carrier = await createCarrier();
+  ({ dispatcher, driver, otherDriver } = carrier);
+  move = await carrier.createMove();
+  moveId = move.id;
+});
+
+async function openMoveReview() {
+  phone = await renderApp(dispatcher);
+  await phone.navigate('MoveReview', { moveId });
+}
+
+async function getSyncedMove() {
+  await phone.syncNow();
+  return dispatcher.getMove(moveId);
+}
+
+async function getCreatedMove() {
+  await phone.syncNow();
+  return (await dispatcher.pullChanges()).moves.find(({ id }) => id !== moveId);
+}
+
+describe('an undelivered vehicle', () => {
+  test('creates the follow-up of a dry run', async () => {
+    await driver.applyItems([
+      buildCheckInItem({ moveId }),
+      buildExceptionItem({
+        moveId,
+        stopId: PICKUP_STOP_ID,
+        vehicleId: ACCORD.id,
+        reasonCode: 'vehicle_unavailable',
+      }),
+      buildDepartureItem({ moveId }),
+    ]);
+    await openMoveReview();
+    await expectText('Dry run');
+
+    await pressButton('Create follow-up move');
+    await pressButton('Save move');
+
+    expect(await getCreatedMove()).toMatchObject({ status: 'draft', vehicles: [ACCORD] });
+    await expectText(/Follow-up: TD-/);
+  });
+
+  test('declines the follow-up of a vehicle added after departure', async () => {
+    await dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
+    await driver.applyItems(buildVisitItems(move, PICKUP_STOP_ID));
+    await openMoveReview();
+
+    await pressButton('No follow-up needed');
+    await expectText('Marked as needing no follow-up');
+
+    expect((await getSyncedMove()).vehicles[1].isFollowUpDeclined).toBe(true);
+  });
+
+  test('redirects a refused vehicle to a new drop-off', async () => {
+    await driver.applyItems([
+      ...buildVisitItems(move, PICKUP_STOP_ID),
+      buildCheckInItem({ moveId, stopId: DROPOFF_STOP_ID }),
+      buildExceptionItem({
+        moveId,
+        stopId: DROPOFF_STOP_ID,
+        vehicleId: ACCORD.id,
+        reasonCode: 'delivery_refused',
+      }),
+      buildDepartureItem({ moveId, stopId: DROPOFF_STOP_ID }),
+    ]);
+    await openMoveReview();
+
+    await pressButton('Set a new drop-off');
+    await pickAddress('Drop-off address', 'Tampa, FL');
+    await pressButton('Save move');
+
+    const { stops, vehicles } = await getSyncedMove();
+    expect(stops[2]).toMatchObject({ id: vehicles[0].dropoffStopId, address: 'Tampa, FL' });
+  });
+});
+
+describe('reassignment while the driver was offline', () => {
+  beforeEach(async () => {
+    await dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]);
+    await driver.applyItems(buildVisitItems(move, PICKUP_STOP_ID));
+    await openMoveReview();
+  });
+
+  test('shows the records as a conflict that changes no status', async () => {
+    await expectText('Records from Luis Ortega');
+    await expectText('Scanned 2003 Honda Accord · 004352');
+    await expectText('Assigned');
+  });
+
+  test('accepting the records keeps the new driver', async () => {
+    await pressButton('Accept records');
+    await pressButton('Accept');
+
+    expect(await getSyncedMove()).toMatchObject({
+      status: 'in_progress',
+      driverId: otherDriver.id,
+    });
+  });
+
+  test('accepting can return the move to the first driver', async () => {
+    await pressButton('Accept and return to Luis Ortega');
+    await pressButton('Accept');
+
+    expect(await getSyncedMove()).toMatchObject({ status: 'in_progress', driverId: driver.id });
+  });
+});

@@ -1,0 +1,73 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { ACCORD, buildEditItem, DROPOFF_STOP_ID, ODYSSEY } from '@tiedown/dev/builders';
+import {
+  createCarrier,
+  expectAccessibleControls,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@tiedown/dev/testing/app';
+import { openToday } from '@tiedown/dev/testing/app/openToday';
+
+const MOVE_ROW = /Dallas, TX → Atlanta, GA/;
+
+test('shows "No moves assigned" to a driver with none', async () => {
+  await renderApp((await createCarrier()).driver);
+
+  expect(await screen.findByText('No moves assigned')).toBeOnTheScreen();
+});
+
+test('does not claim an empty list before the first pull', async () => {
+  await renderApp((await createCarrier()).driver, { networkState: 'offline' });
+
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+});
+
+test("shows the next stop's ETA on a move in progress", async () => {
+  await openToday({ stopId: DROPOFF_STOP_ID });
+
+  expect(await screen.findByText(/^ETA .*[AP]M/)).toBeOnTheScreen();
+  expectAccessibleControls();
+});
+
+test('labels an assignment "New" until the driver opens it', async () => {
+  const phone = await openToday();
+  await screen.findByText('New');
+
+  await pressButton(MOVE_ROW);
+  await phone.goBack();
+
+  await waitFor(() => expect(screen.queryByText('New')).toBeNull());
+});
+
+test('tells the driver what dispatch changed while the phone was offline', async () => {
+  const { carrier, move, setNetworkState } = await openToday();
+  await setNetworkState('offline');
+
+  await carrier.dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
+  await setNetworkState('online');
+
+  expect(await screen.findByText(`Vehicle added: ${ODYSSEY.identifier}`)).toBeOnTheScreen();
+});
+
+test("lists only an administrator's own moves under My moves", async () => {
+  const { admin, createMove } = await createCarrier();
+  await createMove();
+  await createMove({ driverId: admin.id });
+  await renderApp(admin);
+
+  await pressControl('tab', 'More');
+  await pressButton('My moves');
+
+  expect(await screen.findAllByText(MOVE_ROW)).toHaveLength(1);
+});
+
+test('the Board opens the move that an administrator drives', async () => {
+  const { admin, createMove } = await createCarrier();
+  await createMove({ driverId: admin.id });
+  await renderApp(admin);
+
+  await pressButton('You’re driving Dallas → Atlanta');
+
+  expect(await screen.findByText('Start move')).toBeOnTheScreen();
+});

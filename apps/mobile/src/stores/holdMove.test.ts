@@ -1,0 +1,46 @@
+import { buildExpenseItem, buildItem } from '@tiedown/dev/builders';
+import { startAssignedDriver, startSyncServer, startTestPhone } from '@tiedown/dev/testing/phone';
+import { beforeAll, describe, expect, test } from 'vitest';
+
+import { holdMove } from './holdMove';
+
+let server;
+
+beforeAll(async () => {
+  server = await startSyncServer();
+  return server.close;
+});
+
+describe('a move fetched by search', () => {
+  async function holdExpiredMove() {
+    const { dispatcher, driver, moveId, pullServerMove } = await startAssignedDriver(server);
+    await driver.applyItems([buildExpenseItem({ moveId })]);
+    await dispatcher.applyItems([buildItem('move', 'delete', { id: moveId })]);
+    const move = await pullServerMove();
+    const closedAt = '2020-01-01T00:00:00.000Z';
+    await server.database.updateTable('moves').set({ closedAt }).where('id', '=', moveId).execute();
+
+    const phone = await startTestPhone(server, dispatcher);
+    await holdMove(phone.getRuntime().store, { ...move, closedAt });
+
+    return { phone, move };
+  }
+
+  test('keeps a decision made on it, and is never listed', async () => {
+    const { phone, move } = await holdExpiredMove();
+    const review = { id: move.expenses[0].id, moveId: move.id, status: 'approved' };
+
+    await phone.submitItems([buildItem('expense', 'update', review)]);
+
+    expect(phone.getState()).toMatchObject({ moves: [], pendingCount: 0, failedCount: 0 });
+    expect(phone.getMove(move.id).expenses).toMatchObject([{ status: 'approved' }]);
+  });
+
+  test('is gone after a restart', async () => {
+    const { phone, move } = await holdExpiredMove();
+
+    await phone.killAndRelaunch();
+
+    expect(phone.getMove(move.id)).toBeUndefined();
+  });
+});
