@@ -1,6 +1,6 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useContext, useRef, useState } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -13,7 +13,7 @@ import { FLOATING_ACTION_CLEARANCE } from '@/components/FloatingActionButton';
 import { LimitedFontScale } from '@/components/Text';
 import { type Palette, SIZE, SPACING, useIsDarkTheme, useStyles } from '@/constants/theme';
 
-import { ScrollToViewContext, type ScrollViewRef, useScrollToView } from './scrollToView';
+import { ScrollToViewContext, useScrollToView } from './scrollToView';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** The space under a focused field that keeps its error message above the footer. */
@@ -35,7 +35,6 @@ interface ScreenLayoutProps {
   isFullWidth?: boolean;
   /** Enables pull to refresh on a scrollable screen. */
   onRefresh?: () => Promise<unknown>;
-  scrollViewRef?: ScrollViewRef;
 }
 
 /** The layout of every screen: safe areas, scrolling, and keeping clear of the keyboard. */
@@ -49,7 +48,6 @@ export function Screen({
   isPadded = isScrollable,
   isFullWidth,
   onRefresh,
-  scrollViewRef: providedScrollViewRef,
 }: ScreenLayoutProps) {
   const styles = useStyles(createStyles);
   const isDarkTheme = useIsDarkTheme();
@@ -57,9 +55,7 @@ export function Screen({
   const tabBarHeight = useContext(TabBarLayoutContext)?.height;
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
-  const ownScrollViewRef: ScrollViewRef = useRef(null);
-  const scrollViewRef = providedScrollViewRef ?? ownScrollViewRef;
-  const { contentRef, scrollToView } = useScrollToView(scrollViewRef);
+  const { scrollViewRef, contentRef, scrollToView } = useScrollToView();
 
   // A tab bar covers the bottom inset itself.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;

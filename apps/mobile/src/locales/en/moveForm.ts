@@ -10,6 +10,7 @@ export const moveForm = {
     vehicles: 'Vehicles',
     assignment: 'Driver and date',
   },
+  earlierCustomer: 'Earlier customer',
   customerDetails: 'Phone, email and order number',
   fields: {
     customerName: 'Customer name',

@@ -12,6 +12,7 @@ export const moveForm: typeof english = {
     vehicles: 'Vehículos',
     assignment: 'Conductor y fecha',
   },
+  earlierCustomer: 'Cliente anterior',
   customerDetails: 'Teléfono, correo y número de pedido',
   fields: {
     customerName: 'Nombre del cliente',

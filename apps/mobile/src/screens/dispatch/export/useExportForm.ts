@@ -5,6 +5,7 @@ import {
   type ExportQuery,
   exportQuerySchema,
 } from '@tiedown/domain';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +33,18 @@ export function useExportForm(kind: ExportKind) {
     queryFn: () => fetchExportCounts(api, { from, to, timeZone }),
     enabled: exportQuerySchema.safeParse({ from, to }).success,
   });
+
+  // Either date can make the range invalid, and the count that then disappears needs an explanation.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ type }) {
+          if (type === 'change') void form.trigger();
+        },
+      }),
+    [form],
+  );
 
   async function shareExport(query: ExportQuery): Promise<void> {
     try {

@@ -6,6 +6,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { EMAIL_INPUT_PROPS } from '@/constants/inputProps';
 import { joinDetails } from '@/formatting';
 
+import { CustomerSuggestions } from './CustomerSuggestions';
 import { useMoveFormContext } from './moveFormValues';
 import { OptionalFields } from './OptionalFields';
 
@@ -26,6 +27,7 @@ export function CustomerFields() {
         label={t('fields.customerName')}
         autoCapitalize="words"
       />
+      <CustomerSuggestions />
       <OptionalFields
         label={t('customerDetails')}
         summary={joinDetails([...values])}

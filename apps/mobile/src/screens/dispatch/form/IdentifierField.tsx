@@ -9,6 +9,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/TextField';
+import { useHasLargeText } from '@/constants/theme';
 import { formatMoveLabel } from '@/formatting';
 
 import { useOtherOpenMoves } from '../vinList/useOtherOpenMoves';
@@ -23,6 +24,8 @@ export function IdentifierField({ vehicle, index }: { vehicle: VehiclePlan; inde
     fieldState,
   } = useController({ control, name: `vehicles.${index}.identifier` });
   const otherMove = useOtherOpenMoves().get(normalizeIdentifier(value));
+  const hasLargeText = useHasLargeText();
+  const lengthText = vehicle.idKind === 'vin' ? `${value.trim().length}/${VIN_LENGTH}` : undefined;
 
   const validation = validateIdentifier(value, vehicle.idKind);
   const reason = validation.status === 'valid' ? null : validation.reason;
@@ -61,7 +64,7 @@ export function IdentifierField({ vehicle, index }: { vehicle: VehiclePlan; inde
       onBlur={onBlur}
       error={isError ? message : fieldState.error?.message}
       warning={warnings.filter(Boolean).join('\n') || null}
-      suffix={vehicle.idKind === 'vin' ? `${value.trim().length}/${VIN_LENGTH}` : undefined}
+      {...(hasLargeText ? { hint: lengthText } : { suffix: lengthText })}
       autoFocus={value === ''}
       autoCapitalize="characters"
       autoCorrect={false}

@@ -3,9 +3,9 @@ import { canCancelMove, isMoveOpen } from '@tiedown/domain';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Column, Columns, useHasColumns } from '@/components/Columns';
 import { DraftBanner } from '@/components/DraftBanner';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
@@ -28,23 +28,16 @@ import { VehiclesSection } from './VehiclesSection';
 export function MoveForm(source: MoveFormSource) {
   const { t } = useTranslation(['moveForm', 'review', 'common']);
   const navigation = useNavigation();
-  const {
-    form,
-    draftStatus,
-    saveMove,
-    changeLines,
-    dismissChanges,
-    formScroll,
-    scrollViewRef,
-    contentRef,
-  } = useMoveForm(source);
+  const { form, draftStatus, saveMove, changeLines, dismissChanges, formScroll } =
+    useMoveForm(source);
   const [isCancelling, setIsCancelling] = useState(false);
+  const hasColumns = useHasColumns();
   const { move } = source;
 
   return (
     <FormProvider {...form}>
       <Screen
-        scrollViewRef={scrollViewRef}
+        isFullWidth={hasColumns}
         header={
           <Header
             title={t(move ? 'editTitle' : 'createTitle')}
@@ -69,30 +62,34 @@ export function MoveForm(source: MoveFormSource) {
         }
       >
         <FormScrollContext value={formScroll}>
-          <View ref={contentRef} collapsable={false} style={styles.sections}>
-            <ScrollTarget id="customer">
-              <CustomerFields />
-            </ScrollTarget>
-            <ScrollTarget id="stops">
-              <StopsSection move={move} />
-            </ScrollTarget>
-            <ScrollTarget id="vehicles">
-              <VehiclesSection move={move} />
-            </ScrollTarget>
-            <ScrollTarget id="assignment">
-              <AssignmentFields move={move} />
-            </ScrollTarget>
-          </View>
+          <Columns>
+            <Column>
+              <ScrollTarget id="customer">
+                <CustomerFields />
+              </ScrollTarget>
+              <ScrollTarget id="stops">
+                <StopsSection move={move} />
+              </ScrollTarget>
+            </Column>
+            <Column>
+              <ScrollTarget id="vehicles">
+                <VehiclesSection move={move} />
+              </ScrollTarget>
+              <ScrollTarget id="assignment">
+                <AssignmentFields move={move} />
+              </ScrollTarget>
+              <RoutePreview />
+              {move && canCancelMove(move) && (
+                <Button
+                  variant="text"
+                  icon="cancel"
+                  label={t('review:cancel.action')}
+                  onPress={() => setIsCancelling(true)}
+                />
+              )}
+            </Column>
+          </Columns>
         </FormScrollContext>
-        <RoutePreview />
-        {move && canCancelMove(move) && (
-          <Button
-            variant="text"
-            icon="cancel"
-            label={t('review:cancel.action')}
-            onPress={() => setIsCancelling(true)}
-          />
-        )}
         {move && (
           <CancelMoveSheet
             moveId={move.id}
@@ -106,7 +103,3 @@ export function MoveForm(source: MoveFormSource) {
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { gap: SPACING.md },
-});

@@ -54,6 +54,17 @@ test('restores what was typed after a restart', async () => {
   await expectText('1HGCM8');
 });
 
+test("an earlier customer's name completes with their contact details", async () => {
+  await dispatcher.applyItems([buildEditItem(move, { customerEmail: 'fleet@lakeside.test' })]);
+  await openScreen('MoveForm', {});
+  await fillField('Customer name', 'lakes');
+
+  await pressButton(/^Lakeside Auto Group/);
+
+  expect(await screen.findByDisplayValue('Lakeside Auto Group')).toBeOnTheScreen();
+  await expectText('fleet@lakeside.test');
+});
+
 test('saves a VIN with a failed check digit, after a warning', async () => {
   await openScreen('MoveForm', { duplicateOfMoveId: moveId });
   await pressButton('Add vehicle');

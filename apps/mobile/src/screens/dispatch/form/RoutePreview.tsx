@@ -1,13 +1,12 @@
 import { validateIdentifier } from '@tiedown/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { MoveStats } from '@/components/MoveStats';
 import { RouteMap } from '@/components/RouteMap';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useRoutePreview } from '@/hooks/useRoutePreview';
-import { MoveStats } from '@/components/MoveStats';
 
 import { useMoveFormContext } from './moveFormValues';
 import { hasAddress } from './stopPlans';
@@ -31,14 +30,10 @@ export function RoutePreview() {
   return (
     <>
       <SectionHeader title={t('sections.route')} />
-      <Card isPadded={false} style={styles.card}>
+      <Card isPadded={false}>
         <RouteMap move={preview} height={MAP_HEIGHT} />
         <MoveStats move={preview} />
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
-});

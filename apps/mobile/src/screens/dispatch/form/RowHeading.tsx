@@ -11,7 +11,7 @@ export function RowHeading({ title, children }: PropsWithChildren<{ title: strin
       <Text variant="bodyStrong" style={styles.title}>
         {title}
       </Text>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -19,10 +19,12 @@ export function RowHeading({ title, children }: PropsWithChildren<{ title: strin
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     minHeight: SIZE.touchTarget,
     marginVertical: -SPACING.sm,
     marginRight: -SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

@@ -1,38 +1,33 @@
-import { createContext, useCallback, useContext, useRef, useState } from 'react';
-import type { View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { createContext, useContext } from 'react';
+import type { FieldPath } from 'react-hook-form';
+
+import type { MoveFormValues } from './moveFormValues';
+
+export interface ScrollRequest {
+  /** The id of a `ScrollTarget`. A list opens the page that has it. */
+  targetId: string;
+  /** A field inside the target, which gets the focus. */
+  fieldName?: FieldPath<MoveFormValues>;
+}
 
 interface FormScroll {
-  /** The `ScrollTarget` that was requested and not yet reached. A list opens the page that has it. */
-  targetId: string | null;
-  requestScroll: (targetId: string) => void;
-  /** Completes the request. */
-  scrollToView: (view: View) => void;
+  /** Null once the target is reached. */
+  request: ScrollRequest | null;
+  setRequest: (request: ScrollRequest | null) => void;
 }
 
 export const FormScrollContext = createContext<FormScroll | null>(null);
 
-/** Creates the value of `FormScrollContext`, and the refs of the scroll view and its content. */
-export function useFormScrollState(initialTargetId: string | null) {
-  const [targetId, setTargetId] = useState(initialTargetId);
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-
-  const scrollToView = useCallback((view: View) => {
-    setTargetId(null);
-    if (!contentRef.current) return;
-
-    view.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
-  }, []);
-
-  const formScroll: FormScroll = { targetId, requestScroll: setTargetId, scrollToView };
-
-  return { formScroll, scrollViewRef, contentRef };
-}
-
-export function useFormScroll(): FormScroll {
+export function useFormScroll() {
   const formScroll = useContext(FormScrollContext);
   if (!formScroll) throw new Error('useFormScroll requires a FormScrollContext provider');
 
-  return formScroll;
+  const { request, setRequest } = formScroll;
+
+  return {
+    targetId: request?.targetId ?? null,
+    fieldName: request?.fieldName,
+    requestScroll: (targetId: string) => setRequest({ targetId }),
+    completeScroll: () => setRequest(null),
+  };
 }

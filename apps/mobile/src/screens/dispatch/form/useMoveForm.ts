@@ -2,6 +2,7 @@ import { type MoveEdit, moveEditSchema, rebaseMoveEdit, toMoveEdit } from '@tied
 import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { showToast } from '@/components/Toast';
 import { useChanges } from '@/hooks/useChanges';
@@ -12,11 +13,11 @@ import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useSubmit } from '@/hooks/useSubmit';
 
 import { type ChangeLine, describeChanges } from './describeChanges';
-import { findInvalidTargetId } from './findInvalidTargetId';
 import { buildInitialValues, type MoveFormSource } from './initialValues';
+import { locateFirstError } from './locateFirstError';
 import { moveDraftSchema } from './moveFormValues';
 import { hasAddress } from './stopPlans';
-import { useFormScrollState } from './useFormScroll';
+import type { ScrollRequest } from './useFormScroll';
 
 export function useMoveForm(source: MoveFormSource) {
   const { params, move, failedChange } = source;
@@ -31,15 +32,20 @@ export function useMoveForm(source: MoveFormSource) {
   const redirectStop = params.isRedirect
     ? initialValues.stops.find((stop) => !hasAddress(stop))
     : null;
-  const scrollState = useFormScrollState(redirectStop?.id ?? null);
+  const [request, setRequest] = useState<ScrollRequest | null>(
+    redirectStop ? { targetId: redirectStop.id } : null,
+  );
 
   const { form, draftStatus, saveForm } = useDraftForm({
     draftKey: `move:${JSON.stringify(params)}`,
     draftSchema: moveDraftSchema,
     schema: moveEditSchema,
     initialValues,
-    scrollToError: (errors, values) =>
-      scrollState.formScroll.requestScroll(findInvalidTargetId(errors, values)),
+    scrollToError(errors, values) {
+      // A field that already has the focus would not scroll into view.
+      Keyboard.dismiss();
+      setRequest(locateFirstError(errors, values));
+    },
     async saveRecord(plan: MoveEdit, options) {
       await submit('move', move ? 'update' : 'create', plan, options);
       if (failedChange) await discardChange(failedChange).catch(handleSaveError);
@@ -73,7 +79,7 @@ export function useMoveForm(source: MoveFormSource) {
   }
 
   return {
-    ...scrollState,
+    formScroll: { request, setRequest },
     form,
     draftStatus,
     saveMove,
