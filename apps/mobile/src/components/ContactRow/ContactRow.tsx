@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { IconButton } from '@/components/IconButton';
+import { CallButton } from '@/components/CallButton';
 import { ListRow } from '@/components/ListRow';
-import { useDialPhone } from '@/hooks/useDialPhone';
 
 interface ContactRowProps {
   name: string;
@@ -13,24 +10,12 @@ interface ContactRowProps {
 }
 
 export function ContactRow({ name, description, phone }: ContactRowProps) {
-  const { t } = useTranslation('driver');
-  const dialPhone = useDialPhone();
-
   return (
     <ListRow
       icon="account-outline"
       title={name}
       subtitle={description}
-      trailing={
-        phone ? (
-          <IconButton
-            icon="phone-outline"
-            color="primary"
-            label={t('move.call', { name })}
-            onPress={() => dialPhone(phone)}
-          />
-        ) : null
-      }
+      trailing={<CallButton name={name} phone={phone} />}
     />
   );
 }

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { canDispatch } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { SkeletonList } from '@/components/Skeleton';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 /** Replaces a screen whose move is not on the phone: it was withdrawn, or is still being pulled. */
@@ -12,6 +14,7 @@ export function MissingMoveScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isSyncing, isOnline } = useSyncStatus();
+  const { role } = useCurrentUser();
 
   return (
     <Screen header={<Header title={t('missingMove.header')} />} isPadded={false}>
@@ -21,7 +24,7 @@ export function MissingMoveScreen() {
         <EmptyState
           illustration="search"
           title={t('missingMove.title')}
-          message={t('missingMove.message')}
+          message={t(canDispatch(role) ? 'missingMove.dispatcherMessage' : 'missingMove.message')}
           action={{
             label: t('missingMove.action'),
             onPress: () => navigation.navigate('Tabs', undefined, { pop: true }),

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { formatDistance, formatDuration, joinDetails } from '@/formatting';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
+import type { MapDriver } from '@/map/protocol';
 import type { RoutedStops, RouteOverlay } from '@/map/routeOverlay';
 
 import { RouteSourceChip } from './RouteSourceChip';
@@ -14,11 +15,18 @@ import { RouteSourceChip } from './RouteSourceChip';
 interface ExpandedRouteMapProps {
   move: RoutedStops;
   overlay: RouteOverlay;
+  drivers: MapDriver[] | undefined;
   description: string;
   onClose: () => void;
 }
 
-export function ExpandedRouteMap({ move, overlay, description, onClose }: ExpandedRouteMapProps) {
+export function ExpandedRouteMap({
+  move,
+  overlay,
+  drivers,
+  description,
+  onClose,
+}: ExpandedRouteMapProps) {
   const { t } = useTranslation(['map', 'common']);
   const distanceUnit = useDistanceUnit();
   const mapRef = useRef<MapViewHandle>(null);
@@ -51,7 +59,7 @@ export function ExpandedRouteMap({ move, overlay, description, onClose }: Expand
         </>
       }
     >
-      <MapView ref={mapRef} accessibilityLabel={description} {...overlay} />
+      <MapView ref={mapRef} accessibilityLabel={description} drivers={drivers} {...overlay} />
       <RouteSourceChip source={move.routeSource} />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { MapView } from '@/components/MapView';
 import { Touchable } from '@/components/Touchable';
 import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
+import type { MapDriver } from '@/map/protocol';
 import { buildRouteOverlay, type RoutedStops } from '@/map/routeOverlay';
 
 import { ExpandedRouteMap } from './ExpandedRouteMap';
@@ -20,12 +21,13 @@ interface RouteMapProps {
   move: RoutedStops;
   /** The driver's latest position, up to which the route is drawn as travelled. */
   position?: Coordinates | null;
+  drivers?: MapDriver[];
   /** `fill` takes the height that its parent has left. */
   height?: number | 'fill';
 }
 
 /** A move's route and stops. It scrolls with its screen, and a tap opens it full screen. */
-export function RouteMap({ move, position, height = 220 }: RouteMapProps) {
+export function RouteMap({ move, position, drivers, height = 220 }: RouteMapProps) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -43,6 +45,7 @@ export function RouteMap({ move, position, height = 220 }: RouteMapProps) {
         accessibilityLabel={description}
         isInteractive={false}
         padding={MAP_PADDING}
+        drivers={drivers}
         {...overlay}
       >
         <Touchable
@@ -60,6 +63,7 @@ export function RouteMap({ move, position, height = 220 }: RouteMapProps) {
         <ExpandedRouteMap
           move={move}
           overlay={overlay}
+          drivers={drivers}
           description={description}
           onClose={closeMap}
         />

@@ -38,6 +38,7 @@ export const common = {
     header: 'Move',
     title: 'This move isn’t here',
     message: 'It may have been reassigned. Anything you saved on it still goes to dispatch.',
+    dispatcherMessage: 'It isn’t on this phone. Search the Board to find an older move.',
     action: 'Back to start',
   },
   errorState: {

@@ -31,6 +31,8 @@ export const review = {
     plannedDate: 'Planned date',
     notes: 'Notes for the driver',
     unacknowledged: 'The assignment hasn’t reached their phone',
+    nothingToHaul:
+      'Nothing is left to load. Add a vehicle, or the move closes as a dry run when the driver departs. To send another driver, create a follow-up move.',
     dryRun: 'Dry run: the driver went, but there was nothing to load.',
   },
   failedEdit: 'Your edit wasn’t saved. Review it to save again.',

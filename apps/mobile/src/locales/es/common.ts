@@ -40,6 +40,7 @@ export const common: typeof english = {
     header: 'Traslado',
     title: 'Este traslado no está aquí',
     message: 'Puede que se haya reasignado. Lo que guardaste en él se envía a despacho.',
+    dispatcherMessage: 'No está en este teléfono. Busca los traslados antiguos en el tablero.',
     action: 'Volver al inicio',
   },
   errorState: {

@@ -33,6 +33,8 @@ export const review: typeof english = {
     plannedDate: 'Fecha prevista',
     notes: 'Notas para el conductor',
     unacknowledged: 'La asignación no ha llegado a su teléfono',
+    nothingToHaul:
+      'No queda nada que cargar. Agrega un vehículo, o el traslado se cierra como viaje en vacío cuando el conductor salga. Para enviar a otro conductor, crea un traslado de seguimiento.',
     dryRun: 'Viaje en vacío: el conductor fue, pero no había nada que cargar.',
   },
   failedEdit: 'Tu edición no se guardó. Revísala para volver a guardarla.',

@@ -9,12 +9,13 @@ import { SectionFallback } from './SectionFallback';
 import { StopDocumentsCard } from './StopDocumentsCard';
 import { useDocumentsQuery } from './useDocumentsQuery';
 
-export function DocumentList({ move }: { move: Move }) {
+export function DocumentList({ move, isFullScreen }: { move: Move; isFullScreen?: boolean }) {
   const { t } = useTranslation('documents');
   const query = useDocumentsQuery(move);
   const { pagination, pageEntries } = usePagination(listDepartedStops(move));
   const { data } = query;
-  if (!data) return <SectionFallback section="documents" query={query} />;
+  if (!data)
+    return <SectionFallback section="documents" query={query} isFullScreen={isFullScreen} />;
 
   return (
     <>

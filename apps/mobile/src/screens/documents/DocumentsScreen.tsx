@@ -23,7 +23,7 @@ export function DocumentsScreen({ route }: ScreenProps<'Documents'>) {
       banner={<SyncBanner />}
     >
       {listDepartedStops(move).length > 0 ? (
-        <DocumentList move={move} />
+        <DocumentList isFullScreen move={move} />
       ) : (
         <EmptyState
           illustration="truck"

@@ -72,6 +72,19 @@ test('a dispatcher emails a document whose contact has no address', async () => 
   expect(await screen.findByText('Emailed to gate@auction.example')).toBeOnTheScreen();
 });
 
+test('keeps a half-typed email address after leaving the move', async () => {
+  const carrier = await createCarrier();
+  const move = await createDrivenMove(carrier, { stopId: DROPOFF_STOP_ID });
+  const phone = await openReview(carrier.dispatcher, move);
+  await pressButton('Send by email');
+  await fillField('Email address', 'gate@auc');
+
+  await phone.goBack();
+  await phone.navigate('MoveReview', { moveId: move.id });
+
+  expect(await screen.findByDisplayValue('gate@auc')).toBeOnTheScreen();
+});
+
 test("a dispatcher shares a link to a stop's page", async () => {
   const { dispatcher, createMove } = await createCarrier();
   const phone = await openReview(dispatcher, await createMove());

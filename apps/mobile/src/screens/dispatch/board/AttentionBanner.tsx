@@ -1,4 +1,5 @@
 import { ATTENTION_TYPES } from '@tiedown/domain';
+import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -11,6 +12,7 @@ import type { BoardRow } from './boardRows';
 
 /** About the width of one total, such as "2 expenses to review". */
 const TOTAL_WIDTH = 240;
+const MAX_NAMED_COUNT = 3;
 
 interface AttentionBannerProps {
   rows: BoardRow[];
@@ -21,7 +23,7 @@ interface AttentionBannerProps {
 export function AttentionBanner({ rows, onPress }: AttentionBannerProps) {
   const { t } = useTranslation('board');
   const { width, fontScale } = useWindowDimensions();
-  const namedCount = Math.max(1, Math.round(width / fontScale / TOTAL_WIDTH));
+  const namedCount = clamp(Math.round(width / fontScale / TOTAL_WIDTH), 1, MAX_NAMED_COUNT);
 
   const items = rows.flatMap((row) => row.attentionItems);
   const totals = ATTENTION_TYPES.map((type) => ({

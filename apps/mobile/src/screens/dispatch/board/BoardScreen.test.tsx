@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildExceptionItem, buildExpenseItem, ODYSSEY } from '@tiedown/dev/builders';
 import {
   createCarrier,
@@ -9,6 +9,7 @@ import {
   renderApp,
   setWindowWidth,
 } from '@tiedown/dev/testing/app';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 let dispatcher, driver, moveId;
 
@@ -60,6 +61,19 @@ test('opens a move beside the list on a tablet', async () => {
   expect(screen.getByText(/Lakeside Auto Group/)).toBeOnTheScreen();
   expectAccessibleControls();
 });
+
+if (Platform.OS === 'android') {
+  test("the back button closes a tablet's pane", async () => {
+    setWindowWidth(1024);
+    await renderApp(dispatcher);
+    await pressButton(/Gulf Marine/);
+    await screen.findByText('Assign driver');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByText('Assign driver')).toBeNull();
+  });
+}
 
 test('keeps a half-typed note while the pane shows another move', async () => {
   await driver.applyItems([buildExceptionItem({ moveId })]);

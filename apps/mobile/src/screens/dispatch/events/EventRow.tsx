@@ -16,9 +16,9 @@ import { formatMoveReference, formatTime, joinDetails } from '@/formatting';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import { useMemberName } from '@/hooks/useMemberName';
 
+import { useOpenMove } from '../shared/useOpenMove';
 import { describeEvent } from './describeEvent';
 import { SavePositionButton } from './SavePositionButton';
-import { useOpenMove } from './useOpenMove';
 
 const ICON_SIZE = 40;
 

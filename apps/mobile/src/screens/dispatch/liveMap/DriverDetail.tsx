@@ -15,7 +15,7 @@ import { useDialPhone } from '@/hooks/useDialPhone';
 import { useMember } from '@/hooks/useMember';
 
 import { describeProgress } from '../board/describeProgress';
-import { useMessageDriverAction } from '../review/useMessageDriverAction';
+import { useMessageDriverAction } from '../shared/useMessageDriverAction';
 import { DriverRow } from './DriverRow';
 import { findDriverEta, type LiveDriver } from './liveDrivers';
 

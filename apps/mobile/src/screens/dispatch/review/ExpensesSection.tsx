@@ -59,5 +59,5 @@ export function ExpensesSection({ move }: { move: Move }) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  details: { gap: SPACING.md, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

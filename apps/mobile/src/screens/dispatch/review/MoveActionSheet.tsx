@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { canCancelMove, isMoveOpen, type Move } from '@tiedown/domain';
+import { canCancelMove, isMoveOpen, listActiveVehicles, type Move } from '@tiedown/domain';
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 
-import { useMessageDriverAction } from './useMessageDriverAction';
+import { useMessageDriverAction } from '../shared/useMessageDriverAction';
 
 interface MoveActionSheetProps {
   move: Move;
@@ -31,11 +31,12 @@ export function MoveActionSheet({
       label: t('actions.edit'),
       onPress: () => navigation.navigate('MoveForm', { moveId: move.id }),
     },
-    isMoveOpen(move) && {
-      icon: 'account-switch-outline',
-      label: t(move.driverId ? 'actions.reassign' : 'actions.assign'),
-      onPress: onAssign,
-    },
+    isMoveOpen(move) &&
+      listActiveVehicles(move).length > 0 && {
+        icon: 'account-switch-outline',
+        label: t(move.driverId ? 'actions.reassign' : 'actions.assign'),
+        onPress: onAssign,
+      },
     messageAction,
     {
       icon: 'content-copy',

@@ -3,9 +3,9 @@ import type { Move } from '@tiedown/domain';
 import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useHasColumns } from '@/components/Columns';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -17,8 +17,6 @@ import { AssignDriverSheet } from './AssignDriverSheet';
 import { MoveActionSheet } from './MoveActionSheet';
 import { ReviewSections } from './ReviewSections';
 
-const MIN_TWO_COLUMN_WIDTH = 740;
-
 interface MoveReviewProps {
   move: Move;
   /** Present when the review is a pane beside the Board. */
@@ -29,11 +27,9 @@ interface MoveReviewProps {
 export function MoveReview({ move, onClosePane }: MoveReviewProps) {
   const { t } = useTranslation(['review', 'common']);
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = useHasColumns() && !onClosePane;
   const { syncNow } = useSyncStatus();
   const [openSheet, setOpenSheet] = useState<'actions' | 'assign' | 'cancel' | null>(null);
-
-  const hasColumns = !onClosePane && width >= MIN_TWO_COLUMN_WIDTH * fontScale;
 
   function expandPane() {
     onClosePane?.();
@@ -80,6 +76,7 @@ export function MoveReview({ move, onClosePane }: MoveReviewProps) {
           />
         )
       }
+      isScrollable={!hasColumns}
       isPadded={false}
       isFullWidth={hasColumns}
       onRefresh={syncNow}

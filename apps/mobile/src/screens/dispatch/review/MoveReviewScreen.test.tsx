@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  ATLANTA_DROPOFF,
   buildCheckInItem,
   buildEditItem,
   buildExceptionItem,
@@ -8,6 +9,7 @@ import {
   buildReportItem,
   buildScanItem,
   buildVisitItems,
+  DALLAS_PICKUP,
   DROPOFF_STOP_ID,
   PICKUP_STOP_ID,
 } from '@tiedown/dev/builders';
@@ -45,6 +47,16 @@ test('shows how far off-site a check-in was', async () => {
   await openMoveReview();
 
   await expectText('off-site · 1.4 mi');
+});
+
+test("calls a stop's contact", async () => {
+  const pickup = { ...DALLAS_PICKUP, contactName: 'Carla Jensen', contactPhone: '+12145550150' };
+  await dispatcher.applyItems([buildEditItem(move, { stops: [pickup, ATLANTA_DROPOFF] })]);
+  await openMoveReview();
+
+  await pressButton('Call Carla Jensen');
+
+  expect(phone.services.links.openedLinks).toEqual([{ app: 'dialler', phone: '+12145550150' }]);
 });
 
 test('marks the damage that is new at the drop-off', async () => {

@@ -1,9 +1,8 @@
 import type { Move } from '@tiedown/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { MoveStats } from '@/components/MoveStats';
-import { RouteMap } from '@/components/RouteMap';
-import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
+import { Card } from '@/components/Card';
+import { SPACING } from '@/constants/theme';
 import { CustomerLinksSection } from '@/screens/documents/CustomerLinksSection';
 import { DocumentsSection } from '@/screens/documents/DocumentsSection';
 
@@ -11,67 +10,71 @@ import { ConflictCards } from './ConflictCards';
 import { ExceptionsSection } from './ExceptionsSection';
 import { ExpensesSection } from './ExpensesSection';
 import { FailedEditBanner } from './FailedEditBanner';
+import { MoveHeading } from './MoveHeading';
 import { MoveSummary } from './MoveSummary';
+import { ReviewRoute } from './ReviewRoute';
+import { ScrollingColumn } from './ScrollingColumn';
 import { StopsSection } from './StopsSection';
 import { UndeliveredVehicles } from './UndeliveredVehicles';
 import { VehiclesSection } from './VehiclesSection';
 
-const MAP_HEIGHT = 180;
-
-/** The summary and what awaits a decision, then the stops and vehicles: beside them if `hasColumns`. */
+/** What awaits a decision and the summary, then the stops and vehicles: beside them if `hasColumns`. */
 export function ReviewSections({ move, hasColumns }: { move: Move; hasColumns: boolean }) {
-  const styles = useStyles(createStyles);
-  const sharingSections = (
+  const overview = (
+    <>
+      <FailedEditBanner moveId={move.id} />
+      <MoveHeading move={move} />
+      <ConflictCards move={move} />
+      <UndeliveredVehicles move={move} />
+      <ExceptionsSection move={move} />
+      <MoveSummary move={move} />
+      <ExpensesSection move={move} />
+    </>
+  );
+  const sharing = (
     <>
       <DocumentsSection move={move} />
       <CustomerLinksSection move={move} />
     </>
   );
 
-  return (
-    <View style={hasColumns && styles.columns}>
-      <View style={hasColumns && styles.column}>
-        <View style={hasColumns && styles.routeCard}>
-          <RouteMap move={move} height={MAP_HEIGHT} />
-          <MoveStats move={move} />
-        </View>
-        <View style={styles.sections}>
-          <FailedEditBanner moveId={move.id} />
-          <MoveSummary move={move} />
-          <ConflictCards move={move} />
-          <UndeliveredVehicles move={move} />
-          <ExceptionsSection move={move} />
-          <ExpensesSection move={move} />
-          {hasColumns && sharingSections}
-        </View>
-      </View>
-      <View style={hasColumns && styles.column}>
-        <View style={styles.sections}>
+  if (hasColumns) {
+    return (
+      <View style={styles.columns}>
+        <ScrollingColumn>
+          <Card isPadded={false}>
+            <ReviewRoute move={move} />
+          </Card>
+          {overview}
+          {sharing}
+        </ScrollingColumn>
+        <ScrollingColumn>
           <StopsSection move={move} />
-          {!hasColumns && sharingSections}
           <VehiclesSection move={move} />
-        </View>
+        </ScrollingColumn>
       </View>
-    </View>
+    );
+  }
+
+  return (
+    <>
+      <ReviewRoute move={move} />
+      <View style={styles.sections}>
+        {overview}
+        <StopsSection move={move} />
+        {sharing}
+        <VehiclesSection move={move} />
+      </View>
+    </>
   );
 }
 
-const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    columns: { flexDirection: 'row', padding: SPACING.sm },
-    column: { flex: 1 },
-    routeCard: {
-      overflow: 'hidden',
-      marginHorizontal: SPACING.lg,
-      marginVertical: SPACING.md,
-      borderWidth: 1,
-      borderColor: palette.border,
-      borderRadius: RADIUS.card,
-    },
-    sections: {
-      gap: SPACING.md,
-      paddingHorizontal: SPACING.lg,
-      paddingTop: SPACING.xs,
-      paddingBottom: SPACING.md,
-    },
-  });
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: SPACING.md },
+  sections: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+});

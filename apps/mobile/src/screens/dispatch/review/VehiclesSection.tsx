@@ -1,6 +1,7 @@
 import { findFollowUpMove, listNewDamage, type Move, type Vehicle } from '@tiedown/domain';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Accordion } from '@/components/Accordion';
 import { IconTile } from '@/components/IconTile';
@@ -9,6 +10,7 @@ import { PageChips } from '@/components/PageChips';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { VEHICLE_ICONS } from '@/components/VehicleCard';
+import { useHasLargeText } from '@/constants/theme';
 import { formatMoveReference, formatVehicleLabel, joinDetails } from '@/formatting';
 import { useMoves } from '@/hooks/useMoves';
 import { usePagination } from '@/hooks/usePagination';
@@ -27,6 +29,7 @@ function hasRecords(move: Move, vehicle: Vehicle): boolean {
 function VehicleReview({ move, vehicle }: { move: Move; vehicle: Vehicle }) {
   const { t } = useTranslation(['review', 'common']);
   const moves = useMoves();
+  const hasLargeText = useHasLargeText();
   const { colour, stockNumber, isInoperable, removalReason } = vehicle;
   const newMarkCount = listNewDamage(move, vehicle, vehicle.dropoffStopId).length;
   const isExpanded =
@@ -64,19 +67,23 @@ function VehicleReview({ move, vehicle }: { move: Move; vehicle: Vehicle }) {
       title={formatVehicleLabel(vehicle)}
       subtitle={describeState()}
       leading={
-        <IconTile
-          icon={VEHICLE_ICONS[vehicle.class]}
-          tone={newMarkCount > 0 ? 'danger' : 'neutral'}
-          size={40}
-        />
+        !hasLargeText && (
+          <IconTile
+            icon={VEHICLE_ICONS[vehicle.class]}
+            tone={newMarkCount > 0 ? 'danger' : 'neutral'}
+            size={40}
+          />
+        )
       }
     >
-      <Identifier value={vehicle.identifier} />
-      {details !== '' && (
-        <Text variant="detail" color="textSecondary">
-          {details}
-        </Text>
-      )}
+      <View>
+        <Identifier value={vehicle.identifier} />
+        {details !== '' && (
+          <Text variant="detail" color="textSecondary">
+            {details}
+          </Text>
+        )}
+      </View>
       <VehicleComparison move={move} vehicle={vehicle} />
     </Accordion>
   );

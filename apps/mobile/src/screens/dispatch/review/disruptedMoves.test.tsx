@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import {
   ACCORD,
   buildCheckInItem,
@@ -56,6 +57,25 @@ describe('an undelivered vehicle', () => {
 
     expect(await getCreatedMove()).toMatchObject({ status: 'draft', vehicles: [ACCORD] });
     await expectText(/Follow-up: TD-/);
+  });
+
+  test('a move with nothing left to load offers a follow-up in place of another driver', async () => {
+    await driver.applyItems([
+      buildCheckInItem({ moveId }),
+      buildExceptionItem({
+        moveId,
+        stopId: PICKUP_STOP_ID,
+        vehicleId: ACCORD.id,
+        reasonCode: 'vehicle_unavailable',
+      }),
+    ]);
+    await openMoveReview();
+    await expectText(/To send another driver, create a follow-up move/);
+
+    await pressButton('More options');
+
+    await expectText('Edit move');
+    expect(screen.queryByText('Change driver')).toBeNull();
   });
 
   test('declines the follow-up of a vehicle added after departure', async () => {

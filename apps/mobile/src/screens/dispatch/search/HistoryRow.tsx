@@ -11,7 +11,7 @@ import {
   joinDetails,
 } from '@/formatting';
 
-import { useOpenMove } from '../events/useOpenMove';
+import { useOpenMove } from '../shared/useOpenMove';
 
 export function HistoryRow({ move }: { move: MoveSummary }) {
   const openMove = useOpenMove();

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { isDryRun, isMoveOpen, listActiveVehicles, type Move } from '@tiedown/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import { SPACING, useHasLargeText } from '@/constants/theme';
+import { formatMoveTitle } from '@/formatting';
+
+export function MoveHeading({ move }: { move: Move }) {
+  const { t } = useTranslation(['review', 'common']);
+  const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <>
+      <View style={[styles.heading, !hasLargeText && styles.headingRow]}>
+        <View style={styles.title}>
+          <Text role="heading" variant={hasLargeText ? 'heading' : 'title'}>
+            {formatMoveTitle(move)}
+          </Text>
+          <StatusChip move={move} />
+        </View>
+        {isMoveOpen(move) && (
+          <Button
+            variant="outline"
+            isCompact
+            icon="pencil-outline"
+            label={t('common:actions.edit')}
+            onPress={() => navigation.navigate('MoveForm', { moveId: move.id })}
+          />
+        )}
+      </View>
+      {isDryRun(move) && <Banner isInline tone="warning" message={t('summary.dryRun')} />}
+      {move.status === 'in_progress' && listActiveVehicles(move).length === 0 && (
+        <Banner isInline tone="warning" message={t('summary.nothingToHaul')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.md },
+  headingRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,28 @@
+import { listActiveStops, type Move } from '@tiedown/domain';
+
+import { MoveStats } from '@/components/MoveStats';
+import { RouteMap } from '@/components/RouteMap';
+
+import { listMarkers } from '../liveMap/liveDrivers';
+import { useLiveDrivers } from '../liveMap/useLiveDrivers';
+
+const MAP_HEIGHT = 180;
+
+/** The route with the driver's live position, and its figures unless a dry run left it no leg. */
+export function ReviewRoute({ move }: { move: Move }) {
+  const drivers = useLiveDrivers().filter(
+    (driver) => driver.move.id === move.id && driver.fix?.moveId === move.id,
+  );
+
+  return (
+    <>
+      <RouteMap
+        move={move}
+        position={drivers[0]?.fix}
+        drivers={listMarkers(drivers)}
+        height={MAP_HEIGHT}
+      />
+      {listActiveStops(move).length > 1 && <MoveStats move={move} />}
+    </>
+  );
+}
