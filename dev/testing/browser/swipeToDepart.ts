@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
-/** Drags the Depart control to its end, and waits for the departure's confirmation. */
-export async function swipeToDepart(page: Page): Promise<void> {
+/** Drags the Depart control to its end. */
+export async function dragDepartThumb(page: Page): Promise<void> {
   const rail = await page
     .getByRole('button', { name: 'Depart', exact: true, disabled: false })
     .boundingBox();
@@ -11,5 +11,10 @@ export async function swipeToDepart(page: Page): Promise<void> {
   await page.mouse.down();
   await page.mouse.move(rail.x + rail.width, rail.y + rail.height / 2, { steps: 4 });
   await page.mouse.up();
+}
+
+/** Departs, and waits for the confirmation. */
+export async function swipeToDepart(page: Page): Promise<void> {
+  await dragDepartThumb(page);
   await page.getByRole('button', { name: 'Close' }).waitFor();
 }

@@ -9,11 +9,18 @@ import {
 import { drawPhoto } from '@tiedown/dev/photos/drawPhoto';
 import { renderJpeg } from '@tiedown/dev/seed/images';
 import { chooseOption, pressExactButton } from '@tiedown/dev/testing/browser/interactions';
-import { GUIDED_PHOTO_ANGLES, MAX_PHOTO_COUNT } from '@tiedown/domain';
+import { GUIDED_PHOTO_ANGLES } from '@tiedown/domain';
 import type { Page } from 'playwright-core';
 
-import { defineDropoffScene } from '../dropoffScene';
 import { defineScene } from '../scene';
+import {
+  openDeniedCamera,
+  saveInvalidForm,
+  saveWithFullStorage,
+  saveWithStalledStorage,
+  takePhotosUpToLimit,
+} from '../support/captureSteps';
+import { defineDropoffScene } from '../support/dropoffScene';
 
 async function takeGuidedPhotos(page: Page) {
   await pressExactButton(page, 'Add photo: Front');
@@ -25,7 +32,7 @@ async function takeGuidedPhotos(page: Page) {
 export default [
   ...(['car', 'truck', 'boat', 'aircraft', 'other'] as const).map((vehicleClass) =>
     defineScene({
-      name: `condition-${vehicleClass}`,
+      name: `condition-empty-${vehicleClass}`,
       role: 'driver',
       createData: ({ createMove }) =>
         createMove({ vehicles: [{ ...ACCORD, class: vehicleClass, make: null, model: null }] }),
@@ -33,7 +40,7 @@ export default [
         navigate('Condition', { moveId: move.id, stopId: PICKUP_STOP_ID, vehicleId: VEHICLE_ID }),
     }),
   ),
-  defineDropoffScene('condition-dropoff', 'Condition', async ({ page }) => {
+  defineDropoffScene('condition', 'Condition', async ({ page }) => {
     await pressExactButton(page, /^Zones/);
     await pressExactButton(page, 'Windshield');
     await pressExactButton(page, 'Crack');
@@ -51,9 +58,17 @@ export default [
     pressExactButton(page, /^Dent/),
   ),
   defineDropoffScene('condition-camera', 'Condition', ({ page }) => takeGuidedPhotos(page)),
-  defineDropoffScene('condition-camera-denied', 'Condition', async ({ page, setPermission }) => {
-    await setPermission('camera', 'denied');
-    await pressExactButton(page, 'Add photo: Front');
+  defineDropoffScene('condition-denied', 'Condition', openDeniedCamera),
+  defineDropoffScene('condition-saving', 'Condition', saveWithStalledStorage),
+  defineDropoffScene('condition-error', 'Condition', saveWithFullStorage),
+  defineDropoffScene('condition-error-draft', 'Condition', async ({ page, setStorageState }) => {
+    await setStorageState('full');
+    await chooseOption(page, 'Full');
+    await page.getByText('can’t store your latest changes').waitFor();
+  }),
+  defineDropoffScene('condition-validation', 'Condition', async (phone) => {
+    await phone.page.getByLabel('Odometer').fill('84,2,11');
+    await saveInvalidForm(phone);
   }),
   defineDropoffScene(
     'condition-restored-draft',
@@ -68,21 +83,12 @@ export default [
       await page.getByLabel('Notes').scrollIntoViewIfNeeded();
     },
   ),
-  defineDropoffScene('condition-long', 'Condition', async ({ page }) => {
-    await pressExactButton(page, 'Add photo: Front');
-    for (let count = 0; count < MAX_PHOTO_COUNT; count += 1) {
-      await pressExactButton(page, 'Take photo');
-    }
-    await page
-      .getByRole('button', { name: /^Photo taken at/ })
-      .last()
-      .scrollIntoViewIfNeeded();
-  }),
+  defineDropoffScene('condition-long', 'Condition', takePhotosUpToLimit),
   defineDropoffScene('condition-locked', 'Condition', ({ navigate }, { key }) =>
     navigate('Condition', { ...key, stopId: PICKUP_STOP_ID }),
   ),
   defineDropoffScene(
-    'condition-uploading',
+    'condition-loading',
     'Condition',
     async ({ page, navigate, syncNow }, { key, driver }) => {
       const photos = GUIDED_PHOTO_ANGLES.map((angle) => buildCapturedPhoto({ angle }));
@@ -103,20 +109,4 @@ export default [
         .waitFor();
     },
   ),
-  {
-    dependsOnWidth: true,
-    ...defineDropoffScene(
-      'photo-viewer-zoomed',
-      'Condition',
-      async ({ page, navigate }, { key, photoIds }) => {
-        await navigate('PhotoViewer', { moveId: key.moveId, photoIds, index: 1 });
-        await page.getByTestId('child-1').locator('img').dblclick({ force: true });
-      },
-    ),
-  },
-  defineDropoffScene('photo-viewer', 'Condition', async ({ page, navigate }, { key, photoIds }) => {
-    await navigate('PhotoViewer', { moveId: key.moveId, photoIds, index: 0 });
-    await pressExactButton(page, 'Next photo');
-    await page.getByRole('heading', { name: 'Left' }).waitFor();
-  }),
 ];

@@ -1,9 +1,15 @@
 import { buildCapturedPhoto, buildExpenseItem, buildItem } from '@tiedown/dev/builders';
 import { drawPhoto } from '@tiedown/dev/photos/drawPhoto';
 import { renderJpeg } from '@tiedown/dev/seed/images';
-import type { Carrier } from '@tiedown/dev/testing/browser';
+import type { BrowserPhone, Carrier } from '@tiedown/dev/testing/browser';
+import { pressButton } from '@tiedown/dev/testing/browser/interactions';
+import times from 'lodash/times.js';
 
 import { defineScene } from '../scene';
+import { LONG_PLAN, LONG_TEXT } from '../support/driverMoves';
+import { defineFirstPullScenes } from '../support/firstPullScenes';
+
+const LONG_CATEGORY = 'Oversize permits and pilot car escorting';
 
 async function createExpenses({ createMove, driver, dispatcher }: Carrier) {
   const { id: moveId } = await createMove();
@@ -42,17 +48,21 @@ async function createExpenses({ createMove, driver, dispatcher }: Carrier) {
   ]);
 }
 
-/** Opens the list of expenses, and presses the buttons with `buttonNames` in turn. */
-function defineExpensesScene(name: string, buttonNames: RegExp[] = []) {
+async function createLongExpenses({ createMove, driver }: Carrier) {
+  const { id: moveId } = await createMove(LONG_PLAN);
+  const fields = { moveId, category: LONG_CATEGORY, amountMinor: 99_999_999, note: LONG_TEXT };
+
+  await driver.applyItems(times(20, () => buildExpenseItem(fields)));
+}
+
+function defineExpensesScene(name: string, runSteps?: (phone: BrowserPhone) => Promise<unknown>) {
   return defineScene({
     name,
     role: 'driver',
     createData: createExpenses,
-    async runSteps({ page, navigate }) {
-      await navigate('Expenses');
-      for (const buttonName of buttonNames) {
-        await page.getByRole('button', { name: buttonName }).click();
-      }
+    async runSteps(phone) {
+      await phone.navigate('Expenses');
+      await runSteps?.(phone);
     },
   });
 }
@@ -65,14 +75,29 @@ export default [
     createData: ({ createMove }) => createMove(),
     runSteps: ({ navigate }) => navigate('Expenses'),
   }),
+  ...defineFirstPullScenes('expenses', 'driver', ({ navigate }) => navigate('Expenses')),
+  defineExpensesScene('expenses-offline', ({ setNetworkState, syncNow }) =>
+    setNetworkState('offline').then(() => syncNow()),
+  ),
   defineScene({
-    name: 'expenses-loading',
+    name: 'expenses-long',
     role: 'driver',
-    networkState: 'stalled',
-    createData: () => null,
+    createData: createLongExpenses,
     runSteps: ({ navigate }) => navigate('Expenses'),
   }),
-  defineExpensesScene('expense-errors', [/^Add expense/, /^Save expense/]),
-  defineExpensesScene('expense-edit', [/^Tolls/]),
-  defineExpensesScene('expense-reviewed', [/^Fuel/]),
+  defineExpensesScene('expense-edit', ({ page }) => pressButton(page, /^Tolls/)),
+  defineExpensesScene('expense-delete', async ({ page }) => {
+    await pressButton(page, /^Tolls/);
+    await pressButton(page, 'Delete expense');
+  }),
+  defineExpensesScene('expense-reviewed', ({ page }) => pressButton(page, /^Fuel/)),
+  defineScene({
+    name: 'expense-long',
+    role: 'driver',
+    createData: createLongExpenses,
+    async runSteps({ page, navigate }) {
+      await navigate('Expenses');
+      await pressButton(page, LONG_CATEGORY);
+    },
+  }),
 ];

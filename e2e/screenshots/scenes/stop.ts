@@ -1,7 +1,6 @@
 import {
   ACCORD,
   buildEditItem,
-  buildExceptionItem,
   buildReportItem,
   buildScanItem,
   buildSignatureItem,
@@ -10,62 +9,13 @@ import {
   ODYSSEY,
   PICKUP_STOP_ID,
 } from '@tiedown/dev/builders';
-import {
-  createDrivenMove,
-  type DrivenMoveOptions,
-} from '@tiedown/dev/testing/backend/createDrivenMove';
+import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
 import { pressButton } from '@tiedown/dev/testing/browser/interactions';
-import { swipeToDepart } from '@tiedown/dev/testing/browser/swipeToDepart';
-import type { Move } from '@tiedown/domain';
-import type { Page } from 'playwright-core';
 
-import {
-  CIVIC,
-  DEALER_SWAP_PLAN,
-  F150,
-  JACKSON_DROPOFF,
-  JETTA,
-  LONG_PLAN,
-  THREE_STOP_PLAN,
-} from '../driverMoves';
-import { defineScene, type Scene } from '../scene';
-
-type Steps = Scene<Move>['runSteps'];
-type StopOptions = Partial<DrivenMoveOptions> & { stopId?: string };
-
-function defineStopScene(
-  name: string,
-  { stopId = PICKUP_STOP_ID, ...options }: StopOptions,
-  runSteps?: Steps,
-) {
-  return defineScene({
-    name,
-    role: 'driver',
-    createData: (carrier) =>
-      createDrivenMove(carrier, { plan: THREE_STOP_PLAN, stopId, ...options }),
-    async runSteps(context, move) {
-      await context.navigate('Stop', { moveId: move.id, stopId });
-      await context.page.getByRole('heading', { name: 'Vehicles' }).waitFor();
-      await runSteps?.(context, move);
-    },
-  });
-}
-
-async function openCamera(page: Page) {
-  await pressButton(page, 'Scan next vehicle');
-  await page.getByText('Point at the door label').waitFor();
-}
-
-function showBarcodeTwice(payload: string): Steps {
-  return async ({ page, showBarcode }) => {
-    await openCamera(page);
-    await Promise.all([showBarcode(payload), showBarcode(payload)]);
-    await page.getByText('Scan again').waitFor();
-  };
-}
-
-const CHECKED_IN = { nextEntity: 'scan' } as const;
-const READY = { nextEntity: 'departure' } as const;
+import { defineScene } from '../scene';
+import { waitForStorageFullToast } from '../support/captureSteps';
+import { CIVIC, F150, JACKSON_DROPOFF, LONG_PLAN } from '../support/driverMoves';
+import { CHECKED_IN, defineStopScene, READY_TO_DEPART } from '../support/stopScene';
 
 export default [
   defineStopScene('stop-pending', {}),
@@ -74,22 +24,18 @@ export default [
     await pressButton(page, 'Check in');
     await page.getByText('off-site').waitFor();
   }),
-  defineStopScene(
-    'stop-blocked',
-    {},
-    async ({ page, setPosition, getUser, syncNow }, { id: moveId }) => {
-      await setPosition(DALLAS_PICKUP);
-      await pressButton(page, 'Check in');
-      await getUser().applyItems([
-        buildScanItem({ moveId, vehicleId: F150.id }),
-        buildReportItem({ moveId, vehicleId: F150.id }),
-        buildScanItem({ moveId, vehicleId: CIVIC.id }),
-      ]);
-      await syncNow();
-      await page.getByText('Needs condition').waitFor();
-    },
-  ),
-  defineStopScene('stop-not-picked-up', {}, ({ navigate }, move) =>
+  defineStopScene('stop', {}, async ({ page, setPosition, getUser, syncNow }, { id: moveId }) => {
+    await setPosition(DALLAS_PICKUP);
+    await pressButton(page, 'Check in');
+    await getUser().applyItems([
+      buildScanItem({ moveId, vehicleId: F150.id }),
+      buildReportItem({ moveId, vehicleId: F150.id }),
+      buildScanItem({ moveId, vehicleId: CIVIC.id }),
+    ]);
+    await syncNow();
+    await page.getByText('Needs condition').waitFor();
+  }),
+  defineStopScene('stop-validation-not-picked-up', {}, ({ navigate }, move) =>
     navigate('Stop', { moveId: move.id, stopId: JACKSON_DROPOFF.id }),
   ),
   defineStopScene(
@@ -110,7 +56,7 @@ export default [
     name: 'stop-added-after-signature',
     role: 'driver',
     async createData(carrier) {
-      const move = await createDrivenMove(carrier, { stopId: PICKUP_STOP_ID, ...READY });
+      const move = await createDrivenMove(carrier, { stopId: PICKUP_STOP_ID, ...READY_TO_DEPART });
       await carrier.dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
       await carrier.driver.applyItems([
         buildSignatureItem({ moveId: move.id, stopId: PICKUP_STOP_ID }),
@@ -123,53 +69,26 @@ export default [
     stopId: JACKSON_DROPOFF.id,
     nextEntity: 'signature',
   }),
-  defineStopScene('stop-ready', { ...READY, stopId: JACKSON_DROPOFF.id }),
+  defineStopScene('stop-ready', { ...READY_TO_DEPART, stopId: JACKSON_DROPOFF.id }),
   defineStopScene('stop-long', { ...CHECKED_IN, plan: LONG_PLAN }),
-  defineStopScene('stop-departed', READY, ({ page }) => swipeToDepart(page)),
-  defineStopScene(
-    'stop-departed-same-address',
-    { ...READY, plan: DEALER_SWAP_PLAN, stopId: DROPOFF_STOP_ID },
-    ({ page }) => swipeToDepart(page),
-  ),
-  defineStopScene('stop-completed', { ...READY, stopId: DROPOFF_STOP_ID }, ({ page }) =>
-    swipeToDepart(page),
-  ),
-  defineStopScene(
-    'stop-dry-run',
-    { ...CHECKED_IN, plan: {} },
-    async ({ page, getUser, syncNow }, move) => {
-      await getUser().applyItems([
-        buildExceptionItem({
-          moveId: move.id,
-          stopId: PICKUP_STOP_ID,
-          vehicleId: ACCORD.id,
-          reasonCode: 'vehicle_unavailable',
-        }),
-      ]);
-      await syncNow();
-      await swipeToDepart(page);
-    },
-  ),
-  defineStopScene('scan', CHECKED_IN, ({ page }) => openCamera(page)),
-  defineStopScene('scan-long', { ...CHECKED_IN, plan: LONG_PLAN }, ({ page }) => openCamera(page)),
-  defineStopScene('scan-mismatch', CHECKED_IN, showBarcodeTwice(ODYSSEY.identifier)),
-  defineStopScene(
-    'scan-wrong-stop',
-    { ...CHECKED_IN, stopId: JACKSON_DROPOFF.id },
-    showBarcodeTwice(JETTA.identifier),
-  ),
-  defineStopScene('scan-scanner', CHECKED_IN, async ({ page }) => {
-    await openCamera(page);
-    await pressButton(page, 'Use scanner');
+  defineStopScene('stop-offline', {}, async ({ page, setNetworkState, setPosition }) => {
+    await setPosition(DALLAS_PICKUP);
+    await setNetworkState('offline');
+    await pressButton(page, 'Check in');
+    await page.getByRole('button', { name: /^Offline · 1 change/ }).waitFor();
   }),
-  defineStopScene('scan-permission', CHECKED_IN, async ({ page, setPermission }) => {
-    await setPermission('camera', 'undetermined');
-    await pressButton(page, 'Scan next vehicle');
-    await page.getByText('Scan with the camera').waitFor();
+  defineStopScene('stop-denied', {}, async ({ page, setPermission, foregroundApp }) => {
+    await setPermission('location', 'denied');
+    await foregroundApp();
+    await page.getByText('Location is off').waitFor();
   }),
-  defineStopScene('scan-camera-denied', CHECKED_IN, async ({ page, setPermission }) => {
-    await setPermission('camera', 'denied');
-    await pressButton(page, 'Scan next vehicle');
-    await page.getByLabel('VIN or identifier').fill('381173');
+  defineStopScene('stop-saving', {}, async ({ page, setStorageState }) => {
+    await setStorageState('stalled');
+    await pressButton(page, 'Check in');
+  }),
+  defineStopScene('stop-error', {}, async ({ page, setStorageState }) => {
+    await setStorageState('full');
+    await pressButton(page, 'Check in');
+    await waitForStorageFullToast(page);
   }),
 ];

@@ -10,7 +10,10 @@ import {
 import type { MovePlan, StopPlan, VehiclePlan } from '@tiedown/domain';
 
 const HOUR_MS = 3_600_000;
-const LONG_NAME = 'Consolidated Southeastern Auto Exchanges';
+
+export const LONG_NAME = 'Consolidated Southeastern Auto Exchanges';
+export const LONG_TEXT =
+  'The gate on Frontage Road was chained, so the guard sent me to the overflow lot behind the body shop. The ramp there is steep, and the lot manager asked me to wait for the morning shift.';
 
 export function getHourFromNow(hourCount: number): string {
   return new Date((Math.floor(Date.now() / HOUR_MS) + hourCount) * HOUR_MS).toISOString();
@@ -53,6 +56,15 @@ export const JETTA: VehiclePlan = {
   model: 'Jetta',
   colour: 'Silver',
   stockNumber: 'C-18',
+};
+
+export const BOAT: VehiclePlan = {
+  ...ACCORD,
+  class: 'boat',
+  idKind: 'hull',
+  identifier: 'BWCE1234A121',
+  make: 'Boston Whaler',
+  model: '210 Montauk',
 };
 
 export const THREE_STOP_PLAN: Partial<MovePlan> = {
@@ -103,6 +115,7 @@ const LONG_DROPOFFS = Array.from({ length: 49 }, (_, index) => ({
 
 export const LONG_PLAN: Partial<MovePlan> = {
   customerName: LONG_NAME,
+  notes: LONG_TEXT,
   stops: [{ ...DALLAS_PICKUP, name: LONG_NAME }, ...LONG_DROPOFFS],
   vehicles: buildLoad(LONG_DROPOFFS.length).map((vehicle, index) => ({
     ...vehicle,
