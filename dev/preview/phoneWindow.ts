@@ -1,4 +1,5 @@
-import type { PreviewPhone } from './startPhone';
+import type { appLifecycle } from './appLifecycle';
+import type { PreviewPhone } from './createPhone';
 
 export const PHONE_PATH = '/phone';
 
@@ -8,5 +9,6 @@ declare global {
     testApiUrl?: string;
     /** Set once the app at `PHONE_PATH` has started. */
     phone?: PreviewPhone;
+    appLifecycle?: typeof appLifecycle;
   }
 }

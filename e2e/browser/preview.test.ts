@@ -11,9 +11,9 @@ beforeAll(async () => {
 
 test('keeps the user signed in when the preview reloads', async () => {
   const { driver } = await createCarrier();
-  const { page, errors, restartApp } = await openPhone(browser, driver);
+  const { page, errors, loadApp } = await openPhone(browser, driver);
 
-  await restartApp();
+  await loadApp();
 
   await page.getByRole('tab', { name: 'Today' }).waitFor();
   expect(errors).toEqual([]);

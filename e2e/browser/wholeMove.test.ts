@@ -99,7 +99,7 @@ test('a move goes from the form to signed delivery offline, and its proof surviv
   await inspectVehicles(driverPhone);
   await swipeToDepart(page);
 
-  await driverPhone.restartApp();
+  await driverPhone.loadApp();
   await driverPhone.setNetworkState('offline');
   await pressButton(page, 'Continue to Atlanta');
   await inspectVehicles(driverPhone);

@@ -1,25 +1,13 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import {
-  type BrowserDevice,
-  type BrowserPhone,
-  createCarrier,
-  type ScreenWidth,
-  startApp,
-} from '@tiedown/dev/testing/browser';
+import { bindPhone, type BrowserDevice, createCarrier } from '@tiedown/dev/testing/browser';
 import uniq from 'lodash/uniq.js';
 
-import { captureSettledImage } from './captureSettledImage';
 import { signInDemoUser } from './demoCarrier';
 import type { ScreenshotOptions } from './parseOptions';
-import type { Scene } from './scene';
-
-/** One start of the app. The scene's steps run at the first of `widths`. */
-export interface SceneRun {
-  scene: Scene;
-  widths: ScreenWidth[];
-}
+import type { Scene, SceneRun } from './scene';
+import { writeImages } from './writeImages';
 
 async function prepareScene({ role, settings, createData }: Scene) {
   if (!createData) return { user: role && (await signInDemoUser(role)) };
@@ -29,38 +17,6 @@ async function prepareScene({ role, settings, createData }: Scene) {
   return { user: role && carrier[role], data: await createData(carrier) };
 }
 
-/** Writes each width in each theme. Large text and a language add an image to the first of those. */
-async function writeImages(
-  { page, setTheme, setWidth }: BrowserDevice,
-  { setFontScale, applyLanguage }: BrowserPhone,
-  { scene, widths }: SceneRun,
-  { outputDirectory, themes, hasLargeText, language }: ScreenshotOptions,
-): Promise<void> {
-  const displays = widths.flatMap((width) => themes.map((theme) => ({ width, theme })));
-
-  for (const [index, { width, theme }] of displays.entries()) {
-    async function writeImage(variant = ''): Promise<void> {
-      const fileName = `${scene.name}.${width}${variant}.${theme}.png`;
-      await fs.writeFile(path.join(outputDirectory, fileName), await captureSettledImage(page));
-    }
-
-    await setWidth(width);
-    await setTheme(theme);
-    await setFontScale(1);
-    await writeImage();
-
-    if (index === 0 && language) {
-      await applyLanguage(language);
-      await writeImage(`-${language}`);
-      await applyLanguage('en');
-    }
-    if (index === 0 && hasLargeText) {
-      await setFontScale(2);
-      await writeImage('-large-text');
-    }
-  }
-}
-
 /** Runs the scene and writes its images. An error in the app fails the scene. */
 export async function captureScene(
   device: BrowserDevice,
@@ -68,14 +24,17 @@ export async function captureScene(
   options: ScreenshotOptions,
 ): Promise<void> {
   const { page, errors } = device;
+  const phone = bindPhone(device);
   const [firstWidth = '390'] = widths;
   const [firstTheme = 'light'] = options.themes;
   const failurePath = path.join(options.outputDirectory, `${scene.name}.${firstWidth}.failed.png`);
 
-  const [{ user, data }] = await Promise.all([prepareScene(scene), device.eraseApp()]);
+  const { user, data } = await prepareScene(scene);
+  await phone.eraseApp();
   await device.setWidth(firstWidth);
   await device.setTheme(firstTheme);
-  const phone = await startApp(device, user, scene.networkState);
+  await phone.startSession(user, scene.networkState);
+  await phone.mountApp();
 
   function getUser() {
     if (!user) throw new Error('getUser requires a scene whose role is not null');
@@ -90,6 +49,8 @@ export async function captureScene(
   } catch (error) {
     errors.unshift(String(error));
     await page.screenshot({ path: failurePath });
+    // The next scene loads the page again, in case the failure has damaged its state.
+    await page.goto('about:blank');
   }
 
   if (errors.length > 0) throw new Error(uniq(errors).join('\n'));

@@ -5,9 +5,10 @@ import startPreview from '@tiedown/dev/testing/browser/startPreview';
 import times from 'lodash/times.js';
 import type { Browser } from 'playwright-core';
 
-import { captureScene, type SceneRun } from './captureScene';
+import { captureScene } from './captureScene';
 import { loadScenes } from './loadScenes';
 import { parseOptions, type ScreenshotOptions } from './parseOptions';
+import type { SceneRun } from './scene';
 
 function reportFailure(label: string, error: unknown): void {
   console.error(`${label} failed: ${error instanceof Error ? error.message : String(error)}`);

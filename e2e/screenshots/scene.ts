@@ -24,12 +24,36 @@ export interface Scene<Data = unknown> {
   createData?: (carrier: Carrier) => Data | Promise<Data>;
   /** Runs the steps at each width. By default they run once, and the screen is then resized. */
   dependsOnWidth?: boolean;
+  /** The steps leave the app for a page of the server, which is captured at its full height. */
+  isWebPage?: boolean;
   /** The settings of the organisation that `createData` receives. */
   settings?: Partial<OrganisationSettings>;
   /** Brings the app to the state to capture, and waits until that is on screen. */
   runSteps?(context: SceneContext, data: Data): Promise<unknown>;
 }
 
+/** One start of the app. The scene's steps run at the first of `widths`. */
+export interface SceneRun {
+  scene: Scene;
+  widths: ScreenWidth[];
+}
+
 export function defineScene<Data>(scene: Scene<Data>): Scene {
   return scene;
+}
+
+/** Defines the scene `<base>-<suffix>`, which runs `runSteps` after the steps of `base`. */
+export function extendScene(
+  base: Scene,
+  suffix: string,
+  runSteps: (context: SceneContext) => Promise<unknown>,
+): Scene {
+  return {
+    ...base,
+    name: `${base.name}-${suffix}`,
+    async runSteps(context, data) {
+      await base.runSteps?.(context, data);
+      await runSteps(context);
+    },
+  };
 }

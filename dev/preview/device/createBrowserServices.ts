@@ -3,7 +3,7 @@ import { getAdapter } from 'axios';
 import { captureRef } from 'react-native-view-shot';
 
 import { systemClock } from '@/device/clock/systemClock';
-import { openExpoDatabase } from '@/device/database/openExpoDatabase';
+import type { OpenDatabase } from '@/device/database/types';
 import { createSocketPushChannel } from '@/device/pushChannel/createSocketPushChannel';
 import type { TokenStore } from '@/device/tokenStore/types';
 import type { ViewCapture } from '@/device/viewCapture/types';
@@ -31,7 +31,9 @@ const viewCapture: ViewCapture = {
     captureRef(viewRef, { format, ...size, result: 'data-uri' }),
 };
 
-export async function createBrowserServices(apiUrl: string) {
+export type BrowserServices = Awaited<ReturnType<typeof createBrowserServices>>;
+
+export async function createBrowserServices(apiUrl: string, openDatabase: OpenDatabase) {
   const socketChannel = createSocketPushChannel({
     apiUrl,
     clock: systemClock,
@@ -41,7 +43,7 @@ export async function createBrowserServices(apiUrl: string) {
 
   return {
     ...network,
-    ...createFakeStorage(openExpoDatabase),
+    ...createFakeStorage(openDatabase),
     ...createFakeDevice(drawnCamera),
     apiUrl,
     createId: () => crypto.randomUUID(),

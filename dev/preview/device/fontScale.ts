@@ -1,54 +1,39 @@
 // react-native-web reports a constant `fontScale` and ignores the text scaling props, so this file
 // applies them as a phone does. It needs Chromium's mobile emulation for `text-size-adjust`.
 import once from 'lodash/once.js';
-import { Dimensions, type TextProps } from 'react-native';
+import { Dimensions } from 'react-native';
+
+import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/theme';
 
 const FITTING_STEP = 0.05;
 
-interface Fiber {
-  memoizedProps: TextProps | null;
-  alternate: Fiber | null;
-  return: Fiber | null;
-  stateNode: unknown;
-}
-
 let fontScale = 1;
 
-/** An element has two fibers that alternate, and the current one holds the element's props. */
-function findCurrentFiber(element: HTMLElement): Fiber | null | undefined {
-  const findProperty = (prefix: string): unknown =>
-    Object.entries(element).find(([key]) => key.startsWith(prefix))?.[1];
-  const fiber = findProperty('__reactFiber$') as Fiber | undefined;
-
-  return fiber?.memoizedProps === findProperty('__reactProps$') ? fiber : fiber?.alternate;
+function setElementScale(element: HTMLElement, scale: number): void {
+  element.style.setProperty('text-size-adjust', `${scale * 100}%`);
 }
 
-/** The DOM omits the scaling props, so they are read from the components that rendered `element`. */
-function getTextProps(element: HTMLElement): TextProps {
-  let fiber = findCurrentFiber(element)?.return;
-  let props: TextProps = {};
+/** `element` has the attributes of `ScalableText`. */
+function scaleText(element: HTMLElement): void {
+  let scale = Math.min(fontScale, Number(element.dataset.maxFontScale));
+  const minScale = scale * Number(element.dataset.minFittedScale);
+  setElementScale(element, scale);
 
-  for (; fiber && !(fiber.stateNode instanceof Element); fiber = fiber.return) {
-    props = { ...fiber.memoizedProps, ...props };
+  while (scale > minScale && element.scrollWidth > element.clientWidth) {
+    scale = Math.max(minScale, scale - FITTING_STEP);
+    setElementScale(element, scale);
   }
-
-  return props;
 }
 
-function scaleElement(element: HTMLElement): void {
-  const props = getTextProps(element);
-  const maxScale = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? Infinity);
-  const fullScale = Math.min(fontScale, maxScale);
-  const minScale = fullScale * (props.minimumFontScale ?? 0);
+function scaleInput(element: HTMLElement): void {
+  const maxScale = element.enterKeyHint === 'search' ? FIXED_LAYOUT_FONT_SCALE : Infinity;
 
-  for (let scale = fullScale; scale >= minScale; scale -= FITTING_STEP) {
-    element.style.setProperty('text-size-adjust', `${scale * 100}%`);
-    if (!props.adjustsFontSizeToFit || element.scrollWidth <= element.clientWidth) return;
-  }
+  setElementScale(element, Math.min(fontScale, maxScale));
 }
 
 function scaleAllText(): void {
-  document.querySelectorAll<HTMLElement>('[dir=auto]').forEach(scaleElement);
+  document.querySelectorAll<HTMLElement>('input, textarea').forEach(scaleInput);
+  document.querySelectorAll<HTMLElement>('[data-max-font-scale]').forEach(scaleText);
 }
 
 /** Call before the first render, so that this listener precedes those of `useWindowDimensions`. */

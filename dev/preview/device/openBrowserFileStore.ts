@@ -1,8 +1,14 @@
 import type { FileStore } from '@/device/fileStore/types';
 
+const CACHE_NAME = 'files';
+
+export function deleteBrowserFiles(): Promise<boolean> {
+  return caches.delete(CACHE_NAME);
+}
+
 /** Keeps files in the browser's Cache Storage, where they survive a reload. */
 export async function openBrowserFileStore(): Promise<FileStore> {
-  const cache = await caches.open('files');
+  const cache = await caches.open(CACHE_NAME);
   const urisByPath = new Map<string, string>();
 
   async function loadFile(path: string): Promise<void> {

@@ -3,7 +3,7 @@ import capitalize from 'lodash/capitalize.js';
 import startCase from 'lodash/startCase.js';
 
 import { INITIAL_POSITION } from '../../fakes/createFakeLocation';
-import type { PreviewPhone } from '../startPhone';
+import type { PreviewPhone } from '../createPhone';
 import { SelectRow } from './SelectRow';
 
 const NETWORK_STATES = {

@@ -1,5 +1,5 @@
 import type { SharedItem } from '../../fakes/createFakeSharing';
-import type { PreviewPhone } from '../startPhone';
+import type { PreviewPhone } from '../createPhone';
 
 function openSharedItem(item: SharedItem): void {
   if ('uri' in item) {

@@ -3,7 +3,7 @@ import capitalize from 'lodash/capitalize.js';
 import { useState } from 'react';
 
 import { DEMO_LOGINS } from '../../seed/logins';
-import type { PreviewPhone } from '../startPhone';
+import type { PreviewPhone } from '../createPhone';
 
 export function SignInButtons({ phone: { session } }: { phone: PreviewPhone }) {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);

@@ -13,3 +13,8 @@ export function pressExactButton(page: Page, name: string | RegExp): Promise<voi
 export function chooseOption(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name }).click();
 }
+
+/** Replaces the text of the one field whose whole label is `name`. */
+export function fillField(page: Page, name: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}

@@ -15,6 +15,9 @@ const SHARE_MEDIA_QUERIES_SCRIPT = `{
   window.matchMedia = (query) => (listsByQuery[query] ??= createList(query));
 }`;
 
+// With these, React's development build records each element and render for the DevTools.
+const DISABLE_REACT_TRACING_SCRIPT = 'console.createTask = console.timeStamp = undefined';
+
 export interface DeviceOptions {
   width?: ScreenWidth;
   pixelRatio?: number;
@@ -50,6 +53,7 @@ export async function openDevice(
   await devTools.send('Network.setBlockedURLs', { urls: ['*/symbolicate'] });
   await page.addInitScript(`window.testApiUrl = ${JSON.stringify(apiUrl)}`);
   await page.addInitScript(SHARE_MEDIA_QUERIES_SCRIPT);
+  await page.addInitScript(DISABLE_REACT_TRACING_SCRIPT);
   // Metro's sockets would reload the app when a source file changes during the run.
   await page.context().routeWebSocket(/\/(hot|message)$/, () => undefined);
 
@@ -63,6 +67,8 @@ export async function openDevice(
 
   async function setWidth(nextWidth: ScreenWidth): Promise<void> {
     const { viewport, insets } = SCREENS[nextWidth];
+    if (page.viewportSize()?.width === viewport.width) return;
+
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     // A bottom sheet reads the insets at the resize, and the app receives them after a transition.
     await page.waitForFunction(
@@ -79,16 +85,7 @@ export async function openDevice(
     await page.evaluate(dispatchThemeChange);
   }
 
-  /** Stops the app and deletes its storage. The next start reuses the compiled bundle. */
-  async function eraseApp(): Promise<void> {
-    const { origin } = new URL(String(process.env.PREVIEW_URL));
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await page.goto(`${origin}/status`);
-    await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
-    errors.length = 0;
-  }
-
   await setWidth(width);
 
-  return { page, errors, setWidth, setTheme, eraseApp };
+  return { page, errors, setWidth, setTheme };
 }

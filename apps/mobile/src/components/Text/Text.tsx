@@ -1,9 +1,10 @@
 import { useContext } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type ColorToken, FONT_FAMILIES, TEXT_VARIANTS, usePalette } from '@/constants/theme';
 
 import { MaxFontScaleContext } from './LimitedFontScale';
+import { NativeTextContext } from './NativeTextContext';
 
 export interface TextProps extends NativeTextProps {
   /** Size and weight. The default is `body`. */
@@ -27,6 +28,7 @@ export function Text({
   ...textProps
 }: TextProps) {
   const palette = usePalette();
+  const { NativeText } = useContext(NativeTextContext);
   const maxFontScale = useContext(MaxFontScaleContext);
 
   return (

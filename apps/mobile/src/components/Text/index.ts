@@ -1,2 +1,3 @@
 export { LimitedFontScale } from './LimitedFontScale';
+export { NativeTextContext } from './NativeTextContext';
 export * from './Text';
