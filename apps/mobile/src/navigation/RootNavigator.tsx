@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BottomSheetHost } from '@/components/BottomSheet';
 import { ErrorScreen } from '@/components/ErrorBoundary';
 import { useSession } from '@/hooks/useSession';
 import { useSplashScreen } from '@/hooks/useSplashScreen';
@@ -34,9 +34,9 @@ export function RootNavigator({ navigationRef }: RootNavigatorProps) {
   return (
     <AppLock>
       <NavigationContainer key={user?.role} ref={navigationRef} theme={theme}>
-        <BottomSheetModalProvider>
+        <BottomSheetHost>
           <Navigator />
-        </BottomSheetModalProvider>
+        </BottomSheetHost>
       </NavigationContainer>
     </AppLock>
   );

@@ -21,6 +21,8 @@ import { Text } from '@/components/Text';
 import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 
+import { useHideScreensBehindSheet } from './BottomSheetHost';
+
 export interface BottomSheetProps {
   isOpen: boolean;
   /** Called on a swipe down, a tap outside the sheet and Android's back button. */
@@ -88,6 +90,7 @@ function OpenSheet({
   }, []);
 
   useAndroidBack(onClose);
+  useHideScreensBehindSheet();
 
   // A tapped notification can open another screen, which the sheet would otherwise cover.
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { FieldMessage, type FieldMessageProps } from '@/components/FieldMessage';
 import { Text } from '@/components/Text';
@@ -11,12 +10,12 @@ import {
   SPACING,
   TEXT_VARIANTS,
   useFontScale,
+  useHasLargeText,
   useStyles,
 } from '@/constants/theme';
 
-const LABEL_TIMING = { duration: 120 };
-const FLOATING_LABEL_SCALE = TEXT_VARIANTS.caption.fontSize / TEXT_VARIANTS.body.fontSize;
-const RESTING_LABEL_OFFSET = 9;
+import { FloatingLabel } from './FloatingLabel';
+
 const VERTICAL_PADDING = SPACING.sm;
 
 interface FieldFrameProps extends FieldMessageProps {
@@ -33,13 +32,14 @@ interface FieldFrameProps extends FieldMessageProps {
 /** Returns the style that sets a field's value under the floating label at any text size. */
 export function useFieldValueStyle() {
   const fontScale = useFontScale();
-  const paddingTop = VERTICAL_PADDING + TEXT_VARIANTS.caption.lineHeight * fontScale;
+  const labelHeight = useHasLargeText() ? 0 : TEXT_VARIANTS.caption.lineHeight * fontScale;
+  const paddingTop = VERTICAL_PADDING + labelHeight;
   const minHeight = paddingTop + TEXT_VARIANTS.body.lineHeight * fontScale + VERTICAL_PADDING;
 
   return [useStyles(createStyles).value, { paddingTop, minHeight }];
 }
 
-/** The outline, floating label and message that all fields share. */
+/** Every field's outline, label and message. In large text the label is above, where it can wrap. */
 export function FieldFrame({
   label,
   isLabelFloating,
@@ -49,16 +49,15 @@ export function FieldFrame({
   ...messages
 }: FieldFrameProps) {
   const styles = useStyles(createStyles);
-  const restingOffset = RESTING_LABEL_OFFSET * useFontScale();
-  const labelStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: withTiming(isLabelFloating ? 0 : restingOffset, LABEL_TIMING) },
-      { scale: withTiming(isLabelFloating ? FLOATING_LABEL_SCALE : 1, LABEL_TIMING) },
-    ],
-  }));
+  const hasLargeText = useHasLargeText();
 
   return (
     <View>
+      {hasLargeText && (
+        <Text aria-hidden variant="caption" color="textSecondary" style={styles.outerLabel}>
+          {label}
+        </Text>
+      )}
       <View style={styles.frame}>
         <View
           style={[
@@ -68,14 +67,7 @@ export function FieldFrame({
           ]}
         />
         <View style={styles.content}>
-          <Animated.View
-            aria-hidden
-            style={[styles.label, isLabelFloating && styles.floatingLabel, labelStyle]}
-          >
-            <Text color="textSecondary" numberOfLines={1}>
-              {label}
-            </Text>
-          </Animated.View>
+          {!hasLargeText && <FloatingLabel label={label} isFloating={isLabelFloating} />}
           {children}
         </View>
         {trailing}
@@ -99,16 +91,7 @@ const createStyles = (palette: Palette) =>
     focused: { borderWidth: 2, borderColor: palette.primary },
     invalid: { borderColor: palette.danger },
     content: { flex: 1 },
-    label: {
-      position: 'absolute',
-      top: 7,
-      left: SPACING.md,
-      right: 0,
-      transformOrigin: 'left top',
-      pointerEvents: 'none',
-    },
-    // The label is laid out before it is scaled down, so it needs more than the field's width.
-    floatingLabel: { right: '-25%' },
+    outerLabel: { paddingBottom: SPACING.xs },
     value: {
       paddingHorizontal: SPACING.md,
       paddingBottom: VERTICAL_PADDING,

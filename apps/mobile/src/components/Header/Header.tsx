@@ -13,6 +13,8 @@ import {
   useStyles,
 } from '@/constants/theme';
 
+const MAX_LINE_COUNT = 2;
+
 export type HeaderAction = IconButtonProps;
 
 interface HeaderProps {
@@ -49,12 +51,12 @@ export function Header({
   const hasLargeText = useHasLargeText();
   const hasBackButton = useIsPushedScreen() || onBack !== undefined;
 
-  // Equal widths on both sides keep the title centred.
+  // Equal widths on both sides keep the title centred, unless large text needs the room.
   const sideWidth = SIZE.touchTarget * Math.max(1, actions.length);
 
   return (
     <View style={styles.header}>
-      <View style={{ width: sideWidth }}>
+      <View style={{ width: hasLargeText ? SIZE.touchTarget : sideWidth }}>
         {hasBackButton ? (
           <IconButton
             icon={backIcon}
@@ -72,9 +74,7 @@ export function Header({
           role="heading"
           variant="heading"
           align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit={hasLargeText}
-          minimumFontScale={1 / FIXED_LAYOUT_FONT_SCALE}
+          numberOfLines={MAX_LINE_COUNT}
           maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
         >
           {title}
@@ -84,7 +84,7 @@ export function Header({
             variant="caption"
             color="textSecondary"
             align="center"
-            numberOfLines={1}
+            numberOfLines={MAX_LINE_COUNT}
             maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
           >
             {subtitle}
@@ -110,6 +110,6 @@ const createStyles = (palette: Palette) =>
       borderBottomWidth: 1,
       borderBottomColor: palette.border,
     },
-    titles: { flex: 1 },
+    titles: { flex: 1, paddingVertical: SPACING.xs },
     actions: { flexDirection: 'row' },
   });
