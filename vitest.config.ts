@@ -25,7 +25,7 @@ export default defineConfig({
           name: 'server',
           include: [
             'apps/server/**/*.test.ts',
-            'dev/memory/**/*.test.ts',
+            'dev/{memory,seed}/**/*.test.ts',
             'e2e/server/**/*.test.ts',
           ],
           exclude,

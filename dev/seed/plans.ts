@@ -1,55 +1,37 @@
 import { randomUUID } from 'node:crypto';
 
-import { estimateRoadLeg, findTimeZone, type MovePlan, movePlanSchema } from '@tiedown/domain';
-import { addHours, addSeconds, formatISO, startOfHour } from 'date-fns';
+import { findTimeZone, type MovePlan, movePlanSchema } from '@tiedown/domain';
 
 import type { Scenario } from './scenarios';
-import { type Site, SITES } from './sites';
+import { buildWindow, formatSiteDate, type ScheduledVisit, scheduleVisits } from './schedule';
 
-const DWELL_HOURS = 1;
-const WINDOW_HOURS = 4;
-
-function buildStops(sites: Site[], startTime: Date) {
-  let arrivalTime = startTime;
-
-  return sites.map((site, index) => {
-    const previousSite = sites[index - 1];
-    if (previousSite) {
-      const { durationS } = estimateRoadLeg(previousSite, site);
-      arrivalTime = addSeconds(addHours(arrivalTime, DWELL_HOURS), durationS);
-    }
-    const windowStart = startOfHour(arrivalTime);
-
-    return {
-      ...site,
-      id: randomUUID(),
-      seq: index + 1,
-      kind: previousSite ? 'dropoff' : 'pickup',
-      timeZone: findTimeZone(site),
-      contactPhone: `+1 214 555 015${index}`,
-      contactEmail: previousSite ? 'receiving@customer.test' : null,
-      windowStart: windowStart.toISOString(),
-      windowEnd: addHours(windowStart, WINDOW_HOURS).toISOString(),
-    };
-  });
+function buildStop(visit: ScheduledVisit, index: number) {
+  return {
+    ...visit.site,
+    ...buildWindow(visit),
+    id: randomUUID(),
+    seq: index + 1,
+    kind: index === 0 ? 'pickup' : 'dropoff',
+    timeZone: findTimeZone(visit.site),
+    contactPhone: `+1 214 555 015${index}`,
+    contactEmail: index === 0 ? 'gate@customer.test' : 'receiving@customer.test',
+  };
 }
 
 export function buildScenarioPlan(
   scenario: Scenario,
   driverId: string | null,
-  startTime: Date,
+  now: Date,
 ): MovePlan {
-  const stops = buildStops(
-    scenario.sites.map((siteName) => SITES[siteName]),
-    startTime,
-  );
+  const visits = scheduleVisits(scenario, now);
+  const stops = visits.map(buildStop);
   const [pickupStop, ...dropoffStops] = stops;
 
   return movePlanSchema.parse({
     id: randomUUID(),
     customerName: scenario.customerName,
     customerPhone: '+1 214 555 0142',
-    plannedDate: formatISO(startTime, { representation: 'date' }),
+    plannedDate: formatSiteDate(visits[0].site, visits[0].arrivalTime),
     driverId,
     stops,
     vehicles: scenario.vehicles.map((vehicle, index) => ({

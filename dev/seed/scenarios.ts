@@ -9,9 +9,9 @@ export interface Scenario {
   customerName: string;
   driver?: keyof DemoStaff;
   /** The pick-up, then the drop-offs, over which the vehicles are distributed in turn. */
-  sites: SiteName[];
+  sites: [SiteName, ...SiteName[]];
   vehicles: DemoVehicle[];
-  /** The time of the pick-up, relative to the time of seeding. */
+  /** The earliest time of the pick-up, relative to the time of seeding. */
   startOffsetHours: number;
   departedStopCount?: number;
   isCancelled?: boolean;
@@ -19,7 +19,9 @@ export interface Scenario {
   hasNewDamage?: boolean;
   isAfterHoursDelivery?: boolean;
   exceptions?: Pick<Exception, 'type' | 'description'>[];
-  expenses?: Pick<Expense, 'category' | 'amountMinor' | 'status'>[];
+  /** The dispatcher has resolved the move's exceptions with this note. */
+  resolutionNote?: string;
+  expenses?: (Pick<Expense, 'category' | 'amountMinor'> & { isApproved?: boolean })[];
 }
 
 /** The demo carrier's moves, oldest first. They get the references TD-1001 to TD-1012. */
@@ -32,6 +34,7 @@ export const SCENARIOS: Scenario[] = [
     startOffsetHours: -96,
     departedStopCount: 2,
     isAfterHoursDelivery: true,
+    resolutionNote: 'Erin checked both cars in the morning. No damage.',
   },
   {
     customerName: 'Green Country Ford',
@@ -42,8 +45,8 @@ export const SCENARIOS: Scenario[] = [
     departedStopCount: 2,
     hasNewDamage: true,
     expenses: [
-      { category: 'Fuel', amountMinor: 31_240, status: 'approved' },
-      { category: 'Tolls', amountMinor: 2_550, status: 'submitted' },
+      { category: 'Fuel', amountMinor: 31_240, isApproved: true },
+      { category: 'Tolls', amountMinor: 2_550 },
     ],
   },
   {
@@ -63,7 +66,7 @@ export const SCENARIOS: Scenario[] = [
     exceptions: [
       { type: 'damage', description: 'Hood was already scratched at the auction gate.' },
     ],
-    expenses: [{ category: 'Fuel', amountMinor: 41_875, status: 'submitted' }],
+    expenses: [{ category: 'Fuel', amountMinor: 41_875 }],
   },
   {
     customerName: 'Gulf Marine',
@@ -82,6 +85,7 @@ export const SCENARIOS: Scenario[] = [
     startOffsetHours: -6,
     departedStopCount: 1,
     exceptions: [{ type: 'delay', description: 'I-70 is down to one lane past Columbia.' }],
+    resolutionNote: 'Called Cumberland Imports. They will wait.',
   },
   {
     customerName: 'Bayview Motors',

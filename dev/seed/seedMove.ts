@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Actor, MovePlan } from '@tiedown/domain';
+import type { Actor, MovePlan, OutboxItem } from '@tiedown/domain';
 import { uploadImage } from '@tiedown/server/src/files/uploadImage';
 import { updateMove } from '@tiedown/server/src/sync/serverUpdates';
-import { addHours, addMinutes, formatISO, min } from 'date-fns';
+import { addHours, min } from 'date-fns';
 
 import { buildCancelItem, buildExceptionItem, buildExpenseItem, buildItem } from '../builders';
 import { drawPhoto } from '../photos/drawPhoto';
@@ -11,29 +11,65 @@ import { renderJpeg } from './images';
 import type { DemoStaff } from './organisations';
 import { buildScenarioPlan } from './plans';
 import type { Scenario } from './scenarios';
+import { formatSiteDate, scheduleVisits } from './schedule';
 import { pushAtTime, type SeedTarget } from './seedTarget';
+import { SITES } from './sites';
 import { buildVisitCaptures, type Capture } from './visits';
 
-const MINUTES_FROM_WINDOW_START_TO_ARRIVAL = 12;
+/** What the driver's phone sent at one time. */
+interface CaptureBatch {
+  time: Date;
+  captures: Capture[];
+}
 
-async function pushCaptures(
+function buildRoadBatch(scenario: Scenario, { id: moveId }: MovePlan, time: Date): CaptureBatch {
+  const date = formatSiteDate(SITES[scenario.sites[0]], time);
+
+  const exceptions = (scenario.exceptions ?? []).map((exception) => ({
+    item: buildExceptionItem({ ...exception, moveId, createdAt: time.toISOString() }),
+  }));
+  const expenses = (scenario.expenses ?? []).map(({ category, amountMinor }) => {
+    const receiptPhotoId = randomUUID();
+
+    return {
+      item: buildExpenseItem({ category, amountMinor, moveId, date, receiptPhotoId }),
+      images: [{ id: receiptPhotoId, svg: drawPhoto('receipt') }],
+    };
+  });
+
+  return { time, captures: [...exceptions, ...expenses] };
+}
+
+function listDecisionItems(
+  { resolutionNote, expenses }: Scenario,
+  { item }: Capture,
+): OutboxItem[] {
+  if (item.entity === 'exception' && resolutionNote) {
+    return [
+      buildItem('exception', 'update', { ...item.payload, status: 'resolved', resolutionNote }),
+    ];
+  }
+  if (item.entity !== 'expense' || item.op !== 'create') return [];
+
+  const expense = expenses?.find(({ category }) => category === item.payload.category);
+  return expense?.isApproved
+    ? [buildItem('expense', 'update', { ...item.payload, status: 'approved' })]
+    : [];
+}
+
+async function pushBatch(
   target: SeedTarget,
-  time: Date,
   driver: Actor,
-  plan: MovePlan,
-  captures: Capture[],
+  moveId: string,
+  { time, captures }: CaptureBatch,
 ): Promise<void> {
-  await pushAtTime(
-    target,
-    time,
-    driver,
-    captures.map(({ item }) => item),
-  );
+  const items = captures.map(({ item }) => item);
+  await pushAtTime(target, time, driver, items);
 
   const uploads = captures
     .flatMap(({ images = [] }) => images)
     .map(async ({ id, svg }) =>
-      uploadImage(target, driver, { id, moveId: plan.id, file: await renderJpeg(svg) }),
+      uploadImage(target, driver, { id, moveId, file: await renderJpeg(svg) }),
     );
   await Promise.all(uploads);
 }
@@ -44,9 +80,10 @@ export async function seedMove(
   scenario: Scenario,
 ): Promise<void> {
   const now = new Date();
-  const startTime = addHours(now, scenario.startOffsetHours);
+  const visits = scheduleVisits(scenario, now);
+  const startTime = visits[0].arrivalTime;
   const driver = scenario.driver && staff[scenario.driver];
-  const plan = buildScenarioPlan(scenario, driver?.id ?? null, startTime);
+  const plan = buildScenarioPlan(scenario, driver?.id ?? null, now);
 
   await pushAtTime(target, addHours(min([startTime, now]), -3), staff.dispatcher, [
     buildItem('move', 'create', plan),
@@ -60,35 +97,17 @@ export async function seedMove(
     assignmentAcknowledgedAt: move.assignedAt,
   }));
 
-  for (const stop of plan.stops.slice(0, scenario.departedStopCount ?? 0)) {
-    const arrivalTime = addMinutes(
-      stop.windowStart ?? startTime,
-      MINUTES_FROM_WINDOW_START_TO_ARRIVAL,
-    );
+  const visitBatches = plan.stops.slice(0, scenario.departedStopCount ?? 0).map((stop, index) => {
+    const arrivalTime = visits[index]?.arrivalTime ?? startTime;
     const captures = buildVisitCaptures({ scenario, plan, stop, arrivalTime });
-    await pushCaptures(target, addHours(arrivalTime, 1), driver, plan, captures);
-  }
 
-  const roadTime = addHours(startTime, 2);
-  const exceptionItems = (scenario.exceptions ?? []).map((exception) =>
-    buildExceptionItem({ ...exception, moveId: plan.id, createdAt: roadTime.toISOString() }),
-  );
-  await pushAtTime(target, roadTime, driver, exceptionItems);
+    return { time: addHours(arrivalTime, 1), captures };
+  });
+  const batches = [...visitBatches, buildRoadBatch(scenario, plan, addHours(startTime, 2))];
+  for (const batch of batches) await pushBatch(target, driver, plan.id, batch);
 
-  for (const { status, ...expense } of scenario.expenses ?? []) {
-    const receipt = { id: randomUUID(), svg: drawPhoto('receipt') };
-    const date = formatISO(roadTime, { representation: 'date' });
-    const item = buildExpenseItem({
-      ...expense,
-      moveId: plan.id,
-      date,
-      receiptPhotoId: receipt.id,
-    });
-    await pushCaptures(target, roadTime, driver, plan, [{ item, images: [receipt] }]);
-
-    if (status !== 'submitted') {
-      const reviewItem = buildItem('expense', 'update', { ...item.payload, status });
-      await pushAtTime(target, now, staff.dispatcher, [reviewItem]);
-    }
-  }
+  const decisionItems = batches
+    .flatMap(({ captures }) => captures)
+    .flatMap((capture) => listDecisionItems(scenario, capture));
+  await pushAtTime(target, now, staff.dispatcher, decisionItems);
 }
