@@ -1,57 +1,40 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { FloatingActionButton } from '@/components/FloatingActionButton';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
-import { type Palette, useIsTablet, useStyles } from '@/constants/theme';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useMove } from '@/hooks/useMove';
 import { OwnMoveBanner } from '@/screens/driver/today/OwnMoveBanner';
 
-import { MoveReview } from '../review/MoveReview';
+import { MOVE_PANE_WIDTH, MovePaneLayout } from '../shared/MovePaneLayout';
+import { useMovePane } from '../shared/useMovePane';
 import { BoardHeader } from './BoardHeader';
 import { BoardList } from './BoardList';
 import { EmptyBoard } from './EmptyBoard';
 import { useBoard } from './useBoard';
 
-const DETAIL_PANE_WIDTH = 400;
 const MIN_TABLE_WIDTH = 600;
 
-/** Every move of the organisation. On a tablet the chosen move opens beside the list. */
+/** Every move of the organisation. */
 export function BoardScreen() {
   const { t } = useTranslation('board');
-  const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { role } = useCurrentUser();
-  const isTablet = useIsTablet();
   const { width, fontScale } = useWindowDimensions();
   const board = useBoard();
-  const [selectedMoveId, setSelectedMoveId] = useState<string | null>(null);
+  const pane = useMovePane();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const selectedMove = useMove(isTablet ? selectedMoveId : null);
-  const isFocused = useIsFocused();
-
-  const closePane = () => setSelectedMoveId(null);
-  useAndroidBack(closePane, isFocused && selectedMove !== undefined);
 
   const isListVisible = board.hasMoves || isSearchOpen;
-  const listWidth = selectedMove ? width - DETAIL_PANE_WIDTH : width;
+  const listWidth = pane.move ? width - MOVE_PANE_WIDTH : width;
   const hasColumns = listWidth >= MIN_TABLE_WIDTH * fontScale;
   const createMove = () => navigation.navigate('MoveForm');
-  const openMove = useCallback(
-    (moveId: string) => {
-      if (isTablet) setSelectedMoveId(moveId);
-      else navigation.navigate('MoveReview', { moveId });
-    },
-    [isTablet, navigation],
-  );
 
   return (
-    <View style={styles.panes}>
+    <MovePaneLayout pane={pane}>
       <Screen
         header={<BoardHeader />}
         banner={
@@ -74,24 +57,13 @@ export function BoardScreen() {
             board={board}
             hasColumns={hasColumns}
             onCreateMove={createMove}
-            selectedMoveId={selectedMove?.id}
-            onOpenMove={openMove}
+            selectedMoveId={pane.move?.id}
+            onOpenMove={pane.showMove}
           />
         ) : (
           <EmptyBoard onCreateMove={createMove} onOpenSearch={() => setIsSearchOpen(true)} />
         )}
       </Screen>
-      {selectedMove && (
-        <View style={styles.detailPane}>
-          <MoveReview key={selectedMove.id} move={selectedMove} onClosePane={closePane} />
-        </View>
-      )}
-    </View>
+    </MovePaneLayout>
   );
 }
-
-const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    panes: { flex: 1, flexDirection: 'row' },
-    detailPane: { width: DETAIL_PANE_WIDTH, borderLeftWidth: 1, borderLeftColor: palette.border },
-  });

@@ -11,7 +11,7 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { type Palette, SPACING, useStyles } from '@/constants/theme';
+import { type Palette, SPACING, useHasLargeText, useStyles } from '@/constants/theme';
 import { formatMoveReference, formatTime, joinDetails } from '@/formatting';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import { useMemberName } from '@/hooks/useMemberName';
@@ -31,13 +31,14 @@ export function EventRow({ event, savedPositions }: EventRowProps) {
   const styles = useStyles(createStyles);
   const getMemberName = useMemberName();
   const openMove = useOpenMove();
+  const hasIcon = !useHasLargeText();
   const { icon, tone, title, note, flags } = describeEvent(event, useDistanceUnit());
   const exactPosition = findExactPosition(event);
 
   return (
     <View style={styles.row}>
       <Touchable onPress={() => openMove(event.moveId)} style={styles.summary}>
-        <IconTile icon={icon} tone={tone} size={ICON_SIZE} />
+        {hasIcon && <IconTile icon={icon} tone={tone} size={ICON_SIZE} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="detail" color="textSecondary">
@@ -64,7 +65,7 @@ export function EventRow({ event, savedPositions }: EventRowProps) {
         </View>
       </Touchable>
       {exactPosition && (
-        <View style={styles.action}>
+        <View style={[styles.action, hasIcon && styles.indented]}>
           {/* The key resets the button when the list recycles this row. */}
           <SavePositionButton
             key={getFeedEventKey(event)}
@@ -88,9 +89,6 @@ const createStyles = (palette: Palette) =>
     },
     texts: { flex: 1, gap: 2 },
     flags: { paddingTop: SPACING.xs },
-    action: {
-      paddingLeft: SPACING.lg + ICON_SIZE + SPACING.md,
-      paddingRight: SPACING.lg,
-      paddingBottom: SPACING.md,
-    },
+    action: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+    indented: { marginLeft: ICON_SIZE + SPACING.md },
   });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 import { formatMoveReference, joinDetails } from '@/formatting';
 
 import { describeStatus, formatLastSeen, getMarkerTone, type LiveDriver } from './liveDrivers';
@@ -13,9 +13,11 @@ const AVATAR_TONES = { active: 'primary', warning: 'warning', stale: 'neutral' }
 
 /** A driver's name, last-seen time and status. The avatar has the colour of their marker. */
 export function DriverRow({ driver, trailing }: { driver: LiveDriver; trailing?: ReactNode }) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.row}>
-      <Avatar name={driver.name} tone={AVATAR_TONES[getMarkerTone(driver)]} />
+      {!hasLargeText && <Avatar name={driver.name} tone={AVATAR_TONES[getMarkerTone(driver)]} />}
       <View style={styles.texts}>
         <View style={styles.heading}>
           <Text variant="bodyStrong" style={styles.name}>
@@ -43,5 +45,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexGrow: 1, flexShrink: 1 },
-  trailing: { marginHorizontal: -SPACING.md },
+  trailing: { alignSelf: 'flex-start', margin: -SPACING.md },
 });
