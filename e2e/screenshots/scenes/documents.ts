@@ -6,22 +6,21 @@ import {
   buildReportItem,
   DROPOFF_STOP_ID,
 } from '@tiedown/dev/builders';
+import type { NetworkState } from '@tiedown/dev/fakes/createFakeNetwork';
+import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
 import type { Carrier } from '@tiedown/dev/testing/browser';
 import { driveSampleMove } from '@tiedown/dev/testing/documents/driveSampleMove';
 import { SAMPLE_MOVES } from '@tiedown/dev/testing/documents/sampleMoves';
-import type { CreatedCustomerLink, MovePlan, StopDocuments } from '@tiedown/domain';
+import type { StopDocuments } from '@tiedown/domain';
 import type { Page } from 'playwright-core';
 
 import { defineScene } from '../scene';
+import { createDropoffLink } from '../support/createDropoffLink';
+import { defineReviewScene, scrollToText } from '../support/dispatchScene';
+import { LONG_PLAN } from '../support/driverMoves';
 
 function driveOneCar(carrier: Carrier, departedStopCount: number) {
   return driveSampleMove(carrier, SAMPLE_MOVES.oneCar, { departedStopCount });
-}
-
-async function createLink({ dispatcher }: Carrier, move: MovePlan) {
-  const path = `/moves/${move.id}/stops/${DROPOFF_STOP_ID}/links`;
-
-  return (await dispatcher.api.post<CreatedCustomerLink>(path, {})).data;
 }
 
 /** The bill of lading is issued, and the proof of delivery waits for two photos. */
@@ -29,7 +28,7 @@ async function createWaitingMove(carrier: Carrier) {
   const move = await driveOneCar(carrier, 1);
   const stopKey = { moveId: move.id, stopId: DROPOFF_STOP_ID };
 
-  await createLink(carrier, move);
+  await createDropoffLink(carrier, move.id);
   await carrier.driver.applyItems([
     buildCheckInItem(stopKey),
     buildReportItem({
@@ -45,21 +44,13 @@ async function createWaitingMove(carrier: Carrier) {
 
 async function scrollToDocuments(page: Page, expectedText: RegExp) {
   await page.getByText(expectedText).first().waitFor();
-  await page
-    .getByText('Documents', { exact: true })
-    .evaluate((element) => element.scrollIntoView());
+  await scrollToText(page, 'Documents');
 }
 
-function defineReviewScene(name: string, buttonName?: string) {
-  return defineScene({
-    name,
-    role: 'dispatcher',
-    createData: createWaitingMove,
-    async runSteps({ page, navigate }, move) {
-      await navigate('MoveReview', { moveId: move.id });
-      await scrollToDocuments(page, /Version 1/);
-      if (buttonName) await page.getByRole('button', { name: buttonName }).click();
-    },
+function defineSectionScene(name: string, buttonName?: string) {
+  return defineReviewScene(name, createWaitingMove, async ({ page }) => {
+    await scrollToDocuments(page, /Version 1/);
+    if (buttonName) await page.getByRole('button', { name: buttonName }).click();
   });
 }
 
@@ -78,14 +69,36 @@ function failEmails(page: Page) {
   });
 }
 
+function createDeliveredMove(carrier: Carrier) {
+  return createDrivenMove(carrier, { stopId: null });
+}
+
+function defineDriverScene(
+  name: string,
+  createData: (carrier: Carrier) => Promise<{ id: string }>,
+  expectedText: string,
+  networkState: NetworkState = 'online',
+) {
+  return defineScene({
+    name,
+    role: 'driver',
+    createData,
+    async runSteps({ page, navigate, setNetworkState }, move) {
+      await setNetworkState(networkState);
+      await navigate('Documents', { moveId: move.id });
+      await page.getByText(expectedText).last().waitFor();
+    },
+  });
+}
+
 export default [
-  defineReviewScene('documents-review'),
-  defineReviewScene('documents-issue', 'Issue now'),
-  defineReviewScene('documents-email-address', 'Send by email'),
-  defineReviewScene('documents-new-link', 'Share a new link'),
-  defineReviewScene('documents-revoke-link', 'Revoke the link'),
+  defineSectionScene('move-review-documents'),
+  defineSectionScene('move-review-issue-document', 'Issue now'),
+  defineSectionScene('move-review-email-address', 'Send by email'),
+  defineSectionScene('move-review-new-link', 'Share a new link'),
+  defineSectionScene('move-review-revoke-link', 'Revoke the link'),
   defineScene({
-    name: 'documents-email-failed',
+    name: 'move-review-error-email',
     role: 'dispatcher',
     createData: (carrier) => driveOneCar(carrier, 1),
     async runSteps({ page, navigate }, move) {
@@ -95,7 +108,7 @@ export default [
     },
   }),
   defineScene({
-    name: 'documents-offline',
+    name: 'move-review-offline-documents',
     role: 'dispatcher',
     createData: createWaitingMove,
     async runSteps({ page, navigate, setNetworkState }, move) {
@@ -104,18 +117,15 @@ export default [
       await scrollToDocuments(page, /Documents need a connection/);
     },
   }),
-  ...[
-    { name: 'documents-driver', departedStopCount: 2, text: 'Emailed to' },
-    { name: 'documents-driver-empty', departedStopCount: 0, text: 'No documents yet' },
-  ].map(({ name, departedStopCount, text }) =>
-    defineScene({
-      name,
-      role: 'driver',
-      createData: (carrier) => driveOneCar(carrier, departedStopCount),
-      async runSteps({ page, navigate }, move) {
-        await navigate('Documents', { moveId: move.id });
-        await page.getByText(text).waitFor();
-      },
-    }),
+  defineDriverScene('documents', (carrier) => driveOneCar(carrier, 2), 'Emailed to'),
+  defineDriverScene('documents-empty', (carrier) => driveOneCar(carrier, 0), 'No documents yet'),
+  defineDriverScene('documents-loading', createDeliveredMove, 'TD-1001', 'stalled'),
+  defineDriverScene('documents-error', createDeliveredMove, 'Not available right now', 'failing'),
+  defineDriverScene('documents-offline', createDeliveredMove, 'You’re offline', 'offline'),
+  defineDriverScene(
+    'documents-long',
+    (carrier) =>
+      createDrivenMove(carrier, { plan: LONG_PLAN, stopId: LONG_PLAN.stops?.[13]?.id ?? null }),
+    'Bill of lading',
   ),
 ];

@@ -1,15 +1,24 @@
-import { ACCORD, ODYSSEY } from '@tiedown/dev/builders';
-import type { BrowserPhone } from '@tiedown/dev/testing/browser';
+import { ACCORD, buildLoad, ODYSSEY } from '@tiedown/dev/builders';
+import type { NetworkState } from '@tiedown/dev/fakes/createFakeNetwork';
 import { readSample } from '@tiedown/dev/testing/imports/samples';
 
 import { defineScene } from '../scene';
-
-type RunSteps = (phone: BrowserPhone) => Promise<void>;
+import type { RunSteps } from '../support/dispatchScene';
 
 const FLAWED_ROWS = Buffer.from(
   `Order,Customer,VIN,Origin,Destination,Ship date
   L-99,Lakeside Auto Group,${ACCORD.identifier},75236,30341,3/4/2027
   L-102,Lakeside Auto Group,${ODYSSEY.identifier},Springfield,30341,3/4/2027`,
+);
+
+const LONG_ROWS = Buffer.from(
+  [
+    'Order,Customer,VIN,Origin,Destination',
+    ...buildLoad(50).map(
+      ({ identifier }, index) =>
+        `PO-2027-00${index % 5},Consolidated Southeastern Auto Exchanges,${identifier},75236,87901`,
+    ),
+  ].join('\n'),
 );
 
 function defineImportScene(name: string, buffer: Buffer, runSteps: RunSteps) {
@@ -29,7 +38,7 @@ function defineImportScene(name: string, buffer: Buffer, runSteps: RunSteps) {
   });
 }
 
-function definePasteScene(name: string, networkState: 'offline' | 'stalled') {
+function definePasteScene(name: string, networkState: NetworkState) {
   return defineScene({
     name,
     role: 'dispatcher',
@@ -42,99 +51,51 @@ function definePasteScene(name: string, networkState: 'offline' | 'stalled') {
   });
 }
 
-function defineVinListScene(name: string, runSteps: RunSteps) {
-  return defineScene({
-    name,
-    role: 'dispatcher',
-    createData: ({ createMove }) => createMove(),
-    async runSteps(phone, move) {
-      await phone.navigate('MoveForm', { duplicateOfMoveId: move.id });
-      await phone.page.getByRole('button', { name: 'Scan or paste VINs' }).click();
-      await runSteps(phone);
-    },
-  });
-}
-
-function defineSearchScene(name: string, networkState: 'online' | 'offline', expectedText: RegExp) {
-  return defineScene({
-    name,
-    role: 'dispatcher',
-    async createData({ createMove, createOldMove }) {
-      await createOldMove({ externalReference: 'L-100' });
-      await createOldMove({ vehicles: [ACCORD, ODYSSEY] });
-      await createMove();
-    },
-    async runSteps({ page, setNetworkState }) {
-      await setNetworkState(networkState);
-      await page.getByLabel('VIN, reference or customer').fill('004352');
-      await page.getByText(expectedText).waitFor();
-    },
+function defineSubmitScene(name: string, networkState: NetworkState) {
+  return defineImportScene(name, readSample('broker.csv'), async ({ page, setNetworkState }) => {
+    await page.getByText('Import 2 moves').waitFor();
+    await setNetworkState(networkState);
+    await page.getByText('Import 2 moves').click();
   });
 }
 
 export default [
   defineScene({
-    name: 'import',
+    name: 'import-moves',
     role: 'dispatcher',
     runSteps: ({ navigate }) => navigate('ImportMoves'),
   }),
-  definePasteScene('import-loading', 'stalled'),
-  definePasteScene('import-offline', 'offline'),
-  defineImportScene('import-preview', readSample('broker.csv'), ({ page }) =>
+  definePasteScene('import-moves-loading', 'stalled'),
+  definePasteScene('import-moves-offline', 'offline'),
+  defineImportScene('import-moves-preview', readSample('broker.csv'), ({ page }) =>
     page.getByText('Import 2 moves').waitFor(),
   ),
-  defineImportScene('import-questions', readSample('auction.tsv'), ({ page }) =>
+  defineImportScene('import-moves-questions', readSample('auction.tsv'), ({ page }) =>
     page.getByText('Line 3').waitFor(),
   ),
-  defineImportScene('import-columns', readSample('auction.tsv'), ({ page }) =>
+  defineImportScene('import-moves-columns', readSample('auction.tsv'), ({ page }) =>
     page.getByRole('button', { name: /Columns/ }).click(),
   ),
-  defineImportScene('import-fix', readSample('auction.tsv'), ({ page }) =>
+  defineImportScene('import-moves-fix', readSample('auction.tsv'), ({ page }) =>
     page.getByRole('button', { name: 'Fix' }).click(),
   ),
-  defineImportScene('import-problems', FLAWED_ROWS, async ({ page }) => {
+  defineImportScene('import-moves-validation', FLAWED_ROWS, async ({ page }) => {
     await page.getByRole('radio', { name: 'Month first' }).click();
     await page.getByRole('tab', { name: 'To check 1' }).waitFor();
   }),
-  defineImportScene('import-duplicates', FLAWED_ROWS, async ({ page }) => {
+  defineImportScene('import-moves-duplicates', FLAWED_ROWS, async ({ page }) => {
     await page.getByRole('button', { name: 'Skip line' }).first().click();
     await page.getByRole('radio', { name: 'Month first' }).waitFor({ state: 'detached' });
   }),
-  defineImportScene('import-refused', Buffer.from('%PDF-1.7'), ({ page }) =>
+  defineImportScene('import-moves-error-format', Buffer.from('%PDF-1.7'), ({ page }) =>
     page.getByText('This can’t be imported').waitFor(),
   ),
-  defineVinListScene('vin-list', ({ page }) =>
-    page
-      .getByLabel('VINs', { exact: true })
-      .fill([ACCORD.identifier, ODYSSEY.identifier, '1HGCM82633A00435O'].join('\n')),
+  defineImportScene('import-moves-empty', Buffer.from('Order,Customer,VIN'), ({ page }) =>
+    page.getByText('There are no rows').waitFor(),
   ),
-  defineVinListScene('vin-list-camera', async ({ page, showBarcode }) => {
-    await page.getByRole('radio', { name: 'Camera' }).click();
-    await page.getByRole('button', { name: 'Turn torch on' }).waitFor();
-    await showBarcode(ODYSSEY.identifier);
-    await showBarcode(ODYSSEY.identifier);
-    await page.getByText('Add 1 vehicle').waitFor();
-  }),
-  defineVinListScene('vin-list-denied', async ({ page, setPermission }) => {
-    await setPermission('camera', 'denied');
-    await page.getByRole('radio', { name: 'Camera' }).click();
-  }),
-  defineSearchScene('search-history', 'online', /TD-1001/),
-  defineSearchScene('search-history-offline', 'offline', /only the moves on this phone/),
-  defineScene({
-    name: 'export',
-    role: 'dispatcher',
-    async runSteps({ page, navigate }) {
-      await navigate('Export');
-      await page.getByText(/in these dates/).waitFor();
-    },
-  }),
-  defineScene({
-    name: 'export-offline',
-    role: 'dispatcher',
-    async runSteps({ navigate, setNetworkState }) {
-      await setNetworkState('offline');
-      await navigate('Export');
-    },
-  }),
+  defineImportScene('import-moves-long', LONG_ROWS, ({ page }) =>
+    page.getByText('Import 5 moves').waitFor(),
+  ),
+  defineSubmitScene('import-moves-saving', 'stalled'),
+  defineSubmitScene('import-moves-error', 'failing'),
 ];

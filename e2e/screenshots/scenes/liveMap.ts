@@ -1,15 +1,9 @@
-import {
-  ATLANTA_DROPOFF,
-  buildCheckInItem,
-  buildExceptionItem,
-  buildItem,
-  buildPing,
-  DALLAS_PICKUP,
-} from '@tiedown/dev/builders';
+import { buildCheckInItem, buildPing } from '@tiedown/dev/builders';
 import { type BrowserPhone, type Carrier, getBackendUrls } from '@tiedown/dev/testing/browser';
 import axios from 'axios';
 
 import { defineScene } from '../scene';
+import { createLongTrip } from '../support/longTrip';
 
 async function openLiveMap({ page, navigate }: BrowserPhone, expectedText: string | RegExp) {
   await navigate('Tabs', { screen: 'LiveMap' });
@@ -23,11 +17,6 @@ async function openDemoMap(phone: BrowserPhone) {
   await openLiveMap(phone, /seen just now/);
 }
 
-async function openFeed({ page, navigate }: BrowserPhone, expectedText: string | RegExp) {
-  await navigate('Tabs', { screen: 'Events' });
-  await page.getByText(expectedText).first().waitFor();
-}
-
 async function createUntrackedDrivers({ createMove, driver, otherDriver }: Carrier) {
   for (const user of [driver, otherDriver]) {
     const move = await createMove({ driverId: user.id });
@@ -36,21 +25,6 @@ async function createUntrackedDrivers({ createMove, driver, otherDriver }: Carri
 
   await driver.sendPings([buildPing({ ageMinutes: 95 })], 'disabled');
   await otherDriver.sendPings([], 'permission_denied');
-}
-
-async function createFlaggedEvents({ createMove, driver }: Carrier) {
-  const name = 'Greater Dallas–Fort Worth Auto Auction East';
-  const { id: moveId } = await createMove({
-    stops: [{ ...DALLAS_PICKUP, name, coordinatePrecision: 'postal_code' }, ATLANTA_DROPOFF],
-  });
-  const undoneItem = buildCheckInItem({ moveId, lat: null, lon: null });
-
-  await driver.applyItems([
-    undoneItem,
-    buildItem('stop_event', 'delete', undoneItem.payload),
-    buildExceptionItem({ moveId, type: 'access_issue', description: 'The gate is locked.' }),
-    buildCheckInItem({ moveId, lat: 32.8, lon: -96.83, at: new Date().toISOString() }),
-  ]);
 }
 
 const DISPATCHER = { role: 'dispatcher' } as const;
@@ -93,7 +67,7 @@ export default [
   }),
   defineScene({
     ...DISPATCHER,
-    name: 'live-map-untracked',
+    name: 'live-map-denied',
     createData: createUntrackedDrivers,
     runSteps: (phone) => openLiveMap(phone, 'location denied'),
   }),
@@ -117,52 +91,13 @@ export default [
       await page.getByRole('heading', { name: 'Not available right now' }).last().waitFor();
     },
   }),
-
-  defineScene({ ...DISPATCHER, name: 'events', runSteps: (phone) => openFeed(phone, /^Departed/) }),
   defineScene({
     ...DISPATCHER,
-    name: 'events-flagged',
-    createData: createFlaggedEvents,
-    runSteps: (phone) => openFeed(phone, 'Undone'),
-  }),
-  defineScene({
-    ...DISPATCHER,
-    name: 'events-move-filter',
+    name: 'live-map-long',
+    createData: createLongTrip,
     async runSteps(phone) {
-      await openFeed(phone, /^Departed/);
-      await phone.page.getByRole('button', { name: 'Filter by move' }).click();
-      await phone.page.getByPlaceholder('Reference, town or customer').waitFor();
+      await openLiveMap(phone, /seen just now/);
+      await phone.page.getByRole('button', { name: /seen just now/ }).click();
     },
-  }),
-  defineScene({
-    ...DISPATCHER,
-    name: 'events-offline',
-    async runSteps(phone) {
-      await phone.setNetworkState('offline');
-      await openFeed(phone, /Showing the moves on this phone/);
-      await phone.page.getByRole('button', { name: 'Filter by move' }).click();
-      await phone.page
-        .getByRole('dialog')
-        .getByRole('button', { name: /TD-1004/ })
-        .click();
-      await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
-    },
-  }),
-  defineScene({
-    ...EMPTY_CARRIER,
-    name: 'events-empty',
-    runSteps: (phone) => openFeed(phone, 'No events yet'),
-  }),
-  defineScene({
-    ...EMPTY_CARRIER,
-    name: 'events-loading',
-    networkState: 'stalled',
-    runSteps: (phone) => openFeed(phone, 'Event feed'),
-  }),
-  defineScene({
-    ...EMPTY_CARRIER,
-    name: 'events-error',
-    networkState: 'failing',
-    runSteps: (phone) => openFeed(phone, 'Not available right now'),
   }),
 ];
