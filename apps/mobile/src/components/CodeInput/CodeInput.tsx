@@ -30,7 +30,9 @@ export function CodeInput({ label, value, onChangeText, onComplete, error }: Cod
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
   function changeCode(text: string) {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    // Digits typed or pasted after a rejected code replace it.
+    const newText = error && text.length > CODE_LENGTH ? text.replace(value, '') : text;
+    const code = newText.replace(/\D/g, '').slice(0, CODE_LENGTH);
 
     onChangeText(code);
     if (code.length === CODE_LENGTH && code !== value) onComplete?.(code);

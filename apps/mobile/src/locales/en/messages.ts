@@ -43,7 +43,8 @@ export const messages = {
     unknown: 'It couldn’t be sent.',
   },
   compose: {
-    title: 'New message',
+    title: 'Compose message',
+    offline: 'Offline · It’s sent when you reconnect',
     recipient: 'Driver',
     channel: 'Send by',
     send: 'Send message',

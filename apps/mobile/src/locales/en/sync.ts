@@ -2,6 +2,8 @@ export const sync = {
   title: 'Sync status',
   summary: {
     synced: 'Everything is synced',
+    loading: 'Getting your data',
+    unavailable: 'The server isn’t available',
     offline: 'Offline',
     storageFull: 'Phone storage is full',
     pending_one: '{{count}} change waiting to sync',

@@ -45,7 +45,8 @@ export const messages: typeof english = {
     unknown: 'No se pudo enviar.',
   },
   compose: {
-    title: 'Nuevo mensaje',
+    title: 'Redactar mensaje',
+    offline: 'Sin conexión · Se enviará al reconectar',
     recipient: 'Conductor',
     channel: 'Enviar por',
     send: 'Enviar mensaje',

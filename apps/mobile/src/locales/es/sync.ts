@@ -4,6 +4,8 @@ export const sync: typeof english = {
   title: 'Sincronización',
   summary: {
     synced: 'Todo está sincronizado',
+    loading: 'Descargando los datos',
+    unavailable: 'El servidor no está disponible',
     offline: 'Sin conexión',
     storageFull: 'Almacenamiento lleno',
     pending_one: '{{count}} cambio por sincronizar',

@@ -28,7 +28,14 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
     <Screen
       header={<Header title={t('forgotPassword.header')} />}
       footer={
-        <Button label={t('code.request')} isLoading={codeRequest.isPending} onPress={submitEmail} />
+        <>
+          <RequestError error={codeRequest.error} />
+          <Button
+            label={t('code.request')}
+            isLoading={codeRequest.isPending}
+            onPress={submitEmail}
+          />
+        </>
       }
     >
       <AuthIntro
@@ -36,7 +43,6 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
         title={t('forgotPassword.title')}
         message={t('forgotPassword.message')}
       />
-      <RequestError error={codeRequest.error} />
       <FormTextField
         control={form.control}
         name="email"

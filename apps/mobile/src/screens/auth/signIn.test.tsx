@@ -106,6 +106,16 @@ describe('sign-in with a code', () => {
     expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
   });
 
+  test('starts a new code with the first digit after a wrong one', async () => {
+    const wrongCode = buildWrongCode(await requestCode(driver.email));
+    await fillField('One-time code', wrongCode);
+    await screen.findByText('That code is wrong or has expired.');
+
+    await fillField('One-time code', `${wrongCode}7`);
+
+    expect(screen.getByLabelText('One-time code')).toHaveDisplayValue('7');
+  });
+
   test('sends a new code only after the countdown', async () => {
     await requestCode(driver.email);
     expect(screen.getByRole('button', { name: /Send a new code in/ })).toBeDisabled();

@@ -7,6 +7,7 @@ import { FloatingActionButton } from '@/components/FloatingActionButton';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { useThreads } from './shared/useThreads';
 import { ThreadList } from './ThreadList';
@@ -15,6 +16,7 @@ export function ThreadListView() {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   const threads = useThreads();
+  const { syncNow } = useSyncStatus();
   const hasThreads = threads.length > 0;
 
   const composeAction = {
@@ -30,6 +32,7 @@ export function ThreadListView() {
       floatingAction={hasThreads && <FloatingActionButton {...composeAction} />}
       isScrollable={!hasThreads}
       isPadded={false}
+      onRefresh={syncNow}
     >
       {hasThreads ? (
         <ThreadList threads={threads} />

@@ -179,3 +179,12 @@ test('an administrator who drives answers dispatch from a notification', async (
     expect.arrayContaining([expect.objectContaining(expectedReply)]),
   );
 });
+
+test('Compose says that the phone is offline before its first pull', async () => {
+  const { dispatcher } = await createCarrier();
+  const phone = await renderApp(dispatcher, { networkState: 'offline' });
+
+  await phone.navigate('Compose');
+
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+});

@@ -16,6 +16,7 @@ import {
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { CURRENCY_OPTIONS } from '@/constants/currencyOptions';
+import { buildNextFieldProps } from '@/constants/inputProps';
 import { SPACING } from '@/constants/theme';
 
 import { ExpenseCategoriesField } from './ExpenseCategoriesField';
@@ -37,13 +38,25 @@ function SectionIntro({ name }: { name: 'company' | 'drivers' | 'expenses' | 'tr
 
 export function SettingsFields() {
   const { t } = useTranslation(['admin', 'auth', 'common']);
-  const { control } = useFormContext<SettingsFormValues>();
+  const { control, setFocus } = useFormContext<SettingsFormValues>();
 
   return (
     <>
       <SectionIntro name="company" />
-      <FormTextField control={control} name="name" label={t('auth:fields.organisationName')} />
-      <FormTextField control={control} name="address" label={t('settings.company.address')} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('auth:fields.organisationName')}
+        autoCapitalize="words"
+        {...buildNextFieldProps(() => setFocus('address'))}
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('settings.company.address')}
+        autoCapitalize="words"
+        {...buildNextFieldProps(() => setFocus('usdotNumber'))}
+      />
       <FormTextField
         control={control}
         name="usdotNumber"

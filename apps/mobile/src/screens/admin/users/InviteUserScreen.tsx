@@ -63,6 +63,7 @@ export function InviteUserScreen() {
         {...EMAIL_INPUT_PROPS}
         {...buildNextFieldProps(() => form.setFocus('displayName'))}
         autoComplete="off"
+        autoFocus
       />
       <FormProvider {...form}>
         <ProfileFields />

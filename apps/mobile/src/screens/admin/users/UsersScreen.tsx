@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { FLOATING_ACTION_CLEARANCE, FloatingActionButton } from '@/components/FloatingActionButton';
 import { Header } from '@/components/Header';
 import { Screen, usePullToRefresh } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { SkeletonList } from '@/components/Skeleton';
 import { SPACING } from '@/constants/theme';
 import { useMembers } from '@/hooks/useMembers';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -41,16 +41,19 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
       isScrollable={false}
       header={<Header title={t('users.header')} />}
       banner={
+        hasPulled &&
         isError && (
           <Banner tone="warning" message={t('users.invitationsFailed')} onPress={refetch} />
         )
       }
       floatingAction={
-        <FloatingActionButton
-          icon="account-plus-outline"
-          label={t('invite.header')}
-          onPress={() => navigation.navigate('InviteUser')}
-        />
+        hasPulled && (
+          <FloatingActionButton
+            icon="account-plus-outline"
+            label={t('invite.header')}
+            onPress={() => navigation.navigate('InviteUser')}
+          />
+        )
       }
     >
       <View style={styles.search}>
@@ -62,15 +65,13 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
         getItemType={(row) => row.type}
         renderItem={({ item }) => <UserListItem row={item} onInvitationPress={setOpenInvitation} />}
         ListEmptyComponent={
-          hasPulled ? (
+          <FirstPullGate>
             <EmptyState
               illustration="search"
               title={t('users.noMatch.title')}
               message={t('users.noMatch.message')}
             />
-          ) : (
-            <SkeletonList />
-          )
+          </FirstPullGate>
         }
         ListFooterComponent={
           isOnlyUser ? (
@@ -83,6 +84,7 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
         {...refreshProps}
       />

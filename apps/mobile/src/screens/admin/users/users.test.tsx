@@ -151,3 +151,11 @@ describe('a user', () => {
     expect(await screen.findByRole('button', { name: 'Deactivate user' })).toBeDisabled();
   });
 });
+
+test('Users says that the phone is offline before its first pull', async () => {
+  const phone = await renderApp(admin, { networkState: 'offline' });
+
+  await phone.navigate('Users');
+
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+});

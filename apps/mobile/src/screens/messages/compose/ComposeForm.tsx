@@ -2,6 +2,7 @@ import { MAX_SMS_LENGTH, type Member } from '@tiedown/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DraftBanner } from '@/components/DraftBanner';
 import { FormPickerField, FormTextField } from '@/components/Form';
@@ -9,6 +10,7 @@ import { Header } from '@/components/Header';
 import { RadioCards } from '@/components/RadioCards';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { useChannelOptions } from '../shared/useChannelOptions';
 import { useComposeForm } from './useComposeForm';
@@ -21,6 +23,7 @@ interface ComposeFormProps {
 export function ComposeForm({ drivers, initialUserId }: ComposeFormProps) {
   const { t } = useTranslation('messages');
   const { form, draftStatus, saveForm } = useComposeForm(initialUserId);
+  const { isOnline } = useSyncStatus();
   const { control } = form;
   const [toUserId, channel, body] = useWatch({ control, name: ['toUserId', 'channel', 'body'] });
   const { options, smsUnavailableReason } = useChannelOptions(
@@ -41,7 +44,14 @@ export function ComposeForm({ drivers, initialUserId }: ComposeFormProps) {
   return (
     <Screen
       header={<Header title={t('compose.title')} />}
-      banner={<DraftBanner {...draftStatus} />}
+      banner={
+        <>
+          {!isOnline && (
+            <Banner tone="warning" icon="cloud-off-outline" message={t('compose.offline')} />
+          )}
+          <DraftBanner {...draftStatus} />
+        </>
+      }
       footer={sendButton}
     >
       <FormPickerField

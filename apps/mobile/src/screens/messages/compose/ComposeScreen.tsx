@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -24,13 +25,15 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
   };
 
   return (
-    <Screen header={<Header title={t('compose.title')} />}>
-      <EmptyState
-        illustration="people"
-        title={t('compose.noDrivers.title')}
-        message={t('compose.noDrivers.message')}
-        action={user.role === 'admin' ? inviteAction : undefined}
-      />
+    <Screen header={<Header title={t('compose.title')} />} isPadded={false}>
+      <FirstPullGate>
+        <EmptyState
+          illustration="people"
+          title={t('compose.noDrivers.title')}
+          message={t('compose.noDrivers.message')}
+          action={user.role === 'admin' ? inviteAction : undefined}
+        />
+      </FirstPullGate>
     </Screen>
   );
 }

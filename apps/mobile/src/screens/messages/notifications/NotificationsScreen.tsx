@@ -31,7 +31,8 @@ export function NotificationsScreen() {
   const user = useCurrentUser();
   const items = useNotificationItems();
   const { openItem, markAllRead } = useNotificationActions();
-  const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
+  const { syncNow } = useSyncStatus();
+  const refreshProps = usePullToRefresh(syncNow);
   const [tab, setTab] = useState<Tab>('all');
 
   const tabItems = items.filter((item) => isOnTab(item, tab));
@@ -57,6 +58,7 @@ export function NotificationsScreen() {
       banner={banner}
       isScrollable={tabItems.length === 0}
       isPadded={false}
+      onRefresh={syncNow}
     >
       {tabItems.length === 0 ? (
         <FirstPullGate>

@@ -1,4 +1,4 @@
-import { type OutboxItem, REJECTION_CODES } from '@tiedown/domain';
+import type { OutboxItem } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -11,6 +11,7 @@ import type { Change } from '@/sync/changes';
 
 import { RecordSummary } from './RecordSummary';
 import { useChangeDescription } from './useChangeDescription';
+import { useFailureCause } from './useFailureCause';
 import { useRecoveryAction } from './useRecoveryAction';
 
 const ENTITY_ICONS: Record<OutboxItem['entity'], IconName> = {
@@ -35,10 +36,8 @@ interface ChangeCardProps {
 
 function FailureDetails({ change, onDiscard }: ChangeCardProps) {
   const { t } = useTranslation(['sync', 'common']);
+  const cause = useFailureCause(change);
   const recoveryAction = useRecoveryAction(change);
-
-  const rejectionCode = REJECTION_CODES.find((code) => code === change.error?.code);
-  const cause = rejectionCode ? t(`common:rejection.${rejectionCode}`) : t('refusedChange');
 
   return (
     <>

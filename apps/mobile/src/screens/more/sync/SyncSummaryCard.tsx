@@ -9,9 +9,26 @@ import { formatRelativeTime } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
+/** Before the first pull an empty outbox does not mean that everything is synced. */
+function useCardSummary() {
+  const { t } = useTranslation('sync');
+  const summary = useSyncSummary();
+  const { hasPulled, isSyncing } = useSyncStatus();
+
+  if (hasPulled || !summary.isSynced) return summary;
+
+  return isSyncing
+    ? ({ message: t('summary.loading'), tone: 'primary', icon: 'cloud-sync-outline' } as const)
+    : ({
+        message: t('summary.unavailable'),
+        tone: 'warning',
+        icon: 'cloud-alert-outline',
+      } as const);
+}
+
 export function SyncSummaryCard({ onPress }: { onPress?: () => void }) {
   const { t } = useTranslation('sync');
-  const { message, tone, icon } = useSyncSummary();
+  const { message, tone, icon } = useCardSummary();
   const { lastSyncedAt } = useSyncStatus();
   const hasLargeText = useHasLargeText();
   const now = useNow();
