@@ -3,6 +3,7 @@ import { buildMisdeclaredArchive, buildWorkbook } from '@tiedown/dev/testing/imp
 import { MAX_SPREADSHEET_ROW_COUNT, MAX_UNPACKED_SPREADSHEET_BYTES } from '@tiedown/domain';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 
 import { normalizeCell } from './cells';
@@ -126,6 +127,7 @@ describe('columns', () => {
 });
 
 describe('workbooks', () => {
+  const LONG_SHEET = Array(MAX_SPREADSHEET_ROW_COUNT + 100).fill([1]);
   const SHEETS = {
     Cover: [['Weekly loads']],
     Loads: [
@@ -149,6 +151,20 @@ describe('workbooks', () => {
     );
 
     expect(rows).toMatchObject([{ line: 2, cells: [VIN] }]);
+  });
+
+  test('reads a workbook that also has a sheet past the row limit', async () => {
+    const { rows } = await readContent(await buildWorkbook({ ...SHEETS, Rates: LONG_SHEET }));
+
+    expect(rows).toHaveLength(1);
+  });
+
+  test('refuses a sheet past the row limit before parsing it', async () => {
+    const unparsableXml = strToU8('<row><c><v>1</v></row>'.repeat(LONG_SHEET.length));
+
+    await expect(
+      readContent(zipSync({ 'xl/worksheets/sheet1.xml': unparsableXml })),
+    ).rejects.toMatchObject({ refusal: { reason: 'too_many_rows' } });
   });
 
   test('reads or refuses a workbook with any byte changed', async () => {

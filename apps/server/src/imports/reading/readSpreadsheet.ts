@@ -1,9 +1,5 @@
-import { Readable, type Transform } from 'node:stream';
-import { text as readText } from 'node:stream/consumers';
-
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
-
 import { isVin, type Sheet } from './cells';
+import { decodeText } from './decodeText';
 import { findTable, type Table } from './findTable';
 import { parseDelimitedText } from './parseDelimitedText';
 import { readWorkbook } from './readWorkbook';
@@ -13,9 +9,6 @@ const ZIP_SIGNATURE = '504b0304';
 
 /** The first bytes of .xls and password-protected workbooks, PDF, PNG and JPEG. */
 const UNSUPPORTED_SIGNATURE_PATTERN = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
-
-/** The decoder analyses all of its first chunk, which is slow for several megabytes. */
-const FIRST_CHUNK_BYTES = 1024 * 1024;
 
 export interface SpreadsheetInput {
   /** A file's bytes, or pasted text. */
@@ -39,11 +32,7 @@ async function readSheets(content: SpreadsheetInput['content']): Promise<Sheet[]
     throw new SpreadsheetError('unsupported_format');
   }
 
-  const chunks = [bytes.subarray(0, FIRST_CHUNK_BYTES), bytes.subarray(FIRST_CHUNK_BYTES)];
-  // eslint-disable-next-line @typescript-eslint/no-unsafe-call -- The package declares its export as `any`.
-  const decoder = new AutoDetectDecoderStream() as Transform;
-
-  return readSheets(await readText(Readable.from(chunks).pipe(decoder)));
+  return readSheets(decodeText(bytes));
 }
 
 /** @throws {SpreadsheetError} If the content is no table, or is past a limit. */
