@@ -9,9 +9,11 @@ export function buildNotification(message: PushMessage): LocalNotification {
     return { title: message.senderName, body: message.preview, data: message };
   }
 
+  const subject = joinDetails([message.reference, message.customerName]);
+
   return {
     title: i18n.t(`push.${message.kind}`, { ns: 'shell' }),
-    body: joinDetails([message.reference, message.customerName]),
+    body: message.isHandover ? i18n.t('push.handover', { ns: 'shell', subject }) : subject,
     data: message,
   };
 }

@@ -5,6 +5,7 @@ import { buildId, DISPATCHER, MOVE_ID } from '@tiedown/dev/builders';
 import { ServicesContext } from '@/context/ServicesContext';
 import { SCREEN_OPTIONS, Stack } from '@/navigation/navigators';
 
+import { buildNotification } from './buildNotification';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const MOVE = { moveId: MOVE_ID, reference: 'TD-1001', customerName: 'Lakeside Auto Group' };
@@ -53,4 +54,10 @@ test.each([
 
 test('ignores a notification with other data', async () => {
   expect(await launchByTap({})).toMatchObject({ name: 'Tabs' });
+});
+
+test('the notification of a handover says to open the app', () => {
+  const { body } = buildNotification({ kind: 'move_assigned', isHandover: true, ...MOVE });
+
+  expect(body).toContain('Open Tiedown now to start sharing your location');
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildEditItem, buildMoveItem } from '@tiedown/dev/builders';
+import { buildCheckInItem, buildEditItem, buildMoveItem } from '@tiedown/dev/builders';
 import {
   createTestMove,
   createTestOrganisation,
@@ -66,6 +66,18 @@ describe('an assignment', () => {
     await runDelayedJobs();
 
     expect(sms.acceptedQueries).toEqual([]);
+  });
+
+  test('of a move in progress tells the new driver to open the app', async () => {
+    const move = await createTestMove(dispatcher, { driverId: otherDriver.id });
+    await otherDriver.applyItems([buildCheckInItem({ moveId: move.id })]);
+    await reassignMove(move.id, driver.id);
+
+    await runDelayedJobs();
+
+    expect(sms.acceptedQueries).toMatchObject([
+      { text: expect.stringContaining('Open Tiedown now to start sharing your location') },
+    ]);
   });
 
   test('falls back only to the latest driver', async () => {

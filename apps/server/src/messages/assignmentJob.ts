@@ -34,14 +34,17 @@ export const assignmentJobPlanner: JobPlanner = {
   },
 };
 
-function describeAssignment(move: Move, otherMoveCount: number) {
+function describeAssignment(move: Move, otherMoves: Move[]) {
   const subject = `New move ${move.reference ?? ''} for ${move.customerName}`;
   const nextStop = findNextStop(move);
+  const isHandover = [move, ...otherMoves].some(({ status }) => status === 'in_progress');
   const lines = [
     `${subject}.`,
     nextStop && `Next stop: ${nextStop.address}.`,
-    otherMoveCount > 0 && `Other new moves: ${otherMoveCount}.`,
-    'Open Tiedown for the details.',
+    otherMoves.length > 0 && `Other new moves: ${otherMoves.length}.`,
+    isHandover
+      ? 'Open Tiedown now to start sharing your location.'
+      : 'Open Tiedown for the details.',
   ];
 
   return { subject, text: compact(lines).join('\n') };
@@ -69,7 +72,7 @@ export async function sendAssignmentFallback(
       id: `${driverId}.${Date.parse(assignedAt)}`,
       recipientId: driverId,
       channel: 'fallback',
-      ...describeAssignment(move, otherMoves.length),
+      ...describeAssignment(move, otherMoves),
     });
   } catch (error) {
     if (!(error instanceof DeliveryError) || error.isRetryable) throw error;

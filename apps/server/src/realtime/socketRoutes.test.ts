@@ -89,6 +89,16 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /socket on $name', ({ startServer }) 
     });
   });
 
+  test('pushes the reassignment of a move in progress as a handover', async () => {
+    await driver.applyItems([buildCheckInItem({ moveId: move.id })]);
+
+    const [frames] = await collectFrames([otherDriver], () =>
+      dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]),
+    );
+
+    expect(frames.at(-1).message).toMatchObject({ kind: 'move_assigned', isHandover: true });
+  });
+
   test('pushes a reassignment to both drivers', async () => {
     const kinds = await collectKinds([driver, otherDriver], () =>
       dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]),

@@ -36,15 +36,20 @@ function findActiveDriverId(move: Move | undefined): string | null {
 function listMoveNotifications({ previous, current }: Change<Move>): Notification[] {
   const { id: moveId, customerName } = current;
   const subject = { moveId, reference: current.reference ?? '', customerName };
-  const notifyUser = (userId: string | null, kind: Exclude<PushMessage['kind'], 'message'>) =>
-    userId ? [{ userId, message: { kind, ...subject } }] : [];
+  const notifyUser = (
+    userId: string | null,
+    kind: Exclude<PushMessage['kind'], 'message'>,
+    details = {},
+  ) => (userId ? [{ userId, message: { kind, ...subject, ...details } }] : []);
 
   const previousDriverId = findActiveDriverId(previous);
   const driverId = findActiveDriverId(current);
   if (driverId !== previousDriverId) {
+    const details = current.status === 'in_progress' ? { isHandover: true } : {};
+
     return [
       ...notifyUser(previousDriverId, 'move_withdrawn'),
-      ...notifyUser(driverId, 'move_assigned'),
+      ...notifyUser(driverId, 'move_assigned', details),
     ];
   }
 

@@ -10,6 +10,8 @@ export const pushMessageSchema = z.discriminatedUnion('kind', [
     moveId: idSchema,
     reference: z.string(),
     customerName: z.string(),
+    /** True for an assigned move that is in progress. Its tracking starts once the app is open. */
+    isHandover: z.boolean().optional(),
   }),
   z.object({
     kind: z.literal('message'),

@@ -14,6 +14,8 @@ export const shell: typeof english = {
     move_assigned: 'Nuevo traslado asignado',
     move_changed: 'Tu traslado cambió',
     move_withdrawn: 'Un traslado ya no es tuyo',
+    handover:
+      '{{subject}} ya está en curso. Abre Tiedown ahora para empezar a compartir tu ubicación.',
   },
   restoreFailed:
     'Tiedown no pudo abrir sus datos en este teléfono. Comprueba que haya espacio libre y vuelve a intentarlo.',
