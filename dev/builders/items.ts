@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type CapturedPhoto,
   capturedPhotoSchema,
+  listConflicts,
   type Move,
   type MoveEdit,
   type MovePlan,
@@ -52,6 +53,12 @@ export function buildEditItem(move: Move, changes: Partial<MoveEdit> = {}) {
 
 export function buildCancelItem(moveId = MOVE_ID) {
   return buildItem('move', 'delete', { id: moveId });
+}
+
+export function buildDismissalItem(move: Move) {
+  const recordIds = listConflicts(move, 'open').map((record) => record.id);
+
+  return buildItem('conflict', 'delete', { moveId: move.id, recordIds });
 }
 
 export function buildCheckInItem(overrides: Overrides<'stop_event'> = {}) {

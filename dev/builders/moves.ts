@@ -7,7 +7,7 @@ import {
 } from '@tiedown/domain';
 
 import { DISPATCHER, DRIVER, NOW } from './ids';
-import { buildEditItem, buildMoveItem } from './items';
+import { buildDismissalItem, buildEditItem, buildItem, buildMoveItem } from './items';
 import { buildVisitItems } from './visits';
 
 export function buildMove(overrides: Partial<MovePlan> = {}): Move {
@@ -24,4 +24,17 @@ export function applyEdit(move: Move, changes: Partial<MoveEdit>): Move {
 
 export function applyVisit(move: Move, stopId: string): Move {
   return applyItems(move, buildVisitItems(move, stopId));
+}
+
+export function acceptConflict(
+  move: Move,
+  { authorId = DRIVER.id, returnToAuthor = false } = {},
+): Move {
+  const item = buildItem('conflict', 'update', { moveId: move.id, authorId, returnToAuthor });
+
+  return applyItems(move, [item], DISPATCHER);
+}
+
+export function dismissConflicts(move: Move): Move {
+  return applyItems(move, [buildDismissalItem(move)], DISPATCHER);
 }

@@ -120,6 +120,11 @@ const PLAIN_SAMPLES: Samples = {
   'conflict update': ({ moveId, pastAssignee }) => ({
     payload: { moveId, authorId: pastAssignee.id, returnToAuthor: true },
   }),
+  'conflict delete': async ({ moveId, pastAssignee }) => {
+    const scan = buildScanItem({ moveId });
+    await pastAssignee.applyItems([scan]);
+    return { payload: { moveId, recordIds: [scan.payload.id] } };
+  },
   'follow_up delete': ({ moveId }) => ({ payload: { moveId, vehicleIds: [VEHICLE_ID] } }),
   'message create': ({ driver }) => buildMessage(driver.id, 'push'),
   'message create: a reply to the dispatcher': ({ dispatcher }) =>
@@ -170,6 +175,9 @@ const FOREIGN_ID_SAMPLES: Samples = {
   "expense create: with the id of the driver's expense": ({ items }) => items.expense,
   "conflict update: for another organisation's driver": ({ moveId, foreignDriver }) => ({
     payload: { moveId, authorId: foreignDriver.id, returnToAuthor: true },
+  }),
+  'conflict delete: for a record that is not on the move': ({ moveId }) => ({
+    payload: { moveId, recordIds: [randomUUID()] },
   }),
 };
 

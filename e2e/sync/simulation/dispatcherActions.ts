@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   ACCORD,
   buildCancelItem,
+  buildDismissalItem,
   buildEditItem,
   buildInAppMessageItem,
   buildItem,
@@ -53,6 +54,9 @@ const reviewMove: UserAction = ({ move, selectOption }) => {
   );
 };
 
+const dismissConflicts: UserAction = ({ move }) =>
+  listConflictAuthorIds(move).length > 0 ? [buildDismissalItem(move)] : [];
+
 const messageDriver: UserAction = (context) => {
   const toUserId = selectDriverId(context);
 
@@ -68,6 +72,7 @@ export const DISPATCHER_ACTIONS = [
   reviewMove,
   reviewMove,
   reviewMove,
+  dismissConflicts,
   createMove,
   cancelMove,
   messageDriver,

@@ -64,6 +64,19 @@ test.each(range(1, USER_DATABASE_MIGRATIONS.length))(
   },
 );
 
+test('gives a move that version 4 stored an empty reviewedRecordIds', async () => {
+  const { openWith } = await createOutdatedPhone(4);
+  const outdatedDatabase = await openWith(USER_DATABASE_MIGRATIONS.slice(0, 4));
+  await outdatedDatabase.runScript(`INSERT INTO moves (id, document) VALUES ('1', '{"move":{}}')`);
+  await outdatedDatabase.close();
+
+  const database = await openWith(USER_DATABASE_MIGRATIONS);
+
+  expect(await database.selectRows('SELECT document FROM moves')).toEqual([
+    { document: '{"move":{"reviewedRecordIds":[]}}' },
+  ]);
+});
+
 test('changes nothing if a migration fails', async () => {
   const { phone, driver, openWith, pullServerMove } = await createOutdatedPhone(1);
 

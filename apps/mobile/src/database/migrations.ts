@@ -22,4 +22,7 @@ export const USER_DATABASE_MIGRATIONS = [
   CREATE TABLE tracking_state (is_enabled INTEGER NOT NULL, latest_ping TEXT);
   INSERT INTO tracking_state (is_enabled) VALUES (1);
   `,
+  `
+  UPDATE moves SET document = json_insert(document, '$.move.reviewedRecordIds', json('[]'));
+  `,
 ];

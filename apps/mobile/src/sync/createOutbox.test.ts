@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  ACCORD,
   buildCheckInItem,
   buildEditItem,
   buildExceptionItem,
   buildExpenseItem,
   buildItem,
+  buildReportItem,
   buildScanItem,
 } from '@tiedown/dev/builders';
 import {
@@ -35,6 +37,16 @@ describe('submit', () => {
 
     expect(phone.getMove(moveId).status).toBe('in_progress');
     expect(phone.getState().pendingCount).toBe(1);
+  });
+
+  test('sends the identifier that the phone showed for the vehicle of a record', async () => {
+    const { phone, moveId, pullServerMove } = await startAssignedDriver(server);
+
+    await phone.submitItems([buildReportItem({ moveId })]);
+
+    expect((await pullServerMove()).conditionReports).toMatchObject([
+      { vehicleIdentifier: ACCORD.identifier },
+    ]);
   });
 
   test('sends an offline record on reconnecting', async () => {

@@ -1,4 +1,5 @@
 import {
+  addVehicleIdentifier,
   isMoveItem,
   listItemFileIds,
   type OutboxItem,
@@ -69,7 +70,7 @@ function buildEntry(
   change: Pick<OutboxEntry, 'changeId' | 'createdAt'>,
 ): OutboxEntry {
   const targetId = getTargetId(item, user);
-  const editedMove = isMoveEdit(item) ? movesById.get(targetId) : undefined;
+  const move = movesById.get(targetId);
 
   // An item behind one that waits for a resend may depend on the same lost work.
   const precedingEntry = listTargetEntries(replays, targetId).findLast(
@@ -79,8 +80,8 @@ function buildEntry(
   return {
     ...change,
     id: item.id,
-    item,
-    ...(editedMove && { basePlan: toMoveEdit(editedMove) }),
+    item: move ? addVehicleIdentifier(item, move) : item,
+    ...(move && isMoveEdit(item) && { basePlan: toMoveEdit(move) }),
     targetId,
     fileIds: listItemFileIds(item),
     status: 'pending',

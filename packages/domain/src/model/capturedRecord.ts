@@ -1,9 +1,17 @@
 import { z } from 'zod';
 
-import { idSchema } from './fields';
+import { defaultToNull, idSchema, shortTextSchema } from './fields';
 
 /** Identifies a record of a move. Record ids are unique within their move. */
 export const recordKeySchema = z.object({ id: idSchema, moveId: idSchema });
+
+/** The identifier that the driver's phone showed for `vehicleId`, which an edit can overwrite. */
+export const vehicleIdentifierSchema = defaultToNull(shortTextSchema.toUpperCase());
+
+export interface VehicleReference {
+  vehicleId: string | null;
+  vehicleIdentifier: string | null;
+}
 
 /** The fields that the reducer adds to what a driver captured. */
 export const authorshipSchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { authorshipSchema, recordKeySchema } from './capturedRecord';
+import { authorshipSchema, recordKeySchema, vehicleIdentifierSchema } from './capturedRecord';
 import { defaultToNull, idSchema, nameSchema, textSchema, timestampSchema } from './fields';
 import { MAX_MARK_COUNT } from './limits';
 import { capturedPhotosSchema, fractionSchema, photoIdsSchema } from './photo';
@@ -28,6 +28,7 @@ export type DamageMark = z.infer<typeof damageMarkSchema>;
 
 export const conditionReportPayloadSchema = recordKeySchema.extend({
   vehicleId: idSchema,
+  vehicleIdentifier: vehicleIdentifierSchema,
   stopId: idSchema,
   phase: z.enum(STOP_KINDS),
   /** All damage at this stop: a drop-off report repeats the pick-up marks. */

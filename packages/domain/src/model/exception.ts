@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { authorshipSchema, recordKeySchema } from './capturedRecord';
+import { authorshipSchema, recordKeySchema, vehicleIdentifierSchema } from './capturedRecord';
 import { defaultToNull, describeIssue, idSchema, textSchema, timestampSchema } from './fields';
 import { capturedPhotosSchema, photoIdsSchema } from './photo';
 
@@ -35,6 +35,7 @@ export function isVehicleReasonCode(reasonCode: ReasonCode | null): boolean {
 
 const reportedExceptionSchema = recordKeySchema.extend({
   vehicleId: defaultToNull(idSchema),
+  vehicleIdentifier: vehicleIdentifierSchema,
   stopId: defaultToNull(idSchema),
   type: z.enum(EXCEPTION_TYPES),
   reasonCode: defaultToNull(z.enum(REASON_CODES)),

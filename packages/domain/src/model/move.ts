@@ -53,6 +53,8 @@ export const moveSchema = moveDetailsSchema.extend({
   /** What edits overwrote with another site or identifier, oldest first. */
   replacedStops: z.array(replacedStopSchema),
   replacedVehicles: z.array(replacedVehicleSchema),
+  /** The conflicting records that a dispatcher has accepted or dismissed. */
+  reviewedRecordIds: z.array(idSchema).default([]),
   stopEvents: z.array(stopEventSchema),
   scans: z.array(scanSchema),
   conditionReports: z.array(conditionReportSchema),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { authorshipSchema, recordKeySchema } from './capturedRecord';
+import { authorshipSchema, recordKeySchema, vehicleIdentifierSchema } from './capturedRecord';
 import { defaultToNull, idSchema, textSchema, timestampSchema } from './fields';
 import { capturedPhotosSchema, photoIdsSchema } from './photo';
 
@@ -9,6 +9,7 @@ export type ServiceType = (typeof SERVICE_TYPES)[number];
 
 export const serviceRecordPayloadSchema = recordKeySchema.extend({
   vehicleId: idSchema,
+  vehicleIdentifier: vehicleIdentifierSchema,
   type: z.enum(SERVICE_TYPES),
   description: textSchema,
   photoIds: photoIdsSchema,

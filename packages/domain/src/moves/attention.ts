@@ -1,9 +1,9 @@
 import type { Exception } from '../model/exception';
 import type { Move } from '../model/move';
 import type { Vehicle } from '../model/vehicle';
+import { listConflictAuthorIds } from './conflicts';
 import { listVehiclesNeedingDropoff } from './departure';
 import { isMoveOpen, listActiveVehicles, listFollowUpVehicles } from './itinerary';
-import { listConflictAuthorIds } from './records';
 
 /** The most urgent first. */
 export const ATTENTION_TYPES = [

@@ -6,7 +6,7 @@ import type { Stop } from '../model/stop';
 import type { Vehicle, VehiclePlan } from '../model/vehicle';
 import type { Rejection } from '../sync/rejection';
 import { findVehicle, isStopOfVehicle, listActiveVehicles } from './itinerary';
-import { areConditionReportsLocked, findFirstScan } from './records';
+import { areConditionReportsLocked, findFirstScan, isVehicleScanned } from './records';
 import { toStopPlan, toVehiclePlan } from './toMoveEdit';
 
 function listStopViolations(move: Move, stop: Stop, plan: MovePlan): Rejection[] {
@@ -32,13 +32,17 @@ function listStopViolations(move: Move, stop: Stop, plan: MovePlan): Rejection[]
 }
 
 /** A scanned vehicle can only be redirected, and only until it is delivered. */
-function listVehicleViolations(vehicle: Vehicle, plan: MovePlan): Rejection[] {
-  if (vehicle.pickedUpAt === null) return [];
+function canEditScannedVehicle(vehicle: Vehicle, planned: VehiclePlan | undefined): boolean {
+  if (vehicle.removedAt !== null) return !planned || planned.identifier === vehicle.identifier;
 
-  const planned = plan.vehicles.find(({ id }) => id === vehicle.id);
   const dropoffStopId = vehicle.deliveredAt ? vehicle.dropoffStopId : planned?.dropoffStopId;
+  return isEqual(planned, { ...toVehiclePlan(vehicle), dropoffStopId });
+}
 
-  return isEqual(planned, { ...toVehiclePlan(vehicle), dropoffStopId })
+function listVehicleViolations(move: Move, vehicle: Vehicle, plan: MovePlan): Rejection[] {
+  const planned = plan.vehicles.find(({ id }) => id === vehicle.id);
+
+  return !isVehicleScanned(move, vehicle.id) || canEditScannedVehicle(vehicle, planned)
     ? []
     : [{ code: 'vehicle_locked', message: `vehicle ${vehicle.identifier} is already scanned` }];
 }
@@ -59,7 +63,7 @@ function listAdditionViolations(planned: VehiclePlan, move: Move): Rejection[] {
 export function listEditViolations(move: Move, plan: MovePlan): Rejection[] {
   const violations = [
     ...move.stops.flatMap((stop) => listStopViolations(move, stop, plan)),
-    ...listActiveVehicles(move).flatMap((vehicle) => listVehicleViolations(vehicle, plan)),
+    ...move.vehicles.flatMap((vehicle) => listVehicleViolations(move, vehicle, plan)),
     ...plan.vehicles.flatMap((planned) => listAdditionViolations(planned, move)),
   ];
 

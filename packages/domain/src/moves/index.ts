@@ -1,6 +1,7 @@
 export * from './attention';
 export * from './capture';
 export * from './checkIn';
+export * from './conflicts';
 export * from './copyMovePlan';
 export * from './damage';
 export * from './departure';

@@ -4,6 +4,8 @@ import type { Vehicle } from '../model/vehicle';
 import { listActiveStops, listActiveVehicles } from './itinerary';
 import { findConditionReport, findDeliveryRefusal, findScan, findStopEvent } from './records';
 
+type Itinerary = Pick<Move, 'stops' | 'vehicles'>;
+
 function deriveStopStatus(arrivedAt: string | null, departedAt: string | null): StopStatus {
   if (departedAt) return 'departed';
 
@@ -29,8 +31,8 @@ function derivePickedUpAt(move: Move, vehicle: Vehicle): string | null {
 
 function deriveDeliveredAt(move: Move, vehicle: Vehicle): string | null {
   const scan = findScan(move, vehicle.id, vehicle.dropoffStopId);
-  const report = findConditionReport(move, vehicle.id, vehicle.dropoffStopId);
-  if (!scan || !report || findDeliveryRefusal(move, vehicle.id, vehicle.dropoffStopId)) return null;
+  const report = scan && findConditionReport(move, vehicle.id, vehicle.dropoffStopId);
+  if (!report || findDeliveryRefusal(move, vehicle.id, vehicle.dropoffStopId)) return null;
 
   return report.createdAt > scan.scannedAt ? report.createdAt : scan.scannedAt;
 }
@@ -43,29 +45,56 @@ function deriveVehicleProgress(move: Move, vehicle: Vehicle): Vehicle {
   return isUnchanged ? vehicle : { ...vehicle, pickedUpAt, deliveredAt };
 }
 
-function deriveMoveStatus(move: Move): MoveStatus {
+function deriveMoveStatus(move: Move, itinerary: Itinerary): MoveStatus {
   if (move.status === 'cancelled') return 'cancelled';
 
-  const stops = listActiveStops(move);
+  const stops = listActiveStops(itinerary);
   if (stops.every((stop) => stop.status === 'pending')) return move.driverId ? 'assigned' : 'draft';
 
   const isComplete =
     stops.every((stop) => stop.status === 'departed') &&
-    listActiveVehicles(move).every((vehicle) => vehicle.deliveredAt !== null);
+    listActiveVehicles(itinerary).every((vehicle) => vehicle.deliveredAt !== null);
 
   return isComplete ? 'completed' : 'in_progress';
 }
 
-/**
- * Recomputes every status and progress timestamp from the move's accepted records. An unchanged
- * stop or vehicle keeps its identity, so that comparing two versions of a move is cheap.
- */
-export function deriveProgress(move: Move): Move {
-  const progressedMove = {
-    ...move,
-    stops: move.stops.map((stop) => deriveStopProgress(move, stop)),
-    vehicles: move.vehicles.map((vehicle) => deriveVehicleProgress(move, vehicle)),
-  };
+/** Lists the rows of `rows` that `otherRows` does not have at the same index. */
+function listChangedRows<Row>(rows: Row[], otherRows: Row[]): Row[] {
+  return rows === otherRows ? [] : rows.filter((row, index) => row !== otherRows[index]);
+}
 
-  return { ...progressedMove, status: deriveMoveStatus(progressedMove) };
+/** Returns the ids of the vehicles that have a changed record, or of all if their list changed. */
+function getChangedVehicleIds(move: Move, previous: Move): Set<string | null> {
+  const vehicles = move.vehicles === previous.vehicles ? [] : move.vehicles;
+  const records = [
+    ...listChangedRows(move.scans, previous.scans),
+    ...listChangedRows(move.conditionReports, previous.conditionReports),
+    ...listChangedRows(move.exceptions, previous.exceptions),
+  ];
+
+  return new Set([...vehicles.map(({ id }) => id), ...records.map(({ vehicleId }) => vehicleId)]);
+}
+
+/** Like `map`, but returns `rows` itself if no row changed. */
+function updateRows<Row>(rows: Row[], updateRow: (row: Row) => Row): Row[] {
+  const updatedRows = rows.map(updateRow);
+
+  return listChangedRows(updatedRows, rows).length > 0 ? updatedRows : rows;
+}
+
+/**
+ * Computes the statuses and progress timestamps from the move's accepted records. An unchanged row
+ * or list keeps its identity, so that comparing two versions of a move is cheap.
+ *
+ * @param previous The move before the change. Only the vehicles that differ from it are recomputed.
+ */
+export function deriveProgress(move: Move, previous = move): Itinerary & Pick<Move, 'status'> {
+  const changedVehicleIds = getChangedVehicleIds(move, previous);
+
+  const stops = updateRows(move.stops, (stop) => deriveStopProgress(move, stop));
+  const vehicles = updateRows(move.vehicles, (vehicle) =>
+    changedVehicleIds.has(vehicle.id) ? deriveVehicleProgress(move, vehicle) : vehicle,
+  );
+
+  return { stops, vehicles, status: deriveMoveStatus(move, { stops, vehicles }) };
 }

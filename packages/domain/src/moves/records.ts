@@ -27,6 +27,10 @@ export function findScan(move: Move, vehicleId: string, stopId: string): Scan | 
   return move.scans.find((scan) => scan.vehicleId === vehicleId && isAcceptedAtStop(scan, stopId));
 }
 
+export function isVehicleScanned(move: Move, vehicleId: string): boolean {
+  return move.scans.some((scan) => scan.vehicleId === vehicleId && !scan.isConflict);
+}
+
 export function findFirstScan(move: Move, stopId: string): Scan | undefined {
   return move.scans.find((scan) => isAcceptedAtStop(scan, stopId));
 }
@@ -92,7 +96,7 @@ export function areConditionReportsLocked(move: Move, stopId: string): boolean {
 }
 
 /** Lists the stop's customer signatures and departures, conflicting ones included. */
-export function listLockingRecords(move: Move, stopId: string): Authorship[] {
+export function listLockingRecords(move: Move, stopId: string): (Signature | StopEvent)[] {
   return [
     ...move.signatures.filter((signature) => signature.signerRole === 'customer'),
     ...move.stopEvents.filter((event) => event.type === 'departure'),
@@ -102,18 +106,4 @@ export function listLockingRecords(move: Move, stopId: string): Authorship[] {
 /** Lists the photos of a condition report, service record, exception or expense. */
 export function listRecordPhotos(move: Move, recordId: string): Photo[] {
   return move.photos.filter((photo) => photo.ownerId === recordId);
-}
-
-/** Lists the drivers whose records wait for a dispatcher's acceptance. */
-export function listConflictAuthorIds(move: Move): string[] {
-  const conflicts = [
-    ...move.stopEvents,
-    ...move.scans,
-    ...move.conditionReports,
-    ...move.serviceRecords,
-    ...move.exceptions,
-    ...move.signatures,
-  ].filter((record) => record.isConflict);
-
-  return [...new Set(conflicts.map((record) => record.authorId))];
 }

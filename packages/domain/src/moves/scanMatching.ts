@@ -1,6 +1,6 @@
 import { extractIdentifier, stripScannerFraming } from '../identifiers/extractIdentifier';
 import type { Move } from '../model/move';
-import type { Vehicle } from '../model/vehicle';
+import type { Vehicle, VehiclePlan } from '../model/vehicle';
 import { isStopOfVehicle } from './itinerary';
 import { findScan } from './records';
 
@@ -41,10 +41,20 @@ export function matchScan(move: Move, stopId: string, barcodePayload: string): S
 }
 
 /** `rawValue` is a barcode's payload, or the last characters that the driver typed. */
-export function isReadingOf(identifier: string, rawValue: string): boolean {
+function isReadingOf(identifier: string, rawValue: string): boolean {
   return (
     identifier === stripScannerFraming(rawValue) || identifier.endsWith(extractIdentifier(rawValue))
   );
+}
+
+/** Returns `vehicle`, or the vehicle that an edit overwrote with it if `rawValue` reads that one. */
+export function getSeenVehicle(move: Move, vehicle: Vehicle, rawValue: string | null): VehiclePlan {
+  if (!rawValue || isReadingOf(vehicle.identifier, rawValue)) return vehicle;
+
+  const replacedVehicle = move.replacedVehicles.findLast(
+    ({ id, identifier }) => id === vehicle.id && isReadingOf(identifier, rawValue),
+  );
+  return replacedVehicle ?? vehicle;
 }
 
 /** Lists the vehicles whose identifier ends with `typedText`, given six or more characters. */

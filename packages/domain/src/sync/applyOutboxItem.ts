@@ -5,7 +5,7 @@ import { canCaptureOnMove, canViewMove } from '../moves/visibility';
 import { buildStraightRoute, getRouteKey } from '../routes/straightRoute';
 import { getItemMoveId, type MoveOutboxItem } from './outboxItem';
 import { saveConditionReport } from './reducers/conditionReports';
-import { acceptConflict } from './reducers/conflicts';
+import { acceptConflict, dismissConflict } from './reducers/conflicts';
 import type { ReducerContext } from './reducers/context';
 import { addException, resolveException } from './reducers/exceptions';
 import { deleteExpense, reviewExpense, saveExpense } from './reducers/expenses';
@@ -55,10 +55,18 @@ function reduceMove(move: Move | undefined, item: MoveOutboxItem, context: Reduc
         ? reviewExpense(move, item.payload, context)
         : saveExpense(move, item.payload, context);
     case 'conflict':
-      return acceptConflict(move, item.payload, context);
+      return item.op === 'update'
+        ? acceptConflict(move, item.payload, context)
+        : dismissConflict(move, item.payload, context);
     case 'follow_up':
       return declineFollowUp(move, item.payload, context);
   }
+}
+
+function isRouteStale(previous: Move, move: Move): boolean {
+  const isSameItinerary = move.stops === previous.stops && move.vehicles === previous.vehicles;
+
+  return !isSameItinerary && getRouteKey(move) !== getRouteKey(previous);
 }
 
 /**
@@ -76,13 +84,11 @@ export function applyOutboxItem(
   const reducedMove = reduceMove(move, item, context);
   if (reducedMove === move) return move;
 
-  const nextMove = deriveProgress(reducedMove);
-  const isRouteStale = move !== undefined && getRouteKey(move) !== getRouteKey(nextMove);
+  const { stops, vehicles, status } = deriveProgress(reducedMove, move);
+  const closedAt = isMoveOpen({ status }) ? null : (reducedMove.closedAt ?? context.now);
+  const nextMove = { ...reducedMove, stops, vehicles, status, closedAt, updatedAt: context.now };
 
-  return {
-    ...nextMove,
-    ...(isRouteStale ? buildStraightRoute(nextMove) : {}),
-    updatedAt: context.now,
-    closedAt: isMoveOpen(nextMove) ? null : (nextMove.closedAt ?? context.now),
-  };
+  return move && isRouteStale(move, reducedMove)
+    ? { ...nextMove, ...buildStraightRoute(nextMove) }
+    : nextMove;
 }

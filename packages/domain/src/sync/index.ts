@@ -1,3 +1,4 @@
+export * from './addVehicleIdentifier';
 export * from './applyMessageItem';
 export * from './applyOrganisationItem';
 export * from './applyOutboxItem';

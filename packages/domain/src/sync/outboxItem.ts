@@ -24,6 +24,8 @@ const conflictAcceptanceSchema = z.object({
   returnToAuthor: z.boolean().default(false),
 });
 
+const conflictDismissalSchema = z.object({ moveId: idSchema, recordIds: z.array(idSchema) });
+
 const followUpKeySchema = z.object({
   moveId: idSchema,
   vehicleIds: z.array(idSchema).max(MAX_VEHICLE_COUNT),
@@ -69,7 +71,11 @@ export const outboxItemSchema = z.discriminatedUnion('entity', [
     defineItem('expense', 'update', z.union([expenseReviewSchema, expensePayloadSchema])),
     defineItem('expense', 'delete', recordKeySchema),
   ]),
-  defineItem('conflict', 'update', conflictAcceptanceSchema),
+  z.discriminatedUnion('op', [
+    defineItem('conflict', 'update', conflictAcceptanceSchema),
+    // Dismisses the records, which stay stored.
+    defineItem('conflict', 'delete', conflictDismissalSchema),
+  ]),
   // Declines the follow-up of vehicles that were left behind.
   defineItem('follow_up', 'delete', followUpKeySchema),
   z.discriminatedUnion('op', [

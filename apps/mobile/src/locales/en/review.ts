@@ -49,6 +49,13 @@ export const review = {
     confirmTitle: 'Accept these records?',
     confirm: 'Accept',
     done: 'Records accepted',
+    dismiss: 'Dismiss records',
+    dismissTitle: 'Dismiss these records?',
+    dismissMessage:
+      'They won’t count or need your attention. They stay here as evidence, and you can still accept them later.',
+    dismissConfirm: 'Dismiss',
+    dismissDone: 'Records dismissed',
+    dismissed: 'Dismissed, and kept as evidence',
   },
   dropoff: {
     title: 'New drop-off needed',

@@ -188,7 +188,10 @@ export const common: typeof english = {
     cancel_not_allowed: 'No se puede cancelar un traslado que ya comenzó.',
     stop_locked: 'El conductor ya atendió esta parada y no se puede cambiar.',
     vehicle_locked: 'Este vehículo ya se escaneó y no se puede cambiar.',
-    report_locked: 'El informe se cerró con una firma o la salida. Reporta una incidencia.',
+    report_locked:
+      'La firma o la salida de la parada se registró antes de que llegara este informe. Reporta una incidencia.',
+    report_locked_signed:
+      'El cliente firmó antes de que llegara este informe, así que no puede cambiar lo firmado. Reporta una incidencia.',
     expense_changed:
       'El conductor cambió el importe antes de que llegara. Revisa el gasto de nuevo.',
     expense_reviewed: 'Este gasto ya se revisó y no se puede cambiar.',

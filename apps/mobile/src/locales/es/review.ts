@@ -52,6 +52,13 @@ export const review: typeof english = {
     confirmTitle: '¿Aceptar estos registros?',
     confirm: 'Aceptar',
     done: 'Registros aceptados',
+    dismiss: 'Desestimar registros',
+    dismissTitle: '¿Desestimar estos registros?',
+    dismissMessage:
+      'No contarán ni requerirán tu atención. Quedan aquí como evidencia y aún podrás aceptarlos más tarde.',
+    dismissConfirm: 'Desestimar',
+    dismissDone: 'Registros desestimados',
+    dismissed: 'Desestimados y guardados como evidencia',
   },
   dropoff: {
     title: 'Hace falta otra entrega',

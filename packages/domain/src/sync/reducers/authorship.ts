@@ -1,5 +1,6 @@
 import type { Authorship } from '../../model/capturedRecord';
 import type { Move } from '../../model/move';
+import { isMoveWithDriver } from '../../moves/conflicts';
 import { canCaptureOnMove } from '../../moves/visibility';
 import { RejectionError } from '../rejection';
 import { requireById } from './collections';
@@ -29,7 +30,7 @@ export function authorizeCapture(
 
   return {
     authorId: actor.id,
-    isConflict: move.driverId !== actor.id || move.status === 'cancelled',
+    isConflict: !isMoveWithDriver(move, actor.id),
   };
 }
 

@@ -51,6 +51,10 @@ test("departure locks the stop's reports", () => {
   );
 });
 
+test("a new report after its author's signature is refused, and the error says which came first", () => {
+  expect(() => applyItems(signedMove, [buildReportItem()])).toThrow(/signature .* arrived first/);
+});
+
 test('a report under a signature that another driver collected is stored as a conflict', () => {
   const reassignedMove = applyEdit(signedMove, { driverId: OTHER_DRIVER.id });
 

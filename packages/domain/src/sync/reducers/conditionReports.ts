@@ -8,27 +8,31 @@ import { findById, upsertById } from './collections';
 import type { ReducerContext } from './context';
 import { applyReportEffect } from './itineraryEffects';
 import { replaceOwnerPhotos } from './photos';
+import { linkRecord } from './vehicleLinks';
 
 /**
- * A new report is refused only over a lock that its own author captured, and so has seen.
- * An existing report never changes under a signature, whoever collected it. A driver who has the
- * move back can work a stop again while their first visit waits as a conflict.
+ * A new report is refused only over a lock that its author has seen: one of their own that was never
+ * a conflict, since a driver who gets a move back can work a stop again. An existing report never
+ * changes under a signature, whoever collected it.
  */
 function assertUnlocked(
   move: Move,
   report: ConditionReport,
   existing: ConditionReport | undefined,
 ): void {
-  if (!existing && !report.isConflict) return;
+  const lock = listLockingRecords(move, report.stopId).find(({ id, authorId, isConflict }) => {
+    const isOwn = authorId === report.authorId;
+    if (existing) return isOwn || (!existing.isConflict && !isConflict);
 
-  const isAcceptedUpdate = existing !== undefined && !existing.isConflict;
-  const isLocked = listLockingRecords(move, report.stopId).some(
-    (lock) => lock.authorId === report.authorId || (isAcceptedUpdate && !lock.isConflict),
+    return isOwn && !isConflict && !move.reviewedRecordIds.includes(id);
+  });
+  if (!lock) return;
+
+  const lockName = 'signedAt' in lock ? 'signature' : 'departure';
+  throw new RejectionError(
+    'report_locked',
+    `stop ${report.stopId} is signed for or departed: ${lockName} ${lock.id} arrived first`,
   );
-
-  if (isLocked) {
-    throw new RejectionError('report_locked', `stop ${report.stopId} is signed for or departed`);
-  }
 }
 
 function assertSameSubject(report: ConditionReport, existing: ConditionReport): void {
@@ -52,11 +56,11 @@ export function saveConditionReport(
   // A report that arrives under another driver's lock must not replace what the customer signed.
   const isLockedByOther = areConditionReportsLocked(move, payload.stopId);
   const isConflict = existing ? existing.isConflict : authorship.isConflict || isLockedByOther;
-  const report = { ...fields, authorId: authorship.authorId, isConflict };
+  const report = linkRecord(move, { authorId: authorship.authorId, isConflict, ...fields });
 
   if (existing) {
     assertAuthor(existing.authorId, existing.id, context);
-    assertSameSubject(report, existing);
+    assertSameSubject(report, linkRecord(move, existing));
   }
   assertUnlocked(move, report, existing);
 

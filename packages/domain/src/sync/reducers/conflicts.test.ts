@@ -1,4 +1,5 @@
 import {
+  acceptConflict,
   ACCORD,
   applyEdit,
   applyItems,
@@ -6,7 +7,6 @@ import {
   buildCancelItem,
   buildCheckInItem,
   buildDepartureItem,
-  buildItem,
   buildMove,
   buildReportItem,
   buildScanItem,
@@ -14,7 +14,6 @@ import {
   buildVisitItems,
   DISPATCHER,
   DRIVER,
-  MOVE_ID,
   NOW,
   ODYSSEY,
   OTHER_DRIVER,
@@ -23,22 +22,8 @@ import {
 } from '@tiedown/dev/builders';
 import { describe, expect, test } from 'vitest';
 
-import {
-  findConditionReport,
-  findSignature,
-  listConflictAuthorIds,
-  listOtherReports,
-} from '../../moves/records';
-
-function acceptRecords(move, { returnToAuthor }) {
-  const item = buildItem('conflict', 'update', {
-    moveId: MOVE_ID,
-    authorId: DRIVER.id,
-    returnToAuthor,
-  });
-
-  return applyItems(move, [item], DISPATCHER);
-}
+import { listConflictAuthorIds } from '../../moves/conflicts';
+import { findConditionReport, findSignature, listOtherReports } from '../../moves/records';
 
 test('a driver who was never assigned cannot tell that the move exists', () => {
   expect(() => applyItems(buildMove(), [buildScanItem()], OTHER_DRIVER)).toThrow('does not exist');
@@ -56,7 +41,7 @@ describe('records that arrive after a reassignment', () => {
   });
 
   test('count once a dispatcher accepts them, and the assignment stands', () => {
-    expect(acceptRecords(move, { returnToAuthor: false })).toMatchObject({
+    expect(acceptConflict(move, { returnToAuthor: false })).toMatchObject({
       status: 'in_progress',
       driverId: OTHER_DRIVER.id,
       vehicles: [{ pickedUpAt: NOW }],
@@ -64,7 +49,7 @@ describe('records that arrive after a reassignment', () => {
   });
 
   test('can return the move to their author', () => {
-    expect(acceptRecords(move, { returnToAuthor: true }).driverId).toBe(DRIVER.id);
+    expect(acceptConflict(move, { returnToAuthor: true }).driverId).toBe(DRIVER.id);
   });
 });
 
@@ -76,7 +61,7 @@ describe('records that arrive after a cancellation', () => {
   });
 
   test('reopen the move when it is returned to their author', () => {
-    expect(acceptRecords(move, { returnToAuthor: true })).toMatchObject({
+    expect(acceptConflict(move, { returnToAuthor: true })).toMatchObject({
       status: 'in_progress',
       closedAt: null,
     });
@@ -90,7 +75,7 @@ describe('records accepted at a stop that the new driver has also worked', () =>
     const reassignedMove = applyEdit(buildMove(), { driverId: OTHER_DRIVER.id });
     const workedMove = applyItems(reassignedMove, newDriverItems, OTHER_DRIVER);
 
-    return acceptRecords(applyItems(workedMove, lateItems), { returnToAuthor: false });
+    return acceptConflict(applyItems(workedMove, lateItems), { returnToAuthor: false });
   }
 
   const buildSignedItems = () => [buildReportItem(), buildSignatureItem({ stopId })];
@@ -127,7 +112,7 @@ describe('records accepted at a stop that the new driver has also worked', () =>
     const conflictMove = applyItems(reassignedMove, buildSignedItems());
     const workedMove = applyItems(conflictMove, [buildReportItem()], OTHER_DRIVER);
 
-    const move = acceptRecords(workedMove, { returnToAuthor: false });
+    const move = acceptConflict(workedMove, { returnToAuthor: false });
 
     expect(findConditionReport(move, VEHICLE_ID, stopId).authorId).toBe(DRIVER.id);
   });
@@ -154,6 +139,17 @@ test('a driver who gets a move back can inspect again while their departure wait
   expect(findConditionReport(move, VEHICLE_ID, PICKUP_STOP_ID)).toBeDefined();
 });
 
+test("a second inspection is kept as a conflict once the driver's first departure is accepted", () => {
+  const reassignedMove = applyEdit(buildMove(), { driverId: OTHER_DRIVER.id });
+  const returnedMove = applyEdit(applyVisit(reassignedMove, PICKUP_STOP_ID), {
+    driverId: DRIVER.id,
+  });
+
+  const move = applyItems(acceptConflict(returnedMove), [buildReportItem()]);
+
+  expect(move.conditionReports).toMatchObject([{ isConflict: false }, { isConflict: true }]);
+});
+
 test('accepted records stay with their vehicle when the new driver has loaded its replacement', () => {
   const vehicles = [{ ...ODYSSEY, id: VEHICLE_ID }];
   const editedMove = applyEdit(buildMove(), { driverId: OTHER_DRIVER.id, vehicles });
@@ -164,7 +160,7 @@ test('accepted records stay with their vehicle when the new driver has loaded it
   );
   const conflictMove = applyItems(loadedMove, buildVisitItems(buildMove(), PICKUP_STOP_ID));
 
-  const move = acceptRecords(conflictMove, { returnToAuthor: false });
+  const move = acceptConflict(conflictMove, { returnToAuthor: false });
 
   const inspections = move.vehicles.map(({ id, identifier }) => [
     identifier,

@@ -6,6 +6,7 @@ import { findById, patchById, requireById } from './collections';
 import { assertDispatcher, type ReducerContext } from './context';
 import { applyExceptionEffect } from './itineraryEffects';
 import { replaceOwnerPhotos } from './photos';
+import { linkRecord } from './vehicleLinks';
 
 export function addException(
   move: Move,
@@ -13,16 +14,17 @@ export function addException(
   context: ReducerContext,
 ): Move {
   const { photos, ...fields } = payload;
-  const authorship = authorizeCapture(move, payload, context);
+  const { authorId, isConflict } = authorizeCapture(move, payload, context);
   if (findById(move.exceptions, payload.id)) return move;
 
-  const exception: Exception = {
-    ...fields,
-    ...authorship,
+  const exception = linkRecord<Exception>(move, {
+    authorId,
+    isConflict,
     receivedAt: context.now,
     status: 'open',
     resolutionNote: null,
-  };
+    ...fields,
+  });
   const updatedMove = {
     ...move,
     exceptions: [...move.exceptions, exception],

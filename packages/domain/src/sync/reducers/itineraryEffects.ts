@@ -13,9 +13,16 @@ import {
   listActiveVehicles,
   listStopVehicles,
 } from '../../moves/itinerary';
-import { findDeliveryRefusal, findFirstScan, findScan, findStopEvent } from '../../moves/records';
+import {
+  findDeliveryRefusal,
+  findFirstScan,
+  findScan,
+  findStopEvent,
+  isVehicleScanned,
+} from '../../moves/records';
 import { patchById, requireById } from './collections';
-import { restoreScannedVehicle, restoreVisitedStop } from './replacements';
+import { restoreVisitedStop } from './replacements';
+import { linkRecords, linkScan } from './vehicleLinks';
 
 /** Replaces a vehicle, restores the stops that it needs and removes unvisited stops it left empty. */
 function replaceVehicle(move: Move, vehicle: Vehicle, at: string): Move {
@@ -52,9 +59,14 @@ function removeVehicles(
 /** Lists the unscanned rows under which a dispatcher has entered `vehicle` again. */
 function listDuplicates(move: Move, vehicle: Vehicle): Vehicle[] {
   return listActiveVehicles(move).filter(
-    ({ id, identifier, pickupStopId }) =>
-      identifier === vehicle.identifier && id !== vehicle.id && !findScan(move, id, pickupStopId),
+    ({ id, identifier }) => identifier === vehicle.identifier && !isVehicleScanned(move, id),
   );
+}
+
+function isOnItinerary(move: Move, vehicle: Vehicle): boolean {
+  const stops = move.stops.filter((stop) => isStopOfVehicle(vehicle, stop.id));
+
+  return [vehicle, ...stops].every((row) => row.removedAt === null);
 }
 
 /** A scanned vehicle is on the move once, and its first scan of each kind fixes the stop. */
@@ -65,6 +77,8 @@ function confirmVehicle(move: Move, scan: Scan): Move {
 
   const stopField = kind === 'pickup' ? 'pickupStopId' : 'dropoffStopId';
   const isScannedAtPlannedStop = findScan(move, vehicle.id, vehicle[stopField]) !== undefined;
+  if (isScannedAtPlannedStop && isOnItinerary(move, vehicle) && duplicates.length === 0)
+    return move;
 
   const scannedVehicle = {
     ...vehicle,
@@ -75,14 +89,21 @@ function confirmVehicle(move: Move, scan: Scan): Move {
   };
   const scannedMove = replaceVehicle(move, scannedVehicle, scan.scannedAt);
 
-  return removeVehicles(scannedMove, duplicates, 'edited', scan.scannedAt);
+  return linkRecords(removeVehicles(scannedMove, duplicates, 'edited', scan.scannedAt));
 }
 
 /** The scan of a refused vehicle has no effect, so that it does not undo the redirect. */
-export function applyScanEffect(move: Move, scan: Scan): Move {
+function applyScanEffect(move: Move, scan: Scan): Move {
   if (findDeliveryRefusal(move, scan.vehicleId, scan.stopId)) return move;
 
-  return confirmVehicle(restoreVisitedStop(restoreScannedVehicle(move, scan), scan), scan);
+  return confirmVehicle(restoreVisitedStop(move, scan), scan);
+}
+
+/** Stores a new or conflicting scan as accepted, and applies its effect. */
+export function acceptScan(move: Move, scan: Scan): Move {
+  const linkedMove = linkScan(move, { ...scan, isConflict: false });
+
+  return applyScanEffect(linkedMove, requireById(linkedMove.scans, scan.id, 'id'));
 }
 
 /** A report completes a delivery, so it also overrides a redirect that followed the scan. */
@@ -103,13 +124,22 @@ function canHaveLateAddition(move: Move, departure: StopEvent): boolean {
   return departure.moveRevision !== move.revision || (isLoaded && move.revision > 1);
 }
 
+function restoreStop(move: Move, stopId: string): Move {
+  if (findStop(move, stopId)?.removedAt === null) return move;
+
+  return { ...move, stops: patchById(move.stops, stopId, { removedAt: null }) };
+}
+
 /** A visited stop is on the move, and a departure leaves behind the vehicles added too late. */
 export function applyStopEventEffect(move: Move, event: StopEvent): Move {
-  const visitedMove = { ...move, stops: patchById(move.stops, event.stopId, { removedAt: null }) };
+  const visitedMove = restoreStop(move, event.stopId);
   if (event.type !== 'departure' || !canHaveLateAddition(move, event)) return visitedMove;
 
   // The driver loaded what they scanned, even if the scan still waits as a conflict.
-  const scans = move.scans.filter((scan) => !scan.isConflict || scan.authorId === event.authorId);
+  const scans = move.scans.filter(
+    ({ id, isConflict, authorId }) =>
+      !isConflict || (authorId === event.authorId && !move.reviewedRecordIds.includes(id)),
+  );
   const unscannedVehicles = listActiveVehicles(move).filter(
     ({ id, pickupStopId }) =>
       pickupStopId === event.stopId && !scans.some((scan) => scan.vehicleId === id),
@@ -123,12 +153,13 @@ export function applyExceptionEffect(move: Move, exception: Exception): Move {
   const vehicle = findVehicle(move, exception.vehicleId);
   if (!vehicle || exception.reasonCode !== 'vehicle_unavailable') return move;
 
-  const { id, pickupStopId, removedAt } = vehicle;
+  const { id, identifier, pickupStopId, removedAt } = vehicle;
+  const isSeenVehicle = (exception.vehicleIdentifier ?? identifier) === identifier;
   const isDue = removedAt === null && pickupStopId === exception.stopId;
   const isLoaded =
     findScan(move, id, pickupStopId) && findStop(move, pickupStopId)?.status === 'departed';
 
-  return isDue && !isLoaded
+  return isSeenVehicle && isDue && !isLoaded
     ? removeVehicles(move, [vehicle], 'unavailable', exception.createdAt)
     : move;
 }

@@ -5,8 +5,11 @@ import {
   applyVisit,
   ATLANTA_DROPOFF,
   buildCancelItem,
+  buildCheckInItem,
   buildEditItem,
+  buildLoad,
   buildMove,
+  buildScanItem,
   DALLAS_PICKUP,
   DISPATCHER,
   DRIVER,
@@ -18,6 +21,8 @@ import {
   TAMPA_DROPOFF,
 } from '@tiedown/dev/builders';
 import { describe, expect, test } from 'vitest';
+
+import { listActiveVehicles } from '../../moves/itinerary';
 
 const loadedMove = applyVisit(buildMove(), PICKUP_STOP_ID);
 
@@ -77,6 +82,19 @@ describe('editing a move in progress', () => {
     });
 
     expect(move.vehicles).toMatchObject([{ dropoffStopId: TAMPA_DROPOFF.id, pickedUpAt: NOW }]);
+  });
+
+  const [otherCar] = buildLoad(1);
+
+  test.each([
+    ['adds', [ACCORD, ODYSSEY, otherCar]],
+    ['corrects', [ACCORD, { ...otherCar, id: ODYSSEY.id }]],
+    ['removes', [ACCORD]],
+  ])('%s an unscanned vehicle', (_edit, vehicles) => {
+    const items = [buildCheckInItem(), buildScanItem()];
+    const move = applyItems(buildMove({ vehicles: [ACCORD, ODYSSEY] }), items);
+
+    expect(listActiveVehicles(applyEdit(move, { vehicles }))).toMatchObject(vehicles);
   });
 
   test('changes the driver', () => {

@@ -87,6 +87,7 @@ export function createMove(
     assignmentAcknowledgedAt: null,
     replacedStops: [],
     replacedVehicles: [],
+    reviewedRecordIds: [],
     stopEvents: [],
     scans: [],
     conditionReports: [],

@@ -18,7 +18,9 @@ interface PhotoOwner {
 
 /** A file belongs to one record, whose visibility decides who may read the file. */
 export function assertFilesUnused(fileIds: string[], otherPhotos: Photo[]): void {
-  const usedFileId = otherPhotos.flatMap(listPhotoFileIds).find((id) => fileIds.includes(id));
+  const usedFileId = fileIds.find((fileId) =>
+    otherPhotos.some(({ id, flattenedFileId }) => id === fileId || flattenedFileId === fileId),
+  );
   if (usedFileId) {
     throw new RejectionError('duplicate_id', `file ${usedFileId} belongs to another record`);
   }
@@ -34,6 +36,8 @@ export function replaceOwnerPhotos(
   const otherPhotos = move.photos.filter(
     (photo) => photo.ownerId !== owner.id || photo.ownerType !== ownerType,
   );
+
+  if (owner.photoIds.length === 0 && otherPhotos.length === move.photos.length) return move.photos;
 
   const ownerPhotos = [...new Set(owner.photoIds)].map((id): Photo => {
     const capturedPhoto =

@@ -4,6 +4,7 @@ import { assertAuthor, authorizeCapture } from './authorship';
 import { findById, upsertById } from './collections';
 import type { ReducerContext } from './context';
 import { replaceOwnerPhotos } from './photos';
+import { linkRecord } from './vehicleLinks';
 
 export function saveServiceRecord(
   move: Move,
@@ -16,12 +17,12 @@ export function saveServiceRecord(
   const existing = findById(move.serviceRecords, payload.id);
   if (existing) assertAuthor(existing.authorId, existing.id, context);
 
-  const record = {
-    ...fields,
+  const record = linkRecord(move, {
     authorId,
     isConflict: existing ? existing.isConflict : isConflict,
+    ...fields,
     confirmedAt: payload.confirmed ? (payload.confirmedAt ?? context.now) : null,
-  };
+  });
 
   return {
     ...move,

@@ -14,17 +14,18 @@ export function addStopEvent(
   payload: OutboxPayload<'stop_event', 'create'>,
   context: ReducerContext,
 ): Move {
-  const authorship = authorizeCapture(move, payload, context);
+  const { authorId, isConflict } = authorizeCapture(move, payload, context);
   if (findById(move.stopEvents, payload.id)) return move;
 
   const stop = requireById(move.stops, payload.stopId, 'stopId');
   const event: StopEvent = {
-    ...payload,
-    ...authorship,
-    ...measureStopEvent(stop, payload),
-    moveRevision: payload.moveRevision ?? move.revision,
+    authorId,
+    isConflict,
     receivedAt: context.now,
     undoneAt: null,
+    ...measureStopEvent(stop, payload),
+    ...payload,
+    moveRevision: payload.moveRevision ?? move.revision,
   };
   const updatedMove = { ...move, stopEvents: [...move.stopEvents, event] };
 

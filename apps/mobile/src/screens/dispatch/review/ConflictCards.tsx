@@ -1,34 +1,39 @@
-import { listConflictAuthorIds, type Move } from '@tiedown/domain';
+import { listConflictAuthorIds, listConflicts, type Move } from '@tiedown/domain';
+import difference from 'lodash/difference';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Accordion } from '@/components/Accordion';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardHeading } from '@/components/CardHeading';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { IconTile } from '@/components/IconTile';
 import { useMemberName } from '@/hooks/useMemberName';
 
 import { useDecision } from '../shared/useDecision';
-import { useDriverOptions } from '../shared/useDriverOptions';
+import { AcceptConflictButtons } from './AcceptConflictButtons';
 import { ConflictRecords } from './ConflictRecords';
 
-function ConflictCard({ move, authorId }: { move: Move; authorId: string }) {
+interface ConflictCardProps {
+  move: Move;
+  authorId: string;
+}
+
+function OpenConflictCard({ move, authorId }: ConflictCardProps) {
   const { t } = useTranslation('review');
   const getMemberName = useMemberName();
   const saveDecision = useDecision();
-  const isAssignable = useDriverOptions(move).some(({ value }) => value === authorId);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [returnToAuthor, setReturnToAuthor] = useState(false);
+  const [isDismissing, setIsDismissing] = useState(false);
   const name = getMemberName(authorId);
 
-  function requestConfirmation(shouldReturn: boolean) {
-    setReturnToAuthor(shouldReturn);
-    setIsConfirming(true);
-  }
+  function dismissRecords() {
+    const recordIds = listConflicts(move, 'open')
+      .filter((record) => record.authorId === authorId)
+      .map((record) => record.id);
+    const payload = { moveId: move.id, recordIds };
 
-  function acceptRecords() {
-    const payload = { moveId: move.id, authorId, returnToAuthor };
-    return saveDecision({ entity: 'conflict', op: 'update', payload }, t('conflict.done'));
+    return saveDecision({ entity: 'conflict', op: 'delete', payload }, t('conflict.dismissDone'));
   }
 
   return (
@@ -40,34 +45,49 @@ function ConflictCard({ move, authorId }: { move: Move; authorId: string }) {
         detail={t('conflict.message', { name })}
       />
       <ConflictRecords move={move} authorId={authorId} />
-      {isAssignable && (
-        <Button
-          label={t('conflict.acceptAndReturn', { name })}
-          onPress={() => requestConfirmation(true)}
-        />
-      )}
-      <Button
-        variant="outline"
-        label={t('conflict.accept')}
-        onPress={() => requestConfirmation(false)}
-      />
+      <AcceptConflictButtons move={move} authorId={authorId} />
+      <Button variant="text" label={t('conflict.dismiss')} onPress={() => setIsDismissing(true)} />
       <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('conflict.confirmTitle')}
-        message={
-          returnToAuthor ? t('conflict.returnMessage', { name }) : t('conflict.acceptMessage')
-        }
-        confirmLabel={t('conflict.confirm')}
-        onConfirm={acceptRecords}
+        isOpen={isDismissing}
+        onClose={() => setIsDismissing(false)}
+        title={t('conflict.dismissTitle')}
+        message={t('conflict.dismissMessage')}
+        confirmLabel={t('conflict.dismissConfirm')}
+        onConfirm={dismissRecords}
       />
     </Card>
   );
 }
 
+function DismissedConflictCard({ move, authorId }: ConflictCardProps) {
+  const { t } = useTranslation('review');
+  const getMemberName = useMemberName();
+
+  return (
+    <Accordion
+      leading={<IconTile icon="call-merge" tone="neutral" size={40} />}
+      title={t('conflict.title', { name: getMemberName(authorId) })}
+      subtitle={t('conflict.dismissed')}
+    >
+      <ConflictRecords move={move} authorId={authorId} />
+      <AcceptConflictButtons move={move} authorId={authorId} />
+    </Accordion>
+  );
+}
+
 /** One card for each driver who worked offline on a move that was no longer theirs. */
 export function ConflictCards({ move }: { move: Move }) {
-  return listConflictAuthorIds(move).map((authorId) => (
-    <ConflictCard key={authorId} move={move} authorId={authorId} />
-  ));
+  const openAuthorIds = listConflictAuthorIds(move, 'open');
+  const dismissedAuthorIds = difference(listConflictAuthorIds(move, 'dismissed'), openAuthorIds);
+
+  return (
+    <>
+      {openAuthorIds.map((authorId) => (
+        <OpenConflictCard key={authorId} move={move} authorId={authorId} />
+      ))}
+      {dismissedAuthorIds.map((authorId) => (
+        <DismissedConflictCard key={authorId} move={move} authorId={authorId} />
+      ))}
+    </>
+  );
 }

@@ -1,4 +1,11 @@
-import { type Authorship, findStop, findVehicle, type Move } from '@tiedown/domain';
+import {
+  type Authorship,
+  findStop,
+  findVehicle,
+  getSeenVehicle,
+  type Move,
+  type Scan,
+} from '@tiedown/domain';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,15 +18,17 @@ import { formatDayTime, formatStopTitle, formatVehicleLabel, joinDetails } from 
 import { ExceptionCard } from './ExceptionCard';
 import { ReportAccordion } from './ReportAccordion';
 
-/** Everything that one driver captured and that awaits acceptance. */
+/** Everything that one driver captured and that is not accepted. */
 export function ConflictRecords({ move, authorId }: { move: Move; authorId: string }) {
   const { t } = useTranslation(['review', 'common']);
   const isConflictOfAuthor = (record: Authorship) =>
     record.isConflict && record.authorId === authorId;
 
-  function describeVehicle(vehicleId: string): string {
+  function describeVehicle({ vehicleId, rawValue }: Scan): string {
     const vehicle = findVehicle(move, vehicleId);
-    return vehicle ? formatVehicleLabel(vehicle) : t('common:unnamedVehicle');
+    return vehicle
+      ? formatVehicleLabel(getSeenVehicle(move, vehicle, rawValue))
+      : t('common:unnamedVehicle');
   }
 
   function describeOrigin({ stopId, at }: { stopId: string; at: string }): string {
@@ -38,7 +47,7 @@ export function ConflictRecords({ move, authorId }: { move: Move; authorId: stri
     ...scan,
     at: scan.scannedAt,
     icon: 'barcode-scan' as const,
-    title: t('conflict.scan', { vehicle: describeVehicle(scan.vehicleId) }),
+    title: t('conflict.scan', { vehicle: describeVehicle(scan) }),
   }));
 
   return (

@@ -1,4 +1,10 @@
-import { type ConditionReport, findStop, findVehicle, type Move } from '@tiedown/domain';
+import {
+  type ConditionReport,
+  findStop,
+  findVehicle,
+  getSeenVehicle,
+  type Move,
+} from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Accordion } from '@/components/Accordion';
@@ -12,8 +18,10 @@ import { formatDayTime, formatStopTitle, formatVehicleLabel, joinDetails } from 
 export function ReportAccordion({ move, report }: { move: Move; report: ConditionReport }) {
   const { t } = useTranslation('review');
   const stop = findStop(move, report.stopId);
-  const vehicle = findVehicle(move, report.vehicleId);
-  if (!stop || !vehicle) return null;
+  const linkedVehicle = findVehicle(move, report.vehicleId);
+  if (!stop || !linkedVehicle) return null;
+
+  const vehicle = getSeenVehicle(move, linkedVehicle, report.vehicleIdentifier);
 
   return (
     <Accordion

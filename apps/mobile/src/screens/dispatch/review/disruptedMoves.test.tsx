@@ -12,6 +12,7 @@ import {
 } from '@tiedown/dev/builders';
 import { createCarrier, expectText, pressButton, renderApp } from '@tiedown/dev/testing/app';
 import { pickAddress } from '@tiedown/dev/testing/app/moveForm';
+import { listConflictAuthorIds } from '@tiedown/domain';
 
 let dispatcher, driver, otherDriver, move, moveId, phone;
 
@@ -133,6 +134,25 @@ describe('reassignment while the driver was offline', () => {
       status: 'in_progress',
       driverId: otherDriver.id,
     });
+  });
+
+  test('dismissing the records ends the conflict', async () => {
+    await pressButton('Dismiss records');
+    await pressButton('Dismiss');
+
+    await expectText('Dismissed, and kept as evidence');
+    expect(listConflictAuthorIds(await getSyncedMove())).toEqual([]);
+  });
+
+  test('dismissed records can be opened and accepted', async () => {
+    await pressButton('Dismiss records');
+    await pressButton('Dismiss');
+
+    await pressButton(/Dismissed, and kept as evidence/);
+    await pressButton('Accept records');
+    await pressButton('Accept');
+
+    expect((await getSyncedMove()).status).toBe('in_progress');
   });
 
   test('accepting can return the move to the first driver', async () => {
