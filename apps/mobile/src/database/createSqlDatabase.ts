@@ -5,11 +5,13 @@ import type { SqlConnection, SqlDatabase, SqlExecutor } from '@/device/database/
 
 import { rethrowStorageError } from './StorageFullError';
 
-// In WAL mode only `synchronous = FULL` keeps a commit through a power loss.
+// In WAL mode only `synchronous = FULL` keeps a commit through a power loss. On iOS it also takes
+// `fullfsync`, because a plain fsync leaves the data in the drive's cache.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
 `;
 
 async function runTransaction<Result>(

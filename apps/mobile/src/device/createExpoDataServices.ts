@@ -6,7 +6,7 @@ import type { DataServices } from '@/session/dataServices';
 
 import { systemClock } from './clock/systemClock';
 import { openExpoDatabase } from './database/openExpoDatabase';
-import { expoFileStore } from './fileStore/expoFileStore';
+import { createExpoFileStore } from './fileStore/createExpoFileStore';
 import { expoFileUploader } from './fileUploader/expoFileUploader';
 import { createNetInfoStatus } from './networkStatus/createNetInfoStatus';
 import { createSocketPushChannel } from './pushChannel/createSocketPushChannel';
@@ -18,7 +18,7 @@ export function createExpoDataServices(apiUrl: string): Omit<DataServices, 'repo
     clock: systemClock,
     createId: () => createUuid(),
     openDatabase: openExpoDatabase,
-    fileStore: expoFileStore,
+    fileStore: createExpoFileStore(openExpoDatabase, systemClock),
     fileUploader: expoFileUploader,
     tokenStore: expoTokenStore,
     networkStatus: createNetInfoStatus(apiUrl),

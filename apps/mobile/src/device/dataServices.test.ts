@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { openNodeDatabase } from '@tiedown/dev/fakes/openNodeDatabase';
 import { File, Paths, UploadType } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
@@ -6,7 +7,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { StorageFullError } from '@/database/StorageFullError';
 
 import { openExpoDatabase } from './database/openExpoDatabase';
-import { expoFileStore } from './fileStore/expoFileStore';
+import { createExpoFileStore } from './fileStore/createExpoFileStore';
 import { expoFileUploader } from './fileUploader/expoFileUploader';
 import { createNetInfoStatus } from './networkStatus/createNetInfoStatus';
 import { expoTokenStore } from './tokenStore/expoTokenStore';
@@ -20,6 +21,8 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+const HOUR_MS = 3_600_000;
 
 describe('database', () => {
   function mockConnection() {
@@ -56,17 +59,29 @@ describe('database', () => {
 
 // These run on expo-file-system's own in-memory implementation of its native module.
 describe('file store', () => {
+  let journalDatabase, nowMs, fileStore;
+
+  function launchFileStore() {
+    return createExpoFileStore(async () => journalDatabase, { now: () => new Date(nowMs) });
+  }
+
+  beforeEach(async () => {
+    journalDatabase = await openNodeDatabase(':memory:');
+    nowMs = 0;
+    fileStore = launchFileStore();
+  });
+
   async function importPhoto(path) {
     const photo = new File(Paths.cache, 'camera.jpg');
     photo.write('photo bytes');
-    await expoFileStore.importFile(photo.uri, path);
+    await fileStore.importFile(photo.uri, path);
     photo.delete();
   }
 
   test('keeps an imported file in the document directory when the cache is cleared', async () => {
     await importPhoto('kept/photo.jpg');
 
-    const uri = expoFileStore.getUri('kept/photo.jpg');
+    const uri = fileStore.getUri('kept/photo.jpg');
 
     expect(uri).toBe(`${Paths.document.uri}kept/photo.jpg`);
     expect(await new File(uri).text()).toBe('photo bytes');
@@ -76,13 +91,46 @@ describe('file store', () => {
     await importPhoto('listed/first.jpg');
     await importPhoto('listed/second.jpg');
 
-    await expoFileStore.deleteFile('listed/first.jpg');
+    await fileStore.deleteFile('listed/first.jpg');
 
-    expect(await expoFileStore.listFileNames('listed')).toEqual(['second.jpg']);
+    expect(await fileStore.listFileNames('listed')).toEqual(['second.jpg']);
   });
 
   test('lists nothing in a missing directory', async () => {
-    expect(await expoFileStore.listFileNames('missing')).toEqual([]);
+    expect(await fileStore.listFileNames('missing')).toEqual([]);
+  });
+
+  test.each([
+    ['emptied', (file) => file.write('')],
+    ['removed', (file) => file.parentDirectory.delete()],
+  ])('restores a new file that a power loss %s', async (directory, loseFile) => {
+    await importPhoto(`${directory}/photo.jpg`);
+    const file = new File(Paths.document, directory, 'photo.jpg');
+    loseFile(file);
+    nowMs += HOUR_MS;
+
+    await launchFileStore().listFileNames(directory);
+
+    expect(await file.text()).toBe('photo bytes');
+  });
+
+  test('does not restore a deleted file', async () => {
+    await importPhoto('deleted/photo.jpg');
+
+    await fileStore.deleteFile('deleted/photo.jpg');
+
+    expect(await launchFileStore().listFileNames('deleted')).toEqual([]);
+  });
+
+  test('keeps a copy of recent files only', async () => {
+    await importPhoto('recent/first.jpg');
+    nowMs += HOUR_MS;
+
+    await importPhoto('recent/second.jpg');
+
+    expect(await journalDatabase.selectRows('SELECT path FROM files')).toEqual([
+      { path: 'recent/second.jpg' },
+    ]);
   });
 });
 
@@ -91,7 +139,7 @@ describe('file uploader', () => {
     url: 'https://api.example.com/files',
     headers: { Authorization: 'Bearer token' },
     fields: { id: 'file-id' },
-    fileUri: expoFileStore.getUri('images/photo.jpg'),
+    fileUri: new File(Paths.document, 'images/photo.jpg').uri,
     mimeType: 'image/jpeg',
     signal: new AbortController().signal,
     onProgress: jest.fn(),

@@ -3,7 +3,7 @@
  * location can change between launches. A URI must therefore never be stored.
  */
 export interface FileStore {
-  /** Copies the file at `sourceUri` to `path`, and creates the directory if it is missing. */
+  /** Copies the file at `sourceUri` to `path` durably, and creates the directory if it is missing. */
   importFile: (sourceUri: string, path: string) => Promise<void>;
   getUri: (path: string) => string;
   /** Resolves to an empty list if `directory` is missing. */
