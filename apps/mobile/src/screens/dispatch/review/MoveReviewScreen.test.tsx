@@ -156,3 +156,11 @@ test('cancels a move that has not started', async () => {
 
   expect((await getSyncedMove()).status).toBe('cancelled');
 });
+
+test('says that an identifier was typed and not scanned', async () => {
+  await driver.applyItems([buildScanItem({ moveId, inputMethod: 'manual' })]);
+
+  await openMoveReview();
+
+  await expectText('Typed');
+});

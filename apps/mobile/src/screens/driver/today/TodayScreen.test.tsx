@@ -8,6 +8,7 @@ import {
   renderApp,
 } from '@tiedown/dev/testing/app';
 import { openToday } from '@tiedown/dev/testing/app/openToday';
+import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
 
 const MOVE_ROW = /Dallas, TX → Atlanta, GA/;
 
@@ -70,4 +71,24 @@ test('the Board opens the move that an administrator drives', async () => {
   await pressButton('You’re driving Dallas → Atlanta');
 
   expect(await screen.findByText('Start move')).toBeOnTheScreen();
+});
+
+test('groups the moves as In progress, Assigned and Done', async () => {
+  const carrier = await createCarrier();
+  await createDrivenMove(carrier, { stopId: null });
+  await createDrivenMove(carrier, { stopId: DROPOFF_STOP_ID });
+  await carrier.createMove();
+
+  await renderApp(carrier.driver);
+
+  const headings = await screen.findAllByText(/^(In progress|Assigned|Done)$/);
+  expect(headings.map(({ props }) => props.children)).toEqual(['In progress', 'Assigned', 'Done']);
+});
+
+test("shows a boat's planned date in place of an ETA", async () => {
+  const vehicles = [{ ...ACCORD, class: 'boat', idKind: 'hull' }];
+
+  await openToday({ plan: { vehicles, plannedDate: '2031-03-14' } });
+
+  expect(await screen.findByText(/Mar 14/)).toBeOnTheScreen();
 });
