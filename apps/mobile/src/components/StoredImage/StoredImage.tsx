@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { usePalette } from '@/constants/theme';
 import { useImageSource } from '@/hooks/useImageSource';
 
 import { MissingImage } from './MissingImage';
@@ -22,10 +23,20 @@ export interface StoredImageProps {
 function RetryingImage({ fileId, size, onLoad, onDisplay, fallback, children }: StoredImageProps) {
   const source = useImageSource(fileId, size);
   const { attemptIndex, failureCount, handleLoad, handleError } = useImageRetry();
+  const palette = usePalette();
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const isLoading = !hasLoaded && failureCount === 0;
   const notice = fallback ?? <MissingImage fileId={fileId} failureCount={failureCount} />;
 
   return (
     <View style={StyleSheet.absoluteFill}>
+      {isLoading && size === 'full' && (
+        <ActivityIndicator
+          size="large"
+          color={palette.textSecondary}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <Image
         key={attemptIndex}
         testID="stored-image"
@@ -35,6 +46,7 @@ function RetryingImage({ fileId, size, onLoad, onDisplay, fallback, children }: 
         // A full image keeps its resolution, so that zooming in shows more detail.
         allowDownscaling={size === 'thumbnail'}
         onLoad={() => {
+          setHasLoaded(true);
           handleLoad();
           onLoad?.();
         }}
