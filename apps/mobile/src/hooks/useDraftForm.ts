@@ -28,6 +28,7 @@ export interface DraftStatus {
   isRestored: boolean;
   /** The last write failed, so the latest changes exist in memory only. */
   isAtRisk: boolean;
+  hasSaveFailed: boolean;
   discardDraft: () => Promise<void>;
 }
 
@@ -51,6 +52,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   });
   const [isRestored, setIsRestored] = useState(draft !== undefined);
   const [isAtRisk, setIsAtRisk] = useState(false);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   // Stays true after a successful save, when a second tap or a late change would save a copy.
   const hasSaveStartedRef = useRef(false);
@@ -62,6 +64,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
         callback({ values }) {
           if (hasSaveStartedRef.current) return;
 
+          setHasSaveFailed(false);
           saveDraft(values).then(
             () => setIsAtRisk(false),
             () => setIsAtRisk(true),
@@ -81,6 +84,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       hasSaveStartedRef.current = false;
+      setHasSaveFailed(true);
       handleSaveError(error);
     }
   }
@@ -91,10 +95,9 @@ export function useDraftForm<Values extends FieldValues, Output>({
     await deleteDraft().catch(handleSaveError);
   }
 
-  const draftStatus: DraftStatus = { isRestored, isAtRisk, discardDraft };
+  const draftStatus: DraftStatus = { isRestored, isAtRisk, hasSaveFailed, discardDraft };
 
   const saveForm = form.handleSubmit(saveValues, (errors) => {
-    // The field with the error may be scrolled out of view.
     showToast(t('invalidForm'), 'error');
     scrollToError?.(errors, form.getValues());
   });

@@ -5,11 +5,12 @@ import { Banner } from '@/components/Banner';
 import { DiscardDraftSheet } from '@/components/DiscardDraftSheet';
 import type { DraftStatus } from '@/hooks/useDraftForm';
 
-export function DraftBanner({ isRestored, isAtRisk, discardDraft }: DraftStatus) {
+export function DraftBanner({ isRestored, isAtRisk, hasSaveFailed, discardDraft }: DraftStatus) {
   const { t } = useTranslation('capture');
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (isAtRisk) return <Banner tone="danger" message={t('draft.atRisk')} />;
+  if (hasSaveFailed) return <Banner tone="danger" message={t('draft.saveFailed')} />;
   if (!isRestored) return null;
 
   return (
@@ -18,7 +19,6 @@ export function DraftBanner({ isRestored, isAtRisk, discardDraft }: DraftStatus)
       <DiscardDraftSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-
         onConfirm={discardDraft}
       />
     </>

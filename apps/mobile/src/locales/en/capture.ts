@@ -6,6 +6,7 @@ export const capture = {
     restored: 'Draft restored. Not saved yet.',
     atRisk:
       'The phone can’t store your latest changes. Free up space, and save before you leave this screen.',
+    saveFailed: 'Not saved. What you entered is still here.',
     discardTitle: 'Discard this draft?',
     discardMessage: 'Everything on this form that isn’t saved will be lost, photos too.',
     discard: 'Discard draft',
@@ -116,6 +117,7 @@ export const capture = {
     signerName: 'Signer name',
     pad: 'Signature pad',
     prompt: 'Sign here',
+    backToStop: 'Back to the stop',
     emptyPad: 'Sign in the box first',
     image: 'Signature of {{signerName}}',
     inspectFirst_one:
@@ -150,6 +152,7 @@ export const capture = {
     type: 'What happened?',
     reason: 'Reason',
     vehicle: 'Vehicle',
+    unattendedHint: 'Say where you left the vehicles and their keys.',
     noVehicle: 'No particular vehicle',
     effect: {
       customer_unavailable:

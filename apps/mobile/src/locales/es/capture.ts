@@ -8,6 +8,7 @@ export const capture: typeof english = {
     restored: 'Borrador recuperado. Aún sin guardar.',
     atRisk:
       'El teléfono no puede guardar tus últimos cambios. Libera espacio y guarda antes de salir de esta pantalla.',
+    saveFailed: 'No se guardó. Lo que ingresaste sigue aquí.',
     discardTitle: '¿Descartar este borrador?',
     discardMessage:
       'Se perderá todo lo que no esté guardado en este formulario, también las fotos.',
@@ -120,6 +121,7 @@ export const capture: typeof english = {
     signerName: 'Nombre de quien firma',
     pad: 'Recuadro de firma',
     prompt: 'Firma aquí',
+    backToStop: 'Volver a la parada',
     emptyPad: 'Primero firma en el recuadro',
     image: 'Firma de {{signerName}}',
     inspectFirst_one:
@@ -154,6 +156,7 @@ export const capture: typeof english = {
     type: '¿Qué pasó?',
     reason: 'Motivo',
     vehicle: 'Vehículo',
+    unattendedHint: 'Indica dónde dejaste los vehículos y sus llaves.',
     noVehicle: 'Ninguno en particular',
     effect: {
       customer_unavailable:

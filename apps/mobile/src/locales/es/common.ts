@@ -138,7 +138,7 @@ export const common: typeof english = {
   photoAngle: {
     front: 'Frente',
     left: 'Izquierda',
-    rear: 'Atrás',
+    rear: 'Trasera',
     right: 'Derecha',
     roof: 'Techo',
     meter: 'Medidor',
