@@ -38,6 +38,7 @@ export const driver = {
     vehicleStat_one: 'Vehicle',
     vehicleStat_other: 'Vehicles',
     expenses: 'Expenses',
+    showEarlierStops: 'Show {{stopCount}} earlier stops',
     customer: 'Customer',
     orderNumber: 'Order {{orderNumber}}',
     plannedDate: 'Planned date',
@@ -94,6 +95,7 @@ export const driver = {
     removed: 'This stop is no longer part of the move.',
     moveCancelled: 'This move was cancelled.',
     noVehicles: 'No vehicles are due here.',
+    locationDenied: 'Location is off, so check-ins have no position. Turn it on in Settings.',
     checkedInElsewhere: 'Depart from {{stop}} first',
     notPickedUp_one: '{{count}} vehicle is not picked up yet',
     notPickedUp_other: '{{count}} vehicles are not picked up yet',
@@ -140,6 +142,7 @@ export const driver = {
   scan: {
     title: 'Scan',
     progress: '{{scannedCount}} of {{total}} scanned',
+    saving: 'Saving the scan',
     torchOn: 'Turn torch on',
     torchOff: 'Turn torch off',
     remaining: 'Still to scan',

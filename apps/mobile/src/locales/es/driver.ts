@@ -40,6 +40,7 @@ export const driver: typeof english = {
     vehicleStat_one: 'Vehículo',
     vehicleStat_other: 'Vehículos',
     expenses: 'Gastos',
+    showEarlierStops: 'Mostrar {{stopCount}} paradas anteriores',
     customer: 'Cliente',
     orderNumber: 'Pedido {{orderNumber}}',
     plannedDate: 'Fecha prevista',
@@ -97,6 +98,8 @@ export const driver: typeof english = {
     removed: 'Esta parada ya no es parte del traslado.',
     moveCancelled: 'Este traslado se canceló.',
     noVehicles: 'No hay vehículos pendientes aquí.',
+    locationDenied:
+      'La ubicación está desactivada y las llegadas no tienen posición. Actívala en Ajustes.',
     checkedInElsewhere: 'Primero registra la salida de {{stop}}',
     notPickedUp_one: 'Falta recoger {{count}} vehículo',
     notPickedUp_other: 'Falta recoger {{count}} vehículos',
@@ -143,11 +146,12 @@ export const driver: typeof english = {
   scan: {
     title: 'Escanear',
     progress: '{{scannedCount}} de {{total}} escaneados',
+    saving: 'Guardando el escaneo',
     torchOn: 'Encender linterna',
     torchOff: 'Apagar linterna',
     remaining: 'Falta escanear',
     otherCount: '{{otherCount}} más sin mostrar',
-    aim: 'Apunta a la etiqueta de la puerta o al parabrisas',
+    aim: 'Apunta a la puerta o al parabrisas',
     modes: { camera: 'Usar cámara', manual: 'Escribirlo', scanner: 'Usar escáner' },
     scanner: {
       title: 'Listo para tu escáner',

@@ -14,6 +14,7 @@ interface CaptureScreenProps extends Pick<
   overlay?: ReactElement;
 }
 
+/** The frame of a capture form, whose children are `Columns`. */
 export function CaptureScreen({ draftStatus, overlay, ...screenProps }: CaptureScreenProps) {
   const isCovered = overlay !== undefined;
 
@@ -24,7 +25,7 @@ export function CaptureScreen({ draftStatus, overlay, ...screenProps }: CaptureS
   return (
     <>
       <View aria-hidden={isCovered} collapsable={false} style={styles.form}>
-        <Screen banner={<DraftBanner {...draftStatus} />} {...screenProps} />
+        <Screen isFullWidth banner={<DraftBanner {...draftStatus} />} {...screenProps} />
       </View>
       {overlay && <View style={StyleSheet.absoluteFill}>{overlay}</View>}
     </>

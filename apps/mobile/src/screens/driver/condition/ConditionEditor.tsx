@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { Column, Columns } from '@/components/Columns';
 import { FormTextField } from '@/components/Form';
 import { VehicleServices } from '@/components/VehicleServices';
 
@@ -47,18 +48,24 @@ export function ConditionEditor({ inspection, header }: ConditionEditorProps) {
         />
       }
     >
-      <DamageField
-        vehicleClass={vehicle.class}
-        marks={marks}
-        pickupMarks={pickupReport?.marks}
-        onAdd={(mark) => form.setValue('marks', [...marks, mark])}
-        onEdit={markEditor.openMark}
-      />
-      <PhotoField {...photoCapture.fieldProps} />
-      <MeterField control={control} units={meterUnits} pickupReport={pickupReport} />
-      <FuelField control={control} />
-      <FormTextField control={control} name="notes" label={t('condition.notes')} multiline />
-      <VehicleServices move={move} vehicleId={vehicle.id} />
+      <Columns>
+        <Column>
+          <DamageField
+            vehicleClass={vehicle.class}
+            marks={marks}
+            pickupMarks={pickupReport?.marks}
+            onAdd={(mark) => form.setValue('marks', [...marks, mark])}
+            onEdit={markEditor.openMark}
+          />
+        </Column>
+        <Column>
+          <PhotoField {...photoCapture.fieldProps} />
+          <MeterField control={control} units={meterUnits} pickupReport={pickupReport} />
+          <FuelField control={control} />
+          <FormTextField control={control} name="notes" label={t('condition.notes')} multiline />
+          <VehicleServices move={move} vehicleId={vehicle.id} />
+        </Column>
+      </Columns>
     </CaptureScreen>
   );
 }

@@ -29,7 +29,7 @@ interface DamageFieldProps {
   onEdit: (index: number) => void;
 }
 
-/** A mark takes two taps: its place on the diagram or in the zone list, and its type. */
+/** A mark takes two taps: its zone, on the diagram or in the list, and its type. */
 export function DamageField({ vehicleClass, marks, pickupMarks, onAdd, onEdit }: DamageFieldProps) {
   const { t } = useTranslation('capture');
   const [location, setLocation] = useState<MarkLocation>();
@@ -79,6 +79,7 @@ export function DamageField({ vehicleClass, marks, pickupMarks, onAdd, onEdit }:
           <ListRow
             key={id}
             title={formatZone(id)}
+            hasChevron
             onPress={() => startMark({ zone: id, x: null, y: null })}
           />
         ))}

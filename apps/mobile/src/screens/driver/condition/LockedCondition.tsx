@@ -7,6 +7,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { Column, Columns } from '@/components/Columns';
 import { DamageList } from '@/components/DamageList';
 import { EmptyState } from '@/components/EmptyState';
 import { PhotoGrid } from '@/components/PhotoGrid';
@@ -39,6 +40,7 @@ export function LockedCondition({ inspection, header }: LockedConditionProps) {
 
   return (
     <Screen
+      isFullWidth
       header={header}
       banner={<Banner tone="neutral" icon="lock-outline" message={t('condition.locked')} />}
       footer={
@@ -51,18 +53,26 @@ export function LockedCondition({ inspection, header }: LockedConditionProps) {
       }
     >
       {report ? (
-        <>
-          <Card>
-            <VehicleDiagram vehicleClass={vehicle.class} marks={report.marks} newMarks={newMarks} />
-          </Card>
-          {report.marks.length > 0 ? (
-            <DamageList marks={report.marks} newMarks={newMarks} />
-          ) : (
-            <Chip tone="success" icon="check" label={t('damage.none')} />
-          )}
-          <ReportReadings report={report} />
-          <PhotoGrid move={move} recordId={report.id} />
-        </>
+        <Columns>
+          <Column>
+            <Card>
+              <VehicleDiagram
+                vehicleClass={vehicle.class}
+                marks={report.marks}
+                newMarks={newMarks}
+              />
+            </Card>
+            {report.marks.length > 0 ? (
+              <DamageList marks={report.marks} newMarks={newMarks} />
+            ) : (
+              <Chip tone="success" icon="check" label={t('damage.none')} />
+            )}
+          </Column>
+          <Column>
+            <ReportReadings report={report} />
+            <PhotoGrid move={move} recordId={report.id} />
+          </Column>
+        </Columns>
       ) : (
         <EmptyState illustration="search" title={t('condition.noReport')} />
       )}

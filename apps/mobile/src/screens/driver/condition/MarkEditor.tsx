@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { Column, Columns } from '@/components/Columns';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -21,19 +22,29 @@ import { SeverityField } from './SeverityField';
 
 interface MarkEditorProps {
   vehicleClass: VehicleClass;
+  marks: DamageMark[];
+  /** The element of `marks` to edit. */
   mark: DamageMark;
   onChange: (changes: Partial<DamageMark>) => void;
   onRemove: () => void;
   onClose: () => void;
 }
 
-export function MarkEditor({ vehicleClass, mark, onChange, onRemove, onClose }: MarkEditorProps) {
+export function MarkEditor({
+  vehicleClass,
+  marks,
+  mark,
+  onChange,
+  onRemove,
+  onClose,
+}: MarkEditorProps) {
   const { t } = useTranslation(['capture', 'common']);
 
   usePreventRemove(true, onClose);
 
   return (
     <Screen
+      isFullWidth
       header={<Header title={t('damage.edit')} subtitle={formatZone(mark.zone)} onBack={onClose} />}
       footer={
         <ButtonRow>
@@ -47,27 +58,36 @@ export function MarkEditor({ vehicleClass, mark, onChange, onRemove, onClose }: 
         </ButtonRow>
       }
     >
-      <DiagramPanel
-        vehicleClass={vehicleClass}
-        marks={[mark]}
-        isCompact
-        hint={t('damage.moveHint')}
-        onTap={(tap) => onChange(locateZone(vehicleClass, tap))}
-      />
-      <SegmentedControl
-        label={t('damage.type')}
-        options={DAMAGE_TYPES.map((value) => ({ value, label: t(`common:damageType.${value}`) }))}
-        value={mark.type}
-        onChange={(type) => onChange({ type })}
-      />
-      <SeverityField value={mark.severity} onChange={(severity) => onChange({ severity })} />
-      <TextField
-        label={t('damage.note')}
-        value={mark.note}
-        onChangeText={(note) => onChange({ note })}
-        maxLength={MAX_TEXT_LENGTH}
-        multiline
-      />
+      <Columns>
+        <Column>
+          <DiagramPanel
+            vehicleClass={vehicleClass}
+            marks={marks}
+            newMarks={[mark]}
+            hint={t('damage.moveHint')}
+            onTap={(tap) => onChange(locateZone(vehicleClass, tap))}
+          />
+        </Column>
+        <Column>
+          <SegmentedControl
+            label={t('damage.type')}
+            options={DAMAGE_TYPES.map((value) => ({
+              value,
+              label: t(`common:damageType.${value}`),
+            }))}
+            value={mark.type}
+            onChange={(type) => onChange({ type })}
+          />
+          <SeverityField value={mark.severity} onChange={(severity) => onChange({ severity })} />
+          <TextField
+            label={t('damage.note')}
+            value={mark.note}
+            onChangeText={(note) => onChange({ note })}
+            maxLength={MAX_TEXT_LENGTH}
+            multiline
+          />
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -24,6 +24,7 @@ export function useMarkEditor(
   const overlay = openMark && (
     <MarkEditor
       vehicleClass={vehicleClass}
+      marks={marks}
       mark={openMark}
       onChange={changeMark}
       onRemove={removeMark}

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { Column, Columns } from '@/components/Columns';
 import { FormTextField } from '@/components/Form';
 import { Header } from '@/components/Header';
 import { formatMoveReference, formatStopTitle, joinDetails } from '@/formatting';
@@ -32,7 +33,9 @@ export function ExceptionEditor({ move, prefill, draftKey }: ExceptionEditorProp
   );
   const photoCapture = usePhotoCapture(form, { canAnnotate: true });
   const { control } = form;
-  const type = useWatch({ control, name: 'type' });
+  const [type, reasonCode] = useWatch({ control, name: ['type', 'customerReasonCode'] });
+  const isUnattendedDelivery =
+    type === 'customer_unavailable' && reasonCode === 'after_hours' && stop?.kind === 'dropoff';
 
   return (
     <CaptureScreen
@@ -54,36 +57,50 @@ export function ExceptionEditor({ move, prefill, draftKey }: ExceptionEditorProp
       }
     >
       <ExceptionDraftBanners moveId={move.id} excludedKey={draftKey} />
-      <FormChips
-        control={control}
-        name="type"
-        label={t('exception.type')}
-        options={EXCEPTION_TYPES.map((value) => ({
-          value,
-          label: t(`common:exceptionType.${value}`),
-        }))}
-      />
-      {type === 'customer_unavailable' ? (
-        <>
+      <Columns>
+        <Column>
           <FormChips
             control={control}
-            name="customerReasonCode"
-            label={t('exception.reason')}
-            options={CUSTOMER_UNAVAILABLE_REASON_CODES.map((value) => ({
+            name="type"
+            label={t('exception.type')}
+            options={EXCEPTION_TYPES.map((value) => ({
               value,
-              label: t(`common:reasonCode.${value}`),
+              label: t(`common:exceptionType.${value}`),
             }))}
           />
-          <Banner
-            isInline
-            message={t(stop ? 'exception.effect.customer_unavailable' : 'exception.effect.noStop')}
+          {type === 'customer_unavailable' ? (
+            <>
+              <FormChips
+                control={control}
+                name="customerReasonCode"
+                label={t('exception.reason')}
+                options={CUSTOMER_UNAVAILABLE_REASON_CODES.map((value) => ({
+                  value,
+                  label: t(`common:reasonCode.${value}`),
+                }))}
+              />
+              <Banner
+                isInline
+                message={t(
+                  stop ? 'exception.effect.customer_unavailable' : 'exception.effect.noStop',
+                )}
+              />
+            </>
+          ) : (
+            <VehicleFields form={form} move={move} vehicleReason={vehicleReason} />
+          )}
+        </Column>
+        <Column>
+          <FormTextField
+            control={control}
+            name="description"
+            label={t('description')}
+            hint={isUnattendedDelivery ? t('exception.unattendedHint') : null}
+            multiline
           />
-        </>
-      ) : (
-        <VehicleFields form={form} move={move} vehicleReason={vehicleReason} />
-      )}
-      <FormTextField control={control} name="description" label={t('description')} multiline />
-      <PhotoField {...photoCapture.fieldProps} />
+          <PhotoField {...photoCapture.fieldProps} />
+        </Column>
+      </Columns>
     </CaptureScreen>
   );
 }

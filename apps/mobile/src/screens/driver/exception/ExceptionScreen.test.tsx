@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   ACCORD,
   buildReportItem,
@@ -9,8 +9,22 @@ import {
 import { fillField, pressButton, pressControl } from '@tiedown/dev/testing/app';
 import { drawStroke, takePhotos } from '@tiedown/dev/testing/app/capture';
 import { startAtStop } from '@tiedown/dev/testing/app/startAtStop';
+import { ScrollView, View } from 'react-native';
 
 const THUMBNAIL = /^Photo taken at/;
+
+test('scrolls to an invalid field that takes no keyboard focus', async () => {
+  const { openScreen } = await startAtStop(PICKUP_STOP_ID);
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  jest
+    .spyOn(View.prototype, 'measureLayout')
+    .mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, 416, 320, 100));
+  await openScreen('Exception');
+
+  await pressButton('Save exception');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 400 }));
+});
 
 describe('Vehicle unavailable', () => {
   let phone, ids, getSavedMove;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { Column, Columns } from '@/components/Columns';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormDateField, FormPickerField, FormSelectField, FormTextField } from '@/components/Form';
 import { Header } from '@/components/Header';
@@ -65,46 +66,52 @@ export function ExpenseEditor({ move, moves, expense, draftKey }: ExpenseEditorP
         />
       }
     >
-      {hasMoveChoice && (
-        <FormSelectField
-          control={control}
-          name="moveId"
-          label={t('expense.move')}
-          options={moves.map((option) => ({
-            value: option.id,
-            label: formatMoveLabel(option),
-            description: option.customerName,
-          }))}
-        />
-      )}
-      <QuantityRow
-        unitField={
-          <FormPickerField
+      <Columns>
+        <Column>
+          {hasMoveChoice && (
+            <FormSelectField
+              control={control}
+              name="moveId"
+              label={t('expense.move')}
+              options={moves.map((option) => ({
+                value: option.id,
+                label: formatMoveLabel(option),
+                description: option.customerName,
+              }))}
+            />
+          )}
+          <QuantityRow
+            unitField={
+              <FormPickerField
+                control={control}
+                name="money.currency"
+                label={t('expense.currency')}
+                options={CURRENCY_OPTIONS}
+              />
+            }
+          >
+            <FormTextField
+              control={control}
+              name="money.amount"
+              label={t('expense.amount')}
+              inputMode="decimal"
+              autoFocus={!expense && !draftStatus.isRestored}
+              maxLength={MAX_NAME_LENGTH}
+            />
+          </QuantityRow>
+          <FormChips
             control={control}
-            name="money.currency"
-            label={t('expense.currency')}
-            options={CURRENCY_OPTIONS}
+            name="category"
+            label={t('expense.category')}
+            options={categories.map((value) => ({ value, label: value }))}
           />
-        }
-      >
-        <FormTextField
-          control={control}
-          name="money.amount"
-          label={t('expense.amount')}
-          inputMode="decimal"
-          maxLength={MAX_NAME_LENGTH}
-        />
-      </QuantityRow>
-      <FormChips
-        control={control}
-        name="category"
-        label={t('expense.category')}
-        options={categories.map((value) => ({ value, label: value }))}
-      />
-      <FormDateField control={control} name="date" label={t('expense.date')} />
-      <PhotoField title={t('expense.receipt')} {...photoCapture.fieldProps} />
-      <FormTextField control={control} name="note" label={t('expense.note')} multiline />
-
+          <FormDateField control={control} name="date" label={t('expense.date')} />
+        </Column>
+        <Column>
+          <PhotoField title={t('expense.receipt')} {...photoCapture.fieldProps} />
+          <FormTextField control={control} name="note" label={t('expense.note')} multiline />
+        </Column>
+      </Columns>
       {expense && (
         <ConfirmSheet
           isOpen={isConfirmingDeletion}

@@ -10,8 +10,8 @@ import { ExpenseEditor } from './ExpenseEditor';
 import { ReviewedExpense } from './ReviewedExpense';
 import { useExpenseMoves } from './useExpenseMoves';
 
-export function ExpenseScreen({ route }: ScreenProps<'Expense'>) {
-  const { t } = useTranslation('capture');
+export function ExpenseScreen({ route, navigation }: ScreenProps<'Expense'>) {
+  const { t } = useTranslation(['capture', 'common']);
   const { moveId, expenseId } = route.params ?? {};
   const moves = useExpenseMoves().filter(({ id }) => moveId === undefined || id === moveId);
 
@@ -23,6 +23,10 @@ export function ExpenseScreen({ route }: ScreenProps<'Expense'>) {
           illustration="truck"
           title={t('expense.noMoveTitle')}
           message={t('expense.noMoveMessage')}
+          action={{
+            label: t('common:missingMove.action'),
+            onPress: () => navigation.navigate('Tabs', undefined, { pop: true }),
+          }}
         />
       </Screen>
     );

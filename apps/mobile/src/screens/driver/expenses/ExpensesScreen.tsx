@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ExpenseCard } from '@/components/ExpenseCard';
+import { FirstPullGate } from '@/components/FirstPullGate';
 import { Header } from '@/components/Header';
 import { Screen, usePullToRefresh } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SkeletonList } from '@/components/Skeleton';
 import { SyncBanner } from '@/components/SyncBanner';
 import { SPACING } from '@/constants/theme';
 import { formatMoveReference, formatMoveTitle } from '@/formatting';
@@ -23,7 +23,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
   const { t } = useTranslation('capture');
   const user = useCurrentUser();
   const moves = useExpenseMoves();
-  const { hasPulled, syncNow } = useSyncStatus();
+  const { syncNow } = useSyncStatus();
   const refreshProps = usePullToRefresh(syncNow);
 
   const hasMoves = moves.length > 0;
@@ -34,6 +34,8 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
   return (
     <Screen
       isScrollable={groups.length === 0}
+      isPadded={false}
+      onRefresh={syncNow}
       header={<Header title={t('expense.listTitle')} />}
       banner={<SyncBanner />}
       footer={
@@ -46,13 +48,14 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
         )
       }
     >
-      {!hasPulled && <SkeletonList />}
-      {hasPulled && groups.length === 0 && (
-        <EmptyState
-          illustration="receipts"
-          title={t('expense.emptyTitle')}
-          message={t(hasMoves ? 'expense.emptyMessage' : 'expense.noMoveMessage')}
-        />
+      {groups.length === 0 && (
+        <FirstPullGate>
+          <EmptyState
+            illustration="receipts"
+            title={t('expense.emptyTitle')}
+            message={t(hasMoves ? 'expense.emptyMessage' : 'expense.noMoveMessage')}
+          />
+        </FirstPullGate>
       )}
       {groups.length > 0 && (
         <FlashList

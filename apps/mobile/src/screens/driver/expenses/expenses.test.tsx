@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { buildExpenseItem, buildItem, PICKUP_STOP_ID } from '@tiedown/dev/builders';
-import { fillField, pressButton } from '@tiedown/dev/testing/app';
+import { createCarrier, fillField, pressButton, renderApp } from '@tiedown/dev/testing/app';
 import { startAtStop } from '@tiedown/dev/testing/app/startAtStop';
 
 const WITH_EXPENSES = {
@@ -18,6 +18,15 @@ test('names the cause when an amount is refused', async () => {
   await pressButton('Save expense');
 
   expect(await screen.findByText(/could be thousands or decimals/)).toBeOnTheScreen();
+});
+
+test('offers a retry when the first pull fails', async () => {
+  const { driver } = await createCarrier();
+  const phone = await renderApp(driver, { networkState: 'failing' });
+
+  await phone.navigate('Expenses');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 test('edits a submitted expense', async () => {

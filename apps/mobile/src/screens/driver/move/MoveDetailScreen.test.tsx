@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { ATLANTA_DROPOFF, DALLAS_PICKUP } from '@tiedown/dev/builders';
+import { ATLANTA_DROPOFF, buildId, buildLoad, DALLAS_PICKUP } from '@tiedown/dev/builders';
 import {
   createCarrier,
   expectAccessibleControls,
@@ -64,4 +64,29 @@ test('Active move renders its empty state with no text outside a Text', async ()
   await screen.findByRole('heading', { name: 'Active move' });
 
   expect(listUnwrappedTexts()).toEqual([]);
+});
+
+describe('after three departures', () => {
+  beforeEach(async () => {
+    const dropoffs = [2, 3, 4].map((seq) => ({ ...ATLANTA_DROPOFF, id: buildId(900 + seq), seq }));
+    const vehicles = buildLoad(3).map((vehicle, index) => ({
+      ...vehicle,
+      dropoffStopId: dropoffs[index].id,
+    }));
+    const plan = { stops: [DALLAS_PICKUP, ...dropoffs], vehicles };
+    const phone = await openToday({ plan, stopId: dropoffs[2].id });
+
+    await phone.navigate('MoveDetail', { moveId: phone.move.id });
+    await screen.findByText('Distance');
+  });
+
+  test('hides the first stop', () => {
+    expect(screen.queryByRole('button', { name: /North Dallas Auction/ })).toBeNull();
+  });
+
+  test('shows the earlier stops on request', async () => {
+    await pressButton('Show 2 earlier stops');
+
+    expect(screen.getByRole('button', { name: /North Dallas Auction/ })).toBeOnTheScreen();
+  });
 });

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { useRoute } from '@react-navigation/native';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { SPACING, useIsNarrow } from '@/constants/theme';
+import { useIsNarrow, useIsTablet } from '@/constants/theme';
 import { useSupportCall } from '@/hooks/useSupportCall';
 
+import { ActionRow } from '../shared/ActionRow';
 import { ContinueButton } from '../shared/ContinueButton';
 import { NavigateButton } from '../shared/NavigateButton';
 import type { MoveStop } from '../shared/useDriverMove';
@@ -14,34 +15,34 @@ import { StartMoveButton } from './StartMoveButton';
 export function MoveFooter({ move, stop }: MoveStop) {
   const supportCall = useSupportCall();
   const isNarrow = useIsNarrow();
+  const isTablet = useIsTablet();
+  const hasTabBar = useRoute().name === 'ActiveMove';
+  // On a small phone or above the tab bar, two rows would leave no room for the stops.
+  const isIconOnly = !isTablet && (isNarrow || hasTabBar);
 
-  const navigateButton = <NavigateButton stop={stop} isIconOnly={isNarrow} />;
+  const navigateButton = <NavigateButton stop={stop} isIconOnly={isIconOnly} />;
   const supportButton = supportCall && (
-    <Button variant="outline" isIconOnly={isNarrow} {...supportCall} />
+    <Button variant="outline" isIconOnly={isIconOnly} {...supportCall} />
   );
-  const MainButton = move.status === 'assigned' ? StartMoveButton : ContinueButton;
+  const mainButton =
+    move.status === 'assigned' ? (
+      <StartMoveButton move={move} stop={stop} />
+    ) : (
+      <ContinueButton move={move} stop={stop} hasShortLabel={isNarrow} />
+    );
 
-  // Two rows above the tab bar would leave a small phone no room for the stops.
-  return isNarrow ? (
-    <View style={styles.row}>
+  return isIconOnly || isTablet ? (
+    <ActionRow mainButton={mainButton}>
       {navigateButton}
       {supportButton}
-      <View style={styles.mainButton}>
-        <MainButton move={move} stop={stop} />
-      </View>
-    </View>
+    </ActionRow>
   ) : (
     <>
       <ButtonRow>
         {navigateButton}
         {supportButton}
       </ButtonRow>
-      <MainButton move={move} stop={stop} />
+      {mainButton}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  mainButton: { flex: 1 },
-});

@@ -1,36 +1,28 @@
 import { findNextStop, isMoveOpen, type Move } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ExpenseList } from '@/components/ExpenseList';
+import { useHasColumns } from '@/components/Columns';
 import { Header } from '@/components/Header';
 import { MoveStats } from '@/components/MoveStats';
-import { RouteMap } from '@/components/RouteMap';
-import { Screen } from '@/components/Screen';
+import { Screen, usePullToRefresh } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
-import { UnderlinedTabs } from '@/components/UnderlinedTabs';
-import { SPACING } from '@/constants/theme';
 import { formatMoveReference } from '@/formatting';
-import { useOwnFix } from '@/hooks/useOwnFix';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-import { DropoffNeededBanner } from '../shared/DropoffNeededBanner';
-import { MoveNotices } from '../shared/MoveNotices';
+import { DriverRouteMap } from '../shared/DriverRouteMap';
 import { MoveFooter } from './MoveFooter';
 import { MoveMenu } from './MoveMenu';
-import { StopsTab } from './StopsTab';
-import { VehiclesTab } from './VehiclesTab';
+import { MoveTabs } from './MoveTabs';
 
 const MAP_HEIGHT_FRACTION = 0.26;
-const TABS = ['stops', 'vehicles', 'expenses'] as const;
 
-/** The content of both Move detail and the Active move tab. */
+/** Both Move detail and the Active move tab. On a tablet the map stays beside the scrolling part. */
 export function MoveOverview({ move }: { move: Move }) {
-  const { t } = useTranslation(['driver', 'common']);
-  const { syncNow } = useSyncStatus();
-  const ownFix = useOwnFix();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('stops');
+  const { t } = useTranslation();
+  const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
+  const hasColumns = useHasColumns();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
   const nextStop = isMoveOpen(move) ? findNextStop(move) : undefined;
@@ -42,7 +34,7 @@ export function MoveOverview({ move }: { move: Move }) {
       actions={[
         {
           icon: 'dots-horizontal',
-          label: t('common:actions.moreOptions'),
+          label: t('actions.moreOptions'),
           onPress: () => setIsMenuOpen(true),
         },
       ]}
@@ -54,26 +46,18 @@ export function MoveOverview({ move }: { move: Move }) {
       header={header}
       banner={<SyncBanner />}
       footer={nextStop && <MoveFooter move={move} stop={nextStop} />}
-      isPadded={false}
-      onRefresh={syncNow}
+      isScrollable={false}
+      isFullWidth
     >
-      <RouteMap
-        move={move}
-        position={ownFix?.moveId === move.id ? ownFix : null}
-        height={mapHeight}
-      />
-      <MoveStats move={move} />
-      <UnderlinedTabs
-        options={TABS.map((value) => ({ value, label: t(`move.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
-      <View style={styles.tabContent}>
-        <MoveNotices moveId={move.id} />
-        <DropoffNeededBanner move={move} />
-        {tab === 'stops' && <StopsTab move={move} />}
-        {tab === 'vehicles' && <VehiclesTab move={move} />}
-        {tab === 'expenses' && <ExpenseList move={move} />}
+      <View style={styles.panes}>
+        {hasColumns && <DriverRouteMap move={move} height="fill" />}
+        <View style={styles.pane}>
+          <ScrollView refreshControl={<RefreshControl {...refreshProps} />}>
+            {!hasColumns && <DriverRouteMap move={move} height={mapHeight} />}
+            <MoveStats move={move} />
+            <MoveTabs move={move} />
+          </ScrollView>
+        </View>
       </View>
       <MoveMenu move={move} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </Screen>
@@ -81,5 +65,6 @@ export function MoveOverview({ move }: { move: Move }) {
 }
 
 const styles = StyleSheet.create({
-  tabContent: { gap: SPACING.md, padding: SPACING.lg },
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { isMoveOpen, type Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
@@ -6,25 +5,20 @@ import { Card } from '@/components/Card';
 import { ContactRow } from '@/components/ContactRow';
 import { ListRow } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
-import { StopTimeline } from '@/components/StopTimeline';
 import { formatRelativeDate, joinDetails } from '@/formatting';
 
-import { useNextStopEta } from '../shared/useNextStopEta';
+import { DispatchNotes } from '../shared/DispatchNotes';
+import { RemainingStops } from './RemainingStops';
 
 export function StopsTab({ move }: { move: Move }) {
   const { t } = useTranslation('driver');
-  const navigation = useNavigation();
-  const eta = useNextStopEta(move);
-  const { externalReference: orderNumber, plannedDate, notes } = move;
+
+  const { externalReference: orderNumber, plannedDate } = move;
 
   return (
     <>
       {!isMoveOpen(move) && <StatusChip move={move} />}
-      <StopTimeline
-        move={move}
-        eta={eta}
-        onStopPress={(stop) => navigation.navigate('Stop', { moveId: move.id, stopId: stop.id })}
-      />
+      <RemainingStops move={move} />
       <Card isPadded={false}>
         <ContactRow
           name={move.customerName}
@@ -41,10 +35,8 @@ export function StopsTab({ move }: { move: Move }) {
             subtitle={t('move.plannedDate')}
           />
         ) : null}
-        {notes ? (
-          <ListRow icon="note-text-outline" title={t('move.notes')} subtitle={notes} />
-        ) : null}
       </Card>
+      <DispatchNotes move={move} />
     </>
   );
 }

@@ -1,9 +1,11 @@
 import {
   IDENTIFIER_SUFFIX_LENGTH,
+  listDueVehicles,
   listVehiclesBySuffix,
   MAX_NAME_LENGTH,
   matchScan,
 } from '@tiedown/domain';
+import uniq from 'lodash/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,9 +24,22 @@ interface ManualPaneProps extends MoveStop, MethodSwitchProps {
   onSubmit: (identifier: string, typedText: string) => void;
 }
 
+/** Names the kind of identifier where all of the stop's vehicles have a hull or a tail number. */
+function useFieldLabel({ move, stop }: MoveStop): string {
+  const { t } = useTranslation(['driver', 'common']);
+  const [idKind, ...otherIdKinds] = uniq(
+    listDueVehicles(move, stop.id).map((vehicle) => vehicle.idKind),
+  );
+
+  return (idKind === 'hull' || idKind === 'tail') && otherIdKinds.length === 0
+    ? t(`common:idKind.${idKind}`)
+    : t('scan.manual.label');
+}
+
 export function ManualPane({ move, stop, onSubmit, ...switchProps }: ManualPaneProps) {
   const { t } = useTranslation('driver');
   const { links } = useServices();
+  const label = useFieldLabel({ move, stop });
   const [typedText, setTypedText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
@@ -52,7 +67,7 @@ export function ManualPane({ move, stop, onSubmit, ...switchProps }: ManualPaneP
         />
       )}
       <TextField
-        label={t('scan.manual.label')}
+        label={label}
         hint={t('scan.manual.hint')}
         error={hasSubmitted && isTooShort ? t('scan.manual.tooShort') : null}
         value={typedText}

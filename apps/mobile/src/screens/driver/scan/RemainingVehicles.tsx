@@ -9,7 +9,7 @@ import { formatVehicleTitle, getIdentifierSuffix, joinDetails } from '@/formatti
 
 const MAX_ROW_COUNT = { narrow: 2, regular: 4 };
 
-/** Names the vehicles to look for, over the camera preview. */
+/** Names the vehicles to look for. */
 export function RemainingVehicles({ vehicles }: { vehicles: Vehicle[] }) {
   const { t } = useTranslation(['driver', 'common']);
   const shownVehicles = vehicles.slice(0, MAX_ROW_COUNT[useIsNarrow() ? 'narrow' : 'regular']);

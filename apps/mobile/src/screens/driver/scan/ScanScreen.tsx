@@ -32,7 +32,7 @@ function Scanner({ move, stop }: MoveStop) {
   const { t } = useTranslation('driver');
   const isVisible = useIsScreenVisible();
   const cameraPermission = usePermission(useServices().camera.permission);
-  const { handlePayload, matchedVehicles, problem, dismissProblem } = useScanSession({
+  const { handlePayload, isSaving, matchedVehicles, problem, dismissProblem } = useScanSession({
     move,
     stop,
   });
@@ -45,6 +45,10 @@ function Scanner({ move, stop }: MoveStop) {
   const inputMethod = chosenMethod === 'camera' && isCameraDenied ? 'manual' : chosenMethod;
   const pane = matchedVehicles.length > 0 ? 'match' : inputMethod;
   const unscannedVehicles = dueVehicles.filter(({ id }) => !findScan(move, id, stop.id));
+  const progress = t('scan.progress', {
+    scannedCount: dueVehicles.length - unscannedVehicles.length,
+    total: dueVehicles.length,
+  });
   const switchProps = { isCameraDenied, onSwitch: setChosenMethod };
 
   const torchAction = {
@@ -56,10 +60,7 @@ function Scanner({ move, stop }: MoveStop) {
   const header = (
     <Header
       title={t('scan.title')}
-      subtitle={t('scan.progress', {
-        scannedCount: dueVehicles.length - unscannedVehicles.length,
-        total: dueVehicles.length,
-      })}
+      subtitle={isSaving ? t('scan.saving') : progress}
       backIcon="close"
       actions={pane === 'camera' && cameraPermission.status === 'granted' ? [torchAction] : []}
     />
@@ -79,7 +80,9 @@ function Scanner({ move, stop }: MoveStop) {
               onBarcode={(payload) => handlePayload(payload, 'camera')}
             />
           )}
-          {pane === 'scanner' && <ScannerPane {...switchProps} />}
+          {pane === 'scanner' && (
+            <ScannerPane {...switchProps} unscannedVehicles={unscannedVehicles} />
+          )}
           {pane === 'manual' && (
             <ManualPane
               {...switchProps}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Vehicle } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,28 +9,36 @@ import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 
 import { MethodSwitch, type MethodSwitchProps } from './MethodSwitch';
+import { RemainingVehicles } from './RemainingVehicles';
+
+interface ScannerPaneProps extends MethodSwitchProps {
+  unscannedVehicles: Vehicle[];
+}
 
 /** Shown with the camera off, while `ScannerInput` waits for a Bluetooth scanner. */
-export function ScannerPane(switchProps: MethodSwitchProps) {
+export function ScannerPane({ unscannedVehicles, ...switchProps }: ScannerPaneProps) {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
 
   return (
-    <View style={styles.pane}>
-      <IconTile icon="barcode-scan" tone="primary" size={96} />
-      <Text role="heading" variant="title" align="center">
-        {t('scan.scanner.title')}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {t('scan.scanner.message')}
-      </Text>
-      <MethodSwitch current="scanner" {...switchProps} />
-      <Button
-        variant="text"
-        label={t('scan.scanner.help')}
-        onPress={() => navigation.navigate('ScannerHelp')}
-      />
-    </View>
+    <>
+      <RemainingVehicles vehicles={unscannedVehicles} />
+      <View style={styles.pane}>
+        <IconTile icon="barcode-scan" tone="primary" size={96} />
+        <Text role="heading" variant="title" align="center">
+          {t('scan.scanner.title')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('scan.scanner.message')}
+        </Text>
+        <MethodSwitch current="scanner" {...switchProps} />
+        <Button
+          variant="text"
+          label={t('scan.scanner.help')}
+          onPress={() => navigation.navigate('ScannerHelp')}
+        />
+      </View>
+    </>
   );
 }
 

@@ -205,7 +205,7 @@ describe('manual entry', () => {
     const phone = await openStop({ plan: { vehicles }, nextEntity: 'scan' });
 
     await pressButton('Scan next vehicle');
-    await fillField('VIN or identifier', ' n72b ');
+    await fillField('Tail number', ' n72b ');
     await pressButton('Look up');
 
     expect(await listSavedScans(phone)).toMatchObject([{ vehicleId: ACCORD.id }]);

@@ -54,10 +54,12 @@ export function useScanSession({ move, stop }: MoveStop) {
   // `move` lags behind while a scan is being saved, and the next frame can arrive before that ends.
   const [acceptedVehicleIds] = useState(() => new Set<string>());
   const [matchedVehicles, setMatchedVehicles] = useState<Vehicle[]>([]);
+  const [isSaving, setIsSaving] = useState(false);
   const [problem, setProblem] = useState<ScanMatch | null>(null);
 
   async function acceptVehicle(vehicle: Vehicle, saveScan?: () => Promise<void>) {
     acceptedVehicleIds.add(vehicle.id);
+    setIsSaving(true);
 
     try {
       await saveScan?.();
@@ -66,6 +68,8 @@ export function useScanSession({ move, stop }: MoveStop) {
     } catch (error) {
       acceptedVehicleIds.delete(vehicle.id);
       handleSaveError(error);
+    } finally {
+      setIsSaving(false);
     }
   }
 
@@ -111,5 +115,11 @@ export function useScanSession({ move, stop }: MoveStop) {
     setProblem(match);
   }
 
-  return { handlePayload, matchedVehicles, problem, dismissProblem: () => setProblem(null) };
+  return {
+    handlePayload,
+    isSaving,
+    matchedVehicles,
+    problem,
+    dismissProblem: () => setProblem(null),
+  };
 }

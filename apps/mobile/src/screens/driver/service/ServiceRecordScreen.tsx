@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Column, Columns } from '@/components/Columns';
 import { FormSegmentedControl, FormTextField } from '@/components/Form';
 import { Header } from '@/components/Header';
 import { MissingMoveScreen } from '@/components/MissingMoveScreen';
@@ -47,28 +48,37 @@ function ServiceRecordEditor({ move, vehicle, recordId }: ServiceRecordEditorPro
         />
       }
     >
-      <FormSegmentedControl
-        control={control}
-        name="type"
-        label={t('service.type')}
-        options={SERVICE_TYPES.map((value) => ({ value, label: t(`common:serviceType.${value}`) }))}
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('description')}
-        placeholder={t('service.placeholder')}
-        multiline
-      />
-      <Card tone={confirmedAt ? 'primary' : 'neutral'}>
-        <Toggle
-          label={t('service.confirmed')}
-          description={confirmedAt ? formatDateTime(confirmedAt) : t('service.confirmHint')}
-          value={confirmedAt !== null}
-          onChange={setConfirmed}
-        />
-      </Card>
-      <PhotoField {...photoCapture.fieldProps} />
+      <Columns>
+        <Column>
+          <FormSegmentedControl
+            control={control}
+            name="type"
+            label={t('service.type')}
+            options={SERVICE_TYPES.map((value) => ({
+              value,
+              label: t(`common:serviceType.${value}`),
+            }))}
+          />
+          <FormTextField
+            control={control}
+            name="description"
+            label={t('description')}
+            placeholder={t('service.placeholder')}
+            multiline
+          />
+          <Card tone={confirmedAt ? 'primary' : 'neutral'}>
+            <Toggle
+              label={t('service.confirmed')}
+              description={confirmedAt ? formatDateTime(confirmedAt) : t('service.confirmHint')}
+              value={confirmedAt !== null}
+              onChange={setConfirmed}
+            />
+          </Card>
+        </Column>
+        <Column>
+          <PhotoField {...photoCapture.fieldProps} />
+        </Column>
+      </Columns>
     </CaptureScreen>
   );
 }

@@ -2,26 +2,25 @@ import {
   findConditionReport,
   listDueVehicles,
   listNewDamage,
-  type Move,
-  type Stop,
+  listUninspectedVehicles,
 } from '@tiedown/domain';
 import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
 
 import { Accordion } from '@/components/Accordion';
 import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { useHasColumns } from '@/components/Columns';
 import { Icon } from '@/components/Icon';
+import { VehicleCard } from '@/components/VehicleCard';
 
+import type { MoveStop } from '../shared/useDriverMove';
 import { VehicleDamage } from './VehicleDamage';
 
-interface DamageReviewProps {
-  move: Move;
-  stop: Stop;
-}
-
-/** What the signer confirms. Damage that was found at this stop is never folded away. */
-export function DamageReview({ move, stop }: DamageReviewProps) {
-  const { t } = useTranslation('capture');
+/** What the signer confirms. Damage that was found at this stop is never collapsed. */
+export function DamageReview({ move, stop }: MoveStop) {
+  const { t } = useTranslation(['capture', 'driver']);
+  const hasColumns = useHasColumns();
 
   const inspections = listDueVehicles(move, stop.id).flatMap((vehicle) => {
     const report = findConditionReport(move, vehicle.id, stop.id);
@@ -36,6 +35,11 @@ export function DamageReview({ move, stop }: DamageReviewProps) {
 
   return (
     <>
+      {listUninspectedVehicles(move, stop.id).map((vehicle) => (
+        <VehicleCard key={vehicle.id} vehicle={vehicle}>
+          <Chip tone="warning" label={t('driver:vehicle.needsCondition')} />
+        </VehicleCard>
+      ))}
       {damaged.map((inspection) => (
         <Card key={inspection.vehicle.id} tone="danger">
           <VehicleDamage {...inspection} />
@@ -45,6 +49,7 @@ export function DamageReview({ move, stop }: DamageReviewProps) {
         <Accordion
           title={t(`signature.undamaged.${stop.kind}`, { count: undamaged.length })}
           leading={<Icon name="check-circle" color="success" />}
+          isInitiallyExpanded={hasColumns}
         >
           {undamaged.map((inspection) => (
             <VehicleDamage key={inspection.vehicle.id} {...inspection} />

@@ -1,17 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   findSignature,
   listDueVehicles,
   listUninspectedVehicles,
-  type Move,
   SIGNER_ROLES,
   type SignerRole,
-  type Stop,
 } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/Form';
+import { Column, Columns } from '@/components/Columns';
 import { Header } from '@/components/Header';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SignatureImage } from '@/components/SignatureImage';
@@ -19,14 +18,13 @@ import { formatStopTitle, formatVehicleCount, joinDetails } from '@/formatting';
 
 import { CaptureScreen } from '../capture/CaptureScreen';
 import { UnsavedConditionBanners } from '../condition/UnsavedConditionBanners';
+import type { MoveStop } from '../shared/useDriverMove';
 import { DamageReview } from './DamageReview';
 import { SignatureButtons } from './SignatureButtons';
-import { SignaturePad } from './SignaturePad';
+import { SignatureFields } from './SignatureFields';
 import { useSignatureForm } from './useSignatureForm';
 
-interface SignatureEditorProps {
-  move: Move;
-  stop: Stop;
+interface SignatureEditorProps extends MoveStop {
   signerRole: SignerRole;
   onRoleChange: (signerRole: SignerRole) => void;
   onCustomerUnavailable: () => void;
@@ -40,12 +38,24 @@ export function SignatureEditor({
   onCustomerUnavailable,
 }: SignatureEditorProps) {
   const { t } = useTranslation(['capture', 'common']);
+  const navigation = useNavigation();
   const { form, draftStatus, saveForm, inkRef } = useSignatureForm(move, stop, signerRole);
 
   const isCustomer = signerRole === 'customer';
   const signature = findSignature(move, stop.id, signerRole);
   const uninspectedCount = isCustomer ? listUninspectedVehicles(move, stop.id).length : 0;
   const canSign = !signature && uninspectedCount === 0;
+  const vehicleCount = formatVehicleCount(listDueVehicles(move, stop.id));
+
+  const footer = canSign ? (
+    <SignatureButtons
+      control={form.control}
+      onClear={() => form.setValue('strokes', [])}
+      onSave={saveForm}
+    />
+  ) : (
+    <Button label={t('signature.backToStop')} onPress={() => navigation.goBack()} />
+  );
 
   return (
     <CaptureScreen
@@ -53,65 +63,52 @@ export function SignatureEditor({
       header={
         <Header
           title={t('signature.title')}
-          subtitle={joinDetails([
-            formatStopTitle(stop),
-            formatVehicleCount(listDueVehicles(move, stop.id)),
-          ])}
+          subtitle={joinDetails([formatStopTitle(stop), vehicleCount])}
         />
       }
-      footer={
-        canSign && (
-          <SignatureButtons
-            control={form.control}
-            onClear={() => form.setValue('strokes', [])}
-            onSave={saveForm}
-          />
-        )
-      }
+      footer={footer}
     >
       <UnsavedConditionBanners move={move} stopId={stop.id} />
-      <DamageReview move={move} stop={stop} />
-      <SegmentedControl
-        label={t('signature.role')}
-        options={SIGNER_ROLES.map((value) => ({ value, label: t(`common:signerRole.${value}`) }))}
-        value={signerRole}
-        onChange={onRoleChange}
-      />
-      {signature && <SignatureImage signature={signature} timeZone={stop.timeZone} />}
-      {!signature && !canSign && (
-        <Banner
-          isInline
-          tone="warning"
-          message={t('signature.inspectFirst', { count: uninspectedCount })}
-        />
-      )}
-      {canSign && (
-        <>
-          <FormTextField
-            control={form.control}
-            name="signerName"
-            label={t('signature.signerName')}
-            autoCapitalize="words"
-            autoCorrect={false}
-            returnKeyType="done"
-            selectTextOnFocus
+      <Columns>
+        <Column>
+          <DamageReview move={move} stop={stop} />
+        </Column>
+        <Column>
+          <SegmentedControl
+            label={t('signature.role')}
+            options={SIGNER_ROLES.map((value) => ({
+              value,
+              label: t(`common:signerRole.${value}`),
+            }))}
+            value={signerRole}
+            onChange={onRoleChange}
           />
-          <SignaturePad
-            control={form.control}
-            inkRef={inkRef}
-            statement={t(`signature.statement.${signerRole}.${stop.kind}`)}
-          />
-        </>
-      )}
-      {isCustomer && !signature && (
-        <Button
-          variant="text"
-          isCompact
-          icon="account-off-outline"
-          label={t('common:exceptionType.customer_unavailable')}
-          onPress={onCustomerUnavailable}
-        />
-      )}
+          {signature && <SignatureImage signature={signature} timeZone={stop.timeZone} />}
+          {!signature && !canSign && (
+            <Banner
+              isInline
+              tone="warning"
+              message={t('signature.inspectFirst', { count: uninspectedCount })}
+            />
+          )}
+          {canSign && (
+            <SignatureFields
+              control={form.control}
+              inkRef={inkRef}
+              statement={t(`signature.statement.${signerRole}.${stop.kind}`)}
+            />
+          )}
+          {isCustomer && !signature && (
+            <Button
+              variant="text"
+              isCompact
+              icon="account-off-outline"
+              label={t('common:exceptionType.customer_unavailable')}
+              onPress={onCustomerUnavailable}
+            />
+          )}
+        </Column>
+      </Columns>
     </CaptureScreen>
   );
 }

@@ -14,6 +14,14 @@ test('offers the customer no pad while a vehicle lacks its report', async () => 
   expect(screen.queryByLabelText('Signature pad')).not.toBeOnTheScreen();
 });
 
+test('names the vehicle that lacks its report', async () => {
+  const { openScreen } = await startAtStop(DROPOFF_STOP_ID);
+
+  await openScreen('Signature');
+
+  expect(screen.getByText('2003 Honda Accord')).toBeOnTheScreen();
+});
+
 test('keeps the name and the ink through a save that fails on full storage', async () => {
   const { phone, openScreen, getSavedMove } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
   jest

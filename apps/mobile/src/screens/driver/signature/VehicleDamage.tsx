@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { Identifier } from '@/components/Identifier';
 import { ReportReadings } from '@/components/ReportReadings';
 import { Text } from '@/components/Text';
 import { VehicleDiagram } from '@/components/VehicleDiagram';
 import { SPACING, useHasLargeText } from '@/constants/theme';
-import { formatMark, formatMarkDetails, formatVehicleLabel, joinDetails } from '@/formatting';
+import { formatMark, formatMarkDetails, formatVehicleTitle, joinDetails } from '@/formatting';
 
 interface VehicleDamageProps {
   vehicle: Vehicle;
@@ -21,44 +22,48 @@ export function VehicleDamage({ vehicle, report, foundMarks }: VehicleDamageProp
   const hasLargeText = useHasLargeText();
 
   return (
-    <View style={hasLargeText ? styles.column : styles.row}>
-      <View style={[styles.diagram, hasLargeText && styles.wideDiagram]}>
-        <VehicleDiagram
-          vehicleClass={vehicle.class}
-          marks={report.marks}
-          newMarks={foundMarks}
-          isCompact
-        />
-        {foundMarks.length > 0 && (
-          <Chip
-            tone="danger"
-            label={t(`signature.found.${report.phase}`, { count: foundMarks.length })}
+    <View style={styles.vehicle}>
+      <View style={hasLargeText ? styles.column : styles.row}>
+        <View style={hasLargeText ? styles.wideDiagram : styles.diagram}>
+          <VehicleDiagram
+            vehicleClass={vehicle.class}
+            marks={report.marks}
+            newMarks={foundMarks}
+            isCompact
           />
-        )}
+        </View>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{formatVehicleTitle(vehicle)}</Text>
+          <Identifier value={vehicle.identifier} />
+          {foundMarks.length > 0 && (
+            <Chip
+              tone="danger"
+              label={t(`signature.found.${report.phase}`, { count: foundMarks.length })}
+            />
+          )}
+        </View>
       </View>
-      <View style={styles.texts}>
-        <Text variant="label">{formatVehicleLabel(vehicle)}</Text>
-        {report.marks.map((mark, index) => {
-          const isFoundHere = foundMarks.includes(mark);
+      {report.marks.map((mark, index) => {
+        const isFoundHere = foundMarks.includes(mark);
 
-          return (
-            <Text key={index} variant="detail" color={isFoundHere ? 'danger' : 'textSecondary'}>
-              {isFoundHere
-                ? formatMarkDetails(mark)
-                : joinDetails([formatMark(mark), t('damage.atPickup')])}
-            </Text>
-          );
-        })}
-        <ReportReadings report={report} />
-      </View>
+        return (
+          <Text key={index} variant="detail" color={isFoundHere ? 'danger' : 'textSecondary'}>
+            {isFoundHere
+              ? formatMarkDetails(mark)
+              : joinDetails([formatMark(mark), t('damage.atPickup')])}
+          </Text>
+        );
+      })}
+      <ReportReadings report={report} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  diagram: { width: 104, alignItems: 'center', gap: SPACING.sm },
+  vehicle: { gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  diagram: { width: '30%' },
   column: { gap: SPACING.md },
   wideDiagram: { width: 180 },
-  texts: { flexShrink: 1, gap: SPACING.xs },
+  texts: { flexShrink: 1, gap: 2 },
 });

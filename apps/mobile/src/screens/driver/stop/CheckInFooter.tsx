@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useIsNarrow } from '@/constants/theme';
 import { formatStopTitle } from '@/formatting';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 
+import { ActionRow } from '../shared/ActionRow';
+import { ContinueButton } from '../shared/ContinueButton';
 import { NavigateButton } from '../shared/NavigateButton';
 import type { MoveStop } from '../shared/useDriverMove';
 import { useStopEvents } from './useStopEvents';
@@ -21,11 +24,13 @@ export function CheckInFooter({ move, stop, isOnSite, onCheckedIn }: CheckInFoot
   const { t } = useTranslation('driver');
   const { checkIn } = useStopEvents({ move, stop });
   const handleSaveError = useSaveErrorHandler();
+  const isNarrow = useIsNarrow();
   const [isCheckingIn, setIsCheckingIn] = useState(false);
   const [isConfirmingOrder, setIsConfirmingOrder] = useState(false);
 
   const eligibility = getCheckInEligibility(move, stop.id);
-  const nextStopTitle = formatStopTitle(findNextStop(move) ?? stop);
+  const nextStop = findNextStop(move) ?? stop;
+  const nextStopTitle = formatStopTitle(nextStop);
 
   function getDisabledReason(): string | null {
     switch (eligibility.status) {
@@ -44,18 +49,27 @@ export function CheckInFooter({ move, stop, isOnSite, onCheckedIn }: CheckInFoot
     setIsCheckingIn(false);
   }
 
+  const disabledReason = getDisabledReason();
+  const checkInButton = (
+    <Button
+      icon="map-marker-check-outline"
+      label={t(isCheckingIn ? 'stop.locating' : 'stop.checkIn')}
+      isLoading={isCheckingIn}
+      disabledReason={disabledReason}
+      onPress={
+        eligibility.status === 'out_of_order' ? () => setIsConfirmingOrder(true) : startCheckIn
+      }
+    />
+  );
+
   return (
     <>
-      {!isOnSite && <NavigateButton stop={stop} />}
-      <Button
-        icon="map-marker-check-outline"
-        label={t(isCheckingIn ? 'stop.locating' : 'stop.checkIn')}
-        isLoading={isCheckingIn}
-        disabledReason={getDisabledReason()}
-        onPress={
-          eligibility.status === 'out_of_order' ? () => setIsConfirmingOrder(true) : startCheckIn
-        }
-      />
+      <ActionRow mainButton={checkInButton}>
+        {!isOnSite && <NavigateButton stop={stop} isIconOnly={isNarrow} />}
+      </ActionRow>
+      {disabledReason !== null && nextStop !== stop && (
+        <ContinueButton move={move} stop={nextStop} />
+      )}
       <ConfirmSheet
         isOpen={isConfirmingOrder}
         onClose={() => setIsConfirmingOrder(false)}

@@ -12,14 +12,12 @@ import { SuccessMark } from '@/components/SuccessMark';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { formatMoveReference, formatVehicleCount } from '@/formatting';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
 
-import { ContinueButton } from '../shared/ContinueButton';
 import { DropoffNeededBanner } from '../shared/DropoffNeededBanner';
-import { NavigateButton } from '../shared/NavigateButton';
 import type { MoveStop } from '../shared/useDriverMove';
 import { useNextStopEta } from '../shared/useNextStopEta';
-import { CheckInFooter } from './CheckInFooter';
+import { DepartureSummaryFooter } from './DepartureSummaryFooter';
+import { SyncProblemBanner } from './SyncProblemBanner';
 
 const MAX_VISIBLE_STOP_COUNT = 3;
 
@@ -40,46 +38,30 @@ function useOutcome(move: Move, isNextStopOnSite: boolean): { title: string; mes
   };
 }
 
-/** Confirms a departure, and leads on to the next stop or back to the driver's moves. */
+/** Confirms a departure, and shows what follows it. */
 export function DepartureSummary({ move, stop }: MoveStop) {
-  const { t } = useTranslation(['common', 'documents']);
+  const { t } = useTranslation('documents');
   const navigation = useNavigation();
-  const { role } = useCurrentUser();
+
   const eta = useNextStopEta(move);
   const nextStop = findNextStop(move);
   // A dealer swap drops off and picks up at one address.
   const isNextStopOnSite = nextStop?.address === stop.address && nextStop.name === stop.name;
   const { title, message } = useOutcome(move, isNextStopOnSite);
 
-  function openMoveList() {
-    if (role === 'driver') navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-    else navigation.navigate('MyMoves', undefined, { pop: true });
-  }
-
-  function renderFooter() {
-    if (!nextStop) return <Button label={t('actions.done')} onPress={openMoveList} />;
-
-    return isNextStopOnSite ? (
-      <CheckInFooter
-        move={move}
-        stop={nextStop}
-        isOnSite
-        onCheckedIn={() => navigation.navigate('Stop', { moveId: move.id, stopId: nextStop.id })}
-      />
-    ) : (
-      <>
-        <NavigateButton stop={nextStop} />
-        <ContinueButton move={move} stop={nextStop} />
-      </>
-    );
-  }
-
   return (
     <Screen
       header={
         <Header title={formatMoveReference(move)} subtitle={move.customerName} backIcon="close" />
       }
-      footer={renderFooter()}
+      banner={<SyncProblemBanner />}
+      footer={
+        <DepartureSummaryFooter
+          move={move}
+          nextStop={nextStop}
+          isNextStopOnSite={isNextStopOnSite}
+        />
+      }
     >
       <View style={styles.content}>
         <SuccessMark />
@@ -102,7 +84,7 @@ export function DepartureSummary({ move, stop }: MoveStop) {
         <Button
           variant="text"
           icon="share-variant-outline"
-          label={t('documents:documents.share')}
+          label={t('documents.share')}
           onPress={() => navigation.navigate('Documents', { moveId: move.id })}
         />
       </View>

@@ -85,6 +85,41 @@ describe('Check in', () => {
 
     expect(await screen.findByText('1 vehicle is not picked up yet')).toBeDisabled();
   });
+
+  test('offers the way to the next stop while it is disabled', async () => {
+    const phone = await openStop();
+    await phone.navigate('Stop', { moveId: phone.move.id, stopId: DROPOFF_STOP_ID });
+
+    await pressButton('Continue to Dallas');
+
+    expect(await screen.findByText('Stop 1 of 2')).toBeOnTheScreen();
+  });
+
+  test('warns beforehand that location is denied', async () => {
+    const phone = await openStop();
+
+    await phone.setPermission('location', 'denied');
+    await phone.foregroundApp();
+
+    expect(await screen.findByRole('button', { name: /^Location is off/ })).toBeOnTheScreen();
+  });
+});
+
+test('shows the notes from dispatch before the check-in', async () => {
+  await openStop({ plan: { notes: 'Load it on the lower deck.' } });
+
+  expect(await screen.findByText('Load it on the lower deck.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['scan', ['Vehicles', 'Signatures']],
+  ['signature', ['Signatures', 'Vehicles']],
+])('orders the sections for a missing %s', async (nextEntity, expectedTitles) => {
+  await openStop({ stopId: DROPOFF_STOP_ID, nextEntity });
+
+  const headings = await screen.findAllByRole('heading', { name: /^(Vehicles|Signatures)$/ });
+
+  expect(headings.map((heading) => heading.props.children)).toEqual(expectedTitles);
 });
 
 describe('Depart', () => {
@@ -95,6 +130,16 @@ describe('Depart', () => {
       await screen.findByText('1 scan, 1 condition report and 1 signature left'),
     ).toBeOnTheScreen();
     expectAccessibleControls();
+  });
+
+  test('says that an offline departure is waiting to sync', async () => {
+    const phone = await openStop({ nextEntity: 'departure' });
+    await phone.setNetworkState('offline');
+
+    await swipeButton('Depart');
+    await screen.findByText('You’re on your way');
+
+    expect(await screen.findByText('Offline · 1 change waiting to sync')).toBeOnTheScreen();
   });
 
   test('leads on to the next stop', async () => {

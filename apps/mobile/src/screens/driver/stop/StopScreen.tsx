@@ -2,23 +2,20 @@ import { findNextStop, isMoveOpen, listActiveStops } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
 import { Header } from '@/components/Header';
 import { MissingMoveScreen } from '@/components/MissingMoveScreen';
 import { Screen } from '@/components/Screen';
+import { useRuntime } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { UnsavedConditionBanners } from '../condition/UnsavedConditionBanners';
-import { ExceptionDraftBanners } from '../drafts/ExceptionDraftBanners';
 import { ContinueButton } from '../shared/ContinueButton';
-import { MoveNotices } from '../shared/MoveNotices';
 import { type MoveStop, useDriverStop } from '../shared/useDriverMove';
 import { CheckInFooter } from './CheckInFooter';
 import { DepartureFooter } from './DepartureFooter';
 import { DepartureSummary } from './DepartureSummary';
-import { StopSignatures } from './StopSignatures';
-import { StopSummary } from './StopSummary';
-import { StopVehicles } from './StopVehicles';
+import { StopBanners } from './StopBanners';
+import { StopSections } from './StopSections';
+import { SyncProblemBanner } from './SyncProblemBanner';
 
 function renderFooter({ move, stop }: MoveStop, onDepart: () => void) {
   const nextStop = findNextStop(move);
@@ -37,6 +34,7 @@ function renderFooter({ move, stop }: MoveStop, onDepart: () => void) {
 export function StopScreen({ route, navigation }: ScreenProps<'Stop'>) {
   const { t } = useTranslation(['driver', 'common']);
   const moveStop = useDriverStop(route.params);
+  const { syncNow } = useRuntime().sync;
   const [departedStopId, setDepartedStopId] = useState<string | null>(null);
   if (!moveStop) return <MissingMoveScreen />;
 
@@ -67,18 +65,13 @@ export function StopScreen({ route, navigation }: ScreenProps<'Stop'>) {
     <Screen
       key={stop.id}
       header={header}
+      banner={<SyncProblemBanner />}
       footer={renderFooter(moveStop, () => setDepartedStopId(stop.id))}
+      isFullWidth
+      onRefresh={syncNow}
     >
-      <MoveNotices moveId={move.id} />
-      {stop.removedAt !== null && <Banner isInline tone="warning" message={t('stop.removed')} />}
-      {move.status === 'cancelled' && (
-        <Banner isInline tone="danger" message={t('stop.moveCancelled')} />
-      )}
-      <StopSummary move={move} stop={stop} />
-      <UnsavedConditionBanners move={move} stopId={stop.id} />
-      <ExceptionDraftBanners moveId={move.id} />
-      <StopVehicles move={move} stop={stop} />
-      {stop.status !== 'pending' && <StopSignatures move={move} stop={stop} />}
+      <StopBanners move={move} stop={stop} />
+      <StopSections move={move} stop={stop} />
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import {
   findCustomerUnavailableException,
   findSignature,
   listDepartureBlockers,
-  SIGNER_ROLES,
   type SignerRole,
 } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +13,13 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { formatDayTime, joinDetails } from '@/formatting';
 
 import type { MoveStop } from '../shared/useDriverMove';
+import { hasVehicleBlocker } from './vehicleStates';
 
 function SignatureRow({ move, stop, signerRole }: MoveStop & { signerRole: SignerRole }) {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
   const title = t(`signatures.${signerRole}`);
   const signature = findSignature(move, stop.id, signerRole);
-  const blockers = listDepartureBlockers(move, stop.id);
 
   if (signature) {
     const subtitle = joinDetails([
@@ -34,11 +33,11 @@ function SignatureRow({ move, stop, signerRole }: MoveStop & { signerRole: Signe
     return <ListRow icon="draw" title={title} subtitle={t('signatures.notSigned')} />;
 
   // A customer's signature locks the condition reports, so they have to exist first.
-  if (blockers.some((blocker) => 'vehicleId' in blocker)) {
+  if (hasVehicleBlocker(move, stop.id)) {
     return <ListRow icon="draw" title={title} subtitle={t('signatures.afterVehicles')} />;
   }
 
-  const isRequired = signerRole === 'customer' && blockers.length > 0;
+  const isRequired = signerRole === 'customer' && listDepartureBlockers(move, stop.id).length > 0;
 
   return (
     <ListRow
@@ -100,10 +99,9 @@ export function StopSignatures(moveStop: MoveStop) {
     <>
       <SectionHeader title={t('signatures.title')} />
       <Card isPadded={false}>
-        {SIGNER_ROLES.map((signerRole) => (
-          <SignatureRow key={signerRole} {...moveStop} signerRole={signerRole} />
-        ))}
+        <SignatureRow {...moveStop} signerRole="customer" />
         <CustomerUnavailableRow {...moveStop} />
+        <SignatureRow {...moveStop} signerRole="driver" />
       </Card>
     </>
   );

@@ -75,6 +75,9 @@ export function StopSummary({ move, stop }: MoveStop) {
           />
         ) : null}
       </View>
+      {instructions ? (
+        <Banner isInline tone="neutral" icon="key-outline" message={instructions} />
+      ) : null}
       <View style={styles.visitRow}>
         <VisitChips move={move} stop={stop} />
         {canUndoCheckIn(move, stop.id) && (
@@ -88,9 +91,6 @@ export function StopSummary({ move, stop }: MoveStop) {
           />
         )}
       </View>
-      {instructions ? (
-        <Banner isInline tone="neutral" icon="key-outline" message={instructions} />
-      ) : null}
     </View>
   );
 }

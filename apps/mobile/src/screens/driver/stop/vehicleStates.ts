@@ -3,6 +3,7 @@ import {
   findDeliveryRefusal,
   findScan,
   isAddedAfterSignature,
+  listDepartureBlockers,
   listStopVehicles,
   type Move,
   type Vehicle,
@@ -43,4 +44,9 @@ export function listVehicleStates(move: Move, stopId: string) {
   );
 
   return sortBy(vehicleStates, ({ state }) => VEHICLE_STATES.indexOf(state));
+}
+
+/** True while a vehicle that is due at the stop lacks its scan or its condition report. */
+export function hasVehicleBlocker(move: Move, stopId: string): boolean {
+  return listDepartureBlockers(move, stopId).some((blocker) => 'vehicleId' in blocker);
 }

@@ -1,19 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { FirstPullGate } from '@/components/FirstPullGate';
+import { useHasColumns } from '@/components/Columns';
 import { usePullToRefresh } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SPACING } from '@/constants/theme';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { MoveNotices } from '../shared/MoveNotices';
 import { useMoveGroups } from '../shared/useMoveGroups';
+import { EmptyMoveList } from './EmptyMoveList';
 import { InProgressMoveCard } from './InProgressMoveCard';
 import { MoveCard } from './MoveCard';
 
@@ -30,36 +28,11 @@ function MoveListRow({ row }: { row: Row }) {
   return row.status === 'in_progress' ? <InProgressMoveCard move={row} /> : <MoveCard move={row} />;
 }
 
-/** Before the first pull an empty list means nothing, so the state of that pull is shown. */
-function EmptyMoveList({ onRefresh }: { onRefresh: () => void }) {
-  const { t } = useTranslation(['driver', 'board']);
-  const navigation = useNavigation();
-  const isAdmin = useCurrentUser().role === 'admin';
-
-  return (
-    <FirstPullGate>
-      <EmptyState
-        illustration="truck"
-        title={t('today.empty.title')}
-        message={t(isAdmin ? 'today.empty.adminMessage' : 'today.empty.message')}
-        action={
-          isAdmin
-            ? {
-                label: t('board:createMove'),
-                icon: 'plus',
-                onPress: () => navigation.navigate('MoveForm'),
-              }
-            : { label: t('today.empty.action'), icon: 'refresh', onPress: onRefresh }
-        }
-      />
-    </FirstPullGate>
-  );
-}
-
 export function MoveList() {
   const { syncNow } = useSyncStatus();
   const refreshProps = usePullToRefresh(syncNow);
   const groups = useMoveGroups();
+  const columnCount = useHasColumns() ? 2 : 1;
   const rows = GROUP_NAMES.flatMap((name): Row[] =>
     groups[name].length > 0 ? [name, ...groups[name]] : [],
   );
@@ -70,7 +43,7 @@ export function MoveList() {
         refreshControl={<RefreshControl {...refreshProps} />}
         contentContainerStyle={styles.empty}
       >
-        <View style={[styles.content, styles.notices]}>
+        <View style={[styles.notices, styles.noticesAboveEmptyState]}>
           <MoveNotices />
         </View>
         <EmptyMoveList onRefresh={refreshProps.onRefresh} />
@@ -82,6 +55,10 @@ export function MoveList() {
     <FlashList
       {...refreshProps}
       data={rows}
+      numColumns={columnCount}
+      overrideItemLayout={(layout, row) => {
+        layout.span = typeof row === 'string' || row.status === 'in_progress' ? columnCount : 1;
+      }}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       getItemType={(row) => (typeof row === 'string' ? 'heading' : row.status)}
       renderItem={({ item }) => (
@@ -98,8 +75,10 @@ export function MoveList() {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.lg, paddingTop: SPACING.sm },
-  notices: { gap: SPACING.sm },
-  row: { paddingTop: SPACING.sm },
+  // Each row adds half of the gap between columns, which completes the screen margin.
+  content: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  row: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
+  notices: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+  noticesAboveEmptyState: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   empty: { flexGrow: 1 },
 });

@@ -37,7 +37,7 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen header={header} banner={banners} isScrollable={false}>
+    <Screen header={header} banner={banners} isScrollable={false} isFullWidth>
       <MoveList />
     </Screen>
   );
