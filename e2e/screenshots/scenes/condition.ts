@@ -69,6 +69,7 @@ export default [
   defineDropoffScene('condition-validation', 'Condition', async (phone) => {
     await phone.page.getByLabel('Odometer').fill('84,2,11');
     await saveInvalidForm(phone);
+    await phone.page.getByText('Enter a number').scrollIntoViewIfNeeded();
   }),
   defineDropoffScene(
     'condition-restored-draft',

@@ -28,10 +28,17 @@ function defineDryRunScene(name: string, runSteps?: (page: Page) => Promise<void
 }
 
 export default [
-  defineStopScene('stop-saving-departure', READY_TO_DEPART, async ({ page, setStorageState }) => {
-    await setStorageState('stalled');
-    await dragDepartThumb(page);
-  }),
+  {
+    dependsOnWidth: true,
+    ...defineStopScene(
+      'stop-saving-departure',
+      READY_TO_DEPART,
+      async ({ page, setStorageState }) => {
+        await setStorageState('stalled');
+        await dragDepartThumb(page);
+      },
+    ),
+  },
   defineStopScene('stop-departed', READY_TO_DEPART, ({ page }) => swipeToDepart(page)),
   defineStopScene(
     'stop-departed-same-address',

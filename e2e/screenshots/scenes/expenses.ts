@@ -8,6 +8,7 @@ import times from 'lodash/times.js';
 import { defineScene } from '../scene';
 import { LONG_PLAN, LONG_TEXT } from '../support/driverMoves';
 import { defineFirstPullScenes } from '../support/firstPullScenes';
+import { defineOfflineScene } from '../support/requestScenes';
 
 const LONG_CATEGORY = 'Oversize permits and pilot car escorting';
 
@@ -67,8 +68,10 @@ function defineExpensesScene(name: string, runSteps?: (phone: BrowserPhone) => P
   });
 }
 
+const expenses = defineExpensesScene('expenses');
+
 export default [
-  defineExpensesScene('expenses'),
+  expenses,
   defineScene({
     name: 'expenses-empty',
     role: 'driver',
@@ -76,9 +79,7 @@ export default [
     runSteps: ({ navigate }) => navigate('Expenses'),
   }),
   ...defineFirstPullScenes('expenses', 'driver', ({ navigate }) => navigate('Expenses')),
-  defineExpensesScene('expenses-offline', ({ setNetworkState, syncNow }) =>
-    setNetworkState('offline').then(() => syncNow()),
-  ),
+  defineOfflineScene(expenses),
   defineScene({
     name: 'expenses-long',
     role: 'driver',

@@ -7,7 +7,8 @@ import type { BrowserPhone } from '@tiedown/dev/testing/browser';
 import { pressButton } from '@tiedown/dev/testing/browser/interactions';
 
 import { defineScene } from '../scene';
-import { BOAT, LONG_PLAN, THREE_STOP_PLAN } from '../support/driverMoves';
+import { BOAT, getLongDropoffId, LONG_PLAN, THREE_STOP_PLAN } from '../support/driverMoves';
+import { defineOfflineScene } from '../support/requestScenes';
 import { SUPPORT_SETTINGS } from '../support/workingDay';
 
 const ASSIGNED = { plan: THREE_STOP_PLAN, stopId: PICKUP_STOP_ID };
@@ -30,8 +31,10 @@ function defineMoveScene(
   });
 }
 
+const moveDetail = defineMoveScene('move-detail', ASSIGNED);
+
 export default [
-  defineMoveScene('move-detail', ASSIGNED),
+  moveDetail,
   defineMoveScene(
     'move-detail-vehicles',
     { plan: THREE_STOP_PLAN, stopId: DROPOFF_STOP_ID },
@@ -48,12 +51,10 @@ export default [
     await page.getByText('Before you start').hover();
   }),
   defineMoveScene('move-detail-menu', ASSIGNED, ({ page }) => pressButton(page, 'More options')),
-  defineMoveScene('move-detail-offline', ASSIGNED, async ({ setNetworkState, syncNow }) => {
-    await setNetworkState('offline');
-    await syncNow();
-  }),
+  defineOfflineScene(moveDetail),
   defineMoveScene('move-detail-completed', { plan: { vehicles: [BOAT] }, stopId: null }),
   defineMoveScene('move-detail-long', { plan: LONG_PLAN, stopId: PICKUP_STOP_ID }),
+  defineMoveScene('move-detail-long-midway', { plan: LONG_PLAN, stopId: getLongDropoffId(9) }),
   defineScene({
     name: 'move-detail-loading',
     role: 'driver',

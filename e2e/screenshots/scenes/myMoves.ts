@@ -2,6 +2,7 @@ import type { BrowserPhone, Carrier } from '@tiedown/dev/testing/browser';
 
 import { defineScene } from '../scene';
 import { defineFirstPullScenes } from '../support/firstPullScenes';
+import { defineOfflineScene } from '../support/requestScenes';
 import { createLongMoves, createWorkingDay } from '../support/workingDay';
 
 const openMyMoves = ({ navigate }: BrowserPhone) => navigate('MyMoves');
@@ -20,15 +21,13 @@ function defineOwnerScene(
   });
 }
 
+const myMoves = defineOwnerScene('my-moves', createWorkingDay);
+
 export default [
-  defineOwnerScene('my-moves', createWorkingDay),
+  myMoves,
   defineOwnerScene('my-moves-empty', () => null),
   ...defineFirstPullScenes('my-moves', 'admin', openMyMoves),
-  defineOwnerScene('my-moves-offline', createWorkingDay, async (phone) => {
-    await phone.setNetworkState('offline');
-    await phone.syncNow();
-    await openMyMoves(phone);
-  }),
+  defineOfflineScene(myMoves),
   defineOwnerScene('my-moves-long', createLongMoves),
   defineOwnerScene('my-moves-banner', createWorkingDay, ({ page }) =>
     page.getByText('You’re driving').waitFor(),

@@ -41,7 +41,7 @@ export default [
     dependsOnWidth: true,
     ...defineViewerScene('photo-viewer-zoomed', async ({ page }, openViewer) => {
       await openViewer();
-      await zoomPhoto(page.getByTestId('child-1').locator('img'));
+      await zoomPhoto(page);
     }),
   },
   defineViewerScene('photo-viewer-loading', async ({ page }, openViewer) => {

@@ -11,7 +11,7 @@ import type { MovePlan, StopPlan, VehiclePlan } from '@tiedown/domain';
 
 const HOUR_MS = 3_600_000;
 
-export const LONG_NAME = 'Consolidated Southeastern Auto Exchanges';
+const LONG_NAME = 'Consolidated Southeastern Auto Exchanges';
 export const LONG_TEXT =
   'The gate on Frontage Road was chained, so the guard sent me to the overflow lot behind the body shop. The ramp there is steep, and the lot manager asked me to wait for the morning shift.';
 
@@ -104,9 +104,13 @@ export const DEALER_SWAP_PLAN: Partial<MovePlan> = {
   vehicles: [ACCORD, { ...ODYSSEY, pickupStopId: buildId(903), dropoffStopId: buildId(904) }],
 };
 
+export function getLongDropoffId(index: number): string {
+  return buildId(2_000 + index);
+}
+
 const LONG_DROPOFFS = Array.from({ length: 49 }, (_, index) => ({
   ...ATLANTA_DROPOFF,
-  id: buildId(2_000 + index),
+  id: getLongDropoffId(index),
   seq: index + 2,
   name: LONG_NAME,
   address: `${index + 1} Dealer Dr, Truth or Consequences, NM 87901`,
@@ -122,6 +126,6 @@ export const LONG_PLAN: Partial<MovePlan> = {
     make: 'Mercedes-Benz',
     model: 'Sprinter 3500XD High Roof',
     isInoperable: true,
-    dropoffStopId: buildId(2_000 + index),
+    dropoffStopId: getLongDropoffId(index),
   })),
 };
