@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import { MAX_BODY_BYTES } from '@tiedown/domain';
 import { fastify, type FastifyInstance } from 'fastify';
@@ -12,12 +11,16 @@ import type { Logger } from '../logger';
 import { handleError } from './errorHandler';
 import { limitJsonBodies } from './jsonLimits';
 import { registerOpenApi } from './openApi';
+import { addResponseHeaders } from './responseHeaders';
 
 const MIN_COMPRESSED_BYTES = 4_096;
 const MAX_CLIENT_FRAME_BYTES = 1_024;
 
+/** Up to this size, compressing a response takes less time than setting up a stream for it. */
+const MAX_INLINE_COMPRESSED_BYTES = 32_768;
+
 /** Ids and coordinates gain little from the default level's slower search. */
-const GZIP_LEVEL = 3;
+const GZIP_LEVEL = 1;
 
 /** Long enough for an image of the maximum size at 20 kB/s. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
@@ -47,15 +50,12 @@ export async function createHttpServer({
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header('x-request-id', request.id).header('cache-control', 'no-store');
-    done();
-  });
+  addResponseHeaders(app);
 
-  await app.register(helmet);
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: MIN_COMPRESSED_BYTES,
+    syncThreshold: MAX_INLINE_COMPRESSED_BYTES,
     zlibOptions: { level: GZIP_LEVEL },
     globalDecompression: false,
   });

@@ -11,6 +11,9 @@ const MAX_JSON_VALUE_COUNT = 200_000;
 
 /** Returns the index of the quote that ends the string which starts at `startIndex`. */
 function findStringEnd(json: string, startIndex: number): number {
+  const quoteIndex = json.indexOf('"', startIndex + 1);
+  if (quoteIndex !== -1 && json[quoteIndex - 1] !== '\\') return quoteIndex;
+
   let index = startIndex + 1;
   while (index < json.length && json[index] !== '"') index += json[index] === '\\' ? 2 : 1;
 

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
+import helmet from '@fastify/helmet';
 import { idSchema } from '@tiedown/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -73,6 +74,7 @@ export const customerPageRoutes: FastifyPluginAsyncZod<DocumentDependencies> = a
     return link?.status === 'active' ? loadTrackingView(dependencies, link) : undefined;
   }
 
+  await app.register(helmet, { contentSecurityPolicy: false });
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(HEADERS);
     done();
