@@ -1,3 +1,6 @@
+// It compiles the schemas that are defined after it, so it must be the first import.
+import 'zod/compile';
+
 import { once } from 'node:events';
 
 import type { FastifyInstance } from 'fastify';

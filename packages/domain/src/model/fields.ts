@@ -42,10 +42,16 @@ export const mobilePhoneSchema = shortTextSchema
 
 export const dateSchema = z.iso.date().refine(hasSupportedYear, UNSUPPORTED_YEAR_ISSUE);
 
+const UTC_MILLISECONDS_PATTERN = /\.\d{3}Z$/;
+
+function toUtcTimestamp(timestamp: string): string {
+  return UTC_MILLISECONDS_PATTERN.test(timestamp) ? timestamp : new Date(timestamp).toISOString();
+}
+
 /** Yields UTC with milliseconds, so that timestamps compare as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .overwrite(toUtcTimestamp)
   .refine(hasSupportedYear, UNSUPPORTED_YEAR_ISSUE);
 
 export const latitudeSchema = z.number().min(-90).max(90);
