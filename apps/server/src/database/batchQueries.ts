@@ -1,83 +1,96 @@
 // Each statement takes its rows or ids as one parameter, so that PostgreSQL's limit of 65,535
 // parameters never applies and compiling it costs the same for any row count.
-import { type Insertable, type RawBuilder, sql, type SqlBool, type Updateable } from 'kysely';
-import mapKeys from 'lodash/mapKeys.js';
-import memoize from 'lodash/memoize.js';
-import snakeCase from 'lodash/snakeCase.js';
+import { type Insertable, sql, type SqlBool, type Updateable } from 'kysely';
 
-import type { Database } from './database';
+import { type Database, executeText } from './database';
+import { quoteName, toSqlName } from './sqlNames';
 import type { Tables } from './tables';
 
 type TableName = keyof Tables;
 
-const toColumnName = memoize((field: string) => snakeCase(field));
-
-/** Builds a comma-separated list from the columns of `rows`, which all have the same fields. */
-function joinColumns(rows: object[], formatColumn = (column: RawBuilder<unknown>) => column) {
-  return sql.join(Object.keys(rows[0] ?? {}).map((field) => formatColumn(sql.ref(field))));
+/** Lists the fields of `rows`, which all have the same ones. */
+function listFields(rows: object[]): string[] {
+  return Object.keys(rows[0] ?? {});
 }
 
-function buildRecordSet(table: TableName, rows: object[]) {
-  const records = rows.map((row) => mapKeys(row, (_, field) => toColumnName(field)));
+function toRecord(row: object): Record<string, unknown> {
+  const record: Record<string, unknown> = {};
+  for (const [field, value] of Object.entries(row)) record[toSqlName(field)] = value;
 
-  return sql`json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(records)})`;
+  return record;
 }
 
-function buildInsert(table: TableName, rows: object[]) {
-  const columns = joinColumns(rows);
+function buildRecordSet(table: TableName): string {
+  return `json_populate_recordset(NULL::${quoteName(table)}, $1)`;
+}
 
-  return sql`
-    INSERT INTO ${sql.table(table)} (${columns})
-    SELECT ${columns} FROM ${buildRecordSet(table, rows)}
-  `;
+function buildInsert(table: TableName, rows: object[]): string {
+  const columns = listFields(rows).map(quoteName).join();
+
+  return `INSERT INTO ${quoteName(table)} (${columns}) SELECT ${columns} FROM ${buildRecordSet(table)}`;
+}
+
+function buildAssignments(rows: object[], sourceName: string): string {
+  return listFields(rows)
+    .filter((field) => field !== 'id')
+    .map(quoteName)
+    .map((column) => `${column} = ${sourceName}.${column}`)
+    .join();
+}
+
+/** Runs `statement` with `rows` as $1, unless there are none. */
+async function executeWithRows(
+  database: Database,
+  statement: string,
+  rows: object[],
+  ...otherValues: unknown[]
+): Promise<void> {
+  if (rows.length === 0) return;
+
+  await executeText(database, statement, [JSON.stringify(rows.map(toRecord)), ...otherValues]);
 }
 
 export function matchAnyId(column: string, ids: string[]) {
   return sql<SqlBool>`${sql.ref(column)} = ANY(${ids}::uuid[])`;
 }
 
-export async function insertRows<Table extends TableName>(
+export function insertRows<Table extends TableName>(
   database: Database,
   table: Table,
   rows: Insertable<Tables[Table]>[],
   { skipsExisting = false } = {},
 ): Promise<void> {
-  if (rows.length === 0) return;
+  const conflictClause = skipsExisting ? 'ON CONFLICT DO NOTHING' : '';
 
-  const insert = buildInsert(table, rows);
-  await (skipsExisting ? sql`${insert} ON CONFLICT DO NOTHING` : insert).execute(database);
+  return executeWithRows(database, `${buildInsert(table, rows)} ${conflictClause}`, rows);
 }
 
 /** Inserts `rows`, and overwrites those whose primary key exists. */
-export async function upsertRows<Table extends TableName>(
+export function upsertRows<Table extends TableName>(
   database: Database,
   table: Table,
   rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
-  if (rows.length === 0) return;
-
-  await sql`
+  const statement = `
     ${buildInsert(table, rows)}
-    ON CONFLICT ON CONSTRAINT ${sql.id(`${snakeCase(table)}_pkey`)}
-    DO UPDATE SET ${joinColumns(rows, (column) => sql`${column} = excluded.${column}`)}
-  `.execute(database);
+    ON CONFLICT ON CONSTRAINT ${quoteName(`${table}Pkey`)}
+    DO UPDATE SET ${buildAssignments(rows, 'excluded')}`;
+
+  return executeWithRows(database, statement, rows);
 }
 
 /** Sets the given fields on the row with each `id`. */
-export async function updateRows<Table extends TableName>(
+export function updateRows<Table extends TableName>(
   database: Database,
   table: Table,
   rows: (Updateable<Tables[Table]> & { id: string })[],
 ): Promise<void> {
-  if (rows.length === 0) return;
-
   // The planner cannot count a record set's rows. The list of ids makes it use the primary key.
   const ids = rows.map((row) => row.id);
+  const statement = `
+    UPDATE ${quoteName(table)} target SET ${buildAssignments(rows, 'source')}
+    FROM ${buildRecordSet(table)} source
+    WHERE target.id = source.id AND target.id = ANY ($2::uuid[])`;
 
-  await sql`
-    UPDATE ${sql.table(table)} target
-    SET ${joinColumns(rows, (column) => sql`${column} = source.${column}`)}
-    FROM ${buildRecordSet(table, rows)} source
-    WHERE target.id = source.id AND ${matchAnyId('target.id', ids)}
-  `.execute(database);
+  return executeWithRows(database, statement, rows, ids);
 }

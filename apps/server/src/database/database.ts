@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 
 import type { Logger } from '../logger';
@@ -56,21 +56,29 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   return database;
 }
 
+/** Runs a frequent statement from its text, because Kysely takes longer to build it than it runs. */
+export async function executeText<Row extends object>(
+  database: Database,
+  text: string,
+  values: unknown[],
+): Promise<Row[]> {
+  return (await database.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
+}
+
 /**
  * Runs a named prepared statement, which Kysely cannot. PostgreSQL then parses and plans it once
- * per connection, which halves the time of a small query. Column names are not converted.
+ * per connection, which halves the time of a small query. Give each column its name in code. In a
+ * transaction, whose connection Kysely holds, the statement runs unprepared.
  */
 export async function executePrepared<Row extends object>(
   database: Database,
-  statement: { name: string; text: string },
+  { name, text }: { name: string; text: string },
   values: unknown[],
 ): Promise<Row[]> {
   const pool = poolsByDatabase.get(database);
-  if (!pool) {
-    throw new TypeError('database must be the result of createDatabase, not a transaction');
-  }
+  if (!pool) return executeText(database, text, values);
 
-  return (await pool.query<Row>({ ...statement, values })).rows;
+  return (await pool.query<Row>({ name, text, values })).rows;
 }
 
 /** Runs `read` on one consistent snapshot, or in the transaction that `database` already is. */

@@ -1,10 +1,10 @@
 import { type Move, moveSchema } from '@tiedown/domain';
-import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 
 import { matchAnyId } from '../database/batchQueries';
-import { type Database, runInSnapshot } from '../database/database';
+import { type Database, executeText, runInSnapshot } from '../database/database';
+import { quoteName } from '../database/sqlNames';
 import { MOVE_COLUMNS, type MoveList } from './moveLists';
 
 /** Loads one list of all the moves, grouped by move id. */
@@ -13,13 +13,13 @@ export async function loadList<List extends MoveList>(
   list: List,
   moveIds: string[],
 ) {
-  const columns = Object.keys(moveSchema.shape[list].element.shape).map((field) => sql.ref(field));
+  const columns = Object.keys(moveSchema.shape[list].element.shape).map(quoteName);
+  const statement = `
+    SELECT ${columns.join()} FROM ${quoteName(list)}
+    WHERE move_id = ANY ($1::uuid[])
+    ORDER BY list_index`;
 
-  const { rows } = await sql<Move[List][number]>`
-    SELECT ${sql.join(columns)} FROM ${sql.table(list)}
-    WHERE ${matchAnyId('moveId', moveIds)}
-    ORDER BY list_index
-  `.execute(database);
+  const rows = await executeText<Move[List][number]>(database, statement, [moveIds]);
 
   return groupBy(rows, (row) => row.moveId);
 }

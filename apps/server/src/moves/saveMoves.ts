@@ -13,12 +13,17 @@ import { MOVE_COLUMNS, MOVE_LISTS, type MoveList } from './moveLists';
 
 type ListRow = Move[MoveList][number];
 
-function listChangedRows(list: MoveList, { previous, current }: Change<Move>) {
-  const currentRows: ListRow[] = current[list];
+const MUTABLE_COLUMNS = MOVE_COLUMNS.filter((column) => column !== 'id' && column !== 'reference');
 
-  return currentRows.flatMap((row, listIndex) =>
-    isEqual(row, previous?.[list][listIndex]) ? [] : { ...row, orgId: current.orgId, listIndex },
-  );
+function listChangedRows(list: MoveList, { previous, current }: Change<Move>) {
+  const changedRows = [];
+
+  for (const [listIndex, row] of current[list].entries()) {
+    const isChanged = !isEqual(row, previous?.[list][listIndex]);
+    if (isChanged) changedRows.push({ orgId: current.orgId, listIndex, ...row });
+  }
+
+  return changedRows;
 }
 
 function listDeletedRows(list: MoveList, { previous, current }: Change<Move>): ListRow[] {
@@ -37,11 +42,11 @@ async function deleteRows(transaction: DatabaseTransaction, list: MoveList, rows
   `.execute(transaction);
 }
 
-function toMoveRow(move: Move, columns: typeof MOVE_COLUMNS, changeCounter: number) {
+function toNewRow(move: Move, changeCounter: number) {
   const { id, reference } = move;
   if (reference === null) throw new TypeError(`reference of move ${id} is null`);
 
-  return { ...pick(move, columns), id, reference, changeCounter };
+  return { ...pick(move, MOVE_COLUMNS), reference, changeCounter };
 }
 
 /** Writes the rows that differ between each `previous` and `current`, in statements per table. */
@@ -53,17 +58,17 @@ export async function saveMoves(
   const [updates, creations] = partition(changes, ({ previous }) => previous !== undefined);
 
   // An upsert would overwrite the move if another organisation has just taken its id.
-  const createdRows = creations.map(({ current }) =>
-    toMoveRow(current, MOVE_COLUMNS, changeCounter),
-  );
+  const createdRows = creations.map(({ current }) => toNewRow(current, changeCounter));
   await insertRows(transaction, 'moves', createdRows);
 
-  const changedColumns = MOVE_COLUMNS.filter((column) =>
+  const changedColumns = MUTABLE_COLUMNS.filter((column) =>
     updates.some(({ previous, current }) => previous?.[column] !== current[column]),
   );
-  const updatedRows = updates.map(({ current }) =>
-    toMoveRow(current, changedColumns, changeCounter),
-  );
+  const updatedRows = updates.map(({ current }) => ({
+    id: current.id,
+    changeCounter,
+    ...pick(current, changedColumns),
+  }));
   await updateRows(transaction, 'moves', updatedRows);
 
   for (const list of MOVE_LISTS) {

@@ -1,11 +1,9 @@
 import type { Move } from '@tiedown/domain';
-import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { LRUCache } from 'lru-cache';
 
-import { matchAnyId } from '../database/batchQueries';
-import type { Database, DatabaseTransaction } from '../database/database';
+import { type Database, executeText } from '../database/database';
 import { loadMoves } from './loadMoves';
 import { MOVE_LISTS } from './moveLists';
 
@@ -14,13 +12,20 @@ const MAX_CACHE_SIZE = 20_000_000;
 const SIZE_WITHOUT_LISTS = 5_000;
 
 /**
- * `xmin` is the transaction that last wrote the move's row, which every save does. A restored
- * database can repeat a transaction id, but not a change token. Null once the token has expired.
+ * `xmin` is the transaction that last wrote the move's row, which every save does. `write_id` is null
+ * once the change token has expired.
  */
-const MOVE_VERSION = sql<string | null>`moves.xmin::text || (
-  SELECT change_token FROM change_tokens
-  WHERE org_id = moves.org_id AND change_counter = moves.change_counter
-)`;
+const LIST_WRITE_IDS = `
+  SELECT id, moves.xmin::text || (
+    SELECT change_token FROM change_tokens
+    WHERE org_id = moves.org_id AND change_counter = moves.change_counter
+  ) AS write_id
+  FROM moves WHERE id = ANY ($1::uuid[])`;
+
+interface WriteIdRow {
+  id: string;
+  writeId: string | null;
+}
 
 export type SavedMoveCache = ReturnType<typeof createSavedMoveCache>;
 
@@ -37,20 +42,13 @@ function getMoveSize(move: Move): number {
   return SIZE_WITHOUT_LISTS + sumBy(MOVE_LISTS, (list) => sumBy<object>(move[list], getRowSize));
 }
 
-function selectVersions(database: Database, moveIds: string[]) {
-  return database
-    .selectFrom('moves')
-    .select(['id', MOVE_VERSION.as('version')])
-    .where(matchAnyId('id', moveIds));
-}
-
 /**
  * Keeps the moves that this process last saved, for the pulls and the push that follow. Each use
- * checks the version in the caller's transaction, so a rollback or another process's write needs
+ * checks the last write in the caller's transaction, so a rollback or another process's write needs
  * no invalidation.
  */
 export function createSavedMoveCache() {
-  const entries = new LRUCache<string, { move: Move; version: string }>({
+  const entries = new LRUCache<string, { move: Move; writeId: string }>({
     maxSize: MAX_CACHE_SIZE,
     sizeCalculation: ({ move }) => getMoveSize(move),
   });
@@ -59,24 +57,17 @@ export function createSavedMoveCache() {
     const cachedIds = moveIds.filter((id) => entries.has(id));
     if (cachedIds.length === 0) return [];
 
-    const rows = await selectVersions(transaction, cachedIds).execute();
+    const rows = await executeText<WriteIdRow>(transaction, LIST_WRITE_IDS, [cachedIds]);
 
-    return rows.flatMap(({ id, version }) => {
+    return rows.flatMap(({ id, writeId }) => {
       const entry = entries.get(id);
-      return entry?.version === version ? entry.move : [];
+      return entry?.writeId === writeId ? entry.move : [];
     });
   }
 
   return {
-    /** Call it after `transaction` has saved `moves`, which therefore share one version. */
-    async addMoves(transaction: DatabaseTransaction, moves: Move[]): Promise<void> {
-      const [firstMove] = moves;
-      if (!firstMove) return;
-
-      const { version } = await selectVersions(transaction, [firstMove.id])
-        .$narrowType<{ version: string }>()
-        .executeTakeFirstOrThrow();
-      for (const move of moves) entries.set(move.id, { move, version });
+    addMoves(moves: Move[], writeId: string): void {
+      for (const move of moves) entries.set(move.id, { move, writeId });
     },
 
     /** Returns what `loadMoves` would. */

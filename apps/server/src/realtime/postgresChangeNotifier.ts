@@ -1,17 +1,17 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
-import { sql } from 'kysely';
 import pg from 'pg';
 
 import type { Config } from '../config';
-import { CONNECTION_TIMEOUT_MS, type Database } from '../database/database';
+import { CONNECTION_TIMEOUT_MS, type Database, executeText } from '../database/database';
 import type { Logger } from '../logger';
 import type { ChangeNotifier } from './changeNotifier';
 import { createPayloadDecoder, encodePayloads } from './notificationPayloads';
 import type { ServerEvent } from './serverEvents';
 
 const CHANNEL = 'tiedown_events';
+const NOTIFY_ALL = 'SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload';
 const RECONNECT_DELAY_MS = 500;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
@@ -68,9 +68,7 @@ export async function openPostgresChangeNotifier(
     async publishEvents(events, transaction = database) {
       if (events.length === 0) return;
 
-      await sql`
-        SELECT pg_notify(${CHANNEL}, payload) FROM unnest(${encodePayloads(events)}::text[]) payload
-      `.execute(transaction);
+      await executeText(transaction, NOTIFY_ALL, [CHANNEL, encodePayloads(events)]);
     },
     subscribe(listener) {
       emitter.on('event', listener);

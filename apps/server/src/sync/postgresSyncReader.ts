@@ -1,48 +1,20 @@
-import { messageSchema, organisationSchema } from '@tiedown/domain';
-import { CompiledQuery, sql, type SqlBool } from 'kysely';
+import { messageSchema } from '@tiedown/domain';
+import { sql, type SqlBool } from 'kysely';
 
 import { matchAnyId } from '../database/batchQueries';
-import type { Database } from '../database/database';
+import { type Database, executeText } from '../database/database';
 import { loadMoves } from '../moves/loadMoves';
 import { USER_COLUMNS } from '../organisations/userColumns';
 import type { RowPosition } from './cursor';
-import type { SyncHead, SyncReader, SyncScope } from './syncRepository';
+import type { SyncReader, SyncScope } from './syncRepository';
+import { getHead, isDriverUpToDate, isVersionIssued } from './versionQueries';
 
 const MESSAGE_COLUMNS = messageSchema.keyof().options;
-const ORGANISATION_COLUMNS = organisationSchema.keyof().options;
 
-// Every ping is followed by this query, and building it would cost more than running it.
-// $1: the organisation, $2: the driver, $3 and $4: the version.
-const IS_DRIVER_UP_TO_DATE = `
-  SELECT FROM change_tokens
-  WHERE org_id = $1 AND change_counter = $3 AND change_token = $4 AND NOT EXISTS (
-    SELECT FROM moves WHERE org_id = $1 AND change_counter > $3 AND $2 = ANY (assignee_ids)
-    UNION ALL
-    SELECT FROM messages WHERE org_id = $1 AND change_counter > $3 AND $2 IN (from_user_id, to_user_id)
-    UNION ALL
-    SELECT FROM users WHERE org_id = $1 AND change_counter > $3 AND (role <> 'driver' OR was_dispatcher)
-  )`;
-
-async function getHead(database: Database, userId: string): Promise<SyncHead> {
-  const row = await database
-    .selectFrom('users')
-    .innerJoin('organisations', 'organisations.id', 'users.orgId')
-    .select(['role', 'displayName', 'email', 'phone', 'active', 'lastSyncAt'])
-    .select(['organisations.changeCounter', 'changeToken'])
-    .select(ORGANISATION_COLUMNS.map((column) => `organisations.${column}` as const))
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
-
-  const { role, displayName, email, phone, active, lastSyncAt, ...organisationRow } = row;
-  const { changeCounter, changeToken, ...organisation } = organisationRow;
-
-  return {
-    user: { id: userId, orgId: organisation.id, role, displayName, email, phone, active },
-    lastSyncAt,
-    organisation,
-    version: { changeCounter, changeToken },
-  };
-}
+// The subquery hides the array's length, for which PostgreSQL would scan all of a small table.
+const LIST_ITEM_IDS = `
+  SELECT item_id FROM applied_items
+  WHERE user_id = $1 AND item_id = ANY ((SELECT $2::uuid[])::uuid[])`;
 
 function matchPositionsAfter({ changeCounter, id }: RowPosition) {
   return sql<SqlBool>`(change_counter, id) > (${changeCounter}, ${id})`;
@@ -80,28 +52,8 @@ function skipIfEmpty<Row>(loadRows: (ids: string[]) => Promise<Row[]>) {
 export function createPostgresSyncReader(database: Database): SyncReader {
   return {
     getHead: (userId) => getHead(database, userId),
-
-    async isVersionIssued(orgId, { changeCounter, changeToken }) {
-      const row = await database
-        .selectFrom('changeTokens')
-        .select('changeToken')
-        .where((where) => where.and({ orgId, changeCounter }))
-        .executeTakeFirst();
-
-      return row?.changeToken === changeToken;
-    },
-
-    async isDriverUpToDate({ orgId, id }, { changeCounter, changeToken }) {
-      const query = CompiledQuery.raw(IS_DRIVER_UP_TO_DATE, [
-        orgId,
-        id,
-        changeCounter,
-        changeToken,
-      ]);
-
-      return (await database.executeQuery(query)).rows.length > 0;
-    },
-
+    isVersionIssued: (orgId, version) => isVersionIssued(database, orgId, version),
+    isDriverUpToDate: (driver, version) => isDriverUpToDate(database, driver, version),
     loadMoves: (moveIds) => loadMoves(database, moveIds),
 
     loadMessages: skipIfEmpty((ids) =>
@@ -125,12 +77,10 @@ export function createPostgresSyncReader(database: Database): SyncReader {
     ),
 
     async listAppliedItemIds(userId, itemIds) {
-      const rows = await database
-        .selectFrom('appliedItems')
-        .select('itemId')
-        .where(matchAnyId('itemId', itemIds))
-        .where('userId', '=', userId)
-        .execute();
+      const rows = await executeText<{ itemId: string }>(database, LIST_ITEM_IDS, [
+        userId,
+        itemIds,
+      ]);
 
       return rows.map((row) => row.itemId);
     },

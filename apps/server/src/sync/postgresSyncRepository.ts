@@ -1,6 +1,11 @@
 import { insertRows, updateRows } from '../database/batchQueries';
-import { incrementChangeCounter } from '../database/changeCounter';
-import { type Database, type DatabaseTransaction, runInSnapshot } from '../database/database';
+import { beginWrite } from '../database/changeCounter';
+import {
+  type Database,
+  type DatabaseTransaction,
+  executeText,
+  runInSnapshot,
+} from '../database/database';
 import type { AppDependencies } from '../dependencies';
 import { createSavedMoveCache, type SavedMoveCache } from '../moves/savedMoveCache';
 import { saveMoves } from '../moves/saveMoves';
@@ -9,6 +14,9 @@ import { createPostgresSyncReader } from './postgresSyncReader';
 import type { SyncReader, SyncRepository, SyncTransaction } from './syncRepository';
 
 type SyncAdapters = Pick<AppDependencies, 'database' | 'jobQueue' | 'changeNotifier'>;
+
+const SAVE_ITEM_IDS = `
+  INSERT INTO applied_items (user_id, item_id) SELECT $1, unnest($2::uuid[])`;
 
 async function saveChanges(
   transaction: DatabaseTransaction,
@@ -38,7 +46,7 @@ async function beginSyncTransaction(
   transaction: DatabaseTransaction,
   orgId: string,
 ): Promise<SyncTransaction> {
-  const changeCounter = await incrementChangeCounter(transaction, orgId);
+  const { changeCounter, writeId } = await beginWrite(transaction, orgId);
 
   return {
     ...createCachedReader(moveCache, transaction),
@@ -55,18 +63,17 @@ async function beginSyncTransaction(
     },
 
     async saveChanges(changes) {
+      const moves = changes.moves.map(({ current }) => current);
+
+      // Caching measures each move, which can happen while PostgreSQL runs the first statement.
+      setImmediate(() => moveCache.addMoves(moves, writeId));
       await saveChanges(transaction, changes, changeCounter);
-      await moveCache.addMoves(
-        transaction,
-        changes.moves.map(({ current }) => current),
-      );
     },
 
     saveFileClaims: (claims) => insertRows(transaction, 'files', claims, { skipsExisting: true }),
 
     async saveAppliedItemIds(userId, itemIds) {
-      const rows = itemIds.map((itemId) => ({ itemId, userId }));
-      await insertRows(transaction, 'appliedItems', rows);
+      if (itemIds.length > 0) await executeText(transaction, SAVE_ITEM_IDS, [userId, itemIds]);
     },
 
     enqueueJobs: (jobs) => jobQueue.enqueueJobs(transaction, jobs),

@@ -3,6 +3,7 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { ApiError } from '../errors';
+import { compileUncheckedSerializer } from '../http/uncheckedSerializer';
 import { isCheckpointUnknown } from './checkpoints';
 import { encodeCheckpoint } from './cursor';
 import { pullChanges } from './pullChanges';
@@ -15,6 +16,7 @@ const pushOptions = {
     body: pushRequestSchema,
     response: { 200: pushResponseSchema },
   },
+  serializerCompiler: compileUncheckedSerializer,
 };
 
 const pullOptions = {
@@ -23,8 +25,7 @@ const pullOptions = {
     querystring: z.object({ since: z.string().optional(), checkpoint: z.string().optional() }),
     response: { 200: pullResponseSchema },
   },
-  // The rows were validated when pushed. Validating a page again takes longer than reading it.
-  serializerCompiler: () => JSON.stringify,
+  serializerCompiler: compileUncheckedSerializer,
 };
 
 export const syncRoutes: FastifyPluginCallbackZod<SyncDependencies> = (app, dependencies, done) => {
