@@ -2,8 +2,9 @@ import type { Actor, Role } from '@tiedown/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { ApiError } from '../errors';
-import type { SessionOptions } from './authOptions';
+import type { AuthOptions, SessionOptions } from './authOptions';
 import type { Session } from './authRepository';
+import { createSessionCache } from './sessionCache';
 import { authenticateToken } from './sessions';
 
 declare module 'fastify' {
@@ -17,16 +18,22 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** The roles that may call the route. The default is every role. */
     roles?: readonly Role[];
+    /** Spares a query per request. Only for a frequent route whose response holds no stored data. */
+    acceptsCachedSession?: boolean;
   }
 }
 
 const BEARER_TOKEN_PATTERN = /^Bearer (\S+)$/i;
 
+function findBearerToken(request: FastifyRequest): string | undefined {
+  return request.headers.authorization?.match(BEARER_TOKEN_PATTERN)?.[1];
+}
+
 export async function findRequestSession(
   options: SessionOptions,
   request: FastifyRequest,
 ): Promise<Session | undefined> {
-  const token = request.headers.authorization?.match(BEARER_TOKEN_PATTERN)?.[1];
+  const token = findBearerToken(request);
 
   return token ? authenticateToken(options, token) : undefined;
 }
@@ -35,7 +42,12 @@ export async function findRequestSession(
  * Requires a session on every route of `app`, before its body is read. A route is public only if
  * its schema has `security: []`, so the OpenAPI document and this check cannot disagree.
  */
-export function addAuthentication(app: FastifyInstance, options: SessionOptions): void {
+export function addAuthentication(
+  app: FastifyInstance,
+  options: Omit<AuthOptions, 'mailer'>,
+): void {
+  const findCachedSession = createSessionCache(options);
+
   app.decorateRequest('actor');
   app.decorateRequest('session');
 
@@ -43,7 +55,11 @@ export function addAuthentication(app: FastifyInstance, options: SessionOptions)
     const { schema, config } = request.routeOptions;
     if (request.is404 || schema?.security?.length === 0) return;
 
-    const session = await findRequestSession(options, request);
+    const token = findBearerToken(request);
+    const session =
+      token && config.acceptsCachedSession
+        ? await findCachedSession(token)
+        : await findRequestSession(options, request);
     if (!session) {
       throw new ApiError('unauthorized', 'the bearer token is missing, expired or revoked');
     }

@@ -8,11 +8,16 @@ import type { AuthRepository, Session } from './authRepository';
 const FIND_SESSIONS = {
   name: 'find_sessions',
   text: `
-    SELECT token_hash AS "tokenHash", users.id, org_id AS "orgId", role,
-      sign_in_method AS "signInMethod", sessions.created_at AS "createdAt", expires_at AS "expiresAt"
-    FROM sessions JOIN users ON users.id = sessions.user_id
+    SELECT session.*
     -- The subquery hides the array's length, for which PostgreSQL would plan each call anew.
-    WHERE token_hash = ANY ((SELECT $1::text[])::text[]) AND active`,
+    FROM unnest((SELECT $1::text[])) requested_hash, LATERAL (
+      SELECT token_hash AS "tokenHash", users.id, org_id AS "orgId", role,
+        sign_in_method AS "signInMethod", sessions.created_at AS "createdAt", expires_at AS "expiresAt"
+      FROM sessions JOIN users ON users.id = sessions.user_id
+      WHERE token_hash = requested_hash AND active
+      -- The limit keeps this an index lookup per hash. A plain join scans both tables while small.
+      LIMIT 1
+    ) session`,
 };
 
 type SessionRow = Actor & Omit<Session, 'actor'>;
@@ -35,7 +40,7 @@ export function createSessionFinder(database: Database): AuthRepository['findSes
     const row = await loader.load(tokenHash);
     if (!row || row.expiresAt <= now) return undefined;
 
-    const { id, orgId, role, ...session } = row;
-    return { ...session, actor: { id, orgId, role } };
+    const { id, orgId, role, signInMethod, createdAt, expiresAt } = row;
+    return { actor: { id, orgId, role }, tokenHash, signInMethod, createdAt, expiresAt };
   };
 }

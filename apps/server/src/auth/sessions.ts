@@ -7,6 +7,9 @@ import { createToken, hashToken } from './tokens';
 
 const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
+/** How long a process may rely on a session that it holds. A revocation is announced by an event. */
+export const ACCESS_CHECK_INTERVAL_MS = 10 * 60_000;
+
 /** Returns the token of a new session. Only its hash is stored. */
 export async function startSession(
   { authRepository, clock }: SessionOptions,

@@ -8,9 +8,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import times from 'lodash/times.js';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
+import { ACCESS_CHECK_INTERVAL_MS } from '../auth/sessions';
 import { buildPositionsEvent } from './serverEvents';
 import { HEARTBEAT_INTERVAL_MS } from './socketHeartbeat';
-import { ACCESS_CHECK_INTERVAL_MS } from './socketSession';
 
 let server, admin, dispatcher;
 

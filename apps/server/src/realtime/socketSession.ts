@@ -8,14 +8,11 @@ import {
 } from '@tiedown/domain';
 
 import type { SessionOptions } from '../auth/authOptions';
-import { authenticateToken } from '../auth/sessions';
+import { ACCESS_CHECK_INTERVAL_MS, authenticateToken } from '../auth/sessions';
 import type { Logger } from '../logger';
 import type { SocketConnection, SocketRegistry } from './socketRegistry';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
-
-/** Finds sessions that have expired. Revoked ones are announced by an event. */
-export const ACCESS_CHECK_INTERVAL_MS = 10 * 60_000;
 
 /** A phone that falls this far behind is disconnected, and catches up by pulling. */
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;

@@ -30,27 +30,28 @@ const IS_NEWER_FIX = `
   stored.fix IS NULL
   OR ${NEW_PHONE_TIME} > ${STORED_PHONE_TIME}
   OR (
-    ${STORED_PHONE_TIME} > $3 + ${CLOCK_TOLERANCE}
+    ${STORED_PHONE_TIME} > $1 + ${CLOCK_TOLERANCE}
     AND ${NEW_PHONE_TIME} >= ${STORED_TIME}
-    AND (${NEW_PHONE_TIME} <= $3 + ${CLOCK_TOLERANCE} OR ${STORED_TIME} < $3 - ${CLOCK_TOLERANCE})
+    AND (${NEW_PHONE_TIME} <= $1 + ${CLOCK_TOLERANCE} OR ${STORED_TIME} < $1 - ${CLOCK_TOLERANCE})
   )`;
 
 /** Null for a move that was never assigned to the driver. */
 const ASSIGNED_MOVE_ID = `
   (SELECT moves.id FROM moves WHERE moves.id = "moveId" AND "driverId" = ANY (assignee_ids))`;
 
-// $1: pings, $2: one row per driver, $3: the time of arrival.
+// $1: the time of arrival, $2: one row per driver, $3 to $9: the pings, as one array per column.
 const SAVE_REPORTS = {
   name: 'save_location_reports',
   text: `
     WITH inserted_pings AS (
       INSERT INTO location_pings
         (id, driver_id, move_id, lat, lon, accuracy_m, recorded_at, received_at)
-      SELECT id, "driverId", ${ASSIGNED_MOVE_ID}, lat, lon, "accuracyM", "recordedAt", $3::timestamptz
-      FROM jsonb_to_recordset($1) ping (
-        id uuid, "driverId" uuid, "moveId" uuid,
-        lat float8, lon float8, "accuracyM" float8, "recordedAt" timestamptz
-      )
+      SELECT id, "driverId", ${ASSIGNED_MOVE_ID}, lat, lon, "accuracyM", "recordedAt", $1::timestamptz
+      FROM unnest(
+        -- The subquery hides the row count, for which PostgreSQL would plan each call anew.
+        (SELECT $3::uuid[]),
+        $4::uuid[], $5::uuid[], $6::float8[], $7::float8[], $8::float8[], $9::timestamptz[]
+      ) ping ("driverId", id, "moveId", lat, lon, "accuracyM", "recordedAt")
       ON CONFLICT DO NOTHING
     )
     INSERT INTO driver_positions AS stored (driver_id, org_id, tracking_mode, fix)
@@ -103,19 +104,29 @@ function listLatestRows(reports: LocationReport[], now: string) {
   });
 }
 
+/** Validated ids, numbers and timestamps need none of the quoting that pg would spend time on. */
+function formatArray(values: (string | number)[]): string {
+  return `{${values.join()}}`;
+}
+
 /** Stores `reports` in one statement, and returns the resulting position of each driver. */
 export function saveReports(
   { database, clock }: Pick<AppDependencies, 'database' | 'clock'>,
   reports: LocationReport[],
 ): Promise<PositionRow[]> {
   const now = clock.getCurrentTime().toISOString();
-  const pingRows = reports.flatMap(({ driver, pings }) =>
-    pings.map((ping) => ({ driverId: driver.id, ...ping })),
-  );
+  const pings = reports.flatMap((report) => report.pings);
+  const driverIds = reports.flatMap((report) => report.pings.map(() => report.driver.id));
 
   return executePrepared<PositionRow>(database, SAVE_REPORTS, [
-    JSON.stringify(pingRows),
-    JSON.stringify(listLatestRows(reports, now)),
     now,
+    JSON.stringify(listLatestRows(reports, now)),
+    formatArray(driverIds),
+    formatArray(pings.map((ping) => ping.id)),
+    formatArray(pings.map((ping) => ping.moveId ?? 'NULL')),
+    formatArray(pings.map((ping) => ping.lat)),
+    formatArray(pings.map((ping) => ping.lon)),
+    formatArray(pings.map((ping) => ping.accuracyM)),
+    formatArray(pings.map((ping) => ping.recordedAt)),
   ]);
 }

@@ -12,6 +12,7 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { DISPATCH_CONFIG, DRIVER_CONFIG } from '../auth/routeRoles';
 import type { AppDependencies } from '../dependencies';
 import { idParamsSchema } from '../http/paramsSchemas';
+import { compileUncheckedSerializer } from '../http/uncheckedSerializer';
 import { getFrequentRouteLogLevel } from '../logger';
 import { loadMoves } from '../moves/loadMoves';
 import { assertMoveVisible } from '../moves/moveAccess';
@@ -23,12 +24,13 @@ import { createReportWriter } from './reportWriter';
 type TrackingOptions = Pick<AppDependencies, 'changeNotifier' | 'clock' | 'database' | 'logger'>;
 
 const locationsRoute = {
-  config: DRIVER_CONFIG,
+  config: { ...DRIVER_CONFIG, acceptsCachedSession: true },
   schema: {
     summary: "Store a driver's tracking mode and pings",
     body: locationsRequestSchema,
     response: { 200: locationsResponseSchema },
   },
+  serializerCompiler: compileUncheckedSerializer,
 };
 
 const positionsRoute = {
