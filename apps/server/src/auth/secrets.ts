@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
-// Argon2 runs on the four-thread libuv pool, which file I/O shares.
+// Argon2 runs on libuv's threads, which file I/O shares.
 const limitConcurrency = pLimit(2);
 
 /** Hashes a password or a one-time code with Argon2id, at the library's OWASP parameters. */

@@ -10,7 +10,7 @@ export const THUMBNAIL_EDGE_PX = 480;
 const JPEG_SIGNATURE = 'ffd8ff';
 const PNG_SIGNATURE = '89504e470d0a1a0a';
 
-// sharp runs on libuv's four threads, which file I/O and compression also need.
+// sharp runs on libuv's threads, which file I/O and compression also need.
 const limitDecoding = pLimit(2);
 
 /** Checks the signature, so that no decoder of another format ever reads an upload. */

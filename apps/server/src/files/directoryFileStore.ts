@@ -2,11 +2,16 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
+import pLimit from 'p-limit';
+
 import { ApiError } from '../errors';
 import type { FileStore } from './fileStore';
 
 /** A younger temporary file may belong to a running write of any process. */
 export const ABANDONED_WRITE_AGE_MS = 60 * 60_000;
+
+// A write holds one of libuv's threads while it waits for the disk. node.env sets their number.
+const limitWrites = pLimit(2);
 
 function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof Error && 'code' in error && codes.includes(String(error.code));
@@ -30,23 +35,25 @@ export async function openDirectoryFileStore(rootDirectory: string): Promise<Fil
     for (const directory of directories) await syncDirectory(directory);
   }
 
+  async function writeDurably(key: string, content: Buffer): Promise<void> {
+    const filePath = path.join(rootDirectory, key);
+    const temporaryPath = path.join(temporaryDirectory, `${Date.now()}-${randomUUID()}`);
+
+    try {
+      await fs.writeFile(temporaryPath, content, { flush: true });
+      await fs.mkdir(path.dirname(filePath), { recursive: true });
+      await fs.rename(temporaryPath, filePath);
+      await syncParentDirectories(key);
+    } catch (error) {
+      await fs.rm(temporaryPath, { force: true });
+      if (!hasErrorCode(error, 'ENOSPC', 'EDQUOT')) throw error;
+
+      throw new ApiError('storage_full', 'the file store has no free space', { cause: error });
+    }
+  }
+
   return {
-    async writeFile(key, content) {
-      const filePath = path.join(rootDirectory, key);
-      const temporaryPath = path.join(temporaryDirectory, `${Date.now()}-${randomUUID()}`);
-
-      try {
-        await fs.writeFile(temporaryPath, content, { flush: true });
-        await fs.mkdir(path.dirname(filePath), { recursive: true });
-        await fs.rename(temporaryPath, filePath);
-        await syncParentDirectories(key);
-      } catch (error) {
-        await fs.rm(temporaryPath, { force: true });
-        if (!hasErrorCode(error, 'ENOSPC', 'EDQUOT')) throw error;
-
-        throw new ApiError('storage_full', 'the file store has no free space', { cause: error });
-      }
-    },
+    writeFile: (key, content) => limitWrites(writeDurably, key, content),
 
     async readFile(key) {
       try {

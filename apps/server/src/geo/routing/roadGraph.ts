@@ -14,7 +14,7 @@ const noRoadErrorSchema = z.object({ code: z.literal([171, 442]) });
 /** A stop farther than this from every road of a graph is outside that graph. */
 const MAX_SNAP_DISTANCE_M = { imported: 2_000, default_network: 200_000 };
 
-/** Valhalla runs on libuv's four threads, which file I/O and password hashing also need. */
+/** Valhalla runs on libuv's threads, which file I/O and password hashing also need. */
 export const limitValhallaCalls = pLimit(2);
 
 export interface RoadGraph {
