@@ -5,7 +5,7 @@ import type { IconName } from '@/components/Icon';
 import { Illustration, type IllustrationName } from '@/components/Illustration';
 import { Text } from '@/components/Text';
 import type { PressHandler } from '@/components/Touchable';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -16,9 +16,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  const hasLargeText = useHasLargeText();
+
   return (
-    <View style={styles.container}>
-      <Illustration name={illustration} />
+    <View style={[styles.container, hasLargeText && styles.largeTextContainer]}>
+      {!hasLargeText && <Illustration name={illustration} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -40,6 +42,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
+  largeTextContainer: { padding: SPACING.md },
   message: { maxWidth: 320 },
   action: { minWidth: 200, marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
 });

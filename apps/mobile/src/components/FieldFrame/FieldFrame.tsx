@@ -30,13 +30,18 @@ interface FieldFrameProps extends FieldMessageProps {
 }
 
 /** Returns the style that sets a field's value under the floating label at any text size. */
-export function useFieldValueStyle() {
+export function useFieldValueStyle(isMultiline = false) {
   const fontScale = useFontScale();
   const labelHeight = useHasLargeText() ? 0 : TEXT_VARIANTS.caption.lineHeight * fontScale;
   const paddingTop = VERTICAL_PADDING + labelHeight;
   const minHeight = paddingTop + TEXT_VARIANTS.body.lineHeight * fontScale + VERTICAL_PADDING;
 
-  return [useStyles(createStyles).value, { paddingTop, minHeight }];
+  // Multiline text would scroll through a padding, and so under the label.
+  const position = isMultiline
+    ? { marginTop: paddingTop, paddingTop: 0 }
+    : { paddingTop, minHeight };
+
+  return [useStyles(createStyles).value, position];
 }
 
 /** Every field's outline, label and message. In large text the label is above, where it can wrap. */

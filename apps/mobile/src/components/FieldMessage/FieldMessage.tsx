@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TEXT_VARIANTS, useFontScale } from '@/constants/theme';
 
 export interface FieldMessageProps {
   /** Blocks saving. It takes precedence over `warning` and `hint`. */
@@ -14,6 +14,7 @@ export interface FieldMessageProps {
 
 /** The line under a field. */
 export function FieldMessage({ error, warning, hint }: FieldMessageProps) {
+  const lineHeight = TEXT_VARIANTS.detail.lineHeight * useFontScale();
   const problem = error ?? warning;
 
   if (problem) {
@@ -21,7 +22,9 @@ export function FieldMessage({ error, warning, hint }: FieldMessageProps) {
 
     return (
       <View aria-live="polite" collapsable={false} style={styles.row}>
-        <Icon name={error ? 'alert-circle' : 'alert'} size={18} color={color} />
+        <View style={[styles.icon, { height: lineHeight }]}>
+          <Icon name={error ? 'alert-circle' : 'alert'} size={18} color={color} />
+        </View>
         <Text role="alert" variant="detail" color={color} style={styles.text}>
           {problem}
         </Text>
@@ -38,6 +41,7 @@ export function FieldMessage({ error, warning, hint }: FieldMessageProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.xs },
+  icon: { justifyContent: 'center' },
   text: { flex: 1, minWidth: 0 },
   hint: { marginTop: SPACING.xs, marginHorizontal: SPACING.md },
 });

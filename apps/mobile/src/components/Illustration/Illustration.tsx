@@ -1,6 +1,6 @@
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { usePalette } from '@/constants/theme';
+import { useIsNarrow, usePalette } from '@/constants/theme';
 
 import {
   BoardDrawing,
@@ -23,15 +23,18 @@ const DRAWINGS = {
   error: ConeDrawing,
 };
 
+const NARROW_SCALE = 0.75;
+
 export type IllustrationName = keyof typeof DRAWINGS;
 
 /** A line drawing on a tinted backdrop. Drawings inherit the stroke and fill that are set here. */
 export function Illustration({ name }: { name: IllustrationName }) {
   const palette = usePalette();
+  const scale = useIsNarrow() ? NARROW_SCALE : 1;
   const Drawing = DRAWINGS[name];
 
   return (
-    <Svg aria-hidden width={240} height={160} viewBox="0 0 240 160">
+    <Svg aria-hidden width={240 * scale} height={160 * scale} viewBox="0 0 240 160">
       <Path
         fill={palette.primaryContainer}
         d="M38 86C32 46 70 12 120 10s90 26 86 68-30 72-84 72-79-24-84-64Z"

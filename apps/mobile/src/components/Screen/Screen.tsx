@@ -102,7 +102,11 @@ export function Screen({
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
-          {floatingAction}
+          {floatingAction ? (
+            <View style={[styles.overlay, !isFullWidth && styles.readableColumn]}>
+              {floatingAction}
+            </View>
+          ) : null}
         </View>
         {footer ? (
           <KeyboardStickyView
@@ -131,6 +135,7 @@ const createStyles = (palette: Palette) =>
     grow: { flexGrow: 1 },
     readableColumn: { width: '100%', maxWidth: SIZE.readableWidth, alignSelf: 'center' },
     padded: { padding: SPACING.lg, gap: SPACING.md },
+    overlay: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'box-none' },
     aboveFloatingAction: { paddingBottom: FLOATING_ACTION_CLEARANCE },
     footer: {
       borderTopWidth: 1,

@@ -1,2 +1,3 @@
 export * from './Skeleton';
+export * from './SkeletonForm';
 export * from './SkeletonList';

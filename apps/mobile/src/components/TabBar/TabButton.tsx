@@ -34,7 +34,7 @@ export function TabButton({ label, icon, badgeCount, isSelected, onPress }: TabB
       aria-label={badgeCount > 0 ? t('labelWithUnread', { label, unreadCount: badgeCount }) : label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tab, isSelected && styles.selectedTab]}
+      style={[styles.tab, isNarrow && styles.narrowTab, isSelected && styles.selectedTab]}
     >
       {icon}
       <Text
@@ -56,7 +56,9 @@ export function TabButton({ label, icon, badgeCount, isSelected, onPress }: TabB
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     tab: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 0,
       minHeight: SIZE.field,
       alignItems: 'center',
       justifyContent: 'center',
@@ -66,6 +68,8 @@ const createStyles = (palette: Palette) =>
       borderColor: 'transparent',
       borderRadius: RADIUS.card,
     },
+    // Equal widths would leave the longest label no margin inside its outline.
+    narrowTab: { flexBasis: 'auto', minWidth: SIZE.touchTarget, paddingHorizontal: SPACING.xs },
     selectedTab: { borderColor: palette.primary, backgroundColor: palette.primaryContainer },
     narrowLabel: { fontSize: 11, letterSpacing: -0.2 },
     badge: { position: 'absolute', top: 2, left: '50%', marginLeft: SPACING.xs },

@@ -6,6 +6,9 @@ import { type ColorToken, FONT_FAMILIES, TEXT_VARIANTS, usePalette } from '@/con
 import { MaxFontScaleContext } from './LimitedFontScale';
 import { NativeTextContext } from './NativeTextContext';
 
+/** Titles start large, so they grow less than body text, as the system's own do. */
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 export interface TextProps extends NativeTextProps {
   /** Size and weight. The default is `body`. */
   variant?: keyof typeof TEXT_VARIANTS;
@@ -30,10 +33,11 @@ export function Text({
   const palette = usePalette();
   const { NativeText } = useContext(NativeTextContext);
   const maxFontScale = useContext(MaxFontScaleContext);
+  const isTitle = variant === 'display' || variant === 'title';
 
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={isTitle ? Math.min(maxFontScale, MAX_TITLE_FONT_SCALE) : maxFontScale}
       style={[
         TEXT_VARIANTS[variant],
         { color: palette[color], textAlign: align },

@@ -32,7 +32,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const palette = usePalette();
-  const valueStyle = useFieldValueStyle();
+  const valueStyle = useFieldValueStyle(inputProps.multiline);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -79,6 +79,6 @@ export function TextField({
 const styles = StyleSheet.create({
   // The frame shows the focus.
   input: { outlineStyle: 'solid', outlineWidth: 0 },
-  multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: { minHeight: 72, maxHeight: 196, textAlignVertical: 'top' },
   suffix: { maxWidth: '50%', marginRight: SPACING.md },
 });

@@ -18,7 +18,7 @@ export function UserSummary({ user }: { user: Member }) {
       <View style={styles.texts}>
         <View>
           <Text variant="title">{user.displayName}</Text>
-          <Text variant="detail" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="detail" color="textSecondary">
             {user.email}
           </Text>
         </View>

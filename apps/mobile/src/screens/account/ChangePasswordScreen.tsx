@@ -8,6 +8,7 @@ import { NewPasswordField } from '@/components/NewPasswordField';
 import { QueryFallback } from '@/components/QueryFallback';
 import { RequestError } from '@/components/RequestError';
 import { Screen } from '@/components/Screen';
+import { SkeletonForm } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { buildNextFieldProps } from '@/constants/inputProps';
 
@@ -22,7 +23,7 @@ export function ChangePasswordScreen() {
   if (!statusQuery.data) {
     return (
       <Screen header={header} isPadded={false}>
-        <QueryFallback query={statusQuery} />
+        <QueryFallback query={statusQuery} skeleton={<SkeletonForm />} />
       </Screen>
     );
   }

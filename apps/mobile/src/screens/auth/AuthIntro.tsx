@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { SPACING, useIsNarrow } from '@/constants/theme';
+import { SPACING, useHasLargeText, useIsNarrow } from '@/constants/theme';
 
 export const ARTWORK_SIZE = 76;
 
 interface AuthIntroProps {
-  /** Centred above the title, at `ARTWORK_SIZE`. */
+  /** Centred above the title, at `ARTWORK_SIZE`. Large text takes its room. */
   artwork: ReactNode;
   title: string;
   message: string;
@@ -16,10 +16,13 @@ interface AuthIntroProps {
 /** The top of every signed-out screen. */
 export function AuthIntro({ artwork, title, message }: AuthIntroProps) {
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.container}>
-      <View style={[styles.artwork, isNarrow && styles.narrowArtwork]}>{artwork}</View>
+      {!hasLargeText && (
+        <View style={[styles.artwork, isNarrow && styles.narrowArtwork]}>{artwork}</View>
+      )}
       <Text role="heading" variant="display">
         {title}
       </Text>

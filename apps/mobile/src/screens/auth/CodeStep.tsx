@@ -2,11 +2,13 @@ import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/ApiError';
 import { translateRequestError } from '@/api/translateRequestError';
 import { Button } from '@/components/Button';
 import { CodeInput } from '@/components/CodeInput';
 import { Header } from '@/components/Header';
 import { IconTile } from '@/components/IconTile';
+import { RequestError } from '@/components/RequestError';
 import { Screen } from '@/components/Screen';
 
 import { ARTWORK_SIZE, AuthIntro } from './AuthIntro';
@@ -26,17 +28,21 @@ export function CodeStep({ email, isSubmitting, error, onSubmit }: CodeStepProps
   const { t } = useTranslation(['auth', 'common']);
   const [code, setCode] = useState('');
   const isComplete = code.length === CODE_LENGTH;
+  const isCodeRejected = hasErrorCode(error, 'invalid_code') || hasErrorCode(error, 'code_locked');
 
   return (
     <Screen
       header={<Header title={t('code.header')} />}
       footer={
-        <Button
-          label={t('common:actions.continue')}
-          disabledReason={isComplete ? null : t('code.incomplete', { length: CODE_LENGTH })}
-          isLoading={isSubmitting}
-          onPress={() => onSubmit(code)}
-        />
+        <>
+          {!isCodeRejected && <RequestError error={error} />}
+          <Button
+            label={t('common:actions.continue')}
+            disabledReason={isComplete ? null : t('code.incomplete', { length: CODE_LENGTH })}
+            isLoading={isSubmitting}
+            onPress={() => onSubmit(code)}
+          />
+        </>
       }
     >
       <AuthIntro
@@ -47,7 +53,7 @@ export function CodeStep({ email, isSubmitting, error, onSubmit }: CodeStepProps
       <CodeInput
         label={t('fields.code')}
         value={code}
-        error={isComplete && error ? translateRequestError(error) : null}
+        error={isComplete && isCodeRejected ? translateRequestError(error) : null}
         onChangeText={setCode}
         onComplete={onSubmit}
       />

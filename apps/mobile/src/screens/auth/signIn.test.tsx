@@ -191,16 +191,14 @@ describe('a session', () => {
     await act(() => admin.api.patch(`/users/${dispatcher.id}`, { role: 'driver' }));
 
     expect(await findTab('Today')).toBeSelected();
-    await waitFor(() =>
-      expect(phone.getSession().store.getState().runtime.store.getState().moves).toEqual([]),
-    );
+    await waitFor(() => expect(phone.getRuntime().store.getState().moves).toEqual([]));
   });
 
   test("of the next user neither shows nor sends the last user's unsynced work", async () => {
     const move = await createMove();
     await setPassword(otherDriver);
     const phone = await renderApp(driver);
-    const { outbox } = phone.getSession().store.getState().runtime;
+    const { outbox } = phone.getRuntime();
     await phone.setNetworkState('offline');
     await act(() => outbox.submitAll([buildExpenseItem({ moveId: move.id })]));
     await screen.findByText(/1 change waiting/);

@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { PressHandler } from '@/components/Touchable';
-import { SPACING, useFontScale } from '@/constants/theme';
+import { SPACING, useFontScale, useIsTablet } from '@/constants/theme';
 
 const MIN_CARD_WIDTH = 128;
 
@@ -14,9 +14,10 @@ export interface MenuItem {
   onPress: PressHandler;
 }
 
-/** Two columns of cards, or one where large text needs the width. An odd last card takes the whole row. */
+/** Two columns of cards, three on a tablet, or one for large text. The last cards fill their row. */
 export function MenuGrid({ items }: { items: MenuItem[] }) {
   const minWidth = MIN_CARD_WIDTH * useFontScale();
+  const flexBasis = useIsTablet() ? '30%' : '40%';
 
   return (
     <View style={styles.grid}>
@@ -25,7 +26,7 @@ export function MenuGrid({ items }: { items: MenuItem[] }) {
           key={label}
           accessibilityLabel={label}
           onPress={onPress}
-          style={[styles.card, { minWidth }]}
+          style={[styles.card, { minWidth, flexBasis }]}
         >
           <Icon name={icon} size={26} color="primary" />
           <Text variant="bodyStrong" align="center">
@@ -41,7 +42,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   card: {
     flexGrow: 1,
-    flexBasis: '40%',
     minHeight: 104,
     alignItems: 'center',
     // Icons stay level when one label of a row wraps.

@@ -12,6 +12,7 @@ import { FirstPullGate } from '@/components/FirstPullGate';
 import { pickChangedFields, useZodForm } from '@/components/Form';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { SkeletonForm } from '@/components/Skeleton';
 import { showToast } from '@/components/Toast';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
@@ -89,7 +90,7 @@ export function OrganisationSettingsScreen({ route }: ScreenProps<'OrganisationS
 
   return (
     <Screen header={<Header title={t('settings.header')} />} isPadded={false}>
-      <FirstPullGate />
+      <FirstPullGate skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

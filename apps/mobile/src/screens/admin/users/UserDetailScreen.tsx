@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Header } from '@/components/Header';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
+import { SkeletonForm } from '@/components/Skeleton';
 import { UserSummary } from '@/components/UserSummary';
 import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useMember';
@@ -23,7 +24,7 @@ export function UserDetailScreen({ route }: ScreenProps<'UserDetail'>) {
   return (
     <Screen header={<Header title={t('user.header')} />} isPadded={false}>
       <View style={styles.summary}>{member && <UserSummary user={member} />}</View>
-      <QueryFallback query={detailQuery} />
+      <QueryFallback query={detailQuery} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

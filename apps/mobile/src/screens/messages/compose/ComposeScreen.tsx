@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { FirstPullGate } from '@/components/FirstPullGate';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { SkeletonForm } from '@/components/Skeleton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDrivers } from '@/hooks/useDrivers';
 import type { ScreenProps } from '@/navigation/routes';
@@ -26,7 +27,7 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
 
   return (
     <Screen header={<Header title={t('compose.title')} />} isPadded={false}>
-      <FirstPullGate>
+      <FirstPullGate skeleton={<SkeletonForm />}>
         <EmptyState
           illustration="people"
           title={t('compose.noDrivers.title')}

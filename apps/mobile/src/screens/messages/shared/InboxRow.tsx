@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { type PressHandler, Touchable } from '@/components/Touchable';
-import { type Palette, SPACING, useStyles } from '@/constants/theme';
+import { type Palette, SPACING, useHasLargeText, useIsNarrow, useStyles } from '@/constants/theme';
 import { formatRelativeTime } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 
@@ -29,6 +29,8 @@ export function InboxRow({
   onPress,
 }: InboxRowProps) {
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
+  const maxLineCount = useIsNarrow() ? 3 : 2;
   const time = formatRelativeTime(timestamp, useNow().getTime());
   const isUnread = unreadLabel !== null;
 
@@ -38,10 +40,14 @@ export function InboxRow({
       onPress={onPress}
       style={[styles.row, isUnread && styles.unreadRow]}
     >
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <Text weight={isUnread ? 'semibold' : 'medium'} numberOfLines={2} style={styles.title}>
+          <Text
+            weight={isUnread ? 'semibold' : 'medium'}
+            numberOfLines={maxLineCount}
+            style={styles.title}
+          >
             {title}
           </Text>
           <Text variant="caption" color={isUnread ? 'primary' : 'textSecondary'}>
@@ -52,7 +58,7 @@ export function InboxRow({
           <Text
             variant="detail"
             color={isUnread ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={2}
+            numberOfLines={maxLineCount}
             style={styles.preview}
           >
             {preview}
@@ -83,7 +89,7 @@ const createStyles = (palette: Palette) =>
       alignItems: 'baseline',
       columnGap: SPACING.sm,
     },
-    title: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+    title: { flexGrow: 1, flexShrink: 1 },
     previewLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    preview: { flex: 1 },
+    preview: { flex: 1, minWidth: 0 },
   });

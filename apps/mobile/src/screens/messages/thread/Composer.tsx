@@ -14,6 +14,7 @@ import {
   SPACING,
   TEXT_VARIANTS,
   useFontScale,
+  useIsNarrow,
   usePalette,
   useStyles,
 } from '@/constants/theme';
@@ -28,6 +29,7 @@ export function Composer(options: ComposerOptions) {
   const { t } = useTranslation('messages');
   const styles = useStyles(createStyles);
   const palette = usePalette();
+  const isNarrow = useIsNarrow();
   const { control, sendDraft, sendQuickReply } = useComposer(options);
   const { field: channel } = useController({ control, name: 'channel' });
   const { field: body, fieldState } = useController({ control, name: 'body' });
@@ -37,18 +39,21 @@ export function Composer(options: ComposerOptions) {
   const fontScale = useFontScale();
   const singleLineHeight = SIZE.touchTarget + TEXT_VARIANTS.body.lineHeight * (fontScale - 1);
 
+  const channelButton = !options.isReply && (
+    <ChannelButton
+      recipient={options.recipient}
+      value={channel.value}
+      onChange={channel.onChange}
+    />
+  );
+
   return (
     <>
+      {isNarrow && channelButton && <View style={styles.row}>{channelButton}</View>}
       {options.isReply && !hasText && <QuickReplies onSend={sendQuickReply} />}
       {hasText && <FieldMessage error={fieldState.error?.message} />}
       <View style={styles.row}>
-        {!options.isReply && (
-          <ChannelButton
-            recipient={options.recipient}
-            value={channel.value}
-            onChange={channel.onChange}
-          />
-        )}
+        {!isNarrow && channelButton}
         <TextInput
           multiline
           aria-label={t('thread.field')}

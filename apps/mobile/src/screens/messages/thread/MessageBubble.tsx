@@ -51,7 +51,12 @@ export function MessageBubble({ message, driverId, isUnsent, onRetry }: MessageB
         </Text>
       </View>
       <View style={styles.details}>
-        <Text variant="caption" color={detailColor} style={styles.shrink}>
+        <Text
+          variant="caption"
+          color={detailColor}
+          align={isOutgoing ? 'right' : 'left'}
+          style={styles.shrink}
+        >
           {joinDetails([
             fromUserId !== user.id && fromUserId !== driverId && getMemberName(fromUserId),
             formatTime(sentAt),

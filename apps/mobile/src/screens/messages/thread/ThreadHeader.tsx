@@ -18,6 +18,9 @@ export function ThreadHeader({ driverId }: { driverId: string }) {
   const title = useThreadTitle()(driverId);
   const phone = useMember(driverId)?.phone;
 
+  // Before the first pull the phone cannot name the other side.
+  if (!organisation) return <Header title={t('title')} />;
+
   if (driverId === user.id) {
     return (
       <Header
