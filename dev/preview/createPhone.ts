@@ -1,12 +1,12 @@
 import type { SignInResponse } from '@tiedown/domain';
 
-import { applyLanguage } from '@/locales';
 import { startProcess } from '@/startProcess';
 
 import { createPhoneControls } from '../fakes/createPhoneControls';
 import type { BrowserServices } from './device/createBrowserServices';
 import { setPhotoSubject } from './device/drawnCamera';
 import { setFontScale } from './device/fontScale';
+import { setLanguage } from './setLanguage';
 
 export type PreviewPhone = ReturnType<typeof createPhone>;
 
@@ -34,7 +34,8 @@ export function createPhone(services: BrowserServices) {
         services.biometrics.setUserRecognised(isRecognised),
       setPhotoSubject,
       foregroundApp,
-      applyLanguage,
+      applyLanguage: setLanguage,
+      setLanguage,
       setFontScale,
     },
   };

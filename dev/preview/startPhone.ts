@@ -1,3 +1,5 @@
+import './phone.css';
+
 import { openExpoDatabase } from '@/device/database/openExpoDatabase';
 
 import { appLifecycle, PhoneRoot } from './appLifecycle';

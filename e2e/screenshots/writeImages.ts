@@ -10,7 +10,7 @@ import type { SceneRun } from './scene';
 /** Writes each width in each theme. Large text and a language add an image to the first of those. */
 export async function writeImages(
   { page, setTheme, setWidth }: BrowserDevice,
-  { setFontScale, applyLanguage }: BrowserPhone,
+  { setFontScale, setLanguage }: BrowserPhone,
   { scene, widths }: SceneRun,
   { outputDirectory, themes, hasLargeText, language }: ScreenshotOptions,
 ): Promise<void> {
@@ -38,9 +38,9 @@ export async function writeImages(
     await writeImage();
 
     if (index === 0 && language) {
-      await applyLanguage(language);
+      await setLanguage(language);
       await writeImage(`-${language}`);
-      await applyLanguage('en');
+      await setLanguage('en');
     }
     if (index === 0 && hasLargeText) {
       await setFontScale(2);

@@ -31,7 +31,7 @@ export function bindPhone({ page, errors }: BrowserDevice) {
     showBarcode: bindControl(page, 'showBarcode'),
     setPhotoSubject: bindControl(page, 'setPhotoSubject'),
     setFontScale: bindControl(page, 'setFontScale'),
-    applyLanguage: bindControl(page, 'applyLanguage'),
+    setLanguage: bindControl(page, 'setLanguage'),
     tapLastNotification: bindControl(page, 'tapLastNotification'),
     setUserRecognised: bindControl(page, 'setUserRecognised'),
   };

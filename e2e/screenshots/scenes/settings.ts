@@ -1,6 +1,6 @@
 import type { BrowserPhone } from '@tiedown/dev/testing/browser';
 
-import { defineScene } from '../scene';
+import { defineScene, extendScene } from '../scene';
 
 async function openSettings({ page, navigate }: BrowserPhone) {
   await navigate('Settings');
@@ -14,8 +14,23 @@ async function testScan({ page, navigate }: BrowserPhone, payload: string) {
   await page.getByText(/^Your scanner/).scrollIntoViewIfNeeded();
 }
 
+const settings = defineScene({
+  name: 'settings',
+  role: 'driver',
+  createData: () => null,
+  runSteps: openSettings,
+});
+
 export default [
-  defineScene({ name: 'settings', role: 'driver', runSteps: openSettings }),
+  settings,
+  extendScene(settings, 'end', ({ page }) =>
+    page.getByText('Tiedown preview').scrollIntoViewIfNeeded(),
+  ),
+  extendScene(settings, 'error', async ({ page, setStorageState }) => {
+    await setStorageState('full');
+    await page.getByRole('switch', { name: 'Share my location' }).click();
+    await page.getByText('out of space').waitFor();
+  }),
   defineScene({ name: 'settings-dispatcher', role: 'dispatcher', runSteps: openSettings }),
   defineScene({
     name: 'settings-denied',
@@ -34,7 +49,12 @@ export default [
     runSteps: (phone) => testScan(phone, ']A0I5FNRL38488B411196'),
   }),
   defineScene({
-    name: 'scanner-help-not-a-vin',
+    name: 'scanner-help-long',
+    role: 'driver',
+    runSteps: (phone) => testScan(phone, 'https://auctions.example.com/lots/dallas/overflow/C-18'),
+  }),
+  defineScene({
+    name: 'scanner-help-validation',
     role: 'driver',
     runSteps: (phone) => testScan(phone, '036000291452'),
   }),
