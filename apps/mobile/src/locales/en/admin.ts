@@ -67,7 +67,6 @@ export const admin = {
     header: 'Organisation settings',
     offline: 'Offline · Changes will sync later',
     saved: 'Settings saved',
-    invalid: 'Check the fields marked in red.',
     company: {
       title: 'Company',
       description: 'Printed on the documents that customers get.',

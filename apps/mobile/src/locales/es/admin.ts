@@ -72,7 +72,6 @@ export const admin: typeof english = {
     header: 'Ajustes de la organización',
     offline: 'Sin conexión · Los cambios se enviarán después',
     saved: 'Ajustes guardados',
-    invalid: 'Revisa los campos marcados en rojo.',
     company: {
       title: 'Empresa',
       description: 'Aparece en los documentos que reciben los clientes.',

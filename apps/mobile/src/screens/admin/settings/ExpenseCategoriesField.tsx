@@ -87,7 +87,12 @@ export function ExpenseCategoriesField() {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-    touchTarget: { maxWidth: '100%', minHeight: SIZE.touchTarget, justifyContent: 'center' },
+    touchTarget: {
+      maxWidth: '100%',
+      minHeight: SIZE.touchTarget,
+      justifyContent: 'center',
+      paddingVertical: SPACING.xs,
+    },
     chip: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -34,7 +34,7 @@ interface SettingsEditorProps {
 }
 
 function SettingsEditor({ organisation, focusedField }: SettingsEditorProps) {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation(['admin', 'capture', 'common']);
   const { submit } = useSubmit();
   const { isOnline } = useSyncStatus();
   const [defaultValues] = useState(() => toFormValues(organisation));
@@ -54,7 +54,7 @@ function SettingsEditor({ organisation, focusedField }: SettingsEditorProps) {
   });
   const saveSettings = form.handleSubmit(
     (values) => save.mutate(values),
-    () => showToast(t('settings.invalid'), 'error'),
+    () => showToast(t('capture:invalidForm'), 'error'),
   );
 
   return (

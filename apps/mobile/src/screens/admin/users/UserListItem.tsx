@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
-import { type Palette, SPACING, useStyles } from '@/constants/theme';
+import { type Palette, SPACING, useHasLargeText, useStyles } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { formatNumber } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -19,6 +19,7 @@ import type { UserListRow } from './userListRows';
 function MemberRow({ member }: { member: Member }) {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const isCurrentUser = useCurrentUser().id === member.id;
 
   return (
@@ -26,7 +27,11 @@ function MemberRow({ member }: { member: Member }) {
       title={member.displayName}
       subtitle={member.email}
       isSubtitleSingleLine
-      leading={<Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />}
+      leading={
+        !hasLargeText && (
+          <Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />
+        )
+      }
       trailingLabel={isCurrentUser && <Chip label={t('users.you')} tone="primary" />}
       hasChevron
       onPress={() => navigation.navigate('UserDetail', { userId: member.id })}
@@ -37,6 +42,7 @@ function MemberRow({ member }: { member: Member }) {
 function InvitationRow({ invitation, onPress }: { invitation: Invitation; onPress: () => void }) {
   const { t } = useTranslation('admin');
   const { clock } = useServices();
+  const hasLargeText = useHasLargeText();
   const isExpired = invitation.expiresAt <= clock.now().toISOString();
 
   return (
@@ -44,13 +50,11 @@ function InvitationRow({ invitation, onPress }: { invitation: Invitation; onPres
       title={invitation.displayName}
       subtitle={invitation.email}
       isSubtitleSingleLine
-      leading={<IconTile icon="email-outline" tone={isExpired ? 'warning' : 'primary'} />}
-      trailing={
-        <>
-          {isExpired && <Chip label={t('invitation.expired')} tone="warning" />}
-          <Icon name="dots-horizontal" color="textSecondary" />
-        </>
+      leading={
+        !hasLargeText && <IconTile icon="email-outline" tone={isExpired ? 'warning' : 'primary'} />
       }
+      trailingLabel={isExpired && <Chip label={t('invitation.expired')} tone="warning" />}
+      trailing={<Icon name="dots-horizontal" color="textSecondary" />}
       onPress={onPress}
     />
   );

@@ -35,6 +35,11 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
     [members, invitations, query],
   );
   const isOnlyUser = members.length === 1 && invitations?.length === 0 && query === '';
+  const inviteAction = {
+    icon: 'account-plus-outline' as const,
+    label: t('invite.header'),
+    onPress: () => navigation.navigate('InviteUser'),
+  };
 
   return (
     <Screen
@@ -46,19 +51,13 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
           <Banner tone="warning" message={t('users.invitationsFailed')} onPress={refetch} />
         )
       }
-      floatingAction={
-        hasPulled && (
-          <FloatingActionButton
-            icon="account-plus-outline"
-            label={t('invite.header')}
-            onPress={() => navigation.navigate('InviteUser')}
-          />
-        )
-      }
+      floatingAction={hasPulled && !isOnlyUser && <FloatingActionButton {...inviteAction} />}
     >
-      <View style={styles.search}>
-        <SearchField placeholder={t('users.search')} value={query} onChangeText={setQuery} />
-      </View>
+      {hasPulled && !isOnlyUser && (
+        <View style={styles.search}>
+          <SearchField placeholder={t('users.search')} value={query} onChangeText={setQuery} />
+        </View>
+      )}
       <FlashList
         data={rows}
         keyExtractor={(row) => row.id}
@@ -79,6 +78,7 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
               illustration="people"
               title={t('users.onlyUser.title')}
               message={t('users.onlyUser.message')}
+              action={inviteAction}
             />
           ) : null
         }

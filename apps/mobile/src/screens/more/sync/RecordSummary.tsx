@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 
 interface RecordSummaryProps {
   icon: IconName;
@@ -13,9 +13,11 @@ interface RecordSummaryProps {
 }
 
 export function RecordSummary({ icon, title, subject, details }: RecordSummaryProps) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.summary}>
-      <IconTile icon={icon} />
+      {!hasLargeText && <IconTile icon={icon} />}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         {subject ? (
