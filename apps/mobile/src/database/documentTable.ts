@@ -1,5 +1,10 @@
 // A document table holds JSON rows by id, in insertion order. Updating a row keeps its position.
+import chunk from 'lodash/chunk';
+
 import type { SqlExecutor } from '@/device/database/types';
+
+/** SQLite allows 32,766 parameters in a statement. */
+const MAX_UPSERT_ROW_COUNT = 1_000;
 
 export interface Document {
   id: string;
@@ -43,18 +48,17 @@ export async function readTable<Row extends Document>(
   return new Map(rows.map(({ id, document }) => [id, JSON.parse(document) as Row]));
 }
 
-/** Uses one statement for any number of rows, because each statement is a native call. */
+/** Writes many rows per statement, because each statement is a native call. */
 export async function writeTablePatch(
   executor: SqlExecutor,
   tableName: string,
   { upserts = [], deletedIds = [] }: TablePatch<Document>,
 ): Promise<void> {
-  if (upserts.length > 0) {
+  for (const rows of chunk(upserts, MAX_UPSERT_ROW_COUNT)) {
     await executor.runStatement(
-      `INSERT INTO ${tableName} (id, document)
-       SELECT value ->> 'id', value FROM json_each(?) ORDER BY key
+      `INSERT INTO ${tableName} (id, document) VALUES ${rows.map(() => '(?, ?)').join()}
        ON CONFLICT (id) DO UPDATE SET document = excluded.document`,
-      [JSON.stringify(upserts)],
+      rows.flatMap((row) => [row.id, JSON.stringify(row)]),
     );
   }
 
