@@ -1,6 +1,6 @@
 // Checks every cell of the tables in docs/authorization.md.
 import { buildItem, buildMessageItem } from '@tiedown/dev/builders';
-import { openTestSocket, startTestServer } from '@tiedown/dev/testing/server';
+import { openTestSocket, startTestServer, waitForJobs } from '@tiedown/dev/testing/server';
 import { outboxItemSchema, serverFrameSchema } from '@tiedown/domain';
 import mapValues from 'lodash/mapValues.js';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -100,6 +100,9 @@ describe.each([...ROUTE_ROWS, ...ITEM_ROWS].map((row) => [row.name, row]))('%s',
 
   beforeAll(async () => {
     scenario = await createScenario(server);
+
+    // A job of the previous row would count as a write of this one.
+    await waitForJobs(server);
   });
 
   test('answers each actor as its row says', async () => {
