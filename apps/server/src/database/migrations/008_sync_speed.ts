@@ -5,7 +5,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- Every record rewrites its move's row. A route that is stored out of line is not copied.
     ALTER TABLE moves SET (toast_tuple_target = 768);
 
-    -- A scan's or report's vehicle already refers to the move, and its stop's events to the author.
+    -- Each key costs a query per row, and these are the most numerous records. Their vehicle already
+    -- refers to the move. Their author comes from the session, and a user is never deleted.
     ALTER TABLE scans
       DROP CONSTRAINT scans_move_id_org_id_fkey,
       DROP CONSTRAINT scans_author_id_fkey;
