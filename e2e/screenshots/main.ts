@@ -19,7 +19,7 @@ function reportFailure(label: string, error: unknown): void {
 async function runWorker(browser: Browser, queue: SceneRun[], options: ScreenshotOptions) {
   const device = await openDevice(browser, { pixelRatio: options.pixelRatio });
 
-  for (let run = queue.shift(); run; run = queue.shift()) {
+  for (let run = queue.shift(); run && browser.isConnected(); run = queue.shift()) {
     const label = `${run.scene.name} (${run.widths.join(', ')})`;
 
     try {

@@ -10,6 +10,7 @@ import {
   RADIUS,
   SIZE,
   SPACING,
+  useIsNarrow,
   useStyles,
 } from '@/constants/theme';
 
@@ -37,9 +38,10 @@ interface ToastContentProps {
 
 function ToastContent({ type, text1 }: ToastContentProps) {
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrow();
 
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, isNarrow && styles.narrowToast]}>
       <Icon name={TOAST_TYPES[type].icon} color={TOAST_TYPES[type].color} />
       <Text variant="label" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE} style={styles.message}>
         {text1}
@@ -83,12 +85,13 @@ const createStyles = (palette: Palette) =>
       alignItems: 'center',
       gap: SPACING.sm,
       paddingHorizontal: SPACING.lg,
-      paddingVertical: SPACING.xs,
+      paddingVertical: SPACING.sm,
       borderWidth: 1,
       borderColor: palette.border,
       borderRadius: RADIUS.sheet,
       backgroundColor: palette.card,
       boxShadow: `0 6px 20px ${palette.shadow}`,
     },
+    narrowToast: { marginHorizontal: SPACING.sm },
     message: { flexShrink: 1 },
   });

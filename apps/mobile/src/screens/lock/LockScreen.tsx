@@ -26,11 +26,13 @@ export function LockScreen({ user, onUnlock }: { user: User; onUnlock: () => voi
 
   return (
     <Screen>
-      <AuthIntro
-        artwork={<Wordmark />}
-        title={t('lock.title')}
-        message={t('lock.message', { name: user.displayName })}
-      />
+      <View style={!isUsingPassword && styles.centredIntro}>
+        <AuthIntro
+          artwork={<Wordmark />}
+          title={t('lock.title')}
+          message={t('lock.message', { name: user.displayName })}
+        />
+      </View>
       {isUsingPassword ? (
         <PasswordUnlockForm email={user.email} onUnlock={onUnlock} />
       ) : (
@@ -56,5 +58,6 @@ export function LockScreen({ user, onUnlock }: { user: User; onUnlock: () => voi
 }
 
 const styles = StyleSheet.create({
+  centredIntro: { flexGrow: 1, justifyContent: 'center' },
   signOut: { marginTop: 'auto' },
 });

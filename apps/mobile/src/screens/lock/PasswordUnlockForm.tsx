@@ -4,10 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/ApiError';
 import { verifyPassword } from '@/api/authRequests';
-import { translateRequestError } from '@/api/translateRequestError';
 import { Button } from '@/components/Button';
 import { FormPasswordField, useZodForm } from '@/components/Form';
+import { RequestError } from '@/components/RequestError';
 import { useSessionContext } from '@/context/SessionProvider';
+
+function isWrongPassword(error: Error | null): boolean {
+  return hasErrorCode(error, 'invalid_credentials');
+}
 
 export function PasswordUnlockForm({ email, onUnlock }: { email: string; onUnlock: () => void }) {
   const { t } = useTranslation('auth');
@@ -19,16 +23,15 @@ export function PasswordUnlockForm({ email, onUnlock }: { email: string; onUnloc
     mutationFn: (credentials: LoginRequest) => verifyPassword(anonymousApi, credentials),
     onSuccess: onUnlock,
     onError(error) {
-      const isWrongPassword = hasErrorCode(error, 'invalid_credentials');
-      const message = isWrongPassword ? t('errors.wrong_password') : translateRequestError(error);
-
-      form.setError('password', { message });
+      if (isWrongPassword(error))
+        form.setError('password', { message: t('errors.wrong_password') });
     },
   });
   const submitPassword = form.handleSubmit((credentials) => verification.mutate(credentials));
 
   return (
     <>
+      {!isWrongPassword(verification.error) && <RequestError error={verification.error} />}
       <FormPasswordField
         control={form.control}
         name="password"
