@@ -52,6 +52,8 @@ function Backdrop(props: BottomSheetBackdropProps) {
 
 /** VoiceOver skips only the siblings of a modal view, and this one is a sibling of the navigator. */
 function ModalContainer({ children }: PropsWithChildren) {
+  useHideScreensBehindSheet();
+
   return (
     <View accessibilityViewIsModal style={useStyles(createStyles).container}>
       {children}
@@ -90,7 +92,6 @@ function OpenSheet({
   }, []);
 
   useAndroidBack(onClose);
-  useHideScreensBehindSheet();
 
   // A tapped notification can open another screen, which the sheet would otherwise cover.
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
