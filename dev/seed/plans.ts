@@ -6,15 +6,17 @@ import type { Scenario } from './scenarios';
 import { buildWindow, formatSiteDate, type ScheduledVisit, scheduleVisits } from './schedule';
 
 function buildStop(visit: ScheduledVisit, index: number) {
+  const kind = index === 0 ? 'pickup' : 'dropoff';
+
   return {
     ...visit.site,
-    ...buildWindow(visit),
+    ...buildWindow(visit, kind),
     id: randomUUID(),
     seq: index + 1,
-    kind: index === 0 ? 'pickup' : 'dropoff',
+    kind,
     timeZone: findTimeZone(visit.site),
     contactPhone: `+1 214 555 015${index}`,
-    contactEmail: index === 0 ? 'gate@customer.test' : 'receiving@customer.test',
+    contactEmail: kind === 'pickup' ? 'gate@customer.test' : 'receiving@customer.test',
   };
 }
 

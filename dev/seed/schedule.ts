@@ -1,4 +1,4 @@
-import { estimateRoadLeg, findTimeZone } from '@tiedown/domain';
+import { estimateRoadLeg, findTimeZone, type StopKind } from '@tiedown/domain';
 import { addHours, addSeconds, max, min, startOfHour } from 'date-fns';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
@@ -35,11 +35,11 @@ function deferToOpeningHours(site: Site, time: Date): Date {
   return max([time, setSiteTime(site, arrivalDay, FIRST_ARRIVAL_TIME)]);
 }
 
-/** The opening hours, widened to include an arrival outside them. */
-export function buildWindow({ site, arrivalTime }: ScheduledVisit) {
-  const arrivalHour = startOfHour(arrivalTime);
+/** The opening hours. A pick-up's are widened to include an arrival outside them. */
+export function buildWindow({ site, arrivalTime }: ScheduledVisit, kind: StopKind) {
   const openingTime = setSiteTime(site, arrivalTime, OPENING_TIME);
   const closingTime = setSiteTime(site, arrivalTime, CLOSING_TIME);
+  const arrivalHour = kind === 'pickup' ? startOfHour(arrivalTime) : openingTime;
 
   return {
     windowStart: min([openingTime, arrivalHour]).toISOString(),

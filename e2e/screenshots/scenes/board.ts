@@ -4,7 +4,7 @@ import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove'
 import { pressButton } from '@tiedown/dev/testing/browser/interactions';
 import type { Page } from 'playwright-core';
 
-import { defineScene } from '../scene';
+import { defineScene, extendScene } from '../scene';
 import type { RunSteps } from '../support/dispatchScene';
 import { LONG_PLAN } from '../support/driverMoves';
 import { defineFirstPullScenes } from '../support/firstPullScenes';
@@ -34,6 +34,21 @@ function defineHistoryScene(name: string, networkState: NetworkState, expectedTe
   });
 }
 
+const EMAIL_FAILED_SCENE = defineScene({
+  name: 'board-email-failed',
+  role: 'dispatcher',
+  createData: (carrier) => createDrivenMove(carrier, { stopId: null }),
+  // The scenes share one mail server, so its failure is written into the response.
+  async runSteps({ page, restartApp }, move) {
+    const json = [{ moveId: move.id, stopId: PICKUP_STOP_ID }];
+    await page.route('**/failed-emails', async (route) =>
+      route.fulfill({ response: await route.fetch(), json }),
+    );
+    await restartApp();
+    await page.getByText('Email failed').waitFor();
+  },
+});
+
 export default [
   defineDemoScene('board'),
   ...defineFirstPullScenes('board', 'dispatcher'),
@@ -60,20 +75,11 @@ export default [
     await pressButton(page, 'Sort and filter');
     await page.getByText('Sort by').waitFor();
   }),
-  defineScene({
-    name: 'board-email-failed',
-    role: 'dispatcher',
-    createData: (carrier) => createDrivenMove(carrier, { stopId: null }),
-    // The scenes share one mail server, so its failure is written into the response.
-    async runSteps({ page, restartApp }, move) {
-      const json = [{ moveId: move.id, stopId: PICKUP_STOP_ID }];
-      await page.route('**/failed-emails', async (route) =>
-        route.fulfill({ response: await route.fetch(), json }),
-      );
-      await restartApp();
-      await page.getByText('Email failed').waitFor();
-    },
-  }),
+  EMAIL_FAILED_SCENE,
+  {
+    ...extendScene(EMAIL_FAILED_SCENE, 'detail', ({ page }) => pressButton(page, 'TD-1001')),
+    dependsOnWidth: true,
+  },
   defineHistoryScene('board-history', 'online', 'TD-1001'),
   defineHistoryScene('board-loading-history', 'stalled', 'Older moves'),
   defineHistoryScene('board-error-history', 'failing', 'couldn’t be searched'),

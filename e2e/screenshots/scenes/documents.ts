@@ -4,6 +4,7 @@ import {
   buildCheckInItem,
   buildDepartureItem,
   buildReportItem,
+  buildScanItem,
   DROPOFF_STOP_ID,
 } from '@tiedown/dev/builders';
 import type { NetworkState } from '@tiedown/dev/fakes/createFakeNetwork';
@@ -27,13 +28,15 @@ function driveOneCar(carrier: Carrier, departedStopCount: number) {
 async function createWaitingMove(carrier: Carrier) {
   const move = await driveOneCar(carrier, 1);
   const stopKey = { moveId: move.id, stopId: DROPOFF_STOP_ID };
+  const { id: vehicleId, identifier } = move.vehicles[0] ?? {};
 
   await createDropoffLink(carrier, move.id);
   await carrier.driver.applyItems([
     buildCheckInItem(stopKey),
+    buildScanItem({ ...stopKey, vehicleId, rawValue: identifier }),
     buildReportItem({
       ...stopKey,
-      vehicleId: move.vehicles[0]?.id,
+      vehicleId,
       photoIds: [randomUUID(), randomUUID()],
     }),
     buildDepartureItem(stopKey),
@@ -99,6 +102,7 @@ export default [
   defineSectionScene('move-review-revoke-link', 'Revoke the link'),
   defineScene({
     name: 'move-review-error-email',
+    dependsOnWidth: true,
     role: 'dispatcher',
     createData: (carrier) => driveOneCar(carrier, 1),
     async runSteps({ page, navigate }, move) {
@@ -109,6 +113,7 @@ export default [
   }),
   defineScene({
     name: 'move-review-offline-documents',
+    dependsOnWidth: true,
     role: 'dispatcher',
     createData: createWaitingMove,
     async runSteps({ page, navigate, setNetworkState }, move) {

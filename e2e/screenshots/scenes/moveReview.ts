@@ -65,19 +65,13 @@ export default [
     ({ createMove }) => createMove(LONG_PLAN),
     ({ page }) => scrollToText(page, 'Stops'),
   ),
-  {
-    ...defineReviewScene('move-review-long-photos', createPhotographedMove, ({ page }) =>
-      scrollToText(page, 'Vehicles'),
-    ),
-    dependsOnWidth: true,
-  },
+  defineReviewScene('move-review-long-photos', createPhotographedMove, ({ page }) =>
+    scrollToText(page, 'Vehicles'),
+  ),
   defineReviewScene('move-review-stops', 'TD-1002', ({ page }) => scrollToText(page, 'Stops')),
-  {
-    ...defineReviewScene('move-review-vehicles', 'TD-1002', ({ page }) =>
-      scrollToText(page, 'Vehicles'),
-    ),
-    dependsOnWidth: true,
-  },
+  defineReviewScene('move-review-vehicles', 'TD-1002', ({ page }) =>
+    scrollToText(page, 'Vehicles'),
+  ),
   defineReviewScene('move-review-after-hours', 'TD-1001', ({ page }) =>
     scrollToText(page, 'Stops'),
   ),

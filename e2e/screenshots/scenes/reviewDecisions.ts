@@ -87,26 +87,20 @@ export default [
   defineTaskScene('move-review-dry-run', createDryRun, 'Dallas'),
   defineTaskScene('move-review-added-after-departure', createLateAddition, 'Dallas → Atlanta'),
   defineTaskScene('move-review-refused', createRefusedDelivery, 'Dallas → Atlanta'),
-  {
-    ...defineReviewScene('move-review-validation', 'TD-1004', async ({ page }) => {
-      await pressExactButton(page, 'Reject');
-      await pressButton(page, 'Reject expense');
-    }),
-    dependsOnWidth: true,
-  },
-  {
-    ...defineReviewScene(
-      'move-review-saving',
-      createRefusedDelivery,
-      async ({ page, setStorageState }) => {
-        await pressExactButton(page, 'Resolve');
-        await page.getByLabel('Note (optional)').fill('It goes back to the auction.');
-        await setStorageState('stalled');
-        await pressButton(page, 'Mark resolved');
-      },
-    ),
-    dependsOnWidth: true,
-  },
+  defineReviewScene('move-review-validation', 'TD-1004', async ({ page }) => {
+    await pressExactButton(page, 'Reject');
+    await pressButton(page, 'Reject expense');
+  }),
+  defineReviewScene(
+    'move-review-saving',
+    createRefusedDelivery,
+    async ({ page, setStorageState }) => {
+      await pressExactButton(page, 'Resolve');
+      await page.getByLabel('Note (optional)').fill('It goes back to the auction.');
+      await setStorageState('stalled');
+      await pressButton(page, 'Mark resolved');
+    },
+  ),
   defineReviewScene('move-review-error', createExpenses, async ({ page, setStorageState }) => {
     await setStorageState('full');
     await pressButton(page, 'Approve all');

@@ -69,12 +69,17 @@ export default [
     await phone.setNetworkState('stalled');
     await typeQuery(phone, 'Dallas');
   }),
-  defineSearchScene('address-no-match', async (phone) => {
+  defineSearchScene('address-empty', async (phone) => {
     await typeQuery(phone, 'Qzxwv');
     await phone.page.getByText('No match').waitFor();
   }),
   defineSearchScene('address-offline', async (phone) => {
     await phone.setNetworkState('offline');
+    await typeQuery(phone, '77 Quarry Rd, Tulsa, OK');
+    await phone.page.getByText('Search isn’t available').waitFor();
+  }),
+  defineSearchScene('address-error', async (phone) => {
+    await phone.setNetworkState('failing');
     await typeQuery(phone, '77 Quarry Rd, Tulsa, OK');
     await phone.page.getByText('Search isn’t available').waitFor();
   }),
@@ -87,13 +92,14 @@ export default [
     await phone.page.getByRole('button', { name: 'Move pin' }).click();
     await phone.page.getByRole('button', { name: 'Use this position' }).waitFor();
   }),
-  defineSearchScene('address-pin-invalid', async ({ page }) => {
+  defineSearchScene('address-validation', async ({ page }) => {
     await page.getByRole('button', { name: 'Enter coordinates or use the map' }).click();
     await page.getByRole('button', { name: 'Use this position' }).click();
     await page.getByText(/Enter the latitude/).waitFor();
   }),
   defineScene({
-    name: 'optimize-result',
+    name: 'move-form-optimized',
+    dependsOnWidth: true,
     role: 'dispatcher',
     createData: ({ createMove }) =>
       createMove({

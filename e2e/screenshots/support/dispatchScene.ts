@@ -23,6 +23,8 @@ function createMoveSceneFactory(screenName: 'MoveReview' | 'MoveForm') {
     defineScene({
       name,
       role: 'dispatcher',
+      // Steps scroll or open something, which the change to a tablet's columns would undo.
+      dependsOnWidth: runSteps !== undefined,
       createData: typeof source === 'string' ? undefined : source,
       async runSteps(context, createdMove) {
         const move =

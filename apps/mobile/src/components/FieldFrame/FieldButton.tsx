@@ -68,5 +68,5 @@ export function FieldButton({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
-  value: { flex: 1, paddingRight: 0 },
+  value: { flex: 1, paddingRight: SPACING.xs },
 });

@@ -1,6 +1,12 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -17,6 +23,9 @@ import {
   useStyles,
 } from '@/constants/theme';
 
+/** The narrowest screen that has room for a placeholder of several words. */
+const FULL_PLACEHOLDER_WIDTH = 320;
+
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** Says what can be searched for. It is also the accessibility label. */
   placeholder: string;
@@ -25,18 +34,20 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function SearchField(props: SearchFieldProps) {
+export function SearchField({ placeholder, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const palette = usePalette();
   const isNarrow = useIsNarrow();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.frame}>
       <Icon name="magnify" size={22} color="textSecondary" />
       <TextInput
         role="searchbox"
-        aria-label={props.placeholder}
+        aria-label={placeholder}
+        placeholder={width < FULL_PLACEHOLDER_WIDTH * fontScale ? t('actions.search') : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -1,7 +1,6 @@
 export const board = {
   title: 'Board',
   search: 'VIN, reference or customer',
-  shortSearch: 'Search',
   createMove: 'Create move',
   status: 'Status',
   all: 'All',
@@ -26,7 +25,7 @@ export const board = {
   sort: { status: 'Status', plannedDate: 'Planned date', newest: 'Newest', customer: 'Customer' },
   filtered: { attention: 'Needs attention', showAll: 'Show all' },
   columns: { move: 'Move', customer: 'Customer', driver: 'Driver', status: 'Status' },
-  moreItems: '{{itemCount}} more',
+  moreItems: '+{{itemCount}}',
   summary: {
     conflict_one: '{{count}} conflict',
     conflict_other: '{{count}} conflicts',

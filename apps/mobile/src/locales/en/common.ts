@@ -20,6 +20,7 @@ export const common = {
     remove: 'Remove',
     retry: 'Retry',
     save: 'Save',
+    search: 'Search',
     share: 'Share',
     showPassword: 'Show password',
   },

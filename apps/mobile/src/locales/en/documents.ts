@@ -35,6 +35,7 @@ export const documents = {
     rejected: 'Not sent: the mail server refused the email to {{recipient}}',
     unavailable: 'Not sent to {{recipient}}: the mail server can’t be reached',
     address: 'Email address',
+    failedNotice: 'A document wasn’t emailed. Send it again under Documents, below.',
     addAddress: 'Send by email',
     changeAddress: 'Change address',
     send: 'Send',

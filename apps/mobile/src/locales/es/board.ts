@@ -3,7 +3,6 @@ import type { board as english } from '../en/board';
 export const board: typeof english = {
   title: 'Tablero',
   search: 'VIN, referencia o cliente',
-  shortSearch: 'Buscar',
   createMove: 'Crear traslado',
   status: 'Estado',
   all: 'Todos',
@@ -33,7 +32,7 @@ export const board: typeof english = {
   },
   filtered: { attention: 'Requiere atención', showAll: 'Mostrar todo' },
   columns: { move: 'Traslado', customer: 'Cliente', driver: 'Conductor', status: 'Estado' },
-  moreItems: '{{itemCount}} más',
+  moreItems: '+{{itemCount}}',
   summary: {
     conflict_one: '{{count}} conflicto',
     conflict_other: '{{count}} conflictos',

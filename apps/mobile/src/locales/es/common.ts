@@ -22,6 +22,7 @@ export const common: typeof english = {
     remove: 'Quitar',
     retry: 'Reintentar',
     save: 'Guardar',
+    search: 'Buscar',
     share: 'Compartir',
     showPassword: 'Mostrar contraseña',
   },

@@ -37,6 +37,7 @@ export const documents: typeof english = {
     rejected: 'No enviado: el servidor de correo rechazó el envío a {{recipient}}',
     unavailable: 'No enviado a {{recipient}}: el servidor de correo no responde',
     address: 'Correo electrónico',
+    failedNotice: 'Un documento no se envió. Envíalo de nuevo en Documentos, más abajo.',
     addAddress: 'Enviar por correo',
     changeAddress: 'Cambiar correo',
     send: 'Enviar',

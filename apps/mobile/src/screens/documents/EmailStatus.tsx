@@ -37,5 +37,5 @@ export function EmailStatus({ version }: { version: DocumentVersion }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

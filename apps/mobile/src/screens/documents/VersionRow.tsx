@@ -6,11 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useFontScale } from '@/constants/theme';
 import { formatDayTime, joinDetails } from '@/formatting';
 
 import { EmailStatus } from './EmailStatus';
 import { useDocumentSharing } from './useDocumentSharing';
+
+/** With less room for the texts, the button moves under them. */
+const MIN_TEXT_WIDTH = 120;
 
 interface VersionRowProps {
   version: DocumentVersion;
@@ -21,13 +24,14 @@ interface VersionRowProps {
 export function VersionRow({ version, timeZone, children }: VersionRowProps) {
   const { t } = useTranslation(['documents', 'common']);
   const sharing = useDocumentSharing();
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const { issuedAt, omittedFileCount } = version;
 
   return (
     <>
       <Divider />
       <View style={styles.row}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis }]}>
           <Text weight="medium">{t('documents.version', { version: version.version })}</Text>
           <Text variant="detail" color="textSecondary">
             {joinDetails([
@@ -53,5 +57,5 @@ export function VersionRow({ version, timeZone, children }: VersionRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  texts: { flexGrow: 1, flexBasis: 120 },
+  texts: { flexGrow: 1 },
 });

@@ -34,6 +34,7 @@ svg { flex: none; }
 .row { display: flex; align-items: center; gap: 12px; }
 .row > div { flex: 1; }
 .notice { margin-top: 12vh; padding: 32px 24px; }
+.notice .button { margin-top: 20px; }
 .notice h1 { font-size: 1.5rem; }
 .hero { display: grid; gap: 6px; padding: 20px; border-radius: 12px; background: linear-gradient(120deg, var(--gradientStart), var(--gradientEnd)); color: var(--onGradient); }
 .hero dl { margin-top: 10px; padding-top: 14px; border-top: 1px solid color-mix(in srgb, currentColor 30%, transparent); }

@@ -1,7 +1,7 @@
 import { MOVE_STATUSES } from '@tiedown/domain';
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FilterChips } from '@/components/FilterChips';
 import { IconButton } from '@/components/IconButton';
@@ -15,16 +15,12 @@ import { AttentionBanner } from './AttentionBanner';
 import { OptionsSheet } from './OptionsSheet';
 import type { Board } from './useBoard';
 
-/** The narrowest screen on which the search field has room for its full placeholder. */
-const FULL_PLACEHOLDER_WIDTH = 320;
-
 /** The search field, the filters and the attention banner. `children` end the search row. */
 export function BoardToolbar({ board, children }: PropsWithChildren<{ board: Board }>) {
   const { t } = useTranslation(['board', 'common']);
   const getMemberName = useMemberName();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { filters, updateFilters } = board;
-  const { width, fontScale } = useWindowDimensions();
 
   const statusOptions = MOVE_STATUSES.map((status) => ({
     value: status,
@@ -41,8 +37,7 @@ export function BoardToolbar({ board, children }: PropsWithChildren<{ board: Boa
       <View style={styles.searchRow}>
         <View style={styles.searchField}>
           <SearchField
-            aria-label={t('search')}
-            placeholder={t(width < FULL_PLACEHOLDER_WIDTH * fontScale ? 'shortSearch' : 'search')}
+            placeholder={t('search')}
             value={filters.searchText}
             onChangeText={(searchText) => updateFilters({ searchText })}
           />

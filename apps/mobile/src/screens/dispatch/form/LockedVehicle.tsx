@@ -1,8 +1,10 @@
 import type { Vehicle } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { VehicleCard } from '@/components/VehicleCard';
+import { SPACING } from '@/constants/theme';
 
 import { type StopChoices, VehicleStopField } from './VehicleStopField';
 
@@ -17,7 +19,7 @@ export function LockedVehicle({ vehicle, ...fieldProps }: LockedVehicleProps) {
   const isDelivered = vehicle.deliveredAt !== null;
 
   return (
-    <>
+    <View style={styles.group}>
       <VehicleCard vehicle={vehicle}>
         <Chip
           icon="lock-outline"
@@ -25,6 +27,10 @@ export function LockedVehicle({ vehicle, ...fieldProps }: LockedVehicleProps) {
         />
       </VehicleCard>
       {!isDelivered && <VehicleStopField {...fieldProps} kind="dropoff" />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.xs, marginBottom: SPACING.sm },
+});

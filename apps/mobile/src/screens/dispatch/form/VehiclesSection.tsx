@@ -1,10 +1,4 @@
-import {
-  findVehicle,
-  isStopOfVehicle,
-  MAX_VEHICLE_COUNT,
-  type Move,
-  type VehiclePlan,
-} from '@tiedown/domain';
+import { findVehicle, MAX_VEHICLE_COUNT, type Move, type VehiclePlan } from '@tiedown/domain';
 import union from 'lodash/union';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,16 +10,16 @@ import { FieldMessage } from '@/components/FieldMessage';
 import { PageChips } from '@/components/PageChips';
 import { SectionHeader } from '@/components/SectionHeader';
 import { VehicleCard } from '@/components/VehicleCard';
-import { formatTown, formatVehicleCount } from '@/formatting';
+import { formatVehicleCount } from '@/formatting';
 import { usePagination } from '@/hooks/usePagination';
 import { useSubmit } from '@/hooks/useSubmit';
 
 import { useOtherOpenMoves } from '../vinList/useOtherOpenMoves';
 import { VehicleWarnings } from '../vinList/VehicleWarnings';
 import { VinListButton } from '../vinList/VinListButton';
+import { formatVehicleRoute } from './formatVehicleRoute';
 import { LockedVehicle } from './LockedVehicle';
 import { ScrollTarget } from './ScrollTarget';
-import { hasAddress } from './stopPlans';
 import { useFormScroll } from './useFormScroll';
 import { useItinerary } from './useItinerary';
 import { VehicleEditor } from './VehicleEditor';
@@ -91,13 +85,11 @@ export function VehiclesSection({ move }: { move: Move | undefined }) {
       );
     }
 
-    const towns = stops
-      .filter((stop) => hasAddress(stop) && isStopOfVehicle(vehicle, stop.id))
-      .map(({ address }) => formatTown(address));
+    const routeText = stops.length > 2 ? formatVehicleRoute(vehicle, stops) : '';
 
     return (
       <VehicleCard vehicle={vehicle} onPress={() => expandVehicle(vehicle)}>
-        {stops.length > 2 && towns.length > 0 && <Chip label={towns.join(' → ')} />}
+        {routeText !== '' && <Chip label={routeText} />}
         <VehicleWarnings vehicle={vehicle} otherMove={otherMoves.get(vehicle.identifier)} />
       </VehicleCard>
     );

@@ -33,10 +33,17 @@ interface InspectionColumnProps {
   vehicle: Vehicle;
   phase: StopKind;
   newMarks: DamageMark[];
+  hasPhotos: boolean;
 }
 
 /** One side of the before and after: the scan, the damage, the readings and the photos. */
-export function InspectionColumn({ move, vehicle, phase, newMarks }: InspectionColumnProps) {
+export function InspectionColumn({
+  move,
+  vehicle,
+  phase,
+  newMarks,
+  hasPhotos,
+}: InspectionColumnProps) {
   const { t } = useTranslation(['review', 'common']);
   const styles = useStyles(createStyles);
   const stopId = vehicle[`${phase}StopId`];
@@ -74,7 +81,7 @@ export function InspectionColumn({ move, vehicle, phase, newMarks }: InspectionC
           label={t(`common:inputMethod.${scan.inputMethod}`)}
         />
       )}
-      {report && <PhotoGrid move={move} recordId={report.id} columnCount={2} />}
+      {report && hasPhotos && <PhotoGrid move={move} recordId={report.id} columnCount={2} />}
       {report && <ReportReadings report={report} />}
     </View>
   );
@@ -87,6 +94,6 @@ const createStyles = (palette: Palette) =>
       aspectRatio: OUTLINE_WIDTH / OUTLINE_HEIGHT,
       justifyContent: 'center',
       borderRadius: RADIUS.input,
-      backgroundColor: palette.surface,
+      backgroundColor: palette.neutralContainer,
     },
   });

@@ -1,4 +1,5 @@
 import { listActiveStops, type Move } from '@tiedown/domain';
+import omit from 'lodash/omit';
 
 import { MoveStats } from '@/components/MoveStats';
 import { RouteMap } from '@/components/RouteMap';
@@ -14,14 +15,14 @@ export function ReviewRoute({ move }: { move: Move }) {
     (driver) => driver.move.id === move.id && driver.fix?.moveId === move.id,
   );
 
+  // On this small map a caption covers the stops' titles, so only a problem gets one.
+  const markers = listMarkers(drivers).map((marker) =>
+    marker.tone === 'active' ? omit(marker, 'caption') : marker,
+  );
+
   return (
     <>
-      <RouteMap
-        move={move}
-        position={drivers[0]?.fix}
-        drivers={listMarkers(drivers)}
-        height={MAP_HEIGHT}
-      />
+      <RouteMap move={move} position={drivers[0]?.fix} drivers={markers} height={MAP_HEIGHT} />
       {listActiveStops(move).length > 1 && <MoveStats move={move} />}
     </>
   );

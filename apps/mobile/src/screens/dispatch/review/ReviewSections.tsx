@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { SPACING } from '@/constants/theme';
 import { CustomerLinksSection } from '@/screens/documents/CustomerLinksSection';
 import { DocumentsSection } from '@/screens/documents/DocumentsSection';
+import { FailedEmailBanner } from '@/screens/documents/FailedEmailBanner';
 
 import { ConflictCards } from './ConflictCards';
 import { ExceptionsSection } from './ExceptionsSection';
@@ -24,6 +25,7 @@ export function ReviewSections({ move, hasColumns }: { move: Move; hasColumns: b
     <>
       <FailedEditBanner moveId={move.id} />
       <MoveHeading move={move} />
+      <FailedEmailBanner moveId={move.id} />
       <ConflictCards move={move} />
       <UndeliveredVehicles move={move} />
       <ExceptionsSection move={move} />

@@ -14,7 +14,6 @@ import { Card } from '@/components/Card';
 import { CardHeading } from '@/components/CardHeading';
 import { SignatureImage } from '@/components/SignatureImage';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
 import { formatStopTitle, formatWindow, joinDetails } from '@/formatting';
 
 import { StopProgress, type StopProgressProps } from './StopProgress';
@@ -27,9 +26,12 @@ export function StopCard({ move, stop, eta, position }: StopProgressProps & { po
     ? undefined
     : findCustomerUnavailableException(move, stop.id);
 
-  const workText = t(`common:stopWork.${isDeparted ? 'done' : 'due'}.${stop.kind}`, {
-    vehicleCount: listDueVehicles(move, stop.id).length,
-  });
+  const vehicleCount = listDueVehicles(move, stop.id).length;
+  const planLines = compact([
+    vehicleCount > 0 &&
+      t(`common:stopWork.${isDeparted ? 'done' : 'due'}.${stop.kind}`, { vehicleCount }),
+    formatWindow(stop),
+  ]);
   const contactLines = compact([
     joinDetails([stop.contactName, stop.contactPhone]),
     stop.instructions,
@@ -47,7 +49,11 @@ export function StopCard({ move, stop, eta, position }: StopProgressProps & { po
       />
       <View style={styles.details}>
         <View style={styles.texts}>
-          <Text variant="detail">{joinDetails([workText, formatWindow(stop)])}</Text>
+          {planLines.map((line) => (
+            <Text key={line} variant="detail">
+              {line}
+            </Text>
+          ))}
           {contactLines.length > 0 && (
             <Text variant="detail" color="textSecondary" selectable>
               {contactLines.join('\n')}
@@ -78,5 +84,5 @@ export function StopCard({ move, stop, eta, position }: StopProgressProps & { po
 
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, gap: SPACING.xs },
+  texts: { flex: 1 },
 });

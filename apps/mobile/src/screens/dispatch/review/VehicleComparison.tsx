@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DamageList } from '@/components/DamageList';
+import { PhotoGrid } from '@/components/PhotoGrid';
 import { ServiceRecordCard } from '@/components/ServiceRecordCard';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
@@ -21,9 +22,10 @@ import { ReportAccordion } from './ReportAccordion';
 /** A vehicle's damage, its pick-up and drop-off side by side, and its other records. */
 export function VehicleComparison({ move, vehicle }: { move: Move; vehicle: Vehicle }) {
   const { t } = useTranslation('review');
-  const pickupMarks = findConditionReport(move, vehicle.id, vehicle.pickupStopId)?.marks ?? [];
-  const latestMarks =
-    findConditionReport(move, vehicle.id, vehicle.dropoffStopId)?.marks ?? pickupMarks;
+  const pickupReport = findConditionReport(move, vehicle.id, vehicle.pickupStopId);
+  const dropoffReport = findConditionReport(move, vehicle.id, vehicle.dropoffStopId);
+  const pickupMarks = pickupReport?.marks ?? [];
+  const latestMarks = dropoffReport?.marks ?? pickupMarks;
   const newMarks = listNewDamage(move, vehicle, vehicle.dropoffStopId);
   const pickupOnlyMarks = listNewMarks(latestMarks, pickupMarks);
   const otherReports = listOtherReports(move, vehicle);
@@ -48,9 +50,12 @@ export function VehicleComparison({ move, vehicle }: { move: Move; vehicle: Vehi
             vehicle={vehicle}
             phase={phase}
             newMarks={newMarks}
+            hasPhotos={dropoffReport !== undefined}
           />
         ))}
       </View>
+      {/* With nothing beside them to compare, the photos take the full width. */}
+      {pickupReport && !dropoffReport && <PhotoGrid move={move} recordId={pickupReport.id} />}
       {otherReports.map((report) => (
         <ReportAccordion key={report.id} move={move} report={report} />
       ))}
