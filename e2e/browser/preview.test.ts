@@ -1,4 +1,5 @@
 import { createCarrier, launchChromium, openPhone } from '@tiedown/dev/testing/browser';
+import { pressButton } from '@tiedown/dev/testing/browser/interactions';
 import { beforeAll, expect, test } from 'vitest';
 
 let browser;
@@ -25,4 +26,18 @@ test("collects the app's console errors", async () => {
   await page.evaluate('window.phone.services.reportError("disk is full")');
 
   await expect.poll(() => errors).toEqual(['disk is full']);
+});
+
+// The sheet library's Jest mock has no portal, so this runs on the real library.
+test('hides a screen from screen readers for as long as a sheet is open', async () => {
+  const { driver } = await createCarrier();
+  const { page } = await openPhone(browser, driver);
+  const moreTab = page.getByRole('tab', { name: 'More' });
+  await moreTab.click();
+
+  await pressButton(page, 'Sign out');
+  await expect.poll(() => moreTab.count()).toBe(0);
+
+  await pressButton(page, 'Cancel');
+  await expect.poll(() => moreTab.count()).toBe(1);
 });

@@ -3,13 +3,15 @@ import type { Page, PageScreenshotOptions } from 'playwright-core';
 /** An endless animation never settles, so the attempts are limited. */
 const MAX_ATTEMPT_COUNT = 10;
 
-// Resolves to whether the document stays the same for two frames and until the page is idle.
+/** After a resize, a sheet takes some frames to measure itself before it moves. */
+const UNCHANGED_FRAME_COUNT = 4;
+
+// Resolves to whether the document stays the same for those frames and until the page is idle.
 const IS_DOCUMENT_UNCHANGED_SCRIPT = `(async () => {
   let isUnchanged = true;
   const observer = new MutationObserver(() => (isUnchanged = false));
   observer.observe(document, { subtree: true, childList: true, attributes: true, characterData: true });
-  await new Promise(requestAnimationFrame);
-  await new Promise(requestAnimationFrame);
+  for (let index = 0; index < ${UNCHANGED_FRAME_COUNT}; index += 1) await new Promise(requestAnimationFrame);
   await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
   observer.disconnect();
   return isUnchanged;

@@ -4,7 +4,15 @@ import { Gradient } from '@/components/Gradient';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { type PressHandler, Touchable } from '@/components/Touchable';
-import { type Palette, RADIUS, SIZE, SPACING, usePalette, useStyles } from '@/constants/theme';
+import {
+  type Palette,
+  RADIUS,
+  SIZE,
+  SPACING,
+  useHasLargeText,
+  usePalette,
+  useStyles,
+} from '@/constants/theme';
 
 const LABEL_COLORS = {
   primary: 'onGradient',
@@ -48,6 +56,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles(createStyles);
   const palette = usePalette();
+  const isIconShown = (!useHasLargeText() || isIconOnly) && !isLoading;
   const isUnavailable = isDisabled || Boolean(disabledReason);
   const color = isUnavailable ? 'textSecondary' : LABEL_COLORS[variant];
 
@@ -70,7 +79,7 @@ export function Button({
       {variant === 'primary' && !isUnavailable && <Gradient radius={RADIUS.card} />}
       <View style={styles.labelRow}>
         {isLoading && <ActivityIndicator color={palette[color]} />}
-        {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
+        {icon && isIconShown && <Icon name={icon} size={20} color={color} />}
         {!isIconOnly && (
           <Text
             variant={isCompact ? 'label' : 'bodyStrong'}

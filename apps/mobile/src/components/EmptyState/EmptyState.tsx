@@ -29,7 +29,9 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} style={styles.action} />}
+      {action && (
+        <Button {...action} style={[styles.action, hasLargeText && styles.largeTextAction]} />
+      )}
     </View>
   );
 }
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
+  largeTextAction: { alignSelf: 'stretch', paddingHorizontal: SPACING.sm },
   largeTextContainer: { padding: SPACING.md },
   message: { maxWidth: 320 },
   action: { minWidth: 200, marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },

@@ -11,10 +11,12 @@ interface AuthIntroProps {
   artwork: ReactNode;
   title: string;
   message: string;
+  /** The default is `left`, in line with the fields that follow. */
+  align?: 'left' | 'center';
 }
 
 /** The top of every signed-out screen. */
-export function AuthIntro({ artwork, title, message }: AuthIntroProps) {
+export function AuthIntro({ artwork, title, message, align }: AuthIntroProps) {
   const isNarrow = useIsNarrow();
   const hasLargeText = useHasLargeText();
 
@@ -23,10 +25,10 @@ export function AuthIntro({ artwork, title, message }: AuthIntroProps) {
       {!hasLargeText && (
         <View style={[styles.artwork, isNarrow && styles.narrowArtwork]}>{artwork}</View>
       )}
-      <Text role="heading" variant="display">
+      <Text role="heading" variant="display" align={align}>
         {title}
       </Text>
-      <Text variant="detail" color="textSecondary">
+      <Text variant="detail" color="textSecondary" align={align}>
         {message}
       </Text>
     </View>

@@ -29,6 +29,7 @@ export function LockScreen({ user, onUnlock }: { user: User; onUnlock: () => voi
       <View style={!isUsingPassword && styles.centredIntro}>
         <AuthIntro
           artwork={<Wordmark />}
+          align={isUsingPassword ? 'left' : 'center'}
           title={t('lock.title')}
           message={t('lock.message', { name: user.displayName })}
         />

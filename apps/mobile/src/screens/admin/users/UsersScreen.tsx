@@ -41,19 +41,28 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
     onPress: () => navigation.navigate('InviteUser'),
   };
 
+  const header = <Header title={t('users.header')} />;
+
+  if (!hasPulled) {
+    return (
+      <Screen header={header} isPadded={false}>
+        <FirstPullGate />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       isScrollable={false}
-      header={<Header title={t('users.header')} />}
+      header={header}
       banner={
-        hasPulled &&
         isError && (
           <Banner tone="warning" message={t('users.invitationsFailed')} onPress={refetch} />
         )
       }
-      floatingAction={hasPulled && !isOnlyUser && <FloatingActionButton {...inviteAction} />}
+      floatingAction={!isOnlyUser && <FloatingActionButton {...inviteAction} />}
     >
-      {hasPulled && !isOnlyUser && (
+      {!isOnlyUser && (
         <View style={styles.search}>
           <SearchField placeholder={t('users.search')} value={query} onChangeText={setQuery} />
         </View>
@@ -64,13 +73,11 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
         getItemType={(row) => row.type}
         renderItem={({ item }) => <UserListItem row={item} onInvitationPress={setOpenInvitation} />}
         ListEmptyComponent={
-          <FirstPullGate>
-            <EmptyState
-              illustration="search"
-              title={t('users.noMatch.title')}
-              message={t('users.noMatch.message')}
-            />
-          </FirstPullGate>
+          <EmptyState
+            illustration="search"
+            title={t('users.noMatch.title')}
+            message={t('users.noMatch.message')}
+          />
         }
         ListFooterComponent={
           isOnlyUser ? (
