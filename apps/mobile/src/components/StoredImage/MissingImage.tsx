@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { FIXED_LAYOUT_FONT_SCALE, type Palette, useStyles } from '@/constants/theme';
+import { FIXED_LAYOUT_FONT_SCALE, type Palette, SPACING, useStyles } from '@/constants/theme';
 
 import { useLoadFailureCause } from './useLoadFailureCause';
 
@@ -13,7 +13,14 @@ const CAUSE_ICONS = {
   notLoaded: 'image-broken-variant',
 } as const;
 
-export function MissingImage({ fileId, failureCount }: { fileId: string; failureCount: number }) {
+interface MissingImageProps {
+  fileId: string;
+  failureCount: number;
+  /** Adds what happens next, for which a thumbnail has no room. */
+  isFullSize: boolean;
+}
+
+export function MissingImage({ fileId, failureCount, isFullSize }: MissingImageProps) {
   const { t } = useTranslation('capture');
   const styles = useStyles(createStyles);
   const cause = useLoadFailureCause(fileId, failureCount);
@@ -21,9 +28,9 @@ export function MissingImage({ fileId, failureCount }: { fileId: string; failure
 
   return (
     <View style={styles.notice}>
-      <Icon name={CAUSE_ICONS[cause]} size={20} color="textSecondary" />
+      <Icon name={CAUSE_ICONS[cause]} size={isFullSize ? 36 : 20} color="textSecondary" />
       <Text
-        variant="caption"
+        variant={isFullSize ? 'bodyStrong' : 'caption'}
         color="textSecondary"
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -31,6 +38,17 @@ export function MissingImage({ fileId, failureCount }: { fileId: string; failure
       >
         {t(`photos.${cause}`)}
       </Text>
+      {isFullSize && (
+        <Text
+          variant="detail"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          style={styles.hint}
+        >
+          {t(`photos.missingHint.${cause}`)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -43,4 +61,5 @@ const createStyles = (palette: Palette) =>
       justifyContent: 'center',
       backgroundColor: palette.neutralContainer,
     },
+    hint: { paddingHorizontal: SPACING.lg },
   });

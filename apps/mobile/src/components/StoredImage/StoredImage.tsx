@@ -26,7 +26,9 @@ function RetryingImage({ fileId, size, onLoad, onDisplay, fallback, children }: 
   const palette = usePalette();
   const [hasLoaded, setHasLoaded] = useState(false);
   const isLoading = !hasLoaded && failureCount === 0;
-  const notice = fallback ?? <MissingImage fileId={fileId} failureCount={failureCount} />;
+  const notice = fallback ?? (
+    <MissingImage fileId={fileId} isFullSize={size === 'full'} failureCount={failureCount} />
+  );
 
   return (
     <View style={StyleSheet.absoluteFill}>

@@ -6,7 +6,7 @@ export const capture = {
     restored: 'Draft restored. Not saved yet.',
     atRisk:
       'The phone can’t store your latest changes. Free up space, and save before you leave this screen.',
-    saveFailed: 'Not saved. What you entered is still here.',
+    saveFailed: 'Not saved. Nothing was lost.',
     discardTitle: 'Discard this draft?',
     discardMessage: 'Everything on this form that isn’t saved will be lost, photos too.',
     discard: 'Discard draft',
@@ -63,6 +63,11 @@ export const capture = {
     uploading: 'Uploading',
     notLoaded: 'Not loaded',
     offline: 'Offline',
+    missingHint: {
+      uploading: 'It appears once the phone that took it has sent it.',
+      notLoaded: 'Tiedown keeps trying.',
+      offline: 'It appears once you have signal.',
+    },
     previous: 'Previous photo',
     next: 'Next photo',
     showOriginal: 'Show original',

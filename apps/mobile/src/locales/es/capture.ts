@@ -8,7 +8,7 @@ export const capture: typeof english = {
     restored: 'Borrador recuperado. Aún sin guardar.',
     atRisk:
       'El teléfono no puede guardar tus últimos cambios. Libera espacio y guarda antes de salir de esta pantalla.',
-    saveFailed: 'No se guardó. Lo que ingresaste sigue aquí.',
+    saveFailed: 'No se guardó. No se perdió nada.',
     discardTitle: '¿Descartar este borrador?',
     discardMessage:
       'Se perderá todo lo que no esté guardado en este formulario, también las fotos.',
@@ -66,6 +66,11 @@ export const capture: typeof english = {
     uploading: 'Subiendo',
     notLoaded: 'Sin cargar',
     offline: 'Sin conexión',
+    missingHint: {
+      uploading: 'Aparecerá cuando la envíe el teléfono que la tomó.',
+      notLoaded: 'Tiedown sigue intentándolo.',
+      offline: 'Aparecerá cuando tengas señal.',
+    },
     previous: 'Foto anterior',
     next: 'Foto siguiente',
     showOriginal: 'Ver original',
