@@ -19,6 +19,7 @@ export function MoveFooter({ move, stop }: MoveStop) {
   const hasTabBar = useRoute().name === 'ActiveMove';
   // On a small phone or above the tab bar, two rows would leave no room for the stops.
   const isIconOnly = !isTablet && (isNarrow || hasTabBar);
+  const isOneRow = isIconOnly || isTablet;
 
   const navigateButton = <NavigateButton stop={stop} isIconOnly={isIconOnly} />;
   const supportButton = supportCall && (
@@ -31,18 +32,19 @@ export function MoveFooter({ move, stop }: MoveStop) {
       <ContinueButton move={move} stop={stop} hasShortLabel={isNarrow} />
     );
 
-  return isIconOnly || isTablet ? (
-    <ActionRow mainButton={mainButton}>
-      {navigateButton}
-      {supportButton}
-    </ActionRow>
-  ) : (
+  // The main button keeps its position in the tree, so that a resize does not close its sheet.
+  return (
     <>
-      <ButtonRow>
-        {navigateButton}
-        {supportButton}
-      </ButtonRow>
-      {mainButton}
+      {!isOneRow && (
+        <ButtonRow>
+          {navigateButton}
+          {supportButton}
+        </ButtonRow>
+      )}
+      <ActionRow mainButton={mainButton}>
+        {isOneRow && navigateButton}
+        {isOneRow && supportButton}
+      </ActionRow>
     </>
   );
 }

@@ -69,6 +69,13 @@ export function SignatureEditor({
       footer={footer}
     >
       <UnsavedConditionBanners move={move} stopId={stop.id} />
+      {!signature && !canSign && (
+        <Banner
+          isInline
+          tone="warning"
+          message={t('signature.inspectFirst', { count: uninspectedCount })}
+        />
+      )}
       <Columns>
         <Column>
           <DamageReview move={move} stop={stop} />
@@ -84,13 +91,7 @@ export function SignatureEditor({
             onChange={onRoleChange}
           />
           {signature && <SignatureImage signature={signature} timeZone={stop.timeZone} />}
-          {!signature && !canSign && (
-            <Banner
-              isInline
-              tone="warning"
-              message={t('signature.inspectFirst', { count: uninspectedCount })}
-            />
-          )}
+
           {canSign && (
             <SignatureFields
               control={form.control}

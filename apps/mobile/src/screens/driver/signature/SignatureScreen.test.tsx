@@ -40,6 +40,19 @@ test('keeps the name and the ink through a save that fails on full storage', asy
   ]);
 });
 
+test('keeps a banner on the form after a failed save', async () => {
+  const { phone, openScreen } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
+  jest
+    .spyOn(phone.services.fileStore, 'importFile')
+    .mockRejectedValueOnce(new Error('No space left on device'));
+  await openScreen('Signature', { signerRole: 'driver' });
+  await drawSignature();
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Not saved. Nothing was lost.')).toBeOnTheScreen();
+});
+
 describe('unsaved ink', () => {
   let phone, openScreen, getSavedMove;
 

@@ -99,7 +99,7 @@ describe('Check in', () => {
     const phone = await openStop();
 
     await phone.setPermission('location', 'denied');
-    await phone.foregroundApp();
+    await phone.setAppState('active');
 
     expect(await screen.findByRole('button', { name: /^Location is off/ })).toBeOnTheScreen();
   });

@@ -5,6 +5,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { FirstPullGate } from '@/components/FirstPullGate';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
+import { MoveListSkeleton } from './MoveListSkeleton';
+
 /** Before the first pull an empty list means nothing, so the state of that pull is shown. */
 export function EmptyMoveList({ onRefresh }: { onRefresh: () => void }) {
   const { t } = useTranslation(['driver', 'board']);
@@ -12,7 +14,7 @@ export function EmptyMoveList({ onRefresh }: { onRefresh: () => void }) {
   const isAdmin = useCurrentUser().role === 'admin';
 
   return (
-    <FirstPullGate>
+    <FirstPullGate skeleton={<MoveListSkeleton />}>
       <EmptyState
         illustration="truck"
         title={t('today.empty.title')}
