@@ -8,7 +8,7 @@ import {
   saveWithFullStorage,
   saveWithStalledStorage,
 } from '../support/captureSteps';
-import { defineEditScene, type RunSteps, scrollToText } from '../support/dispatchScene';
+import { defineEditScene, pickTown, type RunSteps, scrollToText } from '../support/dispatchScene';
 import {
   DEALER_SWAP_PLAN,
   JACKSON_DROPOFF,
@@ -79,10 +79,7 @@ export default [
     await scrollToText(page, 'Stops');
   }),
   defineEditScene('move-form-restore-details', 'TD-1012', async ({ page }) => {
-    await pressButton(page, 'Pick-up address');
-    await page.getByLabel('Address, town or coordinates').fill('Plano, TX');
-    await pressButton(page, /^Plano, TX/);
-    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await pickTown(page, 'Pick-up address', 'Plano, TX');
     await scrollToText(page, 'Stops');
   }),
   defineEditScene('move-form-load', 'TD-1010', ({ page }) => scrollToText(page, '6 vehicles')),

@@ -1,4 +1,5 @@
 import type { BrowserPhone, Carrier } from '@tiedown/dev/testing/browser';
+import { pressButton } from '@tiedown/dev/testing/browser/interactions';
 import type { Page } from 'playwright-core';
 
 import { defineScene } from '../scene';
@@ -16,6 +17,14 @@ export function scrollToText(page: Page, text: string): Promise<void> {
       element.style.scrollMargin = '16px';
       element.scrollIntoView();
     });
+}
+
+/** Presses a button that opens the address search, and chooses `town` there. */
+export async function pickTown(page: Page, buttonName: string, town: string): Promise<void> {
+  await pressButton(page, buttonName);
+  await page.getByLabel('Address, town or coordinates').fill(town);
+  await pressButton(page, new RegExp(`^${town}`));
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
 function createMoveSceneFactory(screenName: 'MoveReview' | 'MoveForm') {

@@ -117,6 +117,16 @@ test('titles a round trip with the town between its ends', () => {
   expect(formatMoveTitle({ stops })).toBe('Dallas → Atlanta → Dallas');
 });
 
+test('titles a move within one town by the names of its stops', () => {
+  const [pickup, dropoff] = buildMove().stops;
+  const stops = [
+    pickup,
+    { ...dropoff, name: 'Uptown Honda', address: '1 Elm St, Dallas, TX 75209' },
+  ];
+
+  expect(formatMoveTitle({ stops })).toBe('North Dallas Auction → Uptown Honda');
+});
+
 test('elides the middle of a long stop sequence', () => {
   const towns = ['Dallas', 'Tyler', 'Waco', 'Austin', 'Bryan', 'Laredo'];
   const stops = towns.map((town) => ({

@@ -15,16 +15,18 @@ export function formatStopTitle(stop: Pick<StopPlan, 'name' | 'address'>): strin
 
 /**
  * Returns "Dallas → Atlanta", "Dallas → Tyler → Dallas" for a round trip, or the one town of a move
- * with a single remaining stop.
+ * with a single remaining stop. A move within one town has its stops' names in place of the town.
  */
 export function formatMoveTitle(move: Pick<Move, 'stops'>): string {
   const stops = listActiveStops(move);
-  const [origin, destination] = stops
-    .filter((_, index) => index === 0 || index === stops.length - 1)
-    .map((stop) => formatTown(stop.address));
-  const waypoint =
-    origin === destination &&
-    stops.map((stop) => formatTown(stop.address)).find((town) => town !== origin);
+  const towns = stops.map((stop) => formatTown(stop.address));
+  const isLocal = stops.length > 1 && new Set(towns).size === 1;
+  const titles = isLocal && stops.every(({ name }) => name) ? stops.map(formatStopTitle) : towns;
+
+  const [origin, destination] = titles.filter(
+    (_, index) => index === 0 || index === titles.length - 1,
+  );
+  const waypoint = origin === destination && titles.find((title) => title !== origin);
 
   return compact([origin, waypoint, destination]).join(' → ');
 }

@@ -45,6 +45,8 @@ export function BoardScreen() {
         }
         floatingAction={
           board.rows.length > 0 &&
+          // Above the keyboard it would cover the results.
+          board.filters.searchText === '' &&
           !hasColumns && (
             <FloatingActionButton icon="plus" label={t('createMove')} onPress={createMove} />
           )

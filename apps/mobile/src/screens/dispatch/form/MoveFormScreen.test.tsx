@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 import {
   ACCORD,
   ATLANTA_DROPOFF,
+  buildCheckInItem,
   buildEditItem,
   buildLoad,
+  buildScanItem,
   buildVisitItems,
   ODYSSEY,
   PICKUP_STOP_ID,
@@ -171,6 +173,15 @@ test('shows a departed stop and a scanned vehicle as locked', async () => {
   await expectText('The driver has left this stop, so it can’t change.');
   await expectText('Scanned: only its drop-off can change');
   expectAccessibleControls();
+});
+
+test("shows a stop's address as locked after a scan there", async () => {
+  await driver.applyItems([buildCheckInItem({ moveId }), buildScanItem({ moveId })]);
+
+  await openScreen('MoveForm');
+
+  await expectText(move.stops[0].address);
+  expect(screen.queryByRole('button', { name: /^Pick-up address/ })).toBeNull();
 });
 
 describe('two dispatchers edit one move', () => {

@@ -8,65 +8,29 @@ import { AddressPicker, type PickedAddress } from '@/components/AddressPicker';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { formatStopTitle, formatWindow, joinDetails } from '@/formatting';
+import { formatWindow, joinDetails } from '@/formatting';
 
 import { OptionalFields } from './OptionalFields';
-import { RemoveButton } from './RemoveButton';
 import { RowHeading } from './RowHeading';
+import { StopActions, type StopActionsProps } from './StopActions';
 import { StopDetailFields } from './StopDetailFields';
 import { applyPickedAddress, getSiteDetails, hasAddress } from './stopPlans';
 
-interface StopEditorProps {
-  stop: StopPlan;
-  index: number;
+interface StopEditorProps extends StopActionsProps {
   status: StopStatus;
   errors: FieldErrors<StopPlan> | undefined;
   isUnused: boolean;
-  isRemovable: boolean;
+  /** True once a vehicle was scanned there. */
+  isAddressLocked: boolean;
   /** A stop that was just added starts with its address search open. */
   isNew: boolean;
-  canMoveTo: (index: number) => boolean;
-  onMoveTo: (index: number) => void;
   onChange: (stop: StopPlan) => void;
-  onRemove: () => void;
-}
-
-function StopActions({ stop, index, isRemovable, canMoveTo, onMoveTo, onRemove }: StopEditorProps) {
-  const { t } = useTranslation('moveForm');
-  const position = index + 1;
-
-  return (
-    <>
-      <IconButton
-        icon="arrow-up"
-        color="textSecondary"
-        label={t('stops.moveUp', { position })}
-        isDisabled={!canMoveTo(index - 1)}
-        onPress={() => onMoveTo(index - 1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        color="textSecondary"
-        label={t('stops.moveDown', { position })}
-        isDisabled={!canMoveTo(index + 1)}
-        onPress={() => onMoveTo(index + 1)}
-      />
-      {isRemovable && (
-        <RemoveButton
-          label={t('stops.remove', { position })}
-          name={formatStopTitle(stop)}
-          onRemove={onRemove}
-        />
-      )}
-    </>
-  );
 }
 
 export function StopEditor(props: StopEditorProps) {
   const { t } = useTranslation(['moveForm', 'common']);
-  const { stop, index, status, errors = {}, isUnused, isNew, onChange } = props;
+  const { stop, index, status, errors = {}, isUnused, isAddressLocked, isNew, onChange } = props;
   const [clearedDetails, setClearedDetails] = useState<Partial<StopPlan>>({});
   const title = t('stops.title', { position: index + 1, name: t(`common:stopKind.${stop.kind}`) });
 
@@ -99,13 +63,17 @@ export function StopEditor(props: StopEditorProps) {
           <StopActions {...props} />
         )}
       </RowHeading>
-      <AddressPicker
-        label={t(`stops.address.${stop.kind}`)}
-        value={hasAddress(stop) ? stop : null}
-        isInitiallyOpen={isNew && !hasAddress(stop)}
-        onChange={pickAddress}
-        error={errors.address?.message}
-      />
+      {isAddressLocked ? (
+        <Text weight="medium">{stop.address}</Text>
+      ) : (
+        <AddressPicker
+          label={t(`stops.address.${stop.kind}`)}
+          value={hasAddress(stop) ? stop : null}
+          isInitiallyOpen={isNew && !hasAddress(stop)}
+          onChange={pickAddress}
+          error={errors.address?.message}
+        />
+      )}
       {!isEmpty(clearedDetails) && (
         <Banner
           isInline

@@ -1,4 +1,5 @@
 import {
+  findFirstScan,
   findStop,
   isStopOfVehicle,
   MAX_STOP_COUNT,
@@ -76,6 +77,7 @@ export function StopsSection({ move }: { move: Move | undefined }) {
               vehicles.length > 0 && !vehicles.some((vehicle) => isStopOfVehicle(vehicle, stop.id))
             }
             isRemovable={stops.some(({ id, kind }) => kind === stop.kind && id !== stop.id)}
+            isAddressLocked={Boolean(move && findFirstScan(move, stop.id))}
             isNew={stop.id === newStopId}
             canMoveTo={canMoveTo}
             onMoveTo={(toIndex) => reorderStop(stop, toIndex)}

@@ -60,6 +60,9 @@ export function VehicleEditor({
         />
       </RowHeading>
       <IdentifierField vehicle={vehicle} index={index} />
+      {STOP_KINDS.map((kind) => (
+        <VehicleStopField key={kind} {...stopChoices} index={index} kind={kind} />
+      ))}
       <FieldPair>
         <SelectField
           label={t('fields.class')}
@@ -91,9 +94,6 @@ export function VehicleEditor({
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {STOP_KINDS.map((kind) => (
-        <VehicleStopField key={kind} {...stopChoices} index={index} kind={kind} />
-      ))}
       <FormToggle {...bindField('isInoperable')} description={t('vehicles.inoperableHint')} />
     </Card>
   );

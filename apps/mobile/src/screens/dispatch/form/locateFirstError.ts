@@ -24,13 +24,13 @@ const STOP_FIELDS = [
 ] as const;
 const VEHICLE_FIELDS = [
   'identifier',
+  'pickupStopId',
+  'dropoffStopId',
   'year',
   'make',
   'model',
   'colour',
   'stockNumber',
-  'pickupStopId',
-  'dropoffStopId',
 ] as const;
 const ASSIGNMENT_FIELDS = ['driverId', 'plannedDate', 'notes'] as const;
 
