@@ -2,6 +2,7 @@ import {
   ACCORD,
   buildCheckInItem,
   buildDepartureItem,
+  buildDismissalItem,
   buildEditItem,
   buildExceptionItem,
   buildExpenseItem,
@@ -31,6 +32,14 @@ async function createConflict({ createMove, dispatcher, driver, otherDriver }: C
   const move = await createMove();
   await dispatcher.applyItems([buildEditItem(move, { driverId: otherDriver.id })]);
   await driver.applyItems(buildVisitItems(move, PICKUP_STOP_ID));
+
+  return move;
+}
+
+async function createDismissedConflict(carrier: Carrier) {
+  const move = await createConflict(carrier);
+  const { dispatcher } = carrier;
+  await dispatcher.applyItems([buildDismissalItem(await dispatcher.getMove(move.id))]);
 
   return move;
 }
@@ -83,6 +92,15 @@ function defineTaskScene(name: string, createMove: typeof createConflict, title:
 export default [
   defineTaskScene('move-review-expenses', createExpenses, 'Expenses'),
   defineTaskScene('move-review-conflict', createConflict, 'Dallas → Atlanta'),
+  defineReviewScene('move-review-conflict-dismiss', createConflict, async ({ page }) => {
+    await pressButton(page, 'Dismiss records');
+    await page.getByText('Dismiss these records?').waitFor();
+  }),
+  defineTaskScene('move-review-conflict-dismissed', createDismissedConflict, 'Dallas → Atlanta'),
+  defineReviewScene('move-review-conflict-evidence', createDismissedConflict, async ({ page }) => {
+    await pressButton(page, 'Dismissed, and kept as evidence');
+    await scrollToText(page, 'Records from Luis Ortega');
+  }),
   defineTaskScene('move-review-nothing-to-load', createUnavailableLoad, 'Dallas'),
   defineTaskScene('move-review-dry-run', createDryRun, 'Dallas'),
   defineTaskScene('move-review-added-after-departure', createLateAddition, 'Dallas → Atlanta'),

@@ -48,6 +48,7 @@ export const sync = {
     signature: 'Signature',
     expense: 'Expense',
     conflict: 'Driver’s records accepted',
+    conflictDismissed: 'Driver’s records dismissed',
     follow_up: 'No follow-up needed',
     message: 'Message',
     organisation: 'Organisation settings',

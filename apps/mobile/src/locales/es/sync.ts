@@ -51,6 +51,7 @@ export const sync: typeof english = {
     signature: 'Firma',
     expense: 'Gasto',
     conflict: 'Registros del conductor aceptados',
+    conflictDismissed: 'Registros del conductor desestimados',
     follow_up: 'No necesita seguimiento',
     message: 'Mensaje',
     organisation: 'Ajustes de la organización',

@@ -23,6 +23,7 @@ import { findVehicle, listActiveVehicles, listFollowUpVehicles } from '../../mov
 const [PICKUP_ITEMS, DROPOFF_ITEMS] = [PICKUP_STOP_ID, DROPOFF_STOP_ID].map((stopId) =>
   buildVisitItems(buildMove(), stopId),
 );
+const LOADING_ITEMS = [buildScanItem(), buildReportItem()];
 const OVERWRITING_ODYSSEY = { ...ODYSSEY, id: ACCORD.id };
 
 function reassignMove(vehicles) {
@@ -41,7 +42,7 @@ function buildUnavailableItem(vehicleIdentifier) {
 
 describe('a vehicle that two drivers loaded under different rows', () => {
   const editedMove = reassignMove([{ ...ACCORD, id: buildId(900) }]);
-  const conflictMove = applyItems(editedMove, PICKUP_ITEMS);
+  const conflictMove = applyItems(editedMove, LOADING_ITEMS);
   const loadAgain = (move) =>
     applyItems(move, buildVisitItems(editedMove, PICKUP_STOP_ID), OTHER_DRIVER);
 
@@ -63,7 +64,7 @@ describe('a vehicle that two drivers loaded under different rows', () => {
 
 describe("a new driver's offline record of a row that an acceptance has since restored", () => {
   const acceptedMove = acceptConflict(
-    applyItems(reassignMove([OVERWRITING_ODYSSEY]), PICKUP_ITEMS),
+    applyItems(reassignMove([OVERWRITING_ODYSSEY]), LOADING_ITEMS),
   );
   const move = applyItems(
     acceptedMove,

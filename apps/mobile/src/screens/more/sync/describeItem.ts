@@ -55,6 +55,8 @@ export function describeItem(item: OutboxItem, move: Move | undefined): ItemDesc
       return { title: t('signature'), subject: item.payload.signerName };
     case 'expense':
       return describeExpense(item);
+    case 'conflict':
+      return { title: t(item.op === 'update' ? 'conflict' : 'conflictDismissed') };
     case 'message':
       return item.op === 'create'
         ? { title: t('message'), subject: item.payload.body }
