@@ -5,7 +5,19 @@ import { expect, test } from 'vitest';
 import { decodeText } from './decodeText';
 
 const SAMPLE = readSample('broker.csv').toString();
-const NAMES = ['José', 'García', 'Muñoz', 'López', 'Jesús', 'Ávila', 'GARCÍA', 'Joe’s', 'O’Brien'];
+const NAMES = [
+  'José',
+  'García',
+  'Díaz',
+  'Martí',
+  'Muñoz',
+  'López',
+  'Jesús',
+  'Ávila',
+  'GARCÍA',
+  'Joe’s',
+  'O’Brien',
+];
 
 function buildText(name) {
   return SAMPLE.replace('Bayview', name);
