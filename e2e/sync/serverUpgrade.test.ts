@@ -49,10 +49,14 @@ test('migrates a populated database, and a phone with a non-empty outbox resumes
   await phone.setConnected(false);
   await phone.submitItems([buildExpenseItem({ moveId })]);
   const previousMove = await pullServerMove();
+  // The oldest schema has no column for vehicleIdentifier.
+  const conditionReports = [{ ...previousMove.conditionReports[0], vehicleIdentifier: null }];
 
   const upgradedServer = await startSyncServer({ DATABASE_URL: await createOutdatedCopy(server) });
   onTestFinished(upgradedServer.close);
-  expect(await upgradedServer.syncRepository.loadMoves([moveId])).toEqual([previousMove]);
+  expect(await upgradedServer.syncRepository.loadMoves([moveId])).toEqual([
+    { ...previousMove, conditionReports },
+  ]);
 
   phone.setServerUrl(upgradedServer.url);
   phone.clearInterceptors();

@@ -10,6 +10,7 @@ const NAMES = [
   'García',
   'Díaz',
   'Martí',
+  'Compañía',
   'Muñoz',
   'López',
   'Jesús',

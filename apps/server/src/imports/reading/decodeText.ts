@@ -13,11 +13,11 @@ const GARBLED_WORD_PATTERNS = [
   // Another alphabet's letter, or a rare symbol: "JosŽ", "Gonz‡lez".
   /[^\p{ASCII}À-ÏÑ-Üß-ïñ-ü\u00AD¡¿«»°ºª©®™¼½¾£€‘’“”–—•…]/u,
   // Punctuation in place of a letter: "Mu–oz", "L—pez".
-  /\p{L}[‘“”–—•™]\p{Ll}|\p{Ll}—$/u,
+  /\p{L}[‘“”–—•™][\p{Ll}’—]|\p{Ll}—$/u,
   // An apostrophe that is no contraction, elision or possessive: "Garc’a", "D’az", "Manat’".
   /(\p{Lu}|\p{L}{2})’(?!(s|t|d|m|ll|re|ve)\b)[a-z]|[a-rt-z]’$/u,
   // An accented letter in the wrong case: "JoeÕs", "OÕBrien", "çvila", "GARCêA".
-  /\p{Ll}[À-Ü]|[À-Ü]\p{Lu}\p{Ll}|^[çêîò]|[çêîò]\p{Lu}/u,
+  /\p{Ll}[À-Ü]|[À-Ü]\p{Lu}\p{Ll}|(^|[-'])[çêëîò]|[çêîò]\p{Lu}/u,
 ];
 
 function isGarbled(word: string): boolean {

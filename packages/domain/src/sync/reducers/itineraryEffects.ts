@@ -77,8 +77,9 @@ function confirmVehicle(move: Move, scan: Scan): Move {
 
   const stopField = kind === 'pickup' ? 'pickupStopId' : 'dropoffStopId';
   const isScannedAtPlannedStop = findScan(move, vehicle.id, vehicle[stopField]) !== undefined;
-  if (isScannedAtPlannedStop && isOnItinerary(move, vehicle) && duplicates.length === 0)
+  if (isScannedAtPlannedStop && isOnItinerary(move, vehicle) && duplicates.length === 0) {
     return move;
+  }
 
   const scannedVehicle = {
     ...vehicle,

@@ -19,6 +19,7 @@ import {
 import { describe, expect, test } from 'vitest';
 
 import { findVehicle, listActiveVehicles, listFollowUpVehicles } from '../../moves/itinerary';
+import { toMoveEdit } from '../../moves/toMoveEdit';
 
 const [PICKUP_ITEMS, DROPOFF_ITEMS] = [PICKUP_STOP_ID, DROPOFF_STOP_ID].map((stopId) =>
   buildVisitItems(buildMove(), stopId),
@@ -44,7 +45,7 @@ describe('a vehicle that two drivers loaded under different rows', () => {
   const editedMove = reassignMove([{ ...ACCORD, id: buildId(900) }]);
   const conflictMove = applyItems(editedMove, LOADING_ITEMS);
   const loadAgain = (move) =>
-    applyItems(move, buildVisitItems(editedMove, PICKUP_STOP_ID), OTHER_DRIVER);
+    applyItems(move, buildVisitItems(toMoveEdit(editedMove), PICKUP_STOP_ID), OTHER_DRIVER);
 
   describe.each([
     ['before', loadAgain(acceptConflict(conflictMove))],
