@@ -136,6 +136,7 @@ export const driver = {
     sameSiteMessage: 'Your next stop is at this address too.',
     completed: 'Move completed',
     completedMessage: '{{vehicles}} delivered for {{customer}}.',
+    documentsOffline: 'Ready once you have signal',
     dryRunMessage:
       'There was nothing to load, so the move is closed. Dispatch can book a follow-up.',
   },
@@ -143,8 +144,6 @@ export const driver = {
     title: 'Scan',
     progress: '{{scannedCount}} of {{total}} scanned',
     saving: 'Saving the scan',
-    torchOn: 'Turn torch on',
-    torchOff: 'Turn torch off',
     remaining: 'Still to scan',
     otherCount: '{{otherCount}} more not shown',
     aim: 'Point at the door label or windshield',

@@ -140,6 +140,7 @@ export const driver: typeof english = {
     sameSiteMessage: 'Tu siguiente parada está en esta misma dirección.',
     completed: 'Traslado completado',
     completedMessage: 'Entregaste {{vehicles}} para {{customer}}.',
+    documentsOffline: 'Disponibles cuando tengas señal',
     dryRunMessage:
       'No había nada que cargar y el traslado se cerró. Despacho puede programar otro.',
   },
@@ -147,8 +148,6 @@ export const driver: typeof english = {
     title: 'Escanear',
     progress: '{{scannedCount}} de {{total}} escaneados',
     saving: 'Guardando el escaneo',
-    torchOn: 'Encender linterna',
-    torchOff: 'Apagar linterna',
     remaining: 'Falta escanear',
     otherCount: '{{otherCount}} más sin mostrar',
     aim: 'Apunta a la puerta o al parabrisas',

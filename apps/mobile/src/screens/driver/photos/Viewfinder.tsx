@@ -16,6 +16,7 @@ import {
 import { useServices } from '@/context/ServicesContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
+import { useTorch } from '../shared/useTorch';
 import { AngleSelector } from './AngleSelector';
 import { findNextAngle, type PhotoList } from './photoList';
 import { ShutterBar } from './ShutterBar';
@@ -36,7 +37,7 @@ export function Viewfinder({ list, initialAngle, onClose, onError }: ViewfinderP
   const isVisible = useIsScreenVisible();
   const [angle, setAngle] = useState(initialAngle);
   const [isReady, setIsReady] = useState(false);
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isTorchOn, torchAction } = useTorch();
 
   const { cameraRef, isCapturing, takePhoto } = useShutter(list, () => {
     const isListFull = list.photos.length + 1 >= list.maxCount;
@@ -61,13 +62,7 @@ export function Viewfinder({ list, initialAngle, onClose, onError }: ViewfinderP
           }
           backIcon="close"
           onBack={onClose}
-          actions={[
-            {
-              icon: isTorchOn ? 'flashlight-off' : 'flashlight',
-              label: t(isTorchOn ? 'camera.torchOff' : 'camera.torchOn'),
-              onPress: () => setIsTorchOn(!isTorchOn),
-            },
-          ]}
+          actions={[torchAction]}
         />
       }
       footer={

@@ -12,6 +12,7 @@ import { usePermission } from '@/hooks/usePermission';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { type MoveStop, useDriverStop } from '../shared/useDriverMove';
+import { useTorch } from '../shared/useTorch';
 import { CameraPane } from './CameraPane';
 import { ManualPane } from './ManualPane';
 import { MatchPane } from './MatchPane';
@@ -38,7 +39,7 @@ function Scanner({ move, stop }: MoveStop) {
   });
   const dueVehicles = listDueVehicles(move, stop.id);
   const [chosenMethod, setChosenMethod] = useState(getInitialMethod(dueVehicles));
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isTorchOn, torchAction } = useTorch();
   useOpenConditionAfterMatch({ move, stop }, matchedVehicles, isVisible && problem === null);
 
   const isCameraDenied = cameraPermission.status === 'denied';
@@ -50,12 +51,6 @@ function Scanner({ move, stop }: MoveStop) {
     total: dueVehicles.length,
   });
   const switchProps = { isCameraDenied, onSwitch: setChosenMethod };
-
-  const torchAction = {
-    icon: isTorchOn ? 'flashlight-off' : 'flashlight',
-    label: t(isTorchOn ? 'scan.torchOff' : 'scan.torchOn'),
-    onPress: () => setIsTorchOn(!isTorchOn),
-  } as const;
 
   const header = (
     <Header

@@ -12,6 +12,7 @@ import { SuccessMark } from '@/components/SuccessMark';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { formatMoveReference, formatVehicleCount } from '@/formatting';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { DropoffNeededBanner } from '../shared/DropoffNeededBanner';
 import type { MoveStop } from '../shared/useDriverMove';
@@ -40,9 +41,10 @@ function useOutcome(move: Move, isNextStopOnSite: boolean): { title: string; mes
 
 /** Confirms a departure, and shows what follows it. */
 export function DepartureSummary({ move, stop }: MoveStop) {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['driver', 'documents']);
   const navigation = useNavigation();
 
+  const { isOnline } = useSyncStatus();
   const eta = useNextStopEta(move);
   const nextStop = findNextStop(move);
   // A dealer swap drops off and picks up at one address.
@@ -84,7 +86,8 @@ export function DepartureSummary({ move, stop }: MoveStop) {
         <Button
           variant="text"
           icon="share-variant-outline"
-          label={t('documents.share')}
+          label={t('documents:documents.share')}
+          disabledReason={isOnline ? null : t('departed.documentsOffline')}
           onPress={() => navigation.navigate('Documents', { moveId: move.id })}
         />
       </View>

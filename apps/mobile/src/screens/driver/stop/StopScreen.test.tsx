@@ -142,6 +142,15 @@ describe('Depart', () => {
     expect(await screen.findByText('Offline · 1 change waiting to sync')).toBeOnTheScreen();
   });
 
+  test('disables Share documents while offline', async () => {
+    const phone = await openStop({ nextEntity: 'departure' });
+    await phone.setNetworkState('offline');
+
+    await swipeButton('Depart');
+
+    expect(await screen.findByText('Ready once you have signal')).toBeDisabled();
+  });
+
   test('leads on to the next stop', async () => {
     await openStop({ nextEntity: 'departure' });
 
