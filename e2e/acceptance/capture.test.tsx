@@ -42,7 +42,7 @@ test.each([
   const { id: moveId } = await createMove();
   const clock = createManualClock();
   const phone = await renderApp(driver, { services: { clock } });
-  const { sync } = phone.getSession().store.getState().runtime;
+  const { sync } = phone.getRuntime();
 
   await phone.setNetworkState('offline');
   await addExpense(phone, moveId, '$40');

@@ -31,7 +31,7 @@ test('a ping re-renders no Board row', async () => {
 
   await act(async () => pushChannel.emitPositions([position]));
 
-  const { positions } = phone.getSession().store.getState().runtime;
+  const { positions } = phone.getRuntime();
   expect(positions.getState().get(driver.id)).toBe(position);
   expect(getRowProps() === propsBefore).toBe(true);
 });

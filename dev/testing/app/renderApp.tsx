@@ -86,6 +86,7 @@ export async function renderApp(user: SignedInUser | null, options: RenderAppOpt
     ...wrapInAct({ ...controls, setAppState }),
     services,
     getSession,
+    getRuntime: () => getSession().store.getState().runtime,
     getRoute: () => navigationRef.getCurrentRoute(),
     getNavigationState: () => navigationRef.getRootState(),
     /** Call before rendering a second phone. It also runs after the test. */

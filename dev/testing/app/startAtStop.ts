@@ -58,9 +58,7 @@ export async function startAtStop(
   /** Waits until the form has closed and its changes are sent, and returns the server's move. */
   async function getSavedMove() {
     await waitFor(() => expect(phone.getRoute()?.name).toBe('Today'));
-    await waitFor(() =>
-      expect(phone.getSession().store.getState().runtime?.store.getState().pendingCount).toBe(0),
-    );
+    await waitFor(() => expect(phone.getRuntime()?.store.getState().pendingCount).toBe(0));
 
     return carrier.dispatcher.getMove(move.id);
   }

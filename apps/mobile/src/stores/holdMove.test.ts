@@ -26,14 +26,25 @@ describe('a move fetched by search', () => {
     return { phone, move };
   }
 
-  test('keeps a decision made on it, and is never listed', async () => {
+  async function approveExpense() {
     const { phone, move } = await holdExpiredMove();
     const review = { id: move.expenses[0].id, moveId: move.id, status: 'approved' };
-
     await phone.submitItems([buildItem('expense', 'update', review)]);
 
-    expect(phone.getState()).toMatchObject({ moves: [], pendingCount: 0, failedCount: 0 });
+    return { phone, move };
+  }
+
+  test('keeps a decision made on it', async () => {
+    const { phone, move } = await approveExpense();
+
+    expect(phone.getState()).toMatchObject({ pendingCount: 0, failedCount: 0 });
     expect(phone.getMove(move.id).expenses).toMatchObject([{ status: 'approved' }]);
+  });
+
+  test('is not listed after a decision made on it', async () => {
+    const { phone } = await approveExpense();
+
+    expect(phone.getState().moves).toEqual([]);
   });
 
   test('is gone after a restart', async () => {

@@ -46,12 +46,17 @@ describe.each(SERVER_IMPLEMENTATIONS)('a session on $name', ({ startServer }) =>
     expect(getOutcome(await sendPull(driver.token))).toBe('200');
   });
 
-  test("ends at sign-out, and the user's other session does not", async () => {
+  test('ends at sign-out', async () => {
+    await driver.sendRequest('POST', '/auth/logout');
+
+    expect(getOutcome(await sendPull(driver.token))).toBe('401 unauthorized');
+  });
+
+  test("outlasts the sign-out of the user's other session", async () => {
     const otherSession = (await createAnonymousClient(server).signInWithCode(driver.email)).json();
 
     await driver.sendRequest('POST', '/auth/logout');
 
-    expect(getOutcome(await sendPull(driver.token))).toBe('401 unauthorized');
     expect(getOutcome(await sendPull(otherSession.token))).toBe('200');
   });
 });

@@ -63,7 +63,7 @@ describe('Import moves', () => {
     await screen.findByText(/^2 moves imported/);
     await phone.syncNow();
 
-    const { outbox } = phone.getSession().store.getState().runtime.store.getState().replica;
+    const { outbox } = phone.getRuntime().store.getState().replica;
     const retainedEntry = { status: 'reconciled', item: { entity: 'move', op: 'create' } };
     expect([...outbox.values()]).toMatchObject([retainedEntry, retainedEntry]);
   });

@@ -4,28 +4,23 @@ import sumBy from 'lodash/sumBy.js';
 import zip from 'lodash/zip.js';
 
 import { formatMark, joinDetails } from '../formatting';
-import { PHASE_LABELS } from '../labels';
 import { DOT_RADIUS, drawMarkDot } from './diagram';
 import {
   type Box,
   ensureSpace,
   type Frame,
-  GAP,
   getColumn,
   HALF_WIDTH,
   insetFrame,
   PADDING,
   type Pdf,
+  ROW_GAP,
 } from './layout';
+import { hasLongNote } from './notes';
 import { drawText, measureText, type Paragraph } from './text';
 
 const TEXT_INDENT = 22;
-const ROW_GAP = 3;
 const MIN_ROW_HEIGHT = 14;
-const NOTE_TITLE_WIDTH = 124;
-
-/** A row cannot break across pages, so a longer note is printed below the list. */
-const MAX_INLINE_NOTE_LENGTH = 300;
 
 interface Entry {
   inspection: Inspection;
@@ -36,19 +31,14 @@ function listEntries(inspection: Inspection): Entry[] {
   return inspection.report.marks.map((mark) => ({ inspection, mark }));
 }
 
-function hasLongNote({ mark }: Entry): boolean {
-  return mark.note.length > MAX_INLINE_NOTE_LENGTH;
-}
-
-function describeEntry(entry: Entry): Paragraph[] {
-  const { inspection, mark } = entry;
+function describeEntry({ inspection, mark }: Entry): Paragraph[] {
   const isNew = inspection.newMarks.includes(mark);
   const origin = inspection.site.kind === 'dropoff' && (isNew ? 'New damage' : 'As at pick-up');
   const text = joinDetails([formatMark(mark), origin]);
 
   return [
     isNew ? { text, style: 'strong', color: 'danger' } : { text, style: 'body' },
-    { text: hasLongNote(entry) ? 'See the note below' : mark.note, style: 'detail' },
+    { text: hasLongNote(mark) ? 'See the note below' : mark.note, style: 'detail' },
   ];
 }
 
@@ -105,28 +95,4 @@ export async function drawMarkList(pdf: Pdf, inspection: Inspection, box: Box): 
   pdf.y = box.y;
   for (const entry of entries) drawEntry(pdf, entry, { ...box, y: pdf.y });
   pdf.y = y;
-}
-
-export async function drawNote(pdf: Pdf, title: string, text: string): Promise<void> {
-  const { x, y, width } = await ensureSpace(pdf, 2 * GAP);
-
-  drawText(pdf, [{ text: title, style: 'strong' }], { x, y, width });
-  if (text) {
-    drawText(pdf, [{ text, style: 'body' }], {
-      x: x + NOTE_TITLE_WIDTH,
-      y,
-      width: width - NOTE_TITLE_WIDTH,
-    });
-  }
-  pdf.y += ROW_GAP;
-}
-
-export async function drawInspectionNotes(pdf: Pdf, inspection: Inspection): Promise<void> {
-  const { site, report } = inspection;
-  const phase = PHASE_LABELS[site.kind];
-
-  for (const { mark } of listEntries(inspection).filter(hasLongNote)) {
-    await drawNote(pdf, `${phase} mark ${report.marks.indexOf(mark) + 1}`, mark.note);
-  }
-  if (report.notes) await drawNote(pdf, `${phase} notes`, report.notes);
 }

@@ -2,7 +2,7 @@ import type { Inspection, VehicleClass, VehicleRecord } from '@tiedown/domain';
 
 import { formatDateTime, formatMeterReading } from '../formatting';
 import { PHASE_LABELS } from '../labels';
-import { drawInspectionNotes, drawMarkComparison, drawMarkList } from './damageList';
+import { drawMarkComparison, drawMarkList } from './damageList';
 import { DIAGRAM_HEIGHT, DIAGRAM_WIDTH, drawDiagram } from './diagram';
 import {
   drawBox,
@@ -14,6 +14,7 @@ import {
   PADDING,
   type Pdf,
 } from './layout';
+import { drawInspectionNotes } from './notes';
 import { drawText, type Paragraph } from './text';
 
 const PANEL_TITLE_HEIGHT = 16;

@@ -28,6 +28,7 @@ export interface Box extends Frame {
 export const MARGIN = 36;
 export const CONTENT_WIDTH = 540;
 export const GAP = 12;
+export const ROW_GAP = 3;
 export const PADDING = 10;
 export const HALF_WIDTH = (CONTENT_WIDTH - GAP) / 2;
 

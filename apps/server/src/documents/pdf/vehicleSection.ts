@@ -10,7 +10,6 @@ import {
   joinDetails,
 } from '../formatting';
 import { ID_KIND_LABELS, OUTCOME_CHIPS } from '../labels';
-import { drawNote } from './damageList';
 import { drawInspections, PANEL_HEIGHT } from './inspectionPanels';
 import {
   CONTENT_WIDTH,
@@ -23,6 +22,7 @@ import {
   type Pdf,
   type PdfInput,
 } from './layout';
+import { drawNote } from './notes';
 import { drawPhotoGrid, measurePhotoGrid } from './photoGrid';
 import { drawChip, drawText, measureText, type Paragraph } from './text';
 

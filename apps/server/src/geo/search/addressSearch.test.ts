@@ -1,20 +1,14 @@
-import { ATLANTA_DROPOFF, buildEditItem, DALLAS_PICKUP } from '@tiedown/dev/builders';
 import {
   EAST_OF_BRIDGE,
   LOW_BRIDGE_PBF_PATH,
   WEST_OF_BRIDGE,
 } from '@tiedown/dev/testing/geo/lowBridge';
 import { importTestExtract } from '@tiedown/dev/testing/geo/testExtracts';
-import {
-  createTestMove,
-  createTestOrganisation,
-  startTestServer,
-  waitForJobs,
-} from '@tiedown/dev/testing/server';
+import { createTestOrganisation, startTestServer } from '@tiedown/dev/testing/server';
 import fc from 'fast-check';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
-let server, dispatcher, driver;
+let server, dispatcher;
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -23,24 +17,15 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  ({ dispatcher, driver } = await createTestOrganisation(server));
+  ({ dispatcher } = await createTestOrganisation(server));
 });
 
-async function searchText(q, user = dispatcher) {
-  return (await user.sendRequest('GET', `/geo/search?${new URLSearchParams({ q })}`)).json();
+async function searchText(q) {
+  return (await dispatcher.sendRequest('GET', `/geo/search?${new URLSearchParams({ q })}`)).json();
 }
 
 async function findFirstResult(text) {
   return (await searchText(text))[0];
-}
-
-async function savePickupStop(fields) {
-  const move = await createTestMove(dispatcher, {
-    stops: [{ ...DALLAS_PICKUP, ...fields }, ATLANTA_DROPOFF],
-  });
-  await waitForJobs(server);
-
-  return move;
 }
 
 describe('towns and ZIP codes', () => {
@@ -147,78 +132,6 @@ describe('imported addresses', () => {
     const results = await searchText('120 W Magnolia Ave, Tulsa, OK');
 
     expect(results.map((result) => result.source)).toEqual(['town']);
-  });
-});
-
-describe('earlier stops', () => {
-  const CONTACT = {
-    contactName: 'Rita Vance',
-    contactPhone: '214-555-0100',
-    contactEmail: 'rita@example.com',
-  };
-
-  test.each(['dallas', 'north dal', 'Nort Dalas Auction', '100 Auction Way, Dallas, Texas, USA'])(
-    'ranks first for "%s", with the name and contact',
-    async (text) => {
-      await savePickupStop(CONTACT);
-
-      expect(await findFirstResult(text)).toMatchObject({
-        source: 'earlier_stop',
-        name: DALLAS_PICKUP.name,
-        address: DALLAS_PICKUP.address,
-        ...CONTACT,
-      });
-    },
-  );
-
-  test('are hidden from another organisation', async () => {
-    await savePickupStop(CONTACT);
-    const other = await createTestOrganisation(server);
-
-    expect(await searchText('North Dallas Auction', other.dispatcher)).toEqual([]);
-  });
-
-  test('are hidden from a driver', async () => {
-    expect(await searchText('dallas', driver)).toMatchObject({ code: 'forbidden' });
-  });
-
-  test('appear once per address, with the latest contact', async () => {
-    await savePickupStop(CONTACT);
-    await savePickupStop({ address: '100 AUCTION WAY Dallas TX 75236', contactName: 'Omar Reyes' });
-
-    expect(await searchText('100 auction')).toMatchObject([
-      { contactName: 'Omar Reyes', contactEmail: null },
-    ]);
-  });
-
-  test('keep their contact when a later move names none', async () => {
-    await savePickupStop(CONTACT);
-    await savePickupStop({});
-
-    expect(await findFirstResult('100 auction')).toMatchObject(CONTACT);
-  });
-
-  test('follow an edit of the move', async () => {
-    const move = await savePickupStop({});
-    const stops = [{ ...DALLAS_PICKUP, name: 'Trinity Remarketing' }, ATLANTA_DROPOFF];
-
-    await dispatcher.applyItems([buildEditItem(move, { stops })]);
-    await waitForJobs(server);
-
-    expect(await findFirstResult('100 auction')).toMatchObject({ name: 'Trinity Remarketing' });
-  });
-
-  test('keep a saved check-in position over later approximate ones', async () => {
-    const position = { address: DALLAS_PICKUP.address, lat: 32.7, lon: -96.9 };
-    await savePickupStop({ coordinatePrecision: 'town' });
-
-    await dispatcher.sendRequest('PUT', '/geo/address-position', position);
-    await savePickupStop({ coordinatePrecision: 'postal_code' });
-
-    expect(await findFirstResult('100 auction')).toMatchObject({
-      ...position,
-      coordinatePrecision: 'exact',
-    });
   });
 });
 

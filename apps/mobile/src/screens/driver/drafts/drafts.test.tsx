@@ -51,7 +51,7 @@ describe('an unsaved mark', () => {
 
 test('says so when the draft cannot be stored', async () => {
   const { phone, openScreen } = await startAtStop(PICKUP_STOP_ID);
-  const { drafts } = phone.getSession().store.getState().runtime;
+  const { drafts } = phone.getRuntime();
   jest.spyOn(drafts, 'saveDraft').mockRejectedValue(new Error('database or disk is full'));
   await openScreen('Condition');
 
