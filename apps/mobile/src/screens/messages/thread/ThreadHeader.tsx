@@ -25,7 +25,7 @@ export function ThreadHeader({ driverId }: { driverId: string }) {
     return (
       <Header
         title={title}
-        subtitle={organisation?.name}
+        subtitle={organisation.name}
         actions={supportCall ? [supportCall] : []}
       />
     );
