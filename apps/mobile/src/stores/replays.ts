@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy';
 import { listRows, type Table } from '@/database/documentTable';
 import type { OutboxEntry } from '@/sync/outboxEntry';
 import {
+  appendEntries,
   applyMessageEntry,
   applyMoveEntry,
   applyOrganisationEntry,
@@ -36,43 +37,51 @@ export function listTargetEntries(replays: Replays, targetId: string): OutboxEnt
   return replay?.entries ?? [];
 }
 
-/** Replays each target of `unreconciledEntries` over its snapshot. */
-export function replayTargets(
+/** Runs `buildReplay` for each target of `allEntries`. */
+function buildReplays(
+  buildReplay: typeof replayEntries,
   { replica, account }: Snapshots,
-  unreconciledEntries: OutboxEntry[],
+  allEntries: OutboxEntry[],
   previous?: Replays,
 ): Replays {
   const replays: Replays = { moves: new Map(), messages: new Map(), organisations: new Map() };
   const actor = account.user;
 
-  for (const [id, entries] of Object.entries(groupBy(unreconciledEntries, 'targetId'))) {
+  for (const [id, entries] of Object.entries(groupBy(allEntries, 'targetId'))) {
     const entity = entries[0]?.item.entity;
 
     if (entity === 'message') {
       const input = { actor, entries, snapshot: replica.messages.get(id) };
-      replays.messages.set(id, replayEntries(applyMessageEntry, input, previous?.messages.get(id)));
+      replays.messages.set(id, buildReplay(applyMessageEntry, input, previous?.messages.get(id)));
     } else if (entity === 'organisation') {
       const input = { actor, entries, snapshot: account.organisation ?? undefined };
-      const replay = replayEntries(applyOrganisationEntry, input, previous?.organisations.get(id));
+      const replay = buildReplay(applyOrganisationEntry, input, previous?.organisations.get(id));
       replays.organisations.set(id, replay);
     } else {
       const input = { actor, entries, snapshot: replica.moves.get(id)?.move };
-      replays.moves.set(id, replayEntries(applyMoveEntry, input, previous?.moves.get(id)));
+      replays.moves.set(id, buildReplay(applyMoveEntry, input, previous?.moves.get(id)));
     }
   }
 
   return replays;
 }
 
-/** Continues the replays that `newEntries` belong to, and touches no other target's entries. */
+/** Replays each target of `unreconciledEntries` over its snapshot. */
+export function replayTargets(
+  snapshots: Snapshots,
+  unreconciledEntries: OutboxEntry[],
+  previous?: Replays,
+): Replays {
+  return buildReplays(replayEntries, snapshots, unreconciledEntries, previous);
+}
+
+/** Continues the replays that `newEntries` belong to, and reads no earlier entry. */
 export function extendReplays(
   snapshots: Snapshots,
   replays: Replays,
   newEntries: OutboxEntry[],
 ): Replays {
-  const targetIds = new Set(newEntries.map((entry) => entry.targetId));
-  const earlierEntries = [...targetIds].flatMap((id) => listTargetEntries(replays, id));
-  const extended = replayTargets(snapshots, [...earlierEntries, ...newEntries], replays);
+  const extended = buildReplays(appendEntries, snapshots, newEntries, replays);
 
   return {
     moves: new Map([...replays.moves, ...extended.moves]),

@@ -29,6 +29,8 @@ export interface Replay<Target> {
   result: Target | undefined;
 }
 
+type ReplayInput<Target> = Omit<Replay<Target>, 'result'>;
+
 function isMissingEvidence(move: Move | undefined, item: MoveOutboxItem): boolean {
   const { payload } = item;
   if (!move || !isEvidence(item) || !('id' in payload)) return false;
@@ -69,22 +71,13 @@ function hasSameEffect(entry: OutboxEntry, other: OutboxEntry | undefined): bool
   return entry.item === other?.item && (entry.status === 'failed') === (other.status === 'failed');
 }
 
-/**
- * Applies `entries` to `snapshot`. If they only extend `previous`, just the new ones are applied,
- * so a save costs one reducer call and an unchanged target keeps its identity.
- */
-export function replayEntries<Target>(
+function applyEntries<Target>(
   applyEntry: EntryReducer<Target>,
-  { actor, snapshot, entries }: Omit<Replay<Target>, 'result'>,
-  previous?: Replay<Target>,
-): Replay<Target> {
-  const isContinuation =
-    previous?.actor === actor &&
-    previous.snapshot === snapshot &&
-    previous.entries.every((entry, index) => hasSameEffect(entry, entries[index]));
+  { actor, snapshot, entries }: ReplayInput<Target>,
+): Target | undefined {
+  let result = snapshot;
 
-  let result = isContinuation ? previous.result : snapshot;
-  for (const entry of entries.slice(isContinuation ? previous.entries.length : 0)) {
+  for (const entry of entries) {
     try {
       result = applyEntry(result, entry, actor);
     } catch (error) {
@@ -93,5 +86,42 @@ export function replayEntries<Target>(
     }
   }
 
-  return { actor, snapshot, entries, result };
+  return result;
+}
+
+/**
+ * Applies `entries` to `snapshot`. If they only extend `previous`, just the new ones are applied,
+ * so an unchanged target keeps its identity.
+ */
+export function replayEntries<Target>(
+  applyEntry: EntryReducer<Target>,
+  input: ReplayInput<Target>,
+  previous?: Replay<Target>,
+): Replay<Target> {
+  const { actor, snapshot, entries } = input;
+  const isContinuation =
+    previous?.actor === actor &&
+    previous.snapshot === snapshot &&
+    previous.entries.every((entry, index) => hasSameEffect(entry, entries[index]));
+
+  const remainder = isContinuation
+    ? { actor, snapshot: previous.result, entries: entries.slice(previous.entries.length) }
+    : input;
+
+  return { actor, snapshot, entries, result: applyEntries(applyEntry, remainder) };
+}
+
+/** Applies `entries` after those of `previous`, whose actor and snapshot must be current. */
+export function appendEntries<Target>(
+  applyEntry: EntryReducer<Target>,
+  input: ReplayInput<Target>,
+  previous?: Replay<Target>,
+): Replay<Target> {
+  if (!previous) return replayEntries(applyEntry, input);
+
+  return {
+    ...previous,
+    entries: previous.entries.concat(input.entries),
+    result: applyEntries(applyEntry, { ...input, snapshot: previous.result }),
+  };
 }
