@@ -2,23 +2,20 @@ import type { Actor } from '@tiedown/domain';
 import DataLoader from 'dataloader';
 import keyBy from 'lodash/keyBy.js';
 
-import { type Database, executePrepared } from '../database/database';
+import type { Database } from '../database/database';
+import { executePrepared } from '../database/textStatements';
 import type { AuthRepository, Session } from './authRepository';
 
-const FIND_SESSIONS = {
-  name: 'find_sessions',
-  text: `
-    SELECT session.*
-    -- The subquery hides the array's length, for which PostgreSQL would plan each call anew.
-    FROM unnest((SELECT $1::text[])) requested_hash, LATERAL (
-      SELECT token_hash AS "tokenHash", users.id, org_id AS "orgId", role,
-        sign_in_method AS "signInMethod", sessions.created_at AS "createdAt", expires_at AS "expiresAt"
-      FROM sessions JOIN users ON users.id = sessions.user_id
-      WHERE token_hash = requested_hash AND active
-      -- The limit keeps this an index lookup per hash. A plain join scans both tables while small.
-      LIMIT 1
-    ) session`,
-};
+const FIND_SESSIONS = `
+  SELECT session.*
+  -- The subquery hides the array's length, for which PostgreSQL would plan each call anew.
+  FROM unnest((SELECT $1::text[])) requested_hash, LATERAL (
+    SELECT token_hash, users.id, org_id, role, sign_in_method, sessions.created_at, expires_at
+    FROM sessions JOIN users ON users.id = sessions.user_id
+    WHERE token_hash = requested_hash AND active
+    -- The limit keeps this an index lookup per hash. A plain join scans both tables while small.
+    LIMIT 1
+  ) session`;
 
 type SessionRow = Actor & Omit<Session, 'actor'>;
 

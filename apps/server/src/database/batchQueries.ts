@@ -2,7 +2,8 @@
 // parameters never applies and compiling it costs the same for any row count.
 import { type Insertable, sql, type SqlBool, type Updateable } from 'kysely';
 
-import { type Database, executeText } from './database';
+import type { Database } from './database';
+import { executePrepared, executeText } from './textStatements';
 import { quoteName, toSqlName } from './sqlNames';
 import type { Tables } from './tables';
 
@@ -20,6 +21,11 @@ function toRecord(row: object): Record<string, unknown> {
   return record;
 }
 
+function serializeRows(rows: object[]): string {
+  return JSON.stringify(rows.map(toRecord));
+}
+
+/** $1 is the result of `serializeRows`. */
 function buildRecordSet(table: TableName): string {
   return `json_populate_recordset(NULL::${quoteName(table)}, $1)`;
 }
@@ -38,53 +44,48 @@ function buildAssignments(rows: object[], sourceName: string): string {
     .join();
 }
 
-/** Runs `statement` with `rows` as $1, unless there are none. */
-async function executeWithRows(
-  database: Database,
-  statement: string,
-  rows: object[],
-  ...otherValues: unknown[]
-): Promise<void> {
-  if (rows.length === 0) return;
-
-  await executeText(database, statement, [JSON.stringify(rows.map(toRecord)), ...otherValues]);
-}
-
 export function matchAnyId(column: string, ids: string[]) {
   return sql<SqlBool>`${sql.ref(column)} = ANY(${ids}::uuid[])`;
 }
 
-export function insertRows<Table extends TableName>(
+export async function insertRows<Table extends TableName>(
   database: Database,
   table: Table,
   rows: Insertable<Tables[Table]>[],
   { skipsExisting = false } = {},
 ): Promise<void> {
-  const conflictClause = skipsExisting ? 'ON CONFLICT DO NOTHING' : '';
+  if (rows.length === 0) return;
 
-  return executeWithRows(database, `${buildInsert(table, rows)} ${conflictClause}`, rows);
+  const conflictClause = skipsExisting ? 'ON CONFLICT DO NOTHING' : '';
+  const statement = `${buildInsert(table, rows)} ${conflictClause}`;
+
+  await executePrepared(database, statement, [serializeRows(rows)]);
 }
 
 /** Inserts `rows`, and overwrites those whose primary key exists. */
-export function upsertRows<Table extends TableName>(
+export async function upsertRows<Table extends TableName>(
   database: Database,
   table: Table,
   rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
+  if (rows.length === 0) return;
+
   const statement = `
     ${buildInsert(table, rows)}
     ON CONFLICT ON CONSTRAINT ${quoteName(`${table}Pkey`)}
     DO UPDATE SET ${buildAssignments(rows, 'excluded')}`;
 
-  return executeWithRows(database, statement, rows);
+  await executePrepared(database, statement, [serializeRows(rows)]);
 }
 
 /** Sets the given fields on the row with each `id`. */
-export function updateRows<Table extends TableName>(
+export async function updateRows<Table extends TableName>(
   database: Database,
   table: Table,
   rows: (Updateable<Tables[Table]> & { id: string })[],
 ): Promise<void> {
+  if (rows.length === 0) return;
+
   // The planner cannot count a record set's rows. The list of ids makes it use the primary key.
   const ids = rows.map((row) => row.id);
   const statement = `
@@ -92,5 +93,5 @@ export function updateRows<Table extends TableName>(
     FROM ${buildRecordSet(table)} source
     WHERE target.id = source.id AND target.id = ANY ($2::uuid[])`;
 
-  return executeWithRows(database, statement, rows, ids);
+  await executeText(database, statement, [serializeRows(rows), ids]);
 }

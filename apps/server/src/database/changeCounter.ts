@@ -1,4 +1,5 @@
-import { type DatabaseTransaction, executeText } from './database';
+import type { DatabaseTransaction } from './database';
+import { executePrepared } from './textStatements';
 
 const INCREMENT_COUNTER = `
   WITH incremented AS (
@@ -24,7 +25,7 @@ interface Write {
  * transaction: every other writer of the organisation waits for it.
  */
 export async function beginWrite(transaction: DatabaseTransaction, orgId: string): Promise<Write> {
-  const [write] = await executeText<Write>(transaction, INCREMENT_COUNTER, [orgId]);
+  const [write] = await executePrepared<Write>(transaction, INCREMENT_COUNTER, [orgId]);
   if (!write) throw new Error(`orgId ${orgId} does not exist`);
 
   return write;

@@ -1,8 +1,9 @@
-import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 
 import type { Logger } from '../logger';
 import type { Tables } from './tables';
+import { addStatementNames } from './textStatements';
 
 const MAX_CONNECTION_COUNT = 10;
 export const CONNECTION_TIMEOUT_MS = 5_000;
@@ -13,8 +14,6 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 /** The pool or a transaction. A function that takes it runs in its caller's transaction, if any. */
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
-
-const poolsByDatabase = new WeakMap<Database, pg.Pool>();
 
 /** Makes rows use the domain's representations: ISO strings for times, and numbers for bigint. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -47,38 +46,10 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     client.on('error', (error) => logger.debug(error, 'PostgreSQL connection lost'));
   });
 
-  const database = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: addStatementNames(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  poolsByDatabase.set(database, pool);
-
-  return database;
-}
-
-/** Runs a frequent statement from its text, because Kysely takes longer to build it than it runs. */
-export async function executeText<Row extends object>(
-  database: Database,
-  text: string,
-  values: unknown[],
-): Promise<Row[]> {
-  return (await database.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
-}
-
-/**
- * Runs a named prepared statement, which Kysely cannot. PostgreSQL then parses and plans it once
- * per connection, which halves the time of a small query. Give each column its name in code. In a
- * transaction, whose connection Kysely holds, the statement runs unprepared.
- */
-export async function executePrepared<Row extends object>(
-  database: Database,
-  { name, text }: { name: string; text: string },
-  values: unknown[],
-): Promise<Row[]> {
-  const pool = poolsByDatabase.get(database);
-  if (!pool) return executeText(database, text, values);
-
-  return (await pool.query<Row>({ name, text, values })).rows;
 }
 
 /** Runs `read` on one consistent snapshot, or in the transaction that `database` already is. */

@@ -1,4 +1,3 @@
-// For the statements that are written as text, because building them would cost more than running them.
 import memoize from 'lodash/memoize.js';
 import snakeCase from 'lodash/snakeCase.js';
 import pg from 'pg';
@@ -10,9 +9,6 @@ export const quoteName = memoize((name: string) =>
   name.split('.').map(toSqlName).map(pg.escapeIdentifier).join('.'),
 );
 
-/** Builds a select list whose rows have the names of `fields`. */
 export function buildSelectList(table: string, fields: readonly string[]): string {
-  return fields
-    .map((field) => `${quoteName(`${table}.${field}`)} AS ${pg.escapeIdentifier(field)}`)
-    .join(', ');
+  return fields.map((field) => quoteName(`${table}.${field}`)).join(', ');
 }

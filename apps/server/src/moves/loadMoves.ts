@@ -3,8 +3,9 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 
 import { matchAnyId } from '../database/batchQueries';
-import { type Database, executeText, runInSnapshot } from '../database/database';
-import { quoteName } from '../database/sqlNames';
+import { type Database, runInSnapshot } from '../database/database';
+import { executeText } from '../database/textStatements';
+import { buildSelectList, quoteName } from '../database/sqlNames';
 import { MOVE_COLUMNS, type MoveList } from './moveLists';
 
 /** Loads one list of all the moves, grouped by move id. */
@@ -13,9 +14,9 @@ export async function loadList<List extends MoveList>(
   list: List,
   moveIds: string[],
 ) {
-  const columns = Object.keys(moveSchema.shape[list].element.shape).map(quoteName);
+  const fields = Object.keys(moveSchema.shape[list].element.shape);
   const statement = `
-    SELECT ${columns.join()} FROM ${quoteName(list)}
+    SELECT ${buildSelectList(list, fields)} FROM ${quoteName(list)}
     WHERE move_id = ANY ($1::uuid[])
     ORDER BY list_index`;
 

@@ -2,7 +2,8 @@ import { messageSchema } from '@tiedown/domain';
 import { sql, type SqlBool } from 'kysely';
 
 import { matchAnyId } from '../database/batchQueries';
-import { type Database, executeText } from '../database/database';
+import type { Database } from '../database/database';
+import { executeText } from '../database/textStatements';
 import { loadMoves } from '../moves/loadMoves';
 import { USER_COLUMNS } from '../organisations/userColumns';
 import type { RowPosition } from './cursor';

@@ -1,13 +1,9 @@
 import { insertRows, updateRows } from '../database/batchQueries';
 import { beginWrite } from '../database/changeCounter';
-import {
-  type Database,
-  type DatabaseTransaction,
-  executeText,
-  runInSnapshot,
-} from '../database/database';
+import { type Database, type DatabaseTransaction, runInSnapshot } from '../database/database';
+import { executePrepared } from '../database/textStatements';
 import type { AppDependencies } from '../dependencies';
-import { createSavedMoveCache, type SavedMoveCache } from '../moves/savedMoveCache';
+import { createMoveCache, type MoveCache } from '../moves/moveCache';
 import { saveMoves } from '../moves/saveMoves';
 import type { ChangeSet } from './changeSet';
 import { createPostgresSyncReader } from './postgresSyncReader';
@@ -33,23 +29,34 @@ async function saveChanges(
   if (organisation) await updateRows(transaction, 'organisations', [organisation]);
 }
 
-function createCachedReader(moveCache: SavedMoveCache, transaction: Database): SyncReader {
+function createSnapshotReader(moveCache: MoveCache, snapshot: Database): SyncReader {
   return {
-    ...createPostgresSyncReader(transaction),
-    loadMoves: (moveIds) => moveCache.loadMoves(transaction, moveIds),
+    ...createPostgresSyncReader(snapshot),
+
+    async loadMoves(moveIds) {
+      const entries = await moveCache.loadEntries(snapshot, moveIds);
+      moveCache.addEntries(entries);
+
+      return entries.map(({ move }) => move);
+    },
   };
 }
 
 async function beginSyncTransaction(
   { jobQueue, changeNotifier }: SyncAdapters,
-  moveCache: SavedMoveCache,
+  moveCache: MoveCache,
   transaction: DatabaseTransaction,
   orgId: string,
 ): Promise<SyncTransaction> {
   const { changeCounter, writeId } = await beginWrite(transaction, orgId);
 
   return {
-    ...createCachedReader(moveCache, transaction),
+    ...createPostgresSyncReader(transaction),
+
+    // These are not cached: without a snapshot, another organisation's move can change as it loads.
+    async loadMoves(moveIds) {
+      return (await moveCache.loadEntries(transaction, moveIds)).map(({ move }) => move);
+    },
 
     async increaseMoveCount(count) {
       const { moveCount } = await transaction
@@ -63,17 +70,14 @@ async function beginSyncTransaction(
     },
 
     async saveChanges(changes) {
-      const moves = changes.moves.map(({ current }) => current);
-
-      // Caching measures each move, which can happen while PostgreSQL runs the first statement.
-      setImmediate(() => moveCache.addMoves(moves, writeId));
+      moveCache.addEntries(changes.moves.map(({ current }) => ({ move: current, writeId })));
       await saveChanges(transaction, changes, changeCounter);
     },
 
     saveFileClaims: (claims) => insertRows(transaction, 'files', claims, { skipsExisting: true }),
 
     async saveAppliedItemIds(userId, itemIds) {
-      if (itemIds.length > 0) await executeText(transaction, SAVE_ITEM_IDS, [userId, itemIds]);
+      if (itemIds.length > 0) await executePrepared(transaction, SAVE_ITEM_IDS, [userId, itemIds]);
     },
 
     enqueueJobs: (jobs) => jobQueue.enqueueJobs(transaction, jobs),
@@ -84,13 +88,13 @@ async function beginSyncTransaction(
 
 export function createPostgresSyncRepository(adapters: SyncAdapters): SyncRepository {
   const { database } = adapters;
-  const moveCache = createSavedMoveCache();
+  const moveCache = createMoveCache();
 
   return {
     ...createPostgresSyncReader(database),
 
     runInSnapshot: (read) =>
-      runInSnapshot(database, (snapshot) => read(createCachedReader(moveCache, snapshot))),
+      runInSnapshot(database, (snapshot) => read(createSnapshotReader(moveCache, snapshot))),
 
     runInTransaction: (orgId, write) =>
       database.transaction().execute(async (transaction) => {

@@ -2,7 +2,8 @@
 import { type Organisation, organisationSchema, type User } from '@tiedown/domain';
 import pick from 'lodash/pick.js';
 
-import { type Database, executePrepared, executeText } from '../database/database';
+import type { Database } from '../database/database';
+import { executePrepared, executeText } from '../database/textStatements';
 import { buildSelectList } from '../database/sqlNames';
 import type { Version } from './cursor';
 import type { SyncHead } from './syncRepository';
@@ -10,24 +11,18 @@ import type { SyncHead } from './syncRepository';
 const ORGANISATION_FIELDS = organisationSchema.keyof().options;
 const USER_FIELDS = ['role', 'displayName', 'email', 'phone', 'active', 'lastSyncAt'];
 
-const GET_HEAD = {
-  name: 'get_head',
-  text: `
-    SELECT ${buildSelectList('users', USER_FIELDS)},
-      ${buildSelectList('organisations', [...ORGANISATION_FIELDS, 'changeCounter', 'changeToken'])}
-    FROM users JOIN organisations ON organisations.id = users.org_id
-    WHERE users.id = $1`,
-};
+const GET_HEAD = `
+  SELECT ${buildSelectList('users', USER_FIELDS)},
+    ${buildSelectList('organisations', [...ORGANISATION_FIELDS, 'changeCounter', 'changeToken'])}
+  FROM users JOIN organisations ON organisations.id = users.org_id
+  WHERE users.id = $1`;
 
 // $1: the organisation, $2 and $3: the version.
-const IS_VERSION_ISSUED = {
-  name: 'is_version_issued',
-  text: `SELECT FROM change_tokens WHERE org_id = $1 AND change_counter = $2 AND change_token = $3`,
-};
+const IS_VERSION_ISSUED = `SELECT FROM change_tokens WHERE org_id = $1 AND change_counter = $2 AND change_token = $3`;
 
 // $4: the driver.
 const IS_DRIVER_UP_TO_DATE = `
-  ${IS_VERSION_ISSUED.text} AND NOT EXISTS (
+  ${IS_VERSION_ISSUED} AND NOT EXISTS (
     SELECT FROM moves WHERE org_id = $1 AND change_counter > $2 AND $4 = ANY (assignee_ids)
     UNION ALL
     SELECT FROM messages WHERE org_id = $1 AND change_counter > $2 AND $4 IN (from_user_id, to_user_id)
@@ -61,7 +56,6 @@ export async function isVersionIssued(
   return (await executePrepared(database, IS_VERSION_ISSUED, values)).length > 0;
 }
 
-/** Not prepared: only a plan for the given `changeCounter` knows how few rows are newer. */
 export async function isDriverUpToDate(
   database: Database,
   driver: User,

@@ -1,8 +1,9 @@
 import type { Actor, DriverPosition, LocationPing, TrackingMode } from '@tiedown/domain';
-import groupBy from 'lodash/groupBy.js';
+import flatMap from 'lodash/flatMap.js';
 import maxBy from 'lodash/maxBy.js';
 
-import { executePrepared } from '../database/database';
+import type {} from '../database/database';
+import { executePrepared } from '../database/textStatements';
 import type { AppDependencies } from '../dependencies';
 
 /** The valid content of one `POST /locations`. */
@@ -40,33 +41,29 @@ const ASSIGNED_MOVE_ID = `
   (SELECT moves.id FROM moves WHERE moves.id = "moveId" AND "driverId" = ANY (assignee_ids))`;
 
 // $1: the time of arrival, $2: one row per driver, $3 to $9: the pings, as one array per column.
-const SAVE_REPORTS = {
-  name: 'save_location_reports',
-  text: `
-    WITH inserted_pings AS (
-      INSERT INTO location_pings
-        (id, driver_id, move_id, lat, lon, accuracy_m, recorded_at, received_at)
-      SELECT id, "driverId", ${ASSIGNED_MOVE_ID}, lat, lon, "accuracyM", "recordedAt", $1::timestamptz
-      FROM unnest(
-        -- The subquery hides the row count, for which PostgreSQL would plan each call anew.
-        (SELECT $3::uuid[]),
-        $4::uuid[], $5::uuid[], $6::float8[], $7::float8[], $8::float8[], $9::timestamptz[]
-      ) ping ("driverId", id, "moveId", lat, lon, "accuracyM", "recordedAt")
-      ON CONFLICT DO NOTHING
-    )
-    INSERT INTO driver_positions AS stored (driver_id, org_id, tracking_mode, fix)
-    SELECT "driverId", "orgId", "trackingMode", fix || jsonb_build_object('moveId', ${ASSIGNED_MOVE_ID})
-    FROM jsonb_to_recordset($2) latest (
-      "driverId" uuid, "orgId" uuid, "moveId" uuid, "trackingMode" text, fix jsonb
-    )
-    -- A fixed lock order prevents a deadlock between server processes.
-    ORDER BY "driverId"
-    ON CONFLICT (org_id, driver_id) DO UPDATE SET
-      tracking_mode = excluded.tracking_mode,
-      fix = CASE WHEN ${IS_NEWER_FIX} THEN excluded.fix ELSE stored.fix END
-    RETURNING driver_id AS "driverId", org_id AS "orgId", tracking_mode AS "trackingMode",
-      fix - 'phoneTime' AS fix`,
-};
+const SAVE_REPORTS = `
+  WITH inserted_pings AS (
+    INSERT INTO location_pings
+      (id, driver_id, move_id, lat, lon, accuracy_m, recorded_at, received_at)
+    SELECT id, "driverId", ${ASSIGNED_MOVE_ID}, lat, lon, "accuracyM", "recordedAt", $1::timestamptz
+    FROM unnest(
+      -- The subquery hides the row count, for which PostgreSQL would plan each call anew.
+      (SELECT $3::uuid[]),
+      $4::uuid[], $5::uuid[], $6::float8[], $7::float8[], $8::float8[], $9::timestamptz[]
+    ) ping ("driverId", id, "moveId", lat, lon, "accuracyM", "recordedAt")
+    ON CONFLICT DO NOTHING
+  )
+  INSERT INTO driver_positions AS stored (driver_id, org_id, tracking_mode, fix)
+  SELECT "driverId", "orgId", "trackingMode", fix || jsonb_build_object('moveId', ${ASSIGNED_MOVE_ID})
+  FROM jsonb_to_recordset($2) latest (
+    "driverId" uuid, "orgId" uuid, "moveId" uuid, "trackingMode" text, fix jsonb
+  )
+  -- A fixed lock order prevents a deadlock between server processes.
+  ORDER BY "driverId"
+  ON CONFLICT (org_id, driver_id) DO UPDATE SET
+    tracking_mode = excluded.tracking_mode,
+    fix = CASE WHEN ${IS_NEWER_FIX} THEN excluded.fix ELSE stored.fix END
+  RETURNING driver_id, org_id, tracking_mode, fix - 'phoneTime' AS fix`;
 
 /** Lists the report's pings with their times on the server's clock. */
 function listCorrectedPings({ pings, sentAt }: LocationReport, now: string): LocationPing[] {
@@ -87,21 +84,25 @@ function buildFix({ lat, lon, accuracyM, recordedAt }: LocationPing, now: string
 
 /** Returns one row per driver, because a statement cannot update a row twice. */
 function listLatestRows(reports: LocationReport[], now: string) {
-  const reportsByDriver = groupBy(reports, (report) => report.driver.id);
+  const newestPings = new Map<string, LocationPing | undefined>();
+  const rows = new Map<string, object>();
 
-  return Object.entries(reportsByDriver).map(([driverId, driverReports]) => {
-    const lastReport = driverReports.at(-1);
-    const pings = driverReports.flatMap((report) => listCorrectedPings(report, now));
-    const newestPing = maxBy(pings, (ping) => ping.recordedAt);
+  for (const report of reports) {
+    const { id: driverId, orgId } = report.driver;
+    const candidates = [newestPings.get(driverId), ...listCorrectedPings(report, now)];
+    const ping = maxBy(candidates, (candidate) => candidate?.recordedAt);
 
-    return {
+    newestPings.set(driverId, ping);
+    rows.set(driverId, {
       driverId,
-      orgId: lastReport?.driver.orgId,
-      trackingMode: lastReport?.trackingMode,
-      moveId: newestPing?.moveId,
-      fix: newestPing && buildFix(newestPing, now),
-    };
-  });
+      orgId,
+      trackingMode: report.trackingMode,
+      moveId: ping?.moveId,
+      fix: ping && buildFix(ping, now),
+    });
+  }
+
+  return [...rows.values()];
 }
 
 /** Validated ids, numbers and timestamps need none of the quoting that pg would spend time on. */
@@ -115,8 +116,8 @@ export function saveReports(
   reports: LocationReport[],
 ): Promise<PositionRow[]> {
   const now = clock.getCurrentTime().toISOString();
-  const pings = reports.flatMap((report) => report.pings);
-  const driverIds = reports.flatMap((report) => report.pings.map(() => report.driver.id));
+  const pings = flatMap(reports, (report) => report.pings);
+  const driverIds = flatMap(reports, (report) => report.pings.map(() => report.driver.id));
 
   return executePrepared<PositionRow>(database, SAVE_REPORTS, [
     now,

@@ -31,6 +31,7 @@ const locationsRoute = {
     response: { 200: locationsResponseSchema },
   },
   serializerCompiler: compileUncheckedSerializer,
+  compress: false as const,
 };
 
 const positionsRoute = {

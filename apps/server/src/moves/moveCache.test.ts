@@ -36,6 +36,16 @@ test('returns a saved move without loading it again', async () => {
   expect(secondResult).toBe(firstResult);
 });
 
+test('returns a move that another process saved without loading it twice', async () => {
+  const otherProcess = { ...server, syncRepository: createPostgresSyncRepository(server) };
+  await pushItems(otherProcess, driver, [buildExpenseItem({ moveId: move.id })]);
+
+  const [firstResult] = await loadThroughCache(move.id);
+  const [secondResult] = await loadThroughCache(move.id);
+
+  expect(secondResult).toBe(firstResult);
+});
+
 test('holds exactly what the database stores', async () => {
   const users = { dispatcher, driver: { ...driver, uploadFile: async () => {} } };
   const { id: moveId } = await driveSampleMove(users, SAMPLE_MOVES.longContent, {
