@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { type Palette, RADIUS, useStyles } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { usePermission } from '@/hooks/usePermission';
+import { useTorch } from '@/hooks/useTorch';
 import { createFrameFilter } from '@/screens/driver/scan/frameFilter';
 
 /** A viewfinder that stays open, so that a row of cars can be scanned in one go. */
@@ -20,7 +21,7 @@ export function VinCamera({ onScan }: { onScan: (vin: string) => void }) {
   const { BarcodeView, permission } = useServices().camera;
   const { status, requestPermission } = usePermission(permission);
   const [isConfirmingFrame] = useState(createFrameFilter);
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isTorchOn, torchAction } = useTorch();
   const [problem, setProblem] = useState<'camera_failed' | 'no_vin' | null>(null);
 
   function handleBarcode(payload: string) {
@@ -67,11 +68,7 @@ export function VinCamera({ onScan }: { onScan: (vin: string) => void }) {
         >
           {problem ? t('vinList:noVin') : t('scan.aim')}
         </Text>
-        <IconButton
-          icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-          label={t(isTorchOn ? 'scan.torchOff' : 'scan.torchOn')}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
+        <IconButton {...torchAction} />
       </View>
     </View>
   );

@@ -15,8 +15,8 @@ import {
 } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
+import { useTorch } from '@/hooks/useTorch';
 
-import { useTorch } from '../shared/useTorch';
 import { AngleSelector } from './AngleSelector';
 import { findNextAngle, type PhotoList } from './photoList';
 import { ShutterBar } from './ShutterBar';

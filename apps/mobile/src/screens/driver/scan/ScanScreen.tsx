@@ -9,10 +9,10 @@ import { ForcedDarkTheme } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { usePermission } from '@/hooks/usePermission';
+import { useTorch } from '@/hooks/useTorch';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { type MoveStop, useDriverStop } from '../shared/useDriverMove';
-import { useTorch } from '../shared/useTorch';
 import { CameraPane } from './CameraPane';
 import { ManualPane } from './ManualPane';
 import { MatchPane } from './MatchPane';
