@@ -14,10 +14,9 @@ export async function writeImages(
   { scene, widths }: SceneRun,
   { outputDirectory, themes, hasLargeText, language }: ScreenshotOptions,
 ): Promise<void> {
-  // A change of theme renders every component again, so it is the outer loop. The second theme
-  // starts at the width where the first has ended.
-  const displays = themes.flatMap((theme, index) =>
-    (index === 0 ? widths : widths.toReversed()).map((width) => ({ width, theme })),
+  // A change of theme renders every component again, so each width starts in the last one's theme.
+  const displays = widths.flatMap((width, index) =>
+    (index % 2 === 0 ? themes : themes.toReversed()).map((theme) => ({ width, theme })),
   );
 
   for (const [index, { width, theme }] of displays.entries()) {

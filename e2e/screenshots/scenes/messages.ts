@@ -65,7 +65,7 @@ export default [
 
   ...defineConversationScenes(thread),
   failedThread,
-  extendScene(failedThread, 'channels', async ({ page }) => {
+  extendScene({ ...failedThread, dependsOnWidth: true }, 'channels', async ({ page }) => {
     await pressButton(page, 'Send by Push');
     await page.getByRole('radio', { name: 'Push' }).click({ trial: true });
   }),

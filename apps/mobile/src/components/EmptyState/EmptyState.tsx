@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
   },
   largeTextAction: { alignSelf: 'stretch', paddingHorizontal: SPACING.sm },
   largeTextContainer: { padding: SPACING.md },
-  message: { maxWidth: 320 },
+  message: { width: '100%', maxWidth: 320 },
   action: { minWidth: 200, marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
 });

@@ -179,8 +179,6 @@ export const common = {
     vehicle_locked: 'This vehicle is already scanned, so it can’t change.',
     report_locked:
       'The report was locked by a signature or departure that came first. Report an exception instead.',
-    report_locked_signed:
-      'The customer signed before this report arrived, so it can’t change what they signed. Report an exception instead.',
     expense_changed: 'The driver changed the amount before this arrived. Review the expense again.',
     expense_reviewed: 'This expense is already reviewed, so it can’t change.',
   },

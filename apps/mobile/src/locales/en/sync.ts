@@ -22,6 +22,8 @@ export const sync = {
   pendingSection: 'Waiting to sync',
   pendingFiles_one: '{{count}} image to upload',
   pendingFiles_other: '{{count}} images to upload',
+  reportSigned:
+    'The customer signed before this report arrived, so it can’t change what they signed. Report an exception instead.',
   refusedChange: 'The server didn’t accept this change.',
   review: 'Review',
   discard: {

@@ -191,8 +191,6 @@ export const common: typeof english = {
     vehicle_locked: 'Este vehículo ya se escaneó y no se puede cambiar.',
     report_locked:
       'La firma o la salida de la parada se registró antes de que llegara este informe. Reporta una incidencia.',
-    report_locked_signed:
-      'El cliente firmó antes de que llegara este informe, así que no puede cambiar lo firmado. Reporta una incidencia.',
     expense_changed:
       'El conductor cambió el importe antes de que llegara. Revisa el gasto de nuevo.',
     expense_reviewed: 'Este gasto ya se revisó y no se puede cambiar.',

@@ -24,6 +24,8 @@ export const sync: typeof english = {
   pendingSection: 'Por sincronizar',
   pendingFiles_one: '{{count}} imagen por subir',
   pendingFiles_other: '{{count}} imágenes por subir',
+  reportSigned:
+    'El cliente firmó antes de que llegara este informe, así que no puede cambiar lo firmado. Reporta una incidencia.',
   refusedChange: 'El servidor no aceptó este cambio.',
   review: 'Revisar',
   discard: {

@@ -12,7 +12,7 @@ export function useFailureCause({ item, error, moveId }: Change): string {
 
   if (rejectionCode === 'report_locked' && item.entity === 'condition_report' && serverMove) {
     const isSigned = findSignature(serverMove, item.payload.stopId, 'customer') !== undefined;
-    if (isSigned) return t('common:rejection.report_locked_signed');
+    if (isSigned) return t('reportSigned');
   }
 
   return rejectionCode ? t(`common:rejection.${rejectionCode}`) : t('refusedChange');
