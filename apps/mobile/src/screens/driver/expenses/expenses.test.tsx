@@ -1,6 +1,12 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { buildExpenseItem, buildItem, PICKUP_STOP_ID } from '@tiedown/dev/builders';
-import { createCarrier, fillField, pressButton, renderApp } from '@tiedown/dev/testing/app';
+import {
+  createCarrier,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@tiedown/dev/testing/app';
 import { startAtStop } from '@tiedown/dev/testing/app/startAtStop';
 
 const WITH_EXPENSES = {
@@ -85,4 +91,18 @@ describe('a rejected expense', () => {
 
     expect(screen.getByText(/already reviewed/)).toBeOnTheScreen();
   });
+});
+
+test('saves an expense with its receipt photo', async () => {
+  const { openScreen, getSavedMove } = await startAtStop(PICKUP_STOP_ID);
+  await openScreen('Expense');
+  await fillField('Amount', '40');
+  await pressControl('radio', 'Tolls');
+
+  await pressButton('Add photo');
+  await pressButton('Take photo');
+  await pressButton('Save expense');
+
+  const { expenses, photos } = await getSavedMove();
+  expect(expenses).toMatchObject([{ receiptPhotoId: photos[0].id }]);
 });

@@ -126,3 +126,32 @@ describe('Customer unavailable', () => {
     expect(listDepartureBlockers(move, DROPOFF_STOP_ID)).toEqual([]);
   });
 });
+
+test('shows the signer which damage is new', async () => {
+  const { openScreen } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
+
+  await openScreen('Signature');
+
+  expect(screen.getByText('1 new mark')).toBeOnTheScreen();
+});
+
+test('Clear empties the pad, which blocks Save again', async () => {
+  const { openScreen } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
+  await openScreen('Signature');
+  await drawSignature();
+
+  await pressButton('Clear');
+
+  expect(screen.getByRole('button', { name: /^Save/ })).toBeDisabled();
+});
+
+test("saves the driver's own signature", async () => {
+  const { openScreen, getSavedMove } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
+  await openScreen('Signature');
+
+  await pressControl('radio', 'Driver');
+  await drawSignature();
+  await pressButton('Save');
+
+  expect((await getSavedMove()).signatures).toMatchObject([{ signerRole: 'driver' }]);
+});
