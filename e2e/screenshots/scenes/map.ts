@@ -20,6 +20,7 @@ async function expandMap(page: Page): Promise<void> {
 export default [
   defineScene({
     name: 'route-map',
+    dependsOnWidth: true,
     role: 'driver',
     async runSteps({ page, navigate, getUser }) {
       const { moves } = await getUser().pullChanges();

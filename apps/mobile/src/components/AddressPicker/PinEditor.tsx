@@ -9,6 +9,7 @@ import { FormTextField, useZodForm } from '@/components/Form';
 import { Header } from '@/components/Header';
 import { MapView } from '@/components/MapView';
 import { Screen } from '@/components/Screen';
+import { LimitedFontScale } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { SPACING } from '@/constants/theme';
 import { useStreetTiles } from '@/hooks/useStreetTiles';
@@ -72,22 +73,25 @@ export function PinEditor({ draft, onSave, onBack }: PinEditorProps) {
         contentContainerStyle={styles.fields}
         keyboardShouldPersistTaps="handled"
       >
-        <FormTextField
-          control={control}
-          name="address"
-          label={t('pin.address')}
-          autoCapitalize="words"
-        />
-        <TextField
-          label={t('pin.coordinates')}
-          value={positionField.value}
-          onChangeText={handleTypedPosition}
-          error={fieldState.error?.message}
-          hint={t(precision === 'exact' ? 'pin.coordinatesHint' : 'pin.approximateHint')}
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          selectTextOnFocus
-        />
+        {/* At full scale the fields would leave a small phone no map. */}
+        <LimitedFontScale>
+          <FormTextField
+            control={control}
+            name="address"
+            label={t('pin.address')}
+            autoCapitalize="words"
+          />
+          <TextField
+            label={t('pin.coordinates')}
+            value={positionField.value}
+            onChangeText={handleTypedPosition}
+            error={fieldState.error?.message}
+            hint={t(precision === 'exact' ? 'pin.coordinatesHint' : 'pin.approximateHint')}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            selectTextOnFocus
+          />
+        </LimitedFontScale>
       </ScrollView>
       <MapView
         accessibilityLabel={t('pin.mapDescription')}

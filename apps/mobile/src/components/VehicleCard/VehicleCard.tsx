@@ -10,7 +10,7 @@ import { IconTile } from '@/components/IconTile';
 import { Identifier } from '@/components/Identifier';
 import { Text } from '@/components/Text';
 import { type PressHandler, Touchable } from '@/components/Touchable';
-import { SPACING, useIsNarrow } from '@/constants/theme';
+import { SPACING, useHasLargeText, useIsNarrow } from '@/constants/theme';
 import { formatVehicleTitle, joinDetails } from '@/formatting';
 
 export const VEHICLE_ICONS: Record<VehicleClass, IconName> = {
@@ -33,6 +33,8 @@ interface VehicleCardProps {
 export function VehicleCard({ vehicle, onPress, trailing, children }: VehicleCardProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  // With large text a VIN needs the card's whole width.
+  const hasChevron = !useHasLargeText() && !trailing;
   const { colour, stockNumber, isInoperable } = vehicle;
   const details = joinDetails([colour, stockNumber && t('format.stockNumber', { stockNumber })]);
 
@@ -66,7 +68,7 @@ export function VehicleCard({ vehicle, onPress, trailing, children }: VehicleCar
       {onPress ? (
         <Touchable onPress={onPress} style={styles.summary}>
           {summary}
-          {!trailing && <Icon name="chevron-right" color="textSecondary" />}
+          {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
         </Touchable>
       ) : (
         <View style={styles.summary}>{summary}</View>
