@@ -21,23 +21,16 @@ export default defineConfig({
         },
       },
       {
+        // The app's data layer and pure functions run here too, so that a worker loads the server once.
+        resolve: { alias: { '@': path.join(import.meta.dirname, 'apps/mobile/src') } },
         test: {
           name: 'server',
           include: [
-            'apps/server/**/*.test.ts',
+            'apps/{server,mobile/src}/**/*.test.ts',
             'dev/{memory,seed}/**/*.test.ts',
-            'e2e/server/**/*.test.ts',
+            'e2e/{server,sync}/**/*.test.ts',
           ],
-          exclude,
-          ...SERVER_TEST_OPTIONS,
-        },
-      },
-      {
-        // The app's data layer and pure functions run in plain Node, against the real server.
-        resolve: { alias: { '@': path.join(import.meta.dirname, 'apps/mobile/src') } },
-        test: {
-          name: 'sync',
-          include: ['apps/mobile/src/**/*.test.ts', 'e2e/sync/**/*.test.ts'],
+          // Jest runs these, which need native modules.
           exclude: [...exclude, 'apps/mobile/src/{device,formatting,locales}/**'],
           ...SERVER_TEST_OPTIONS,
         },

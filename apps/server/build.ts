@@ -7,7 +7,7 @@ const external = Object.keys(dependencies).filter((name) => name !== '@tiedown/d
 
 await build({
   entryPoints: { main: 'src/main.ts', spreadsheetWorker: 'src/imports/reading/workerMain.ts' },
-  outdir: 'dist',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -1,12 +1,13 @@
 import { spawn } from 'node:child_process';
-import path from 'node:path';
 
-const ENTRY_POINT = path.join(import.meta.dirname, '../../../apps/server/src/main.ts');
 const LISTENING_PATTERN = /listening at (http:[^"]+)"/;
 
-/** Runs the production entry point in its own process, with no variable but `environment`. */
+/** Runs the production bundle in its own process, with no variable but `environment`. */
 export function spawnServerProcess(environment: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT], {
+  const entryPoint = process.env.TEST_SERVER_ENTRY_POINT;
+  if (!entryPoint) throw new Error('TEST_SERVER_ENTRY_POINT is unset: buildServer has not run');
+
+  const child = spawn(process.execPath, [entryPoint], {
     env: { ...environment, NODE_ENV: 'production' },
   });
   const exitCode = new Promise<number | null>((resolve) => child.once('close', resolve));
