@@ -17,6 +17,37 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
+/** The syntax of React Native's source. */
+const FLOW_PARSER = {
+  syntax: 'flow',
+  all: true,
+  components: true,
+  enums: true,
+  jsx: true,
+  patternMatching: true,
+};
+
+/** SWC fills an empty cache in seconds, where Babel takes a minute for each platform. */
+function createTransformer(platform, parser) {
+  // Libraries rely on what babel-preset-expo does: it removes a field that has only a type,
+  // inlines EXPO_OS, and turns `let` and `const` into `var`.
+  const transform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: `'${platform}'` } } },
+  };
+  const options = {
+    env: { targets: { node: '20' }, include: ['transform-block-scoping'] },
+    jsc: { parser, transform },
+    // Each test file loads its modules anew, so lazy imports spare it those that it never calls.
+    module: { lazy: { patterns: ['.'] } },
+    inputSourceMap: false,
+    swcrc: false,
+  };
+
+  return ['@swc/jest', options];
+}
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -28,18 +59,15 @@ function createProject(platform) {
       '**/src/{device,formatting,locales}/**/*.test.ts',
       '**/app.config.test.ts',
     ],
+    // The first pattern that matches applies. The last is the preset's own, and so replaces Babel.
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          configFile: './dev/testing/jest/babel.config.cjs',
-          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
-        },
-      ],
+      '\\.ts$': createTransformer(platform, { syntax: 'typescript' }),
+      '\\.tsx$': createTransformer(platform, { syntax: 'typescript', tsx: true }),
+      '\\.[jt]sx?$': createTransformer(platform, FLOW_PARSER),
     },
     clearMocks: true,
     // A global is slow to look up in Jest's sandbox, and React reads these for every element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'process'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
@@ -59,5 +87,5 @@ export default {
   maxWorkers: Math.min(availableParallelism() + 1, 6),
   testTimeout: 180_000,
   // A worker retains part of each test file's sandbox. Past 1 GB it exits too slowly for Jest.
-  workerIdleMemoryLimit: '400MB',
+  workerIdleMemoryLimit: '800MB',
 };

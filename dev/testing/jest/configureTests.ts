@@ -27,5 +27,8 @@ failOnConsole();
 // It cannot go much lower, because jest-expo finds a native module's mock in the stack trace.
 Error.stackTraceLimit = 10;
 
+// React Native's mock records each call, and React reads the time for every component.
+performance.now = Date.now;
+
 // An idle keep-alive socket would outlive the test file that opened it.
 http.globalAgent = new http.Agent({ keepAlive: false });
