@@ -1,5 +1,6 @@
 import {
   ACCORD,
+  applyEdit,
   applyItems,
   applyVisit,
   ATLANTA_DROPOFF,
@@ -63,6 +64,16 @@ describe('stop order', () => {
     const eligibility = getCheckInEligibility(threeStopMove, DROPOFF_STOP_ID);
 
     expect(eligibility).toEqual({ status: 'vehicles_not_picked_up', vehicleIds: [VEHICLE_ID] });
+  });
+
+  test('allows the new drop-off of a vehicle whose only scan is at its first one', () => {
+    const scannedMove = applyItems(buildMove(), [buildScanItem({ stopId: DROPOFF_STOP_ID })]);
+    const move = applyEdit(scannedMove, {
+      stops: [DALLAS_PICKUP, TAMPA_DROPOFF],
+      vehicles: [{ ...ACCORD, dropoffStopId: TAMPA_DROPOFF.id }],
+    });
+
+    expect(getCheckInEligibility(move, TAMPA_DROPOFF.id).status).toBe('out_of_order');
   });
 
   test('refuses a second stop while checked in', () => {

@@ -6,6 +6,7 @@ import {
   type Move,
   type Scan,
 } from '@tiedown/domain';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -43,6 +44,7 @@ export function ConflictRecords({ move, authorId }: { move: Move; authorId: stri
       icon: 'map-marker-check-outline' as const,
       title: t(`common:stopEventType.${event.type}`),
     }));
+  const [checkInRows, departureRows] = partition(eventRows, ({ type }) => type === 'check_in');
   const scanRows = move.scans.filter(isConflictOfAuthor).map((scan) => ({
     ...scan,
     at: scan.scannedAt,
@@ -53,7 +55,7 @@ export function ConflictRecords({ move, authorId }: { move: Move; authorId: stri
   return (
     <>
       <View>
-        {sortBy([...eventRows, ...scanRows], 'at').map((row) => (
+        {sortBy([...checkInRows, ...scanRows, ...departureRows], 'at').map((row) => (
           <ListRow
             key={row.id}
             isPadded={false}
