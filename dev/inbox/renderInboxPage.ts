@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@tiedown/domain';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@tiedown/domain';
+import { toCssVariables } from '@tiedown/server/src/documents/page/styles';
 import escape from 'lodash/escape.js';
 
 import type { InboxMessage } from './types';
@@ -13,12 +14,6 @@ const EMPTY_STATE = `<div class="empty">
   <h2>Nothing sent yet</h2>
   <small>Sign-in codes, invitations, documents and text messages appear here.</small>
 </div>`;
-
-function renderColorVariables(palette: Palette): string {
-  const declarations = Object.entries(palette).map(([token, color]) => `--${token}: ${color};`);
-
-  return `:root { ${declarations.join(' ')} }`;
-}
 
 function renderEnvelope({ channel, to, receivedAt }: InboxMessage): string {
   const time = new Date(receivedAt).toLocaleTimeString('en-US', { timeStyle: 'short' });
@@ -54,8 +49,8 @@ export function renderInboxPage(messages: InboxMessage[], selectedMessage?: Inbo
   <meta name="viewport" content="width=device-width, initial-scale=1" />
   <title>Tiedown inbox</title>
   <style>
-    ${renderColorVariables(LIGHT_PALETTE)}
-    @media (prefers-color-scheme: dark) { ${renderColorVariables(DARK_PALETTE)} }
+    :root { ${toCssVariables(LIGHT_PALETTE)} }
+    @media (prefers-color-scheme: dark) { :root { ${toCssVariables(DARK_PALETTE)} } }
     ${STYLESHEET}
   </style>
   <header><h1>Tiedown inbox</h1>Email and SMS from the development server stay on this machine.</header>

@@ -28,7 +28,7 @@ export function createMemoryDependencies(
   const state = createMemoryState();
   const changeNotifier = createMemoryChangeNotifier();
 
-  /** Takes the place of sign-up and invitations, which need PostgreSQL. */
+  /** Replaces sign-up and invitations, which need PostgreSQL. */
   function insertOrganisation(organisation: Organisation, users: NewUser[]): Promise<void> {
     const initialVersion = { changeCounter: 0, changeToken: randomUUID() };
     state.organisations.set(organisation.id, { ...organisation, ...initialVersion, moveCount: 0 });

@@ -34,7 +34,7 @@ function toJobInsert({ name, data, delayS }: JobRequest): PgBoss.JobInsert {
   return { name, data, startAfter: delayS > 0 ? new Date(Date.now() + delayS * 1000) : undefined };
 }
 
-/** Processes that create a queue at the same time deadlock in pg-boss, so they take turns. */
+/** Processes that create a queue at the same time deadlock in pg-boss, so a lock serializes them. */
 function runSetupExclusively(database: Database, runSetup: () => Promise<unknown>): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await sql`SELECT pg_advisory_xact_lock(hashtext('job_queue_setup'))`.execute(transaction);

@@ -4,7 +4,7 @@ import type { Html } from './html';
 
 const TONES = ['primary', 'success', 'warning', 'danger', 'info'];
 
-function toVariables(palette: Palette): string {
+export function toCssVariables(palette: Palette): string {
   return Object.entries(palette)
     .map(([token, colour]) => `--${token}: ${colour};`)
     .join(' ');
@@ -13,8 +13,8 @@ function toVariables(palette: Palette): string {
 export const STYLES: Html = {
   markup: `
 @font-face { font-family: Inter; src: url(assets/inter.woff2); font-weight: 100 900; font-display: swap; }
-:root { color-scheme: light dark; --page: var(--surface); ${toVariables(LIGHT_PALETTE)} }
-@media (prefers-color-scheme: dark) { :root { --page: var(--background); ${toVariables(DARK_PALETTE)} } }
+:root { color-scheme: light dark; --page: var(--surface); ${toCssVariables(LIGHT_PALETTE)} }
+@media (prefers-color-scheme: dark) { :root { --page: var(--background); ${toCssVariables(DARK_PALETTE)} } }
 
 * { box-sizing: border-box; min-width: 0; margin: 0; padding: 0; }
 body { background: var(--page); color: var(--textPrimary); font: 1rem/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
