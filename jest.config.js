@@ -86,6 +86,4 @@ export default {
   // A worker idles while it waits for the server, so one extra keeps every core busy.
   maxWorkers: Math.min(availableParallelism() + 1, 6),
   testTimeout: 180_000,
-  // A worker retains part of each test file's sandbox. Past 1 GB it exits too slowly for Jest.
-  workerIdleMemoryLimit: '800MB',
 };
