@@ -10,7 +10,6 @@ import { DraftBanner } from '@/components/DraftBanner';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
-import { SPACING } from '@/constants/theme';
 import { formatMoveReference } from '@/formatting';
 
 import { CancelMoveSheet } from '../shared/CancelMoveSheet';
