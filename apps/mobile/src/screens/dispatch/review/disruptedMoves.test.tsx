@@ -39,7 +39,7 @@ async function getCreatedMove() {
 }
 
 describe('an undelivered vehicle', () => {
-  test('creates the follow-up of a dry run', async () => {
+  async function reportVehicleUnavailable() {
     await driver.applyItems([
       buildCheckInItem({ moveId }),
       buildExceptionItem({
@@ -48,8 +48,12 @@ describe('an undelivered vehicle', () => {
         vehicleId: ACCORD.id,
         reasonCode: 'vehicle_unavailable',
       }),
-      buildDepartureItem({ moveId }),
     ]);
+  }
+
+  test('creates the follow-up of a dry run', async () => {
+    await reportVehicleUnavailable();
+    await driver.applyItems([buildDepartureItem({ moveId })]);
     await openMoveReview();
     await expectText('Dry run');
 
@@ -61,15 +65,7 @@ describe('an undelivered vehicle', () => {
   });
 
   test('a move with nothing left to load offers a follow-up in place of another driver', async () => {
-    await driver.applyItems([
-      buildCheckInItem({ moveId }),
-      buildExceptionItem({
-        moveId,
-        stopId: PICKUP_STOP_ID,
-        vehicleId: ACCORD.id,
-        reasonCode: 'vehicle_unavailable',
-      }),
-    ]);
+    await reportVehicleUnavailable();
     await openMoveReview();
     await expectText(/To send another driver, create a follow-up move/);
 
