@@ -61,11 +61,10 @@ export const spreadsheetRefusalSchema = z.object({
     'too_many_rows',
     'too_many_columns',
     'unsupported_format',
-    'ambiguous_encoding',
+    'macintosh_csv',
     'unclosed_quote',
     'no_rows',
   ]),
   line: z.int().optional(),
-  value: z.string().optional(),
 });
 export type SpreadsheetRefusal = z.infer<typeof spreadsheetRefusalSchema>;

@@ -19,8 +19,8 @@ export const imports = {
     too_many_rows: 'The limit is 5,000 rows. Split them into several files.',
     too_many_columns: 'The limit is 256 columns. Delete those that you don’t need.',
     unsupported_format: 'Save it as .xlsx or CSV, without a password, and try again.',
-    ambiguous_encoding:
-      'Accents can’t be read reliably from this kind of CSV, such as CSV (Macintosh): line {{line}} shows “{{value}}”. Save it as CSV UTF-8 or .xlsx and try again.',
+    macintosh_csv:
+      'It was saved as CSV (Macintosh), which would garble its accents. Save it as CSV UTF-8 or .xlsx and try again.',
     unclosed_quote:
       'Line {{line}} opens a quotation mark (") and never closes it. Remove it and try again.',
     no_rows: 'There are no rows with vehicles in it.',

@@ -21,8 +21,8 @@ export const imports: typeof english = {
     too_many_rows: 'El límite es de 5000 filas. Repártelas en varios archivos.',
     too_many_columns: 'El límite es de 256 columnas. Elimina las que no necesites.',
     unsupported_format: 'Guárdalo como .xlsx o CSV, sin contraseña, y vuelve a intentarlo.',
-    ambiguous_encoding:
-      'Los acentos no se leen con seguridad en este tipo de CSV, como CSV (Macintosh): la línea {{line}} muestra “{{value}}”. Guárdalo como CSV UTF-8 o .xlsx y vuelve a intentarlo.',
+    macintosh_csv:
+      'Se guardó como CSV (Macintosh), que alteraría sus acentos. Guárdalo como CSV UTF-8 o .xlsx y vuelve a intentarlo.',
     unclosed_quote:
       'La línea {{line}} abre unas comillas (") y no las cierra. Quítalas y vuelve a intentarlo.',
     no_rows: 'No contiene filas con vehículos.',

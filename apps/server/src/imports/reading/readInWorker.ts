@@ -31,7 +31,7 @@ const API_ERRORS: Record<SpreadsheetRefusal['reason'], [ErrorCode, string]> = {
     `must have at most ${MAX_SPREADSHEET_COLUMN_COUNT} columns`,
   ],
   unsupported_format: ['unsupported_media_type', 'must be CSV, TSV or an intact xlsx workbook'],
-  ambiguous_encoding: ['invalid_request', 'has an ambiguous encoding, and must be UTF-8 or xlsx'],
+  macintosh_csv: ['unsupported_media_type', 'is CSV (Macintosh), and must be CSV UTF-8 or xlsx'],
   unclosed_quote: ['invalid_request', 'has a quoted cell that is not closed'],
   no_rows: ['invalid_request', 'has no rows of data'],
 };

@@ -35,6 +35,12 @@ describe('text', () => {
     ['UTF-8', Buffer.from(TEXT)],
     ['UTF-16', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
     ['Windows-1252', Buffer.from(TEXT.replace('’', '\x92'), 'latin1')],
+    ['UTF-8 with CR line ends', Buffer.from(TEXT.replaceAll('\n', '\r'))],
+    ['UTF-16 with CRLF', Buffer.from(`\uFEFF${TEXT.replaceAll('\n', '\r\n')}`, 'utf16le')],
+    [
+      'Windows-1252 with CRLF',
+      Buffer.from(TEXT.replace('’', '\x92').replaceAll('\n', '\r\n'), 'latin1'),
+    ],
     ['decomposed accents', TEXT.normalize('NFD')],
     ['no-break spaces', TEXT.replaceAll(' ', '\u00A0')],
     ['mixed line ends', TEXT.replace('\n', '\r\n').replace('No\n', 'No\r')],
@@ -199,6 +205,11 @@ describe('refusals', () => {
     ['one row too many', buildRows(MAX_SPREADSHEET_ROW_COUNT + 1), { reason: 'too_many_rows' }],
     ['300 columns', `${VIN}${',a'.repeat(299)}`, { reason: 'too_many_columns' }],
     ['an .xls workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), { reason: 'unsupported_format' }],
+    [
+      'a CSV (Macintosh) with an accent',
+      Buffer.from(`VIN,Customer\r${VIN},Garc\x92a`, 'latin1'),
+      { reason: 'macintosh_csv' },
+    ],
     ['an unclosed quote', `VIN,Notes\n${VIN},"big\n`, { reason: 'unclosed_quote', line: 2 }],
     [
       'a quote that encloses a row',

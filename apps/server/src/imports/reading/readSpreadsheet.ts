@@ -1,5 +1,10 @@
+import { isUtf8 } from 'node:buffer';
+import { Readable, type Transform } from 'node:stream';
+import { text as readText } from 'node:stream/consumers';
+
+import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+
 import { isVin, type Sheet } from './cells';
-import { decodeText } from './decodeText';
 import { findTable, type Table } from './findTable';
 import { parseDelimitedText } from './parseDelimitedText';
 import { readWorkbook } from './readWorkbook';
@@ -9,6 +14,9 @@ const ZIP_SIGNATURE = '504b0304';
 
 /** The first bytes of .xls and password-protected workbooks, PDF, PNG and JPEG. */
 const UNSUPPORTED_SIGNATURE_PATTERN = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
+
+/** The decoder analyses all of its first chunk, which is slow for several megabytes. */
+const FIRST_CHUNK_BYTES = 1024 * 1024;
 
 export interface SpreadsheetInput {
   /** A file's bytes, or pasted text. */
@@ -22,6 +30,14 @@ export interface Spreadsheet extends Table {
   sheetIndex: number;
 }
 
+/** Excel's "CSV (Macintosh)" ends its lines with CR, and has accents that the decoder misreads. */
+function isAccentedMacintoshCsv(bytes: Buffer): boolean {
+  const firstLineEnd = /\r*\n|\r/.exec(bytes.toString('latin1'))?.[0];
+
+  // UTF-16 has NUL bytes.
+  return firstLineEnd === '\r' && !isUtf8(bytes) && !bytes.includes(0);
+}
+
 async function readSheets(content: SpreadsheetInput['content']): Promise<Sheet[]> {
   if (typeof content === 'string') return [{ name: '', rows: parseDelimitedText(content) }];
 
@@ -31,8 +47,13 @@ async function readSheets(content: SpreadsheetInput['content']): Promise<Sheet[]
   if (UNSUPPORTED_SIGNATURE_PATTERN.test(signature)) {
     throw new SpreadsheetError('unsupported_format');
   }
+  if (isAccentedMacintoshCsv(bytes)) throw new SpreadsheetError('macintosh_csv');
 
-  return readSheets(decodeText(bytes));
+  const chunks = [bytes.subarray(0, FIRST_CHUNK_BYTES), bytes.subarray(FIRST_CHUNK_BYTES)];
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-call -- The package declares its export as `any`.
+  const decoder = new AutoDetectDecoderStream() as Transform;
+
+  return readSheets(await readText(Readable.from(chunks).pipe(decoder)));
 }
 
 /** @throws {SpreadsheetError} If the content is no table, or is past a limit. */

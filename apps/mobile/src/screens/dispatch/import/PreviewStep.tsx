@@ -29,7 +29,7 @@ export function PreviewStep({ name, source, onChangeSource, onImported }: Previe
           <EmptyState
             illustration="error"
             title={t('refusal.title')}
-            message={t(`refusal.${refusal.reason}`, { line: refusal.line, value: refusal.value })}
+            message={t(`refusal.${refusal.reason}`, { line: refusal.line })}
             action={{ label: t('refusal.action'), onPress: onChangeSource }}
           />
         ) : (
