@@ -27,6 +27,9 @@ async function fillForm({ page }: BrowserPhone) {
 export default [
   defineDropoffScene('signature', 'Signature', fillForm),
   defineDropoffScene('signature-empty', 'Signature'),
+  defineDropoffScene('signature-scrolled-to-pad', 'Signature', async ({ page, width }) => {
+    if (width === '320') await pressButton(page, 'Go to the signature');
+  }),
   defineDropoffScene('signature-validation', 'Signature', async (phone) => {
     await drawSignature(phone.page);
     await saveInvalidForm(phone);

@@ -16,7 +16,7 @@ export async function saveWithStalledStorage({ page, setStorageState }: BrowserP
 export async function saveWithFullStorage({ page, setStorageState }: BrowserPhone) {
   await setStorageState('full');
   await pressButton(page, /^Save/);
-  await waitForStorageFullToast(page);
+  await page.getByText('This phone is out of space').waitFor();
 }
 
 export async function saveInvalidForm({ page }: BrowserPhone) {

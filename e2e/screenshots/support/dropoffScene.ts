@@ -14,10 +14,10 @@ import {
 } from '@tiedown/dev/builders';
 import { drawPhoto } from '@tiedown/dev/photos/drawPhoto';
 import { renderJpeg } from '@tiedown/dev/seed/images';
-import type { BrowserPhone, Carrier } from '@tiedown/dev/testing/browser';
+import type { Carrier } from '@tiedown/dev/testing/browser';
 import { GUIDED_PHOTO_ANGLES } from '@tiedown/domain';
 
-import { defineScene } from '../scene';
+import { defineScene, type Scene } from '../scene';
 
 const HOOD_SCRATCH = { zone: 'hood', type: 'scratch', severity: 'minor' } as const;
 const DOOR_DENT = { zone: 'left_rear_door', type: 'dent', note: 'Below the handle' } as const;
@@ -67,7 +67,7 @@ async function createDropoff({ createMove, driver }: Carrier) {
 export function defineDropoffScene(
   name: string,
   route: 'Condition' | 'Signature' | 'Exception' | 'ServiceRecord' | 'Expense',
-  runSteps?: (phone: BrowserPhone, dropoff: Dropoff) => Promise<unknown>,
+  runSteps?: Scene<Dropoff>['runSteps'],
 ) {
   return defineScene({
     name,

@@ -3,6 +3,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 import type { DefaultValues, FieldErrors, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 
 import { useZodForm } from '@/components/Form';
@@ -28,7 +29,8 @@ export interface DraftStatus {
   isRestored: boolean;
   /** The last write failed, so the latest changes exist in memory only. */
   isAtRisk: boolean;
-  hasSaveFailed: boolean;
+  /** Why the last save failed, in the user's words. The next change resets it to null. */
+  saveFailureCause: string | null;
   discardDraft: () => Promise<void>;
 }
 
@@ -43,7 +45,6 @@ export function useDraftForm<Values extends FieldValues, Output>({
 }: DraftFormOptions<Values, Output>) {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
-  const handleSaveError = useSaveErrorHandler();
   const { draft, saveDraft, deleteDraft } = useDraft(draftKey, draftSchema);
   // The fields hold a draft's values, which `schema` does not accept until they are complete.
   const form = useZodForm(schema as z.ZodType<Output, Values>, {
@@ -52,7 +53,14 @@ export function useDraftForm<Values extends FieldValues, Output>({
   });
   const [isRestored, setIsRestored] = useState(draft !== undefined);
   const [isAtRisk, setIsAtRisk] = useState(false);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const [saveFailureCause, setSaveFailureCause] = useState<string | null>(null);
+
+  const handleDiscardError = useSaveErrorHandler();
+  const handleSaveError = useSaveErrorHandler((cause) => {
+    setSaveFailureCause(cause);
+    AccessibilityInfo.announceForAccessibility(cause);
+    void notificationAsync(NotificationFeedbackType.Error);
+  });
 
   // Stays true after a successful save, when a second tap or a late change would save a copy.
   const hasSaveStartedRef = useRef(false);
@@ -64,7 +72,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
         callback({ values }) {
           if (hasSaveStartedRef.current) return;
 
-          setHasSaveFailed(false);
+          setSaveFailureCause(null);
           saveDraft(values).then(
             () => setIsAtRisk(false),
             () => setIsAtRisk(true),
@@ -84,7 +92,6 @@ export function useDraftForm<Values extends FieldValues, Output>({
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       hasSaveStartedRef.current = false;
-      setHasSaveFailed(true);
       handleSaveError(error);
     }
   }
@@ -92,10 +99,10 @@ export function useDraftForm<Values extends FieldValues, Output>({
   async function discardDraft() {
     form.reset(initialValues);
     setIsRestored(false);
-    await deleteDraft().catch(handleSaveError);
+    await deleteDraft().catch(handleDiscardError);
   }
 
-  const draftStatus: DraftStatus = { isRestored, isAtRisk, hasSaveFailed, discardDraft };
+  const draftStatus: DraftStatus = { isRestored, isAtRisk, saveFailureCause, discardDraft };
 
   const saveForm = form.handleSubmit(saveValues, (errors) => {
     showToast(t('invalidForm'), 'error');

@@ -5,19 +5,23 @@ import { showToast } from '@/components/Toast';
 import { useServices } from '@/context/ServicesContext';
 import { StorageFullError } from '@/database/StorageFullError';
 
+function showErrorToast(message: string) {
+  showToast(message, 'error');
+}
+
 /** Returns a function that tells the user why a write failed, and reports an unexpected cause. */
-export function useSaveErrorHandler(): (error: unknown) => void {
+export function useSaveErrorHandler(showCause = showErrorToast): (error: unknown) => void {
   const { t } = useTranslation();
   const { reportError } = useServices();
 
   return (error) => {
     if (error instanceof RejectionError) {
-      showToast(t(`rejection.${error.code}`), 'error');
+      showCause(t(`rejection.${error.code}`));
     } else if (error instanceof StorageFullError) {
-      showToast(t('storageFull'), 'error');
+      showCause(t('storageFull'));
     } else {
       reportError(error);
-      showToast(t('saveFailed'), 'error');
+      showCause(t('saveFailed'));
     }
   };
 }

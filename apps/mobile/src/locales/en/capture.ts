@@ -6,7 +6,8 @@ export const capture = {
     restored: 'Draft restored. Not saved yet.',
     atRisk:
       'The phone can’t store your latest changes. Free up space, and save before you leave this screen.',
-    saveFailed: 'Not saved. Nothing was lost.',
+    saveFailed: '{{cause}} Your work is still here.',
+    saveFailedAtRisk: '{{cause}} Leaving now loses your latest changes.',
     discardTitle: 'Discard this draft?',
     discardMessage: 'Everything on this form that isn’t saved will be lost, photos too.',
     discard: 'Discard draft',
@@ -123,6 +124,7 @@ export const capture = {
     pad: 'Signature pad',
     prompt: 'Sign here',
     backToStop: 'Back to the stop',
+    goToPad: 'Go to the signature',
     emptyPad: 'Sign in the box first',
     image: 'Signature of {{signerName}}',
     inspectFirst_one:

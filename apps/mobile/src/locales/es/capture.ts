@@ -8,7 +8,8 @@ export const capture: typeof english = {
     restored: 'Borrador recuperado. Aún sin guardar.',
     atRisk:
       'El teléfono no puede guardar tus últimos cambios. Libera espacio y guarda antes de salir de esta pantalla.',
-    saveFailed: 'No se guardó. No se perdió nada.',
+    saveFailed: '{{cause}} Tu trabajo sigue aquí.',
+    saveFailedAtRisk: '{{cause}} Si sales ahora, perderás tus últimos cambios.',
     discardTitle: '¿Descartar este borrador?',
     discardMessage:
       'Se perderá todo lo que no esté guardado en este formulario, también las fotos.',
@@ -127,6 +128,7 @@ export const capture: typeof english = {
     pad: 'Recuadro de firma',
     prompt: 'Firma aquí',
     backToStop: 'Volver a la parada',
+    goToPad: 'Ir a la firma',
     emptyPad: 'Primero firma en el recuadro',
     image: 'Firma de {{signerName}}',
     inspectFirst_one:

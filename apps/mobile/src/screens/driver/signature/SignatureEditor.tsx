@@ -6,6 +6,7 @@ import {
   SIGNER_ROLES,
   type SignerRole,
 } from '@tiedown/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -40,6 +41,7 @@ export function SignatureEditor({
   const { t } = useTranslation(['capture', 'common']);
   const navigation = useNavigation();
   const { form, draftStatus, saveForm, inkRef } = useSignatureForm(move, stop, signerRole);
+  const [isPadBelowWindow, setIsPadBelowWindow] = useState(false);
 
   const isCustomer = signerRole === 'customer';
   const signature = findSignature(move, stop.id, signerRole);
@@ -47,9 +49,16 @@ export function SignatureEditor({
   const canSign = !signature && uninspectedCount === 0;
   const vehicleCount = formatVehicleCount(listDueVehicles(move, stop.id));
 
+  function goToPad() {
+    form.setFocus('strokes');
+    setIsPadBelowWindow(false);
+  }
+
   const footer = canSign ? (
     <SignatureButtons
       control={form.control}
+      isPadBelowWindow={isPadBelowWindow}
+      onGoToPad={goToPad}
       onClear={() => form.setValue('strokes', [])}
       onSave={saveForm}
     />
@@ -97,6 +106,7 @@ export function SignatureEditor({
               control={form.control}
               inkRef={inkRef}
               statement={t(`signature.statement.${signerRole}.${stop.kind}`)}
+              onMeasure={setIsPadBelowWindow}
             />
           )}
           {isCustomer && !signature && (

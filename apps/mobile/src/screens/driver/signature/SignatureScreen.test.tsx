@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DROPOFF_STOP_ID } from '@tiedown/dev/builders';
 import { fillField, pressButton, pressControl } from '@tiedown/dev/testing/app';
 import { addMark, drawSignature, LEFT_REAR_DOOR } from '@tiedown/dev/testing/app/capture';
 import { startAtStop, WITH_TWO_MARKS } from '@tiedown/dev/testing/app/startAtStop';
 import { listDepartureBlockers } from '@tiedown/domain';
+import { Dimensions, View } from 'react-native';
 
 test('offers the customer no pad while a vehicle lacks its report', async () => {
   const { openScreen } = await startAtStop(DROPOFF_STOP_ID);
@@ -40,7 +41,7 @@ test('keeps the name and the ink through a save that fails on full storage', asy
   ]);
 });
 
-test('keeps a banner on the form after a failed save', async () => {
+test('keeps the cause of a failed save in a banner on the form', async () => {
   const { phone, openScreen } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
   jest
     .spyOn(phone.services.fileStore, 'importFile')
@@ -50,7 +51,28 @@ test('keeps a banner on the form after a failed save', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Not saved. Nothing was lost.')).toBeOnTheScreen();
+  expect(await screen.findByText(/out of space.* Your work is still here/)).toBeOnTheScreen();
+});
+
+describe('a pad below the window', () => {
+  beforeEach(async () => {
+    const { openScreen } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
+    await openScreen('Signature');
+    jest
+      .spyOn(View.prototype, 'measureInWindow')
+      .mockImplementationOnce((callback) => callback(0, Dimensions.get('window').height, 360, 200));
+    await fireEvent(screen.getByText(/^I received these vehicles/), 'layout');
+  });
+
+  test('has a button that leads to it', () => {
+    expect(screen.getByRole('button', { name: 'Go to the signature' })).toBeOnTheScreen();
+  });
+
+  test('can be saved by a signer who scrolled to it', async () => {
+    await drawSignature();
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
 });
 
 describe('unsaved ink', () => {
