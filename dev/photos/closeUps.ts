@@ -57,7 +57,6 @@ export const CLOSE_UPS = {
 
   doorLabel: (paint: string) => `${drawBackdrop(paint)}
     <rect x="-800" y="-900" width="2400" height="2400" fill="url(#gloss)"/>
-    <path d="M30-900q-50 1200 0 2400" fill="none" stroke="#15181B" stroke-width="60"/>
     <rect x="130" y="198" width="540" height="204" rx="10" fill="#F1F1EC"/>
     <g font-size="17" fill="#222"><text x="400" y="230" font-weight="700">GVWR 4125 LB   GAWR F 2230 LB   R 1940 LB</text>
     <text x="400" y="254" font-size="13">THIS VEHICLE CONFORMS TO ALL APPLICABLE SAFETY STANDARDS</text>

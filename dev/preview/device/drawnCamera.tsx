@@ -10,11 +10,10 @@ const VIEWFINDER_STYLE = {
   inset: 0,
   width: '100%',
   height: '100%',
-  margin: 'auto',
 } as const;
 
-/** A wider door would have a label taller than the Scan screen's frame. */
-const MAX_DOOR_WIDTH = 430;
+/** A portrait view box keeps the label inside the Scan screen's frame in a wide window. */
+const DOOR_VIEW_FRAGMENT = '#svgView(viewBox(0,-350,800,1300))';
 
 const useSubject = create<{ subject: PhotoSubject }>(() => ({ subject: 'front' }));
 
@@ -29,10 +28,10 @@ function buildImageUri(subject: PhotoSubject): string {
 
 function Viewfinder({ mode }: ViewfinderProps) {
   const { subject } = useSubject();
-  const uri = buildImageUri(mode === 'barcode' ? 'doorLabel' : subject);
-  const maxWidth = mode === 'barcode' ? MAX_DOOR_WIDTH : undefined;
+  const uri =
+    mode === 'barcode' ? buildImageUri('doorLabel') + DOOR_VIEW_FRAGMENT : buildImageUri(subject);
 
-  return <img alt="" src={uri} style={{ ...VIEWFINDER_STYLE, maxWidth }} />;
+  return <img alt="" src={uri} style={VIEWFINDER_STYLE} />;
 }
 
 async function takePicture() {

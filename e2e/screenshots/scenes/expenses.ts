@@ -14,7 +14,7 @@ const LONG_CATEGORY = 'Oversize permits and pilot car escorting';
 
 async function createExpenses({ createMove, driver, dispatcher }: Carrier) {
   const { id: moveId } = await createMove();
-  await createMove();
+  const { id: otherMoveId } = await createMove();
 
   const receipt = buildCapturedPhoto();
   const fuel = buildExpenseItem({
@@ -31,8 +31,9 @@ async function createExpenses({ createMove, driver, dispatcher }: Carrier) {
     currency: 'CAD',
     note: 'Ambassador Bridge',
   });
+  const motel = buildExpenseItem({ moveId: otherMoveId, category: 'Lodging', amountMinor: 8900 });
 
-  await driver.applyItems([fuel, meal, toll]);
+  await driver.applyItems([fuel, meal, toll, motel]);
   await driver.uploadFile({
     id: receipt.id,
     moveId,

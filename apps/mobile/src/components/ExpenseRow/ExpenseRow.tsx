@@ -24,7 +24,7 @@ export function ExpenseRow({ expense, onPress }: ExpenseRowProps) {
 
   const content = (
     <View style={styles.content}>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.titleLine]}>
         <Text weight="medium" style={styles.lead}>
           {category}
         </Text>
@@ -65,6 +65,7 @@ export function ExpenseRow({ expense, onPress }: ExpenseRowProps) {
 const styles = StyleSheet.create({
   content: { gap: 2, padding: SPACING.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  titleLine: { alignItems: 'flex-start' },
   lead: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   rejectedAmount: { textDecorationLine: 'line-through' },
 });

@@ -27,7 +27,7 @@ export function MissingImage({ fileId, failureCount, isFullSize }: MissingImageP
   if (!cause) return <View style={styles.notice} />;
 
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, !isFullSize && styles.aboveAngleLabel]}>
       <Icon name={CAUSE_ICONS[cause]} size={isFullSize ? 36 : 20} color="textSecondary" />
       <Text
         variant={isFullSize ? 'bodyStrong' : 'caption'}
@@ -61,5 +61,6 @@ const createStyles = (palette: Palette) =>
       justifyContent: 'center',
       backgroundColor: palette.neutralContainer,
     },
+    aboveAngleLabel: { paddingBottom: '18%' },
     hint: { paddingHorizontal: SPACING.lg },
   });

@@ -44,7 +44,7 @@ const createStyles = (palette: Palette) =>
       alignItems: 'center',
       gap: SPACING.xs,
       padding: SPACING.xs,
-      paddingRight: SPACING.xxl,
+      paddingRight: SPACING.md,
       borderRadius: SIZE.field / 2,
       backgroundColor: palette.neutralContainer,
     },

@@ -57,7 +57,7 @@ export const driver = {
     location: { title: 'Location', reason: 'Records where you check in.' },
     backgroundLocation: {
       title: 'Location all the time',
-      reason: 'Shows dispatch the truck while the app is closed, and only during a move.',
+      reason: 'Shows dispatch the truck with the app closed, during a move only.',
     },
     camera: { title: 'Camera', reason: 'Scans VINs and takes condition photos.' },
     notifications: { title: 'Notifications', reason: 'Tells you about new moves and messages.' },
@@ -89,6 +89,7 @@ export const driver = {
     locating: 'Finding your position',
     checkedIn: 'Checked in {{time}}',
     departed: 'Departed {{time}}',
+    undo: 'Undo',
     undoCheckIn: 'Undo check-in',
     contact: 'Ask for {{name}}',
     readyCount: '{{readyCount}} of {{total}} ready',

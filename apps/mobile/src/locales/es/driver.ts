@@ -92,6 +92,7 @@ export const driver: typeof english = {
     locating: 'Buscando tu posición',
     checkedIn: 'Llegada {{time}}',
     departed: 'Salida {{time}}',
+    undo: 'Deshacer',
     undoCheckIn: 'Anular llegada',
     contact: 'Pregunta por {{name}}',
     readyCount: '{{readyCount}} de {{total}} listos',

@@ -9,7 +9,6 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
 import { Column, Columns } from '@/components/Columns';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
@@ -17,6 +16,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { formatZone } from '@/formatting';
 
+import { ActionRow } from '../shared/ActionRow';
 import { DiagramPanel } from './DiagramPanel';
 import { SeverityField } from './SeverityField';
 
@@ -47,15 +47,14 @@ export function MarkEditor({
       isFullWidth
       header={<Header title={t('damage.edit')} subtitle={formatZone(mark.zone)} onBack={onClose} />}
       footer={
-        <ButtonRow>
+        <ActionRow mainButton={<Button label={t('common:actions.done')} onPress={onClose} />}>
           <Button
             variant="outline"
             icon="trash-can-outline"
             label={t('common:actions.remove')}
             onPress={onRemove}
           />
-          <Button label={t('common:actions.done')} onPress={onClose} />
-        </ButtonRow>
+        </ActionRow>
       }
     >
       <Columns>

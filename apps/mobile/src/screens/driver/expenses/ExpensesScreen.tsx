@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useHasColumns } from '@/components/Columns';
 import { EmptyState } from '@/components/EmptyState';
 import { ExpenseCard } from '@/components/ExpenseCard';
 import { FirstPullGate } from '@/components/FirstPullGate';
@@ -25,16 +26,19 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
   const moves = useExpenseMoves();
   const { syncNow } = useSyncStatus();
   const refreshProps = usePullToRefresh(syncNow);
+  const hasColumns = useHasColumns();
 
   const hasMoves = moves.length > 0;
   const groups = moves
     .map((move) => ({ move, expenses: listDriverExpenses(move, user.id) }))
     .filter(({ expenses }) => expenses.length > 0);
+  const columnCount = hasColumns && groups.length > 1 ? 2 : 1;
 
   return (
     <Screen
       isScrollable={groups.length === 0}
       isPadded={false}
+      isFullWidth={columnCount > 1}
       onRefresh={syncNow}
       header={<Header title={t('expense.listTitle')} />}
       banner={<SyncBanner />}
@@ -61,6 +65,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
         <FlashList
           {...refreshProps}
           data={groups}
+          numColumns={columnCount}
           keyExtractor={({ move }) => move.id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
@@ -77,6 +82,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  group: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  // Each group adds half of the gap between columns, which completes the screen margin.
+  list: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.md },
+  group: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -57,6 +57,14 @@ test('Start move explains a permission, and opens the first stop after a denial'
   expect(await phone.services.camera.permission.getStatus()).toBe('denied');
 });
 
+test('a completed move offers its documents', async () => {
+  await openToday({ stopId: null });
+
+  await pressButton(MOVE_ROW);
+
+  expect(await screen.findByRole('button', { name: 'Share documents' })).toBeEnabled();
+});
+
 test('Active move renders its empty state with no text outside a Text', async () => {
   await renderApp((await createCarrier()).driver);
 

@@ -12,11 +12,21 @@ import { formatMoveReference } from '@/formatting';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { DriverRouteMap } from '../shared/DriverRouteMap';
+import { ShareDocumentsButton } from '../shared/ShareDocumentsButton';
 import { MoveFooter } from './MoveFooter';
 import { MoveMenu } from './MoveMenu';
 import { MoveTabs } from './MoveTabs';
 
 const MAP_HEIGHT_FRACTION = 0.26;
+
+function renderFooter(move: Move) {
+  if (move.status === 'completed')
+    return <ShareDocumentsButton moveId={move.id} variant="primary" />;
+
+  const nextStop = isMoveOpen(move) ? findNextStop(move) : undefined;
+
+  return nextStop && <MoveFooter move={move} stop={nextStop} />;
+}
 
 /** Both Move detail and the Active move tab. On a tablet the map stays beside the scrolling part. */
 export function MoveOverview({ move }: { move: Move }) {
@@ -25,7 +35,6 @@ export function MoveOverview({ move }: { move: Move }) {
   const hasColumns = useHasColumns();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
-  const nextStop = isMoveOpen(move) ? findNextStop(move) : undefined;
 
   const header = (
     <Header
@@ -45,7 +54,7 @@ export function MoveOverview({ move }: { move: Move }) {
     <Screen
       header={header}
       banner={<SyncBanner />}
-      footer={nextStop && <MoveFooter move={move} stop={nextStop} />}
+      footer={renderFooter(move)}
       isScrollable={false}
       isFullWidth
     >

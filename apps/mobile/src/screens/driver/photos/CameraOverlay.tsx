@@ -28,6 +28,7 @@ export function CameraOverlay(props: Omit<ViewfinderProps, 'onError'>) {
       ) : (
         <Screen
           header={<Header title={t('camera.title')} backIcon="close" onBack={props.onClose} />}
+          isPadded={false}
         >
           {hasFailed && (
             <ErrorState message={t('camera.unavailable')} onRetry={() => setHasFailed(false)} />

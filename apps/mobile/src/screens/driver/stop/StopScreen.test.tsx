@@ -105,6 +105,12 @@ describe('Check in', () => {
   });
 });
 
+test('keeps the notes from dispatch after the check-in', async () => {
+  await openStop({ plan: { notes: 'Load it on the lower deck.' }, nextEntity: 'scan' });
+
+  expect(screen.getByText('Load it on the lower deck.')).toBeOnTheScreen();
+});
+
 test('shows the notes from dispatch before the check-in', async () => {
   await openStop({ plan: { notes: 'Load it on the lower deck.' } });
 

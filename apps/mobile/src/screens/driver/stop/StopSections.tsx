@@ -21,21 +21,24 @@ export function StopSections({ move, stop }: MoveStop) {
     listDueVehicles(move, stop.id).length > 0 && !hasVehicleBlocker(move, stop.id);
   // Under a full load of finished vehicles, the signatures would be several screens down.
   const areSignaturesFirst = hasColumns || areVehiclesReady;
+  // After the check-in, a phone needs its first screen for the vehicles.
+  const areNotesFirst = hasColumns || isPending;
 
   return (
     <Columns>
       <Column>
         <StopSummary move={move} stop={stop} />
-        {isPending && <DispatchNotes move={move} />}
+        {areNotesFirst && <DispatchNotes move={move} />}
+        {areSignaturesFirst && signatures}
         {isPending && hasColumns && (
           <Card isPadded={false}>
             <DriverRouteMap move={move} height={MAP_HEIGHT} />
           </Card>
         )}
-        {areSignaturesFirst && signatures}
       </Column>
       <Column>
         <StopVehicles move={move} stop={stop} />
+        {!areNotesFirst && <DispatchNotes move={move} />}
         {!areSignaturesFirst && signatures}
       </Column>
     </Columns>

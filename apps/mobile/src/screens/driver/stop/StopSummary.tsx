@@ -8,7 +8,7 @@ import { CheckInFlag } from '@/components/CheckInFlag';
 import { Chip, ChipRow } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsNarrow } from '@/constants/theme';
 import { formatDayTime, formatStopTitle, formatWindow } from '@/formatting';
 import { useDialPhone } from '@/hooks/useDialPhone';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
@@ -44,6 +44,7 @@ function VisitChips({ move, stop }: MoveStop) {
 
 export function StopSummary({ move, stop }: MoveStop) {
   const { t } = useTranslation('driver');
+  const isNarrow = useIsNarrow();
   const dialPhone = useDialPhone();
   const { undoCheckIn } = useStopEvents({ move, stop });
   const handleSaveError = useSaveErrorHandler();
@@ -53,7 +54,7 @@ export function StopSummary({ move, stop }: MoveStop) {
   return (
     <View style={styles.summary}>
       <View style={styles.titleRow}>
-        <View style={styles.texts}>
+        <View style={styles.fill}>
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -79,13 +80,16 @@ export function StopSummary({ move, stop }: MoveStop) {
         <Banner isInline tone="neutral" icon="key-outline" message={instructions} />
       ) : null}
       <View style={styles.visitRow}>
-        <VisitChips move={move} stop={stop} />
+        <View style={styles.fill}>
+          <VisitChips move={move} stop={stop} />
+        </View>
         {canUndoCheckIn(move, stop.id) && (
           <Button
             variant="text"
             isCompact
             icon="undo-variant"
-            label={t('stop.undoCheckIn')}
+            label={t(isNarrow ? 'stop.undo' : 'stop.undoCheckIn')}
+            accessibilityLabel={t('stop.undoCheckIn')}
             onPress={() => undoCheckIn().catch(handleSaveError)}
             style={styles.undoButton}
           />
@@ -98,13 +102,8 @@ export function StopSummary({ move, stop }: MoveStop) {
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
   titleRow: { flexDirection: 'row' },
-  texts: { flex: 1 },
-  visitRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  undoButton: { paddingHorizontal: 0 },
+  fill: { flex: 1 },
+  visitRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // The touch target extends into the gaps around the row, which leaves more room for the vehicles.
+  undoButton: { marginVertical: -SPACING.sm, paddingHorizontal: 0 },
 });

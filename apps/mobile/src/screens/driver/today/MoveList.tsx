@@ -37,6 +37,12 @@ export function MoveList() {
     groups[name].length > 0 ? [name, ...groups[name]] : [],
   );
 
+  function isFullWidthRow(row: Row): boolean {
+    if (typeof row === 'string' || row.status === 'in_progress') return true;
+
+    return GROUP_NAMES.some((name) => groups[name].length === 1 && groups[name].includes(row));
+  }
+
   if (rows.length === 0) {
     return (
       <ScrollView
@@ -57,7 +63,7 @@ export function MoveList() {
       data={rows}
       numColumns={columnCount}
       overrideItemLayout={(layout, row) => {
-        layout.span = typeof row === 'string' || row.status === 'in_progress' ? columnCount : 1;
+        layout.span = isFullWidthRow(row) ? columnCount : 1;
       }}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       getItemType={(row) => (typeof row === 'string' ? 'heading' : row.status)}
