@@ -7,7 +7,7 @@ import * as geo from './004_geo';
 import * as tracking from './005_tracking';
 import * as history from './006_history';
 import * as documents from './007_documents';
-import * as syncSpeed from './008_sync_speed';
+import * as querySpeed from './008_query_speed';
 import * as conflictReview from './009_conflict_review';
 
 /** Imported statically so that the bundle contains them. They run in the order of their keys. */
@@ -19,6 +19,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005_tracking': tracking,
   '006_history': history,
   '007_documents': documents,
-  '008_sync_speed': syncSpeed,
+  '008_query_speed': querySpeed,
   '009_conflict_review': conflictReview,
 };

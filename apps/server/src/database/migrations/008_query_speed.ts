@@ -17,5 +17,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- The users that a driver pulls.
     CREATE INDEX users_dispatch_idx ON users (org_id, change_counter)
       WHERE role <> 'driver' OR was_dispatcher;
+
+    CREATE INDEX documents_failed_email_idx ON documents (move_id) WHERE email_status = 'failed';
   `.execute(database);
 }
