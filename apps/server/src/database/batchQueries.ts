@@ -3,9 +3,9 @@
 import { type Insertable, sql, type SqlBool, type Updateable } from 'kysely';
 
 import type { Database } from './database';
-import { executePrepared, executeText } from './textStatements';
 import { quoteName, toSqlName } from './sqlNames';
 import type { Tables } from './tables';
+import { sendWrite } from './textStatements';
 
 type TableName = keyof Tables;
 
@@ -59,7 +59,7 @@ export async function insertRows<Table extends TableName>(
   const conflictClause = skipsExisting ? 'ON CONFLICT DO NOTHING' : '';
   const statement = `${buildInsert(table, rows)} ${conflictClause}`;
 
-  await executePrepared(database, statement, [serializeRows(rows)]);
+  await sendWrite(database, statement, [serializeRows(rows)]);
 }
 
 /** Inserts `rows`, and overwrites those whose primary key exists. */
@@ -75,7 +75,7 @@ export async function upsertRows<Table extends TableName>(
     ON CONFLICT ON CONSTRAINT ${quoteName(`${table}Pkey`)}
     DO UPDATE SET ${buildAssignments(rows, 'excluded')}`;
 
-  await executePrepared(database, statement, [serializeRows(rows)]);
+  await sendWrite(database, statement, [serializeRows(rows)]);
 }
 
 /** Sets the given fields on the row with each `id`. */
@@ -93,5 +93,5 @@ export async function updateRows<Table extends TableName>(
     FROM ${buildRecordSet(table)} source
     WHERE target.id = source.id AND target.id = ANY ($2::uuid[])`;
 
-  await executeText(database, statement, [serializeRows(rows), ids]);
+  await sendWrite(database, statement, [serializeRows(rows), ids], { isPrepared: false });
 }

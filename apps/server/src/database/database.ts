@@ -2,8 +2,8 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kyse
 import pg from 'pg';
 
 import type { Logger } from '../logger';
+import { wrapPipelinedPool } from './pipelinedPool';
 import type { Tables } from './tables';
-import { addStatementNames } from './textStatements';
 
 const MAX_CONNECTION_COUNT = 10;
 export const CONNECTION_TIMEOUT_MS = 5_000;
@@ -36,6 +36,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    pipeline: true,
     types: createTypeParsers(),
   });
 
@@ -47,7 +48,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   });
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: addStatementNames(pool) }),
+    dialect: new PostgresDialect({ pool: wrapPipelinedPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -1,29 +1,15 @@
-import { CompiledQuery, type Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
-import type pg from 'pg';
+// Frequent statements are written as text, because Kysely takes longer to build one than it runs.
+import { CompiledQuery } from 'kysely';
+import memoize from 'lodash/memoize.js';
+import uniqueId from 'lodash/uniqueId.js';
 
-import type { Tables } from './tables';
+import type { Database } from './database';
+import { optionsByStatement } from './pipelinedPool';
 
-const statementNamesByText = new Map<string, string>();
+const getStatementName = memoize<(text: string) => string>(() => uniqueId('statement_'));
 
-/** Wraps `pool` so that it names the statements of `executePrepared`, which Kysely cannot do. */
-export function addStatementNames(pool: pg.Pool): PostgresPool {
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]) =>
-        client.query({ name: statementNamesByText.get(text), text, values });
-
-      // The interface's other overload of `query` is for cursors, which the dialect is not given.
-      return { query, release: client.release.bind(client) } as unknown as PostgresPoolClient;
-    },
-
-    end: () => pool.end(),
-  };
-}
-
-/** Runs a frequent statement from its text, because Kysely takes longer to build it than it runs. */
 export async function executeText<Row extends object>(
-  database: Kysely<Tables>,
+  database: Database,
   text: string,
   values: unknown[],
 ): Promise<Row[]> {
@@ -31,17 +17,31 @@ export async function executeText<Row extends object>(
 }
 
 /**
- * Also has PostgreSQL parse and plan the statement once per connection. Do not use it where the plan
- * depends on the values, as for a list of ids: the scan chosen for a small table would stay in use.
+ * Also has PostgreSQL plan the statement once per connection. Do not use it where the plan depends on
+ * the values, as for a list of ids: the scan chosen for a small table would stay in use.
  */
 export function executePrepared<Row extends object>(
-  database: Kysely<Tables>,
+  database: Database,
   text: string,
   values: unknown[],
 ): Promise<Row[]> {
-  if (!statementNamesByText.has(text)) {
-    statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
-  }
+  optionsByStatement.set(text, { name: getStatementName(text) });
 
   return executeText(database, text, values);
+}
+
+/**
+ * In a transaction, resolves once the statement is sent, so that the caller builds the next one while
+ * it runs. If it fails, the transaction's next other statement or its commit throws the error.
+ */
+export async function sendWrite(
+  database: Database,
+  text: string,
+  values: unknown[],
+  { isPrepared = true } = {},
+): Promise<void> {
+  const name = isPrepared ? getStatementName(text) : undefined;
+  optionsByStatement.set(text, { name, isPipelined: true });
+
+  await executeText(database, text, values);
 }

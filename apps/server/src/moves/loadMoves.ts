@@ -4,8 +4,8 @@ import keyBy from 'lodash/keyBy.js';
 
 import { matchAnyId } from '../database/batchQueries';
 import { type Database, runInSnapshot } from '../database/database';
-import { executeText } from '../database/textStatements';
 import { buildSelectList, quoteName } from '../database/sqlNames';
+import { executeText } from '../database/textStatements';
 import { MOVE_COLUMNS, type MoveList } from './moveLists';
 
 /** Loads one list of all the moves, grouped by move id. */

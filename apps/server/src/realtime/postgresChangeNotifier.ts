@@ -5,7 +5,7 @@ import pg from 'pg';
 
 import type { Config } from '../config';
 import { CONNECTION_TIMEOUT_MS, type Database } from '../database/database';
-import { executePrepared } from '../database/textStatements';
+import { sendWrite } from '../database/textStatements';
 import type { Logger } from '../logger';
 import type { ChangeNotifier } from './changeNotifier';
 import { createPayloadDecoder, encodePayloads } from './notificationPayloads';
@@ -69,7 +69,7 @@ export async function openPostgresChangeNotifier(
     async publishEvents(events, transaction = database) {
       if (events.length === 0) return;
 
-      await executePrepared(transaction, NOTIFY_ALL, [CHANNEL, encodePayloads(events)]);
+      await sendWrite(transaction, NOTIFY_ALL, [CHANNEL, encodePayloads(events)]);
     },
     subscribe(listener) {
       emitter.on('event', listener);

@@ -1,4 +1,5 @@
 import { type Actor, canDispatch } from '@tiedown/domain';
+import once from 'lodash/once.js';
 
 import type { Audience, ServerEvent } from './serverEvents';
 
@@ -46,8 +47,8 @@ export function createSocketRegistry() {
 
   function deliverEvent(event: ServerEvent): void {
     if (event.type === 'frame') {
-      const text = JSON.stringify(event.frame);
-      for (const connection of findConnections(event.audiences)) connection.sendText(text);
+      const getText = once(() => JSON.stringify(event.frame));
+      for (const connection of findConnections(event.audiences)) connection.sendText(getText());
     } else if (event.type === 'access_changed') {
       for (const connection of findConnections([`user:${event.userId}`])) connection.verifyAccess();
     } else if (event.type === 'reconnected') {

@@ -1,7 +1,7 @@
 import { insertRows, updateRows } from '../database/batchQueries';
 import { beginWrite } from '../database/changeCounter';
 import { type Database, type DatabaseTransaction, runInSnapshot } from '../database/database';
-import { executePrepared } from '../database/textStatements';
+import { sendWrite } from '../database/textStatements';
 import type { AppDependencies } from '../dependencies';
 import { createMoveCache, type MoveCache } from '../moves/moveCache';
 import { saveMoves } from '../moves/saveMoves';
@@ -77,7 +77,7 @@ async function beginSyncTransaction(
     saveFileClaims: (claims) => insertRows(transaction, 'files', claims, { skipsExisting: true }),
 
     async saveAppliedItemIds(userId, itemIds) {
-      if (itemIds.length > 0) await executePrepared(transaction, SAVE_ITEM_IDS, [userId, itemIds]);
+      if (itemIds.length > 0) await sendWrite(transaction, SAVE_ITEM_IDS, [userId, itemIds]);
     },
 
     enqueueJobs: (jobs) => jobQueue.enqueueJobs(transaction, jobs),

@@ -3,8 +3,8 @@ import { type Organisation, organisationSchema, type User } from '@tiedown/domai
 import pick from 'lodash/pick.js';
 
 import type { Database } from '../database/database';
-import { executePrepared, executeText } from '../database/textStatements';
 import { buildSelectList } from '../database/sqlNames';
+import { executePrepared, executeText } from '../database/textStatements';
 import type { Version } from './cursor';
 import type { SyncHead } from './syncRepository';
 

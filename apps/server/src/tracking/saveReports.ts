@@ -2,7 +2,6 @@ import type { Actor, DriverPosition, LocationPing, TrackingMode } from '@tiedown
 import flatMap from 'lodash/flatMap.js';
 import maxBy from 'lodash/maxBy.js';
 
-import type {} from '../database/database';
 import { executePrepared } from '../database/textStatements';
 import type { AppDependencies } from '../dependencies';
 
