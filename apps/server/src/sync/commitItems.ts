@@ -5,6 +5,7 @@ import partition from 'lodash/partition.js';
 import { ApiError } from '../errors';
 import { listInvalidationEvents, listPushEvents } from './changeEvents';
 import type { ChangeSet } from './changeSet';
+import type { Version } from './cursor';
 import { planJobs } from './jobPlanner';
 import type { SyncDependencies } from './syncDependencies';
 import type { SyncTransaction } from './syncRepository';
@@ -12,7 +13,11 @@ import { applyItem, buildChangeSet, listNewFileClaims, loadWorkingSet } from './
 
 const FIRST_REFERENCE_NUMBER = 1001;
 
-export type Rejections = Map<OutboxItem, RejectionError>;
+export interface CommitResult {
+  rejections: Map<OutboxItem, RejectionError>;
+  /** The version that the commit created. Absent if there was no commit. */
+  version?: Version;
+}
 
 async function assignReferences(
   transaction: SyncTransaction,
@@ -38,10 +43,10 @@ export function commitItems(
   { syncRepository, jobPlanners, clock }: SyncDependencies,
   { id: userId, orgId }: Actor,
   items: OutboxItem[],
-): Promise<Rejections> {
+): Promise<CommitResult> {
   return syncRepository.runInTransaction(orgId, async (transaction) => {
     // The user may have been demoted or deactivated while this request waited for the lock.
-    const { user: actor, organisation } = await transaction.getHead(userId);
+    const { user: actor, organisation, version } = await transaction.getHead(userId);
     if (!actor.active) throw new ApiError('unauthorized', `user ${userId} is deactivated`);
 
     const itemIds = items.map((item) => item.id);
@@ -50,7 +55,7 @@ export function commitItems(
 
     const context = { actor, now: clock.getCurrentTime().toISOString() };
     const appliedItemIds = new Set(repeatedItemIds);
-    const rejections: Rejections = new Map();
+    const rejections = new Map<OutboxItem, RejectionError>();
 
     for (const item of items) {
       try {
@@ -72,6 +77,6 @@ export function commitItems(
       ...listPushEvents(changes, actor),
     ]);
 
-    return rejections;
+    return { rejections, version };
   });
 }

@@ -6,11 +6,10 @@ import {
   type PushResult,
   RejectionError,
 } from '@tiedown/domain';
-import chunk from 'lodash/chunk.js';
 import type { DatabaseError } from 'pg';
 
 import { isRefusedDataError } from '../database/databaseErrors';
-import { commitItems, type Rejections } from './commitItems';
+import { commitItems, type CommitResult } from './commitItems';
 import type { SyncDependencies } from './syncDependencies';
 
 const UNIQUE_VIOLATION_STATE = '23505';
@@ -38,9 +37,9 @@ async function commitOrBisect(
   dependencies: SyncDependencies,
   actor: Actor,
   items: OutboxItem[],
-): Promise<Rejections> {
+): Promise<CommitResult> {
   const [firstItem] = items;
-  if (!firstItem) return new Map();
+  if (!firstItem) return { rejections: new Map() };
 
   try {
     return await commitItems(dependencies, actor, items);
@@ -49,32 +48,44 @@ async function commitOrBisect(
 
     if (items.length === 1) {
       dependencies.logger.error({ err: error, itemId: firstItem.id }, 'PostgreSQL refused an item');
-      return new Map([[firstItem, toRejection(error)]]);
+      return { rejections: new Map([[firstItem, toRejection(error)]]) };
     }
 
-    let rejections: Rejections = new Map();
-    for (const half of chunk(items, Math.ceil(items.length / 2))) {
-      rejections = new Map([...rejections, ...(await commitOrBisect(dependencies, actor, half))]);
-    }
-    return rejections;
+    const middleIndex = Math.ceil(items.length / 2);
+    const first = await commitOrBisect(dependencies, actor, items.slice(0, middleIndex));
+    const second = await commitOrBisect(dependencies, actor, items.slice(middleIndex));
+
+    return {
+      rejections: new Map([...first.rejections, ...second.rejections]),
+      version: second.version ?? first.version,
+    };
   }
 }
 
 /** Applies outbox items in order, and returns a result for each. A rejected item blocks no other. */
-export async function pushItems(
+export async function pushBatch(
   dependencies: SyncDependencies,
   actor: Actor,
   inputs: PushRequest['items'],
-): Promise<PushResult[]> {
+) {
   const parsedInputs = inputs.map(parseInput);
   const items = parsedInputs.flatMap((input) => ('item' in input ? input.item : []));
-  const rejections = await commitOrBisect(dependencies, actor, items);
+  const { rejections, version } = await commitOrBisect(dependencies, actor, items);
 
-  return parsedInputs.map((input) => {
+  const results = parsedInputs.map((input): PushResult => {
     const rejection = 'item' in input ? rejections.get(input.item) : input.rejection;
     if (!rejection) return { id: input.id, status: 'applied' };
 
     const { code, message } = rejection;
     return { id: input.id, status: 'rejected', error: { code, message } };
   });
+
+  return { results, version };
+}
+
+/** Calls `pushBatch`, and returns its results. */
+export async function pushItems(
+  ...parameters: Parameters<typeof pushBatch>
+): Promise<PushResult[]> {
+  return (await pushBatch(...parameters)).results;
 }

@@ -4,10 +4,11 @@ import { z } from 'zod';
 
 import { ApiError } from '../errors';
 import { compileUncheckedSerializer } from '../http/uncheckedSerializer';
+import { getFrequentRouteLogLevel } from '../logger';
 import { isCheckpointUnknown } from './checkpoints';
 import { encodeCheckpoint } from './cursor';
 import { pullChanges } from './pullChanges';
-import { pushItems } from './pushItems';
+import { pushBatch } from './pushItems';
 import type { SyncDependencies } from './syncDependencies';
 
 const pushOptions = {
@@ -17,6 +18,8 @@ const pushOptions = {
     response: { 200: pushResponseSchema },
   },
   serializerCompiler: compileUncheckedSerializer,
+  // The response is mostly random ids, and a fraction of the request's size.
+  compress: false as const,
 };
 
 const pullOptions = {
@@ -36,14 +39,18 @@ export const syncRoutes: FastifyPluginCallbackZod<SyncDependencies> = (app, depe
       throw new ApiError('unknown_cursor', 'checkpoint was not issued by this server');
     }
 
-    const results = await pushItems(dependencies, actor, items);
+    const { results, version } = await pushBatch(dependencies, actor, items);
     if (checkpoint === undefined) return { results };
 
-    const { version } = await syncRepository.getHead(actor.id);
-    return { results, checkpoint: encodeCheckpoint(version) };
+    const latestVersion = version ?? (await syncRepository.getHead(actor.id)).version;
+    return { results, checkpoint: encodeCheckpoint(latestVersion) };
   });
 
-  app.get('/sync/pull', pullOptions, ({ actor, query }) => pullChanges(dependencies, actor, query));
+  const logLevel = getFrequentRouteLogLevel(app.log);
+
+  app.get('/sync/pull', { ...pullOptions, logLevel }, ({ actor, query }) =>
+    pullChanges(dependencies, actor, query),
+  );
 
   done();
 };
