@@ -1,4 +1,6 @@
 import { type PullResponse, pullResponseSchema } from '@tiedown/domain';
+import once from 'lodash/once';
+import { z } from 'zod';
 
 import { parseResponse } from '@/api/ApiError';
 import { runWithProgressTimeout } from '@/api/runWithProgressTimeout';
@@ -7,6 +9,9 @@ import { buildRetentionPatch } from '../retention';
 import type { SyncContext } from '../syncContext';
 import { buildPagePatch } from './buildPagePatch';
 import { buildResetPatch } from './buildResetPatch';
+
+// Compiled at the first pull, so that it does not delay the first screen.
+const getPageSchema = once(() => z.compile(pullResponseSchema));
 
 async function fetchPage(context: SyncContext): Promise<PullResponse> {
   const { cursor, checkpoint } = context.store.getState().account;
@@ -20,7 +25,7 @@ async function fetchPage(context: SyncContext): Promise<PullResponse> {
     }),
   );
 
-  return parseResponse(pullResponseSchema, response.data);
+  return parseResponse(getPageSchema(), response.data);
 }
 
 /** Pulls and stores every page. `isResendNeeded` means that the server was restored from a backup. */
