@@ -13,6 +13,9 @@ import {
   useStyles,
 } from '@/constants/theme';
 
+/** Keeps the boxes about square on a tablet. */
+const MAX_WIDTH = 400;
+
 interface CodeInputProps {
   /** What a screen reader announces. */
   label: string;
@@ -39,7 +42,7 @@ export function CodeInput({ label, value, onChangeText, onComplete, error }: Cod
   }
 
   return (
-    <View>
+    <View style={styles.container}>
       <View style={styles.boxes}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
@@ -76,6 +79,7 @@ export function CodeInput({ label, value, onChangeText, onComplete, error }: Cod
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    container: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
     boxes: { flexDirection: 'row', gap: SPACING.sm },
     box: {
       flex: 1,

@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { SPACING, useHasLargeText, useIsNarrow } from '@/constants/theme';
 
-export const ARTWORK_SIZE = 76;
+export const ARTWORK_SIZE = 64;
 
 interface AuthIntroProps {
   /** Centred above the title, at `ARTWORK_SIZE`. Large text takes its room. */
   artwork: ReactNode;
   title: string;
   message: string;
-  /** The default is `left`, in line with the fields that follow. */
+  /** The default is `center`, in line with the artwork. */
   align?: 'left' | 'center';
 }
 
 /** The top of every signed-out screen. */
-export function AuthIntro({ artwork, title, message, align }: AuthIntroProps) {
+export function AuthIntro({ artwork, title, message, align = 'center' }: AuthIntroProps) {
   const isNarrow = useIsNarrow();
   const hasLargeText = useHasLargeText();
 
@@ -37,6 +37,6 @@ export function AuthIntro({ artwork, title, message, align }: AuthIntroProps) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs, paddingBottom: SPACING.xs },
-  artwork: { alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.xl },
+  artwork: { alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   narrowArtwork: { paddingTop: 0, paddingBottom: SPACING.sm },
 });

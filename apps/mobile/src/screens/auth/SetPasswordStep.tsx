@@ -49,7 +49,7 @@ export function SetPasswordStep({ response }: { response: VerifyCodeResponse }) 
               onPress={() => skip.mutate()}
             />
             <Button
-              label={t('common:actions.save')}
+              label={t('changePassword.submit')}
               isLoading={save.isPending}
               onPress={submitPassword}
             />

@@ -24,7 +24,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <Screen>
-      <AuthIntro artwork={<Wordmark />} title={t('signIn.title')} message={t('signIn.message')} />
+      <AuthIntro
+        artwork={<Wordmark />}
+        align="left"
+        title={t('signIn.title')}
+        message={t('signIn.message')}
+      />
       {isExpired && !error && <Banner isInline tone="warning" message={t('signIn.expired')} />}
       <RequestError error={error} />
       <FormTextField

@@ -5,7 +5,7 @@ import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 
-import { ARTWORK_SIZE } from './AuthIntro';
+const LOGO_SIZE = 76;
 
 /** A shorter window needs its height for the form. */
 const MIN_SPACIOUS_WINDOW_HEIGHT = 720;
@@ -16,7 +16,7 @@ export function Wordmark() {
 
   return (
     <View style={[styles.container, isSpacious ? styles.spacious : styles.compact]}>
-      <Logo size={isSpacious ? ARTWORK_SIZE : ARTWORK_SIZE / 2} />
+      <Logo size={isSpacious ? LOGO_SIZE : LOGO_SIZE / 2} />
       <Text variant="title" weight="bold">
         {t('appName')}
       </Text>
@@ -26,6 +26,6 @@ export function Wordmark() {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.md },
-  spacious: { paddingVertical: SPACING.lg },
-  compact: { flexDirection: 'row' },
+  spacious: { paddingVertical: SPACING.xl },
+  compact: { flexDirection: 'row', paddingBottom: SPACING.xs },
 });

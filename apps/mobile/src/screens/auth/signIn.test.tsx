@@ -166,7 +166,7 @@ describe('sign-in with a code', () => {
     await submitCode(driver.email);
 
     await fillField('New password', NEW_PASSWORD);
-    await pressButton('Save');
+    await pressButton('Save password');
     await findTab('Today');
 
     expect(await act(() => sendLogin(driver.email, NEW_PASSWORD))).toMatchObject({ status: 200 });

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-import { AuthIntro } from '../auth/AuthIntro';
-import { Wordmark } from '../auth/Wordmark';
+import { ARTWORK_SIZE, AuthIntro } from '../auth/AuthIntro';
 import { BiometricUnlockButton } from './BiometricUnlockButton';
 import { PasswordUnlockForm } from './PasswordUnlockForm';
 
@@ -28,8 +28,7 @@ export function LockScreen({ user, onUnlock }: { user: User; onUnlock: () => voi
     <Screen>
       <View style={!isUsingPassword && styles.centredIntro}>
         <AuthIntro
-          artwork={<Wordmark />}
-          align={isUsingPassword ? 'left' : 'center'}
+          artwork={<Logo size={ARTWORK_SIZE} />}
           title={t('lock.title')}
           message={t('lock.message', { name: user.displayName })}
         />
