@@ -15,6 +15,8 @@ interface FieldButtonProps extends FieldMessageProps {
   /** The chosen value in the user's words. */
   valueText: string | null | undefined;
   icon: IconName;
+  /** Draws the error outline without a message. */
+  isInvalid?: boolean;
   onPress: () => void;
   /** Replaces `icon` with a clear button while there is a value. */
   onClear?: () => void;
@@ -25,6 +27,7 @@ export function FieldButton({
   label,
   valueText,
   icon,
+  isInvalid,
   onPress,
   onClear,
   ...messages
@@ -50,6 +53,7 @@ export function FieldButton({
     <FieldFrame
       label={label}
       isLabelFloating={Boolean(valueText)}
+      isInvalid={isInvalid}
       trailing={clearButton}
       {...messages}
     >

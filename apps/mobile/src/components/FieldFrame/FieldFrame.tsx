@@ -23,6 +23,8 @@ interface FieldFrameProps extends FieldMessageProps {
   /** True while the field has a value or the focus. */
   isLabelFloating: boolean;
   isFocused?: boolean;
+  /** Draws the error outline for a caller that renders the error message itself. */
+  isInvalid?: boolean;
   /** The input or the value, styled with `useFieldValueStyle`. */
   children: ReactNode;
   /** A unit or a button inside the right edge. */
@@ -49,6 +51,7 @@ export function FieldFrame({
   label,
   isLabelFloating,
   isFocused,
+  isInvalid,
   children,
   trailing,
   ...messages
@@ -68,7 +71,7 @@ export function FieldFrame({
           style={[
             styles.outline,
             isFocused && styles.focused,
-            Boolean(messages.error) && styles.invalid,
+            (Boolean(messages.error) || isInvalid) && styles.invalid,
           ]}
         />
         <View style={styles.content}>

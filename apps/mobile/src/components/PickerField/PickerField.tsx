@@ -52,6 +52,7 @@ export function PickerField<Value extends string>({
           label={label}
           valueText={selectedOption?.label}
           icon="chevron-down"
+          isInvalid={Boolean(messages.error)}
           onPress={() => setIsWheelOpen(true)}
         />
       </View>

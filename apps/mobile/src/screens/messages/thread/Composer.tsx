@@ -34,6 +34,7 @@ export function Composer(options: ComposerOptions) {
   const { field: channel } = useController({ control, name: 'channel' });
   const { field: body, fieldState } = useController({ control, name: 'body' });
   const hasText = body.value.trim() !== '';
+  const error = hasText ? fieldState.error?.message : undefined;
 
   // An explicit height collapses the field to one line as soon as its text is sent.
   const fontScale = useFontScale();
@@ -51,7 +52,7 @@ export function Composer(options: ComposerOptions) {
     <>
       {isNarrow && channelButton && <View style={styles.row}>{channelButton}</View>}
       {options.isReply && !hasText && <QuickReplies onSend={sendQuickReply} />}
-      {hasText && <FieldMessage error={fieldState.error?.message} />}
+      <FieldMessage error={error} />
       <View style={styles.row}>
         {!isNarrow && channelButton}
         <TextInput
@@ -63,7 +64,11 @@ export function Composer(options: ComposerOptions) {
           placeholderTextColor={palette.textSecondary}
           selectionColor={palette.accent}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.input, body.value === '' && { height: singleLineHeight }]}
+          style={[
+            styles.input,
+            Boolean(error) && styles.invalidInput,
+            body.value === '' && { height: singleLineHeight },
+          ]}
         />
         <Touchable
           aria-label={t('thread.send')}
@@ -98,6 +103,7 @@ const createStyles = (palette: Palette) =>
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
+    invalidInput: { borderColor: palette.danger },
     sendButton: {
       width: SIZE.touchTarget,
       height: SIZE.touchTarget,
