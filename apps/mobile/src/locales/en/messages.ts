@@ -44,7 +44,7 @@ export const messages = {
   },
   compose: {
     title: 'Compose message',
-    offline: 'Offline · It’s sent when you reconnect',
+    offline: 'Offline · Sends when you reconnect',
     recipient: 'Driver',
     channel: 'Send by',
     send: 'Send message',

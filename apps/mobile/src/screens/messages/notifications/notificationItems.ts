@@ -1,4 +1,4 @@
-import type { Message } from '@tiedown/domain';
+import type { AttentionType, Message } from '@tiedown/domain';
 
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/constants/theme';
@@ -28,11 +28,23 @@ export interface NotificationItem {
 }
 
 const NOTICE_APPEARANCES: Record<Notice['kind'], Pick<NotificationItem, 'icon' | 'tone'>> = {
-  assigned: { icon: 'truck-plus-outline', tone: 'info' },
+  assigned: { icon: 'truck-flatbed', tone: 'info' },
   edited: { icon: 'pencil-outline', tone: 'warning' },
   withdrawn: { icon: 'truck-minus-outline', tone: 'danger' },
   cancelled: { icon: 'cancel', tone: 'danger' },
   expense_decided: { icon: 'receipt-text-outline', tone: 'info' },
+};
+
+const ATTENTION_ICONS: Record<AttentionType, IconName> = {
+  conflict: 'sync-alert',
+  dropoff_needed: 'map-marker-plus-outline',
+  open_exception: 'alert-outline',
+  follow_up_needed: 'flag-outline',
+  past_window: 'clock-alert-outline',
+  email_failed: 'email-alert-outline',
+  expense_to_review: 'receipt-text-outline',
+  assignment_unacknowledged: 'account-clock-outline',
+  off_site: 'map-marker-alert-outline',
 };
 
 export function buildNoticeNotification(notice: Notice): NotificationItem {
@@ -63,7 +75,7 @@ export function listAttentionNotifications(rows: BoardRow[]): NotificationItem[]
       {
         id: move.id,
         subject: { type: 'attention', moveId: move.id },
-        icon: 'alert-outline',
+        icon: ATTENTION_ICONS[mostUrgent.type],
         tone: ATTENTION_TONES[mostUrgent.type],
         title: formatMoveTitle(move),
         preview: [summaries, [formatMoveReference(move), driverName]].map(joinDetails).join('\n'),

@@ -30,9 +30,15 @@ export function InboxRow({
 }: InboxRowProps) {
   const styles = useStyles(createStyles);
   const hasLargeText = useHasLargeText();
-  const maxLineCount = useIsNarrow() ? 3 : 2;
+  const isStacked = useIsNarrow() || hasLargeText;
   const time = formatRelativeTime(timestamp, useNow().getTime());
   const isUnread = unreadLabel !== null;
+
+  const timeLabel = (
+    <Text variant="caption" color={isUnread ? 'primary' : 'textSecondary'}>
+      {time}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -43,28 +49,28 @@ export function InboxRow({
       {!hasLargeText && leading}
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <Text
-            weight={isUnread ? 'semibold' : 'medium'}
-            numberOfLines={maxLineCount}
-            style={styles.title}
-          >
+          <Text weight={isUnread ? 'semibold' : 'medium'} numberOfLines={3} style={styles.fill}>
             {title}
           </Text>
-          <Text variant="caption" color={isUnread ? 'primary' : 'textSecondary'}>
-            {time}
-          </Text>
+          {!isStacked && timeLabel}
         </View>
-        <View style={styles.previewLine}>
+        <View style={styles.line}>
           <Text
             variant="detail"
             color={isUnread ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={maxLineCount}
-            style={styles.preview}
+            numberOfLines={isStacked ? 3 : 2}
+            style={styles.fill}
           >
             {preview}
           </Text>
-          {trailing}
+          {!isStacked && trailing}
         </View>
+        {isStacked && (
+          <View style={styles.line}>
+            <View style={styles.fill}>{timeLabel}</View>
+            {trailing}
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -83,13 +89,7 @@ const createStyles = (palette: Palette) =>
     },
     unreadRow: { backgroundColor: palette.primaryContainer },
     texts: { flex: 1, gap: 2 },
-    heading: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'baseline',
-      columnGap: SPACING.sm,
-    },
-    title: { flexGrow: 1, flexShrink: 1 },
-    previewLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    preview: { flex: 1, minWidth: 0 },
+    heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+    line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    fill: { flex: 1, minWidth: 0 },
   });

@@ -14,6 +14,8 @@ import { useMemberName } from '@/hooks/useMemberName';
 
 import { describeDelivery, describeFailure } from './describeDelivery';
 
+export const BUBBLE_RADIUS = 18;
+
 interface MessageBubbleProps {
   message: Message;
   /** The driver whose thread this is. */
@@ -97,7 +99,7 @@ const createStyles = (palette: Palette) =>
       maxWidth: '100%',
       paddingHorizontal: 14,
       paddingVertical: 10,
-      borderRadius: 18,
+      borderRadius: BUBBLE_RADIUS,
       overflow: 'hidden',
     },
     incomingBubble: {

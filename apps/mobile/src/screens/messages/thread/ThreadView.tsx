@@ -13,6 +13,7 @@ import { useThreads } from '../shared/useThreads';
 import { MessageList } from './MessageList';
 import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
+import { ThreadSkeleton } from './ThreadSkeleton';
 import { useMarkReadWhileVisible } from './useMarkReadWhileVisible';
 
 const NO_MESSAGES: Omit<Thread, 'driverId'> = { messages: [], unreadMessages: [] };
@@ -40,7 +41,7 @@ export function ThreadView({ driverId }: { driverId: string }) {
         <MessageList thread={storedThread} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
-          <FirstPullGate>
+          <FirstPullGate skeleton={<ThreadSkeleton />}>
             <EmptyState
               illustration="messages"
               title={t('empty.title')}
