@@ -32,7 +32,7 @@ export const settings = {
   language: { title: 'Language', phone: 'Same as the phone', en: 'English', es: 'Español' },
   version: 'Tiedown {{version}}',
   scanner: {
-    intro: 'Any Bluetooth scanner that works as a keyboard works with Tiedown.',
+    intro: 'Tiedown works with any Bluetooth scanner that has a keyboard mode.',
     pairTitle: 'Pair a scanner',
     steps: {
       mode: {

@@ -16,7 +16,7 @@ export const sync = {
   syncNow: 'Sync now',
   empty: {
     title: 'Nothing waiting',
-    message: 'Work you do without signal waits here, and is sent by itself.',
+    message: 'Work you do without signal waits here until you reconnect.',
   },
   failedSection: 'Needs attention',
   pendingSection: 'Waiting to sync',

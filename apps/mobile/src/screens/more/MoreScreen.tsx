@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
 import { Header } from '@/components/Header';
-import { ListRow } from '@/components/ListRow';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { SignOutSheet } from '@/components/SignOutSheet';
-import { useHasLargeText } from '@/constants/theme';
 import { joinDetails } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { NextSetupStepBanner } from '@/screens/admin/NextSetupStepBanner';
 
 import { MenuGrid } from './MenuGrid';
+import { SummaryCard } from './SummaryCard';
 import { SyncSummaryCard } from './sync/SyncSummaryCard';
 import { useMenuItems } from './useMenuItems';
 
@@ -23,19 +21,16 @@ export function MoreScreen() {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const organisation = useOrganisation();
-  const hasLargeText = useHasLargeText();
   const menuItems = useMenuItems();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (
     <Screen header={<Header title={t('title')} />}>
-      <Card isPadded={false}>
-        <ListRow
-          leading={!hasLargeText && <Logo size={48} />}
-          title={user.displayName}
-          subtitle={joinDetails([organisation?.name, t(`common:role.${user.role}`)])}
-        />
-      </Card>
+      <SummaryCard
+        leading={<Logo size={44} />}
+        title={user.displayName}
+        subtitle={joinDetails([organisation?.name, t(`common:role.${user.role}`)])}
+      />
       <SyncSummaryCard onPress={() => navigation.navigate('SyncStatus')} />
       {user.role === 'admin' && <NextSetupStepBanner />}
       <MenuGrid

@@ -121,6 +121,15 @@ describe('a draft with a photo', () => {
     return phone;
   }
 
+  test('is counted in the sync summary', async () => {
+    const phone = await leaveDraft('Exception');
+
+    await phone.navigate('SyncStatus');
+
+    expect(await screen.findByText('1 draft isn’t saved yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Everything is synced')).not.toBeOnTheScreen();
+  });
+
   test('is offered by an Exception form with another prefill', async () => {
     const phone = await leaveDraft('Exception', { type: 'damage' });
 

@@ -35,6 +35,9 @@ export function SyncStatusScreen() {
     ...buildSection(t('pendingSection'), pendingChanges),
   ];
 
+  // Syncing resolves neither a rejected change nor a draft, so their cards hold the primary action.
+  const needsDecision = failedChanges.length > 0 || drafts.length > 0;
+
   const listHeader = (
     <View style={styles.header}>
       <SyncSummaryCard />
@@ -48,7 +51,15 @@ export function SyncStatusScreen() {
   return (
     <Screen
       header={<Header title={t('title')} />}
-      footer={<Button icon="sync" label={t('syncNow')} isLoading={isSyncing} onPress={syncNow} />}
+      footer={
+        <Button
+          variant={needsDecision ? 'outline' : 'primary'}
+          icon="sync"
+          label={t('syncNow')}
+          isLoading={isSyncing}
+          onPress={syncNow}
+        />
+      }
       isScrollable={false}
     >
       <FlashList

@@ -1,50 +1,54 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
 import { useSyncSummary } from '@/components/SyncBanner';
-import { useHasLargeText } from '@/constants/theme';
 import { formatRelativeTime } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useCaptureDrafts } from '@/screens/driver/drafts/useCaptureDrafts';
 
-/** Before the first pull an empty outbox does not mean that everything is synced. */
+import { SummaryCard } from '../SummaryCard';
+
+const APPEARANCES = {
+  loading: { tone: 'primary', icon: 'cloud-sync-outline' },
+  unavailable: { tone: 'warning', icon: 'cloud-alert-outline' },
+  drafts: { tone: 'warning', icon: 'history' },
+} as const;
+
+/** An empty outbox means that everything is synced only after a pull, and with no drafts. */
 function useCardSummary() {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'capture']);
   const summary = useSyncSummary();
   const { hasPulled, isSyncing } = useSyncStatus();
+  const draftCount = useCaptureDrafts().length;
 
-  if (hasPulled || !summary.isSynced) return summary;
+  if (!summary.isSynced) return summary;
 
-  return isSyncing
-    ? ({ message: t('summary.loading'), tone: 'primary', icon: 'cloud-sync-outline' } as const)
-    : ({
-        message: t('summary.unavailable'),
-        tone: 'warning',
-        icon: 'cloud-alert-outline',
-      } as const);
+  if (!hasPulled) {
+    const state = isSyncing ? 'loading' : 'unavailable';
+    return { ...APPEARANCES[state], message: t(`summary.${state}`) };
+  }
+
+  return draftCount > 0
+    ? { ...APPEARANCES.drafts, message: t('capture:draft.count', { count: draftCount }) }
+    : summary;
 }
 
 export function SyncSummaryCard({ onPress }: { onPress?: () => void }) {
   const { t } = useTranslation('sync');
   const { message, tone, icon } = useCardSummary();
   const { lastSyncedAt } = useSyncStatus();
-  const hasLargeText = useHasLargeText();
   const now = useNow();
   const subtitle = lastSyncedAt
     ? t('lastSync', { time: formatRelativeTime(lastSyncedAt, now.getTime()) })
     : t('neverSynced');
 
   return (
-    <Card isPadded={false}>
-      <ListRow
-        leading={!hasLargeText && <IconTile icon={icon} tone={tone} size={48} />}
-        title={message}
-        subtitle={subtitle}
-        hasChevron={onPress !== undefined}
-        onPress={onPress}
-      />
-    </Card>
+    <SummaryCard
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={message}
+      subtitle={subtitle}
+      onPress={onPress}
+    />
   );
 }
