@@ -2,9 +2,10 @@ import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
+import { type Palette, RADIUS, SIZE, SPACING, useHasLargeText, useStyles } from '@/constants/theme';
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
@@ -14,14 +15,17 @@ export interface ToggleProps {
   label: string;
   /** A second line under the label. */
   description?: string;
+  /** A leading icon, omitted in large text. */
+  icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => unknown;
   isDisabled?: boolean;
 }
 
 /** A labelled switch. The whole row is its touch target. */
-export function Toggle({ label, description, value, onChange, isDisabled }: ToggleProps) {
+export function Toggle({ label, description, icon, value, onChange, isDisabled }: ToggleProps) {
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -41,6 +45,7 @@ export function Toggle({ label, description, value, onChange, isDisabled }: Togg
       onPress={toggleValue}
       style={styles.row}
     >
+      {icon && !hasLargeText && <Icon name={icon} color="textSecondary" />}
       <View style={styles.texts}>
         <Text weight="medium">{label}</Text>
         {description ? (

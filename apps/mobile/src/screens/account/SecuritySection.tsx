@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
+import { SPACING } from '@/constants/theme';
 
 import { BiometricLockToggle } from '../lock/BiometricLockToggle';
 
@@ -23,10 +26,15 @@ export function SecuritySection() {
           hasChevron
           onPress={() => navigation.navigate('ChangePassword')}
         />
-      </Card>
-      <Card>
-        <BiometricLockToggle />
+        <Divider />
+        <View style={styles.toggleRow}>
+          <BiometricLockToggle />
+        </View>
       </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  toggleRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -16,6 +16,7 @@ export function BiometricLockToggle() {
 
   return (
     <Toggle
+      icon={enrolledMethod === 'face' ? 'face-recognition' : 'fingerprint'}
       label={t(`biometrics.method.${enrolledMethod ?? 'none'}`)}
       description={
         enrolledMethod
