@@ -95,7 +95,8 @@ export default [
     await chooseOption(page, 'Dispatcher');
     await fillField(page, 'Name', '');
     await pressExactButton(page, 'Save');
-    await page.getByText('This is required.').scrollIntoViewIfNeeded();
+    await page.getByText('This is required.').waitFor();
+    await page.getByRole('heading', { name: 'Details' }).scrollIntoViewIfNeeded();
   }),
   extendScene(userDetail, 'deactivation', async ({ page }) => {
     await pressButton(page, 'Deactivate user');

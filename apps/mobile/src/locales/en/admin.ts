@@ -58,8 +58,7 @@ export const admin = {
   },
   deactivation: {
     title: 'Deactivate {{name}}?',
-    message:
-      'They’ll be signed out. Anything captured since their last sync stays on their phone until you reactivate them.',
+    message: 'They’ll be signed out. Unsynced work stays on their phone until you reactivate them.',
     openMoves: 'Open moves stay assigned to them until you choose another driver.',
     confirm: 'Deactivate',
   },
@@ -69,7 +68,7 @@ export const admin = {
     saved: 'Settings saved',
     company: {
       title: 'Company',
-      description: 'Printed on the documents that customers get.',
+      description: 'Printed on customers’ documents.',
       address: 'Address',
       usdotNumber: 'USDOT number',
     },

@@ -64,7 +64,7 @@ export const admin: typeof english = {
   deactivation: {
     title: '¿Desactivar a {{name}}?',
     message:
-      'Se cerrará su sesión. Lo que registró desde su última sincronización queda en su teléfono hasta que reactives su cuenta.',
+      'Se cerrará su sesión. Lo no sincronizado queda en su teléfono hasta que reactives su cuenta.',
     openMoves: 'Sus traslados abiertos seguirán a su nombre hasta que elijas otro conductor.',
     confirm: 'Desactivar',
   },
