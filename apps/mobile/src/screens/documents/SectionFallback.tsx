@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
 import { ErrorState } from '@/components/ErrorState';
 import { SkeletonList } from '@/components/Skeleton';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -19,7 +20,13 @@ export function SectionFallback({ section, query, isFullScreen }: SectionFallbac
   const { isOnline } = useSyncStatus();
 
   // Each poll clears `error`, which would bring the skeleton back.
-  if (query.errorUpdateCount === 0) return <SkeletonList rowCount={isFullScreen ? 3 : 1} />;
+  if (query.errorUpdateCount === 0) {
+    return (
+      <Card isPadded={false}>
+        <SkeletonList rowCount={isFullScreen ? 3 : 1} />
+      </Card>
+    );
+  }
 
   if (isFullScreen) {
     return <ErrorState variant={isOnline ? 'unavailable' : 'offline'} onRetry={query.refetch} />;
