@@ -73,7 +73,7 @@ export default [
     scrollToText(page, 'Vehicles'),
   ),
   defineReviewScene('move-review-after-hours', 'TD-1001', ({ page }) =>
-    scrollToText(page, 'Stops'),
+    scrollToText(page, '2. Cumberland Imports'),
   ),
   defineReviewScene('move-review-actions', 'TD-1007', async ({ page }) => {
     await pressButton(page, 'More options');

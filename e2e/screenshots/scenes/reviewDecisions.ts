@@ -21,6 +21,7 @@ import { defineReviewScene, scrollToText } from '../support/dispatchScene';
 async function createExpenses({ createMove, driver }: Carrier) {
   const move = await createMove();
   await driver.applyItems([
+    buildCheckInItem({ moveId: move.id }),
     buildExpenseItem({ moveId: move.id, category: 'Tolls' }),
     buildExpenseItem({ moveId: move.id, amountMinor: 31_275 }),
   ]);

@@ -1,4 +1,5 @@
 import {
+  acceptConflict,
   ACCORD,
   applyEdit,
   applyItems,
@@ -22,6 +23,8 @@ import {
 import { expect, test } from 'vitest';
 
 import { listAttentionItems } from './attention';
+
+const AFTER_CHECK_IN = '2027-01-08T12:05:00.000Z';
 
 const checkedInMove = applyItems(buildMove(), [buildCheckInItem()]);
 const missingItem = buildExceptionItem({
@@ -64,6 +67,25 @@ test('marks an unacknowledged assignment', () => {
 
 test('does not mark an acknowledged assignment', () => {
   expect(listTypes({ ...buildMove(), assignmentAcknowledgedAt: NOW })).toEqual([]);
+});
+
+test('does not mark a move that its only driver started on a phone with a slow clock', () => {
+  expect(listTypes({ ...checkedInMove, assignedAt: AFTER_CHECK_IN })).toEqual([]);
+});
+
+test('marks the reassignment of a move in progress', () => {
+  const move = applyEdit(checkedInMove, { driverId: OTHER_DRIVER.id });
+
+  expect(listTypes(move)).toEqual(['assignment_unacknowledged']);
+});
+
+test('marks a cancelled move that was returned to its driver', () => {
+  const cancelledMove = applyItems(buildMove(), [buildCancelItem()], DISPATCHER);
+  const conflictMove = applyItems(cancelledMove, [buildCheckInItem()]);
+
+  const move = acceptConflict(conflictMove, { returnToAuthor: true });
+
+  expect(listTypes({ ...move, assignedAt: AFTER_CHECK_IN })).toEqual(['assignment_unacknowledged']);
 });
 
 test('marks an off-site check-in', () => {

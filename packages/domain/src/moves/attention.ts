@@ -69,6 +69,10 @@ export function isAssignmentUnacknowledged(move: Move): boolean {
   const { assignedAt, assignmentAcknowledgedAt, driverId } = move;
   if (!isMoveOpen(move) || assignedAt === null || assignmentAcknowledgedAt !== null) return false;
 
+  // After a single assignment, any check-in is later than it, even if the phone's clock is slow.
+  const isOnlyAssignment = move.assigneeIds.length === 1 && move.reviewedRecordIds.length === 0;
+  if (isOnlyAssignment && move.status === 'in_progress') return false;
+
   return !move.stopEvents.some(({ authorId, at }) => authorId === driverId && at >= assignedAt);
 }
 
