@@ -137,6 +137,15 @@ test("the Board's ETA follows the driver's position", async () => {
   await waitForEta(move.id, ping);
 });
 
+test("a driver's notification bell requests no positions", async () => {
+  const phone = await renderApp(driver);
+  await screen.findByRole('button', { name: /^Notifications/ });
+
+  await phone.syncNow();
+
+  expect(phone.services.requests).not.toContain('GET /positions');
+});
+
 describe('switching tracking off in Settings', () => {
   let phone;
 
