@@ -38,6 +38,7 @@ export function BoardList({
   const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
   const history = useHistorySearch(board.filters);
   const hasCustomerColumn = selectedMoveId === undefined;
+  const hasResults = board.rows.length > 0 || !history.isEmpty;
 
   return (
     <FlashList
@@ -69,7 +70,7 @@ export function BoardList({
               )}
             </BoardToolbar>
           </LimitedFontScale>
-          {hasColumns && <TableHeader hasCustomerColumn={hasCustomerColumn} />}
+          {hasColumns && hasResults && <TableHeader hasCustomerColumn={hasCustomerColumn} />}
         </>
       }
       ListEmptyComponent={
@@ -85,7 +86,13 @@ export function BoardList({
           />
         ) : null
       }
-      ListFooterComponent={<HistoryResults history={history} />}
+      ListFooterComponent={
+        <HistoryResults
+          history={history}
+          hasColumns={hasColumns}
+          hasCustomerColumn={hasCustomerColumn}
+        />
+      }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

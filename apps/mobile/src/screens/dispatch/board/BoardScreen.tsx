@@ -7,6 +7,7 @@ import { FloatingActionButton } from '@/components/FloatingActionButton';
 import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDataState } from '@/hooks/useDataState';
 import { OwnMoveBanner } from '@/screens/driver/today/OwnMoveBanner';
 
 import { MOVE_PANE_WIDTH, MovePaneLayout } from '../shared/MovePaneLayout';
@@ -26,9 +27,12 @@ export function BoardScreen() {
   const { width, fontScale } = useWindowDimensions();
   const board = useBoard();
   const pane = useMovePane();
+  const hasPulled = useDataState((state) => state.account.lastSyncedAt !== null);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   const isListVisible = board.hasMoves || isSearchOpen;
+  // Before the first pull, a skeleton has the list's layout.
+  const isFullWidth = isListVisible || !hasPulled;
   const listWidth = pane.move ? width - MOVE_PANE_WIDTH : width;
   const hasColumns = listWidth >= MIN_TABLE_WIDTH * fontScale;
   const createMove = () => navigation.navigate('MoveForm');
@@ -52,7 +56,8 @@ export function BoardScreen() {
           )
         }
         isScrollable={!isListVisible}
-        isFullWidth={isListVisible}
+        isPadded={!isFullWidth}
+        isFullWidth={isFullWidth}
       >
         {isListVisible ? (
           <BoardList

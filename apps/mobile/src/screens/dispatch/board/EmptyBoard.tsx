@@ -10,6 +10,8 @@ import { useNow } from '@/hooks/useNow';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { SetupChecklist } from '@/screens/admin/SetupChecklist';
 
+import { BoardSkeleton } from './BoardSkeleton';
+
 interface EmptyBoardProps {
   onCreateMove: () => void;
   onOpenSearch: () => void;
@@ -25,7 +27,7 @@ export function EmptyBoard({ onCreateMove, onOpenSearch }: EmptyBoardProps) {
     organisation && differenceInDays(now, organisation.createdAt) >= CLOSED_MOVE_RETENTION_DAYS;
 
   return (
-    <FirstPullGate>
+    <FirstPullGate skeleton={<BoardSkeleton />}>
       <EmptyState
         illustration="board"
         title={t('empty.title')}

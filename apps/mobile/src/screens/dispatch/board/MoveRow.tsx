@@ -1,54 +1,27 @@
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Touchable } from '@/components/Touchable';
-import { type Palette, SPACING, useStyles } from '@/constants/theme';
-
+import { AttentionChips } from './AttentionChips';
 import type { BoardRow } from './boardRows';
-import { StackedCells } from './StackedCells';
-import { TableCells } from './TableCells';
+import { getProgressTexts } from './describeProgress';
+import { type ColumnProps, RowLayout } from './RowLayout';
 
-interface MoveRowProps {
+interface MoveRowProps extends ColumnProps {
   row: BoardRow;
-  hasColumns: boolean;
-  hasCustomerColumn: boolean;
   isSelected: boolean;
   onOpenMove: (moveId: string) => void;
 }
 
 // Rows are rebuilt on every change. The comparison is cheap, since an unchanged move keeps its identity.
-export const MoveRow = memo(function MoveRow({
-  row,
-  hasColumns,
-  hasCustomerColumn,
-  isSelected,
-  onOpenMove,
-}: MoveRowProps) {
-  const styles = useStyles(createStyles);
-
+export const MoveRow = memo(function MoveRow({ row, onOpenMove, ...layoutProps }: MoveRowProps) {
   return (
-    <Touchable
-      aria-selected={isSelected}
+    <RowLayout
+      {...layoutProps}
+      {...getProgressTexts(row)}
+      move={row.move}
+      driverName={row.driverName}
+      attentionChips={row.attentionItems.length > 0 && <AttentionChips row={row} />}
       onPress={() => onOpenMove(row.move.id)}
-      style={[styles.row, isSelected && styles.selected]}
-    >
-      {hasColumns ? (
-        <TableCells row={row} hasCustomerColumn={hasCustomerColumn} />
-      ) : (
-        <StackedCells row={row} />
-      )}
-    </Touchable>
+    />
   );
 }, isEqual);
-
-const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    row: {
-      paddingHorizontal: SPACING.lg,
-      paddingVertical: SPACING.md,
-      borderBottomWidth: 1,
-      borderBottomColor: palette.border,
-    },
-    selected: { backgroundColor: palette.surface, boxShadow: `inset 4px 0 0 ${palette.accent}` },
-  });

@@ -14,15 +14,12 @@ import {
 } from '@/formatting';
 import { preventLineBreaks } from '@/formatting/preventLineBreaks';
 
-import { AttentionChips } from './AttentionChips';
-import type { BoardRow } from './boardRows';
-import { describeProgress } from './describeProgress';
+import type { RowContent } from './rowContent';
 
 /** A move in three lines, for a list too narrow for columns. */
-export function StackedCells({ row }: { row: BoardRow }) {
+export function StackedCells({ move, driverName, stageText, etaText, attentionChips }: RowContent) {
   const { t } = useTranslation('board');
   const hasLargeText = useHasLargeText();
-  const { move } = row;
 
   return (
     <>
@@ -41,13 +38,9 @@ export function StackedCells({ row }: { row: BoardRow }) {
       </Text>
       <View style={[styles.line, styles.lastLine]}>
         <Text variant="detail" style={styles.lead}>
-          {joinDetails([row.driverName ?? t('noDriver'), describeProgress(row)])}
+          {joinDetails([driverName ?? t('noDriver'), stageText, etaText])}
         </Text>
-        {row.attentionItems.length > 0 && (
-          <ChipRow>
-            <AttentionChips row={row} />
-          </ChipRow>
-        )}
+        {attentionChips ? <ChipRow>{attentionChips}</ChipRow> : null}
       </View>
     </>
   );

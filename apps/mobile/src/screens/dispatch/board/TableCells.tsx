@@ -13,9 +13,7 @@ import {
   joinDetails,
 } from '@/formatting';
 
-import { AttentionChips } from './AttentionChips';
-import type { BoardRow } from './boardRows';
-import { describeProgress } from './describeProgress';
+import type { RowContent } from './rowContent';
 
 const COLUMNS = ['move', 'customer', 'driver', 'status'] as const;
 
@@ -45,10 +43,16 @@ export function TableHeader({ hasCustomerColumn }: TableProps) {
   );
 }
 
-export function TableCells({ row, hasCustomerColumn }: TableProps & { row: BoardRow }) {
+export function TableCells({
+  move,
+  driverName,
+  stageText,
+  etaText,
+  attentionChips,
+  hasCustomerColumn,
+}: TableProps & RowContent) {
   const { t } = useTranslation('board');
   const styles = useStyles(createStyles);
-  const { move } = row;
 
   return (
     <View style={styles.row}>
@@ -70,15 +74,24 @@ export function TableCells({ row, hasCustomerColumn }: TableProps & { row: Board
         </View>
       )}
       <View style={styles.driver}>
-        <Text variant="detail">{row.driverName ?? t('noDriver')}</Text>
-        <Text variant="detail" color="textSecondary">
-          {describeProgress(row)}
-        </Text>
+        <Text variant="detail">{driverName ?? t('noDriver')}</Text>
+        <View style={styles.progress}>
+          {stageText ? (
+            <Text variant="detail" color="textSecondary">
+              {stageText}
+            </Text>
+          ) : null}
+          {etaText ? (
+            <Text variant="detail" color="primary" style={styles.eta}>
+              {etaText}
+            </Text>
+          ) : null}
+        </View>
       </View>
       <View style={styles.status}>
         <ChipRow>
           <StatusChip move={move} />
-          <AttentionChips row={row} />
+          {attentionChips}
         </ChipRow>
       </View>
     </View>
@@ -95,6 +108,8 @@ const createStyles = (palette: Palette) =>
     },
     move: { flex: 5.5 },
     customer: { flex: 4 },
-    driver: { flex: 4.5 },
-    status: { flex: 4.5 },
+    driver: { flex: 4 },
+    status: { flex: 5 },
+    progress: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+    eta: { flexShrink: 1 },
   });

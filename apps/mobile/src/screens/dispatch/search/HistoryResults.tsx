@@ -3,14 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SkeletonList } from '@/components/Skeleton';
 import { SPACING } from '@/constants/theme';
 
+import { SkeletonRows } from '../board/BoardSkeleton';
+import type { ColumnProps } from '../board/RowLayout';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { HistoryRow } from './HistoryRow';
 import type { HistorySearch } from './useHistorySearch';
 
-export function HistoryResults({ history }: { history: HistorySearch }) {
+export function HistoryResults({
+  history,
+  ...columnProps
+}: ColumnProps & { history: HistorySearch }) {
   const { t } = useTranslation('history');
   const { query, moves, isSearching, isEmpty } = history;
 
@@ -19,11 +23,11 @@ export function HistoryResults({ history }: { history: HistorySearch }) {
       {!isEmpty && (
         <View style={styles.section}>
           <SectionHeader title={t('search.title')} />
-          {isSearching && <SkeletonList rowCount={1} />}
         </View>
       )}
+      {isSearching && <SkeletonRows rowCount={1} />}
       {moves.map((move) => (
-        <HistoryRow key={move.id} move={move} />
+        <HistoryRow key={move.id} move={move} {...columnProps} />
       ))}
       {query.hasNextPage && (
         <View style={styles.section}>

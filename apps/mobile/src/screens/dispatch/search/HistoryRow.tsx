@@ -1,38 +1,26 @@
-import { listActiveVehicles, type MoveSummary } from '@tiedown/domain';
+import type { MoveSummary } from '@tiedown/domain';
 
-import { Divider } from '@/components/Divider';
-import { ListRow } from '@/components/ListRow';
-import { StatusChip } from '@/components/StatusChip';
-import {
-  formatDate,
-  formatMoveReference,
-  formatMoveTitle,
-  formatVehicleCount,
-  joinDetails,
-} from '@/formatting';
+import { formatDate, joinDetails } from '@/formatting';
+import { useMemberName } from '@/hooks/useMemberName';
 
+import { type ColumnProps, RowLayout } from '../board/RowLayout';
 import { useOpenMove } from '../shared/useOpenMove';
 
-export function HistoryRow({ move }: { move: MoveSummary }) {
+export function HistoryRow({ move, ...columnProps }: ColumnProps & { move: MoveSummary }) {
   const openMove = useOpenMove();
-  const lines = [
-    joinDetails([formatMoveReference(move), move.customerName]),
-    joinDetails([
-      move.closedAt && formatDate(move.closedAt),
-      formatVehicleCount(listActiveVehicles(move)),
-      move.externalReference,
-    ]),
-  ];
+  const getMemberName = useMemberName();
+  const isOrderNumberInColumn = columnProps.hasColumns && columnProps.hasCustomerColumn;
 
   return (
-    <>
-      <ListRow
-        title={formatMoveTitle(move)}
-        subtitle={lines.join('\n')}
-        trailingLabel={<StatusChip move={move} />}
-        onPress={() => openMove(move.id)}
-      />
-      <Divider />
-    </>
+    <RowLayout
+      {...columnProps}
+      move={move}
+      driverName={move.driverId && getMemberName(move.driverId)}
+      stageText={joinDetails([
+        move.closedAt && formatDate(move.closedAt),
+        !isOrderNumberInColumn && move.externalReference,
+      ])}
+      onPress={() => openMove(move.id)}
+    />
   );
 }
