@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -31,10 +32,11 @@ export function CustomerLinkRow({ link, stop, url, onShare, onRevoke }: Customer
           onPress={() => onShare(url)}
         />
       )}
-      <IconButton
-        icon="link-variant-off"
-        color="danger"
-        label={t('links.revokeLabel', { name })}
+      <Button
+        isCompact
+        variant="outline"
+        label={t('links.revokeShort')}
+        accessibilityLabel={t('links.revokeLabel', { name })}
         onPress={() => setIsConfirming(true)}
       />
     </View>
@@ -49,7 +51,7 @@ export function CustomerLinkRow({ link, stop, url, onShare, onRevoke }: Customer
           created: formatDayTime(link.createdAt),
           expires: formatDate(link.expiresAt),
         })}
-        trailing={buttons}
+        trailingLabel={buttons}
       />
       <ConfirmSheet
         isDestructive

@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { DocumentList } from './DocumentList';
 import { listDepartedStops } from './listDepartedStops';
 
-export function DocumentsScreen({ route }: ScreenProps<'Documents'>) {
+export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>) {
   const { t } = useTranslation('documents');
   const move = useMove(route.params.moveId);
   if (!move) return <MissingMoveScreen />;
@@ -29,6 +29,7 @@ export function DocumentsScreen({ route }: ScreenProps<'Documents'>) {
           illustration="truck"
           title={t('documents.emptyTitle')}
           message={t('documents.emptyMessage')}
+          action={{ label: t('documents.emptyAction'), onPress: () => navigation.goBack() }}
         />
       )}
     </Screen>

@@ -64,7 +64,7 @@ export function EmailActions({ stop, version }: { stop: Stop; version: DocumentV
     <ButtonRow>
       <Button
         isCompact
-        variant="text"
+        variant="outline"
         label={t(recipient === null ? 'email.addAddress' : 'email.changeAddress')}
         onPress={openForm}
       />

@@ -20,7 +20,7 @@ export const STYLES: Html = {
 body { background: var(--page); color: var(--textPrimary); font: 1rem/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
 header { display: flex; align-items: center; justify-content: center; gap: 10px; padding: 12px 16px; border-bottom: 1px solid var(--border); background: var(--card); font-weight: 600; }
 main { display: grid; gap: 12px; max-width: 640px; margin: auto; padding: 16px 16px 32px; }
-h1 { font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.02em; }
+h1 { font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.02em; text-wrap: balance; }
 h2 { margin-top: 12px; font-size: 1.0625rem; }
 h3, strong { font-size: 1rem; font-weight: 600; }
 ol, ul { list-style: none; }
@@ -29,10 +29,12 @@ a:active { opacity: 0.7; }
 svg { flex: none; }
 
 .detail { color: var(--textSecondary); font-size: 0.875rem; }
+.detail b { color: var(--textPrimary); }
 .centred { justify-items: center; text-align: center; }
 .card { display: grid; gap: 12px; padding: 16px; border: 1px solid var(--border); border-radius: 12px; background: var(--card); color: inherit; overflow: hidden; }
 .row { display: flex; align-items: center; gap: 12px; }
 .row > div { flex: 1; }
+.row.title { align-items: flex-start; }
 .notice { margin-top: 12vh; padding: 32px 24px; }
 .notice .button { margin-top: 20px; }
 .notice h1 { font-size: 1.5rem; }
@@ -42,6 +44,7 @@ svg { flex: none; }
 .hero dd { font-size: 1.1875rem; font-weight: 600; }
 .button { display: grid; place-items: center; width: 100%; min-height: 52px; padding: 8px 16px; border: 1.5px solid; border-radius: 12px; background: var(--card); font-weight: 600; text-align: center; }
 .chip { flex: none; padding: 3px 10px; border-radius: 999px; font-size: 0.75rem; font-weight: 600; }
+@media (max-width: 359px) { a.card .chip { display: none; } }
 .alert { padding: 12px 16px; border-radius: 12px; font-size: 0.875rem; font-weight: 600; }
 .icon { width: 48px; height: 48px; padding: 12px; border-radius: 12px; fill: none; stroke: currentColor; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round; }
 ${TONES.map((tone) => `.${tone} { background: var(--${tone}Container); color: var(--${tone}); }`).join('\n')}
@@ -61,7 +64,7 @@ ${TONES.map((tone) => `.${tone} { background: var(--${tone}Container); color: va
 .map .truck { fill: var(--primary); }
 
 .marks { display: grid; gap: 8px; font-size: 0.875rem; }
-.photos { display: grid; grid-template-columns: repeat(auto-fill, minmax(120px, 1fr)); gap: 12px 8px; }
+.photos { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(120px, 30%), 1fr)); gap: 12px 8px; }
 .photos a { color: var(--textSecondary); font-size: 0.75rem; }
 .photos img { display: block; width: 100%; margin-bottom: 4px; aspect-ratio: 4 / 3; border-radius: 8px; background: var(--neutralContainer); object-fit: cover; }
 summary { margin: -12px 0; padding: 13px 0; color: var(--primary); font-weight: 600; cursor: pointer; }

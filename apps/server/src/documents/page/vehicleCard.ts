@@ -62,7 +62,7 @@ export function renderVehicleCard(
 
   return html`<article class="card">
     <div>
-      <div class="row">
+      <div class="row title">
         <div><h3>${formatVehicleTitle(vehicle)}</h3></div>
         <span class="chip ${tone}">${label}</span>
       </div>

@@ -11,7 +11,7 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { type Palette, SPACING, useHasLargeText, useStyles } from '@/constants/theme';
+import { type Palette, SPACING, useHasLargeText, useIsTablet, useStyles } from '@/constants/theme';
 import { formatMoveReference, formatTime, joinDetails } from '@/formatting';
 import { useDistanceUnit } from '@/hooks/useDistanceUnit';
 import { useMemberName } from '@/hooks/useMemberName';
@@ -32,8 +32,19 @@ export function EventRow({ event, savedPositions }: EventRowProps) {
   const getMemberName = useMemberName();
   const openMove = useOpenMove();
   const hasIcon = !useHasLargeText();
+  const hasFlagColumn = useIsTablet() && hasIcon;
   const { icon, tone, title, note, flags } = describeEvent(event, useDistanceUnit());
   const exactPosition = findExactPosition(event);
+
+  const flagChips = flags.length > 0 && (
+    <View style={hasFlagColumn ? styles.flagColumn : styles.flags}>
+      <ChipRow>
+        {flags.map((flag) => (
+          <Chip key={flag.label} {...flag} />
+        ))}
+      </ChipRow>
+    </View>
+  );
 
   return (
     <View style={styles.row}>
@@ -53,16 +64,9 @@ export function EventRow({ event, savedPositions }: EventRowProps) {
               {note}
             </Text>
           ) : null}
-          {flags.length > 0 && (
-            <View style={styles.flags}>
-              <ChipRow>
-                {flags.map((flag) => (
-                  <Chip key={flag.label} {...flag} />
-                ))}
-              </ChipRow>
-            </View>
-          )}
+          {!hasFlagColumn && flagChips}
         </View>
+        {hasFlagColumn && flagChips}
       </Touchable>
       {exactPosition && (
         <View style={[styles.action, hasIcon && styles.indented]}>
@@ -89,6 +93,7 @@ const createStyles = (palette: Palette) =>
     },
     texts: { flex: 1, gap: 2 },
     flags: { paddingTop: SPACING.xs },
+    flagColumn: { maxWidth: '40%' },
     action: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
     indented: { marginLeft: ICON_SIZE + SPACING.md },
   });

@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { ListRow } from '@/components/ListRow';
@@ -64,6 +65,7 @@ export function MovePicker({ onSelect, onClose }: MovePickerProps) {
             onPress={() => onSelect(move.id)}
           />
         )}
+        ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState
             illustration="search"

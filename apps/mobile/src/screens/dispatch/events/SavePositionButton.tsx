@@ -32,6 +32,7 @@ export function SavePositionButton({ position, isSaved }: SavePositionButtonProp
       <Button
         isCompact
         variant="outline"
+        icon="map-marker-plus-outline"
         label={t('feed.savePosition')}
         isLoading={isPending}
         onPress={() => setIsConfirming(true)}

@@ -6,6 +6,8 @@ import type { Tone } from '@/constants/theme';
 import { formatDistance, formatExceptionTitle, formatStopTitle, joinDetails } from '@/formatting';
 import { i18n } from '@/locales';
 
+import { STOP_EVENT_ICONS } from '../shared/stopEventIcons';
+
 const t = i18n.getFixedT(null, ['tracking', 'common']);
 
 interface Flag {
@@ -45,7 +47,7 @@ function describeStopEvent(
   const isCheckIn = type === 'check_in';
 
   return {
-    icon: isCheckIn ? 'map-marker-check-outline' : 'truck-fast-outline',
+    icon: STOP_EVENT_ICONS[type],
     tone: isCheckIn && undoneAt === null ? 'primary' : 'neutral',
     title: t(`feed.${type}`, { stop: stop ? formatStopTitle(stop) : '' }),
     note: findExactPosition(event) && t('feed.approximate'),

@@ -16,6 +16,7 @@ import { ServiceRecordCard } from '@/components/ServiceRecordCard';
 import { SignatureImage } from '@/components/SignatureImage';
 import { formatDayTime, formatStopTitle, formatVehicleLabel, joinDetails } from '@/formatting';
 
+import { STOP_EVENT_ICONS } from '../shared/stopEventIcons';
 import { ExceptionCard } from './ExceptionCard';
 import { ReportAccordion } from './ReportAccordion';
 
@@ -41,7 +42,7 @@ export function ConflictRecords({ move, authorId }: { move: Move; authorId: stri
     .filter((event) => isConflictOfAuthor(event) && event.undoneAt === null)
     .map((event) => ({
       ...event,
-      icon: 'map-marker-check-outline' as const,
+      icon: STOP_EVENT_ICONS[event.type],
       title: t(`common:stopEventType.${event.type}`),
     }));
   const [checkInRows, departureRows] = partition(eventRows, ({ type }) => type === 'check_in');

@@ -59,6 +59,10 @@ export function ExceptionCard({ move, exception }: { move: Move; exception: Exce
   const stop = findStop(move, exception.stopId);
   const vehicle = findVehicle(move, exception.vehicleId);
   const tone = exception.status === 'open' ? 'danger' : 'neutral';
+  const stopAndTime = joinDetails([
+    stop && formatStopTitle(stop),
+    formatDayTime(exception.createdAt, stop?.timeZone),
+  ]);
 
   return (
     <Card tone={tone}>
@@ -66,11 +70,7 @@ export function ExceptionCard({ move, exception }: { move: Move; exception: Exce
         icon="alert-outline"
         tone={tone}
         title={formatExceptionTitle(exception)}
-        detail={joinDetails([
-          vehicle && formatVehicleLabel(vehicle),
-          stop && formatStopTitle(stop),
-          formatDayTime(exception.createdAt, stop?.timeZone),
-        ])}
+        detail={vehicle ? `${formatVehicleLabel(vehicle)}\n${stopAndTime}` : stopAndTime}
       />
       {description ? <Text>{description}</Text> : null}
       <PhotoGrid move={move} recordId={exception.id} />
