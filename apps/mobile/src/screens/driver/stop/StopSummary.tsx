@@ -54,7 +54,7 @@ export function StopSummary({ move, stop }: MoveStop) {
   return (
     <View style={styles.summary}>
       <View style={styles.titleRow}>
-        <View style={styles.fill}>
+        <View style={styles.texts}>
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -80,7 +80,7 @@ export function StopSummary({ move, stop }: MoveStop) {
         <Banner isInline tone="neutral" icon="key-outline" message={instructions} />
       ) : null}
       <View style={styles.visitRow}>
-        <View style={styles.fill}>
+        <View style={styles.chips}>
           <VisitChips move={move} stop={stop} />
         </View>
         {canUndoCheckIn(move, stop.id) && (
@@ -102,8 +102,9 @@ export function StopSummary({ move, stop }: MoveStop) {
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
   titleRow: { flexDirection: 'row' },
-  fill: { flex: 1 },
-  visitRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  texts: { flex: 1 },
+  visitRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  chips: { flexGrow: 1, flexBasis: 160 },
   // The touch target extends into the gaps around the row, which leaves more room for the vehicles.
   undoButton: { marginVertical: -SPACING.sm, paddingHorizontal: 0 },
 });
