@@ -54,6 +54,12 @@ describe('text', () => {
     expect(await readRecords(content)).toEqual(await readRecords(TEXT));
   });
 
+  test('does not take two Windows-1252 accents in a row for Cyrillic', async () => {
+    const { rows } = await readContent(Buffer.from(`VIN,Customer\n${VIN},Zúñiga`, 'latin1'));
+
+    expect(rows[0].cells).toEqual([VIN, 'Zúñiga']);
+  });
+
   test('returns the cells that were written, in any dialect', async () => {
     const cells = fc.string({ unit: fc.constantFrom(...'ab1é ,;|\t"\n') });
     const options = fc.record({

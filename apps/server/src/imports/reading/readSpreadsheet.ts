@@ -1,8 +1,7 @@
 import { isUtf8 } from 'node:buffer';
-import { Readable, type Transform } from 'node:stream';
-import { text as readText } from 'node:stream/consumers';
 
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import iconv from 'iconv-lite';
+import jschardet from 'jschardet';
 
 import { isVin, type Sheet } from './cells';
 import { findTable, type Table } from './findTable';
@@ -15,8 +14,11 @@ const ZIP_SIGNATURE = '504b0304';
 /** The first bytes of .xls and password-protected workbooks, PDF, PNG and JPEG. */
 const UNSUPPORTED_SIGNATURE_PATTERN = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
 
-/** The decoder analyses all of its first chunk, which is slow for several megabytes. */
-const FIRST_CHUNK_BYTES = 1024 * 1024;
+/** With more candidates, a short Windows-1252 file can be taken for Cyrillic or Greek. */
+const DETECTION_OPTIONS = {
+  detectEncodings: ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252'],
+  minimumThreshold: 0,
+};
 
 export interface SpreadsheetInput {
   /** A file's bytes, or pasted text. */
@@ -49,11 +51,10 @@ async function readSheets(content: SpreadsheetInput['content']): Promise<Sheet[]
   }
   if (isAccentedMacintoshCsv(bytes)) throw new SpreadsheetError('macintosh_csv');
 
-  const chunks = [bytes.subarray(0, FIRST_CHUNK_BYTES), bytes.subarray(FIRST_CHUNK_BYTES)];
-  // eslint-disable-next-line @typescript-eslint/no-unsafe-call -- The package declares its export as `any`.
-  const decoder = new AutoDetectDecoderStream() as Transform;
-
-  return readSheets(await readText(Readable.from(chunks).pipe(decoder)));
+  // The detector names no encoding for text without accents.
+  return readSheets(
+    iconv.decode(bytes, jschardet.detect(bytes, DETECTION_OPTIONS).encoding || 'ascii'),
+  );
 }
 
 /** @throws {SpreadsheetError} If the content is no table, or is past a limit. */
