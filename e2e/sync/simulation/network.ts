@@ -60,18 +60,27 @@ export function createNetwork(server: SimulationServer, onPage: (page: PullRespo
     }
   }
 
-  const httpAdapter: AxiosAdapter = (request) =>
-    new Promise((resolve, reject) => {
-      const exchange = { request, resolve, reject };
+  const httpAdapter: AxiosAdapter = (request) => {
+    let exchange: Exchange;
+    const response = new Promise<AxiosResponse>((resolve, reject) => {
+      exchange = { request, resolve, reject };
       waitingExchanges.push(exchange);
-
-      // A request that the phone aborts can still arrive.
-      request.signal?.addEventListener?.('abort', () => {
-        if (waitingExchanges.includes(exchange)) lateRequests.push(request);
-        pull(waitingExchanges, exchange);
-        reject(buildNetworkError(request));
-      });
     });
+
+    // A request that the phone aborts can still arrive.
+    function abortExchange(): void {
+      if (waitingExchanges.includes(exchange)) lateRequests.push(request);
+      pull(waitingExchanges, exchange);
+      exchange.reject(buildNetworkError(request));
+    }
+
+    request.signal?.addEventListener?.('abort', abortExchange);
+
+    // The signal can be the engine's stopSignal, which outlives the request.
+    return response.finally(() => {
+      request.signal?.removeEventListener?.('abort', abortExchange);
+    });
+  };
 
   return {
     httpAdapter,
