@@ -32,46 +32,49 @@ async function waitUntilSynced() {
 }
 
 test.each([
-  { name: '7. Offline capture', offlineDurationsMs: [] },
+  { backoffDelay: '5 seconds', offlineDurationsMs: [] },
   {
-    name: '7. Offline capture, with the backoff at 10 minutes',
+    backoffDelay: '10 minutes',
     offlineDurationsMs: [5_000, 30_000, 120_000, 600_000],
   },
-])('$name', async ({ offlineDurationsMs }) => {
-  const { driver, dispatcher, createMove } = await createCarrier();
-  const { id: moveId } = await createMove();
-  const clock = createManualClock();
-  const phone = await renderApp(driver, { services: { clock } });
-  const { sync } = phone.getRuntime();
+])(
+  '7. Offline capture: reconnecting syncs at once, with a backoff of $backoffDelay',
+  async ({ offlineDurationsMs }) => {
+    const { driver, dispatcher, createMove } = await createCarrier();
+    const { id: moveId } = await createMove();
+    const clock = createManualClock();
+    const phone = await renderApp(driver, { services: { clock } });
+    const { sync } = phone.getRuntime();
 
-  await phone.setNetworkState('offline');
-  await addExpense(phone, moveId, '$40');
-  await phone.navigate('Exception', { moveId });
-  await pressControl('radio', 'Access issue');
-  await fillField('Description', 'The gate is locked');
-  await takePhotos();
-  await pressButton('Save exception');
-  expect(await screen.findByText('Offline · 2 changes waiting to sync')).toBeOnTheScreen();
+    await phone.setNetworkState('offline');
+    await addExpense(phone, moveId, '$40');
+    await phone.navigate('Exception', { moveId });
+    await pressControl('radio', 'Access issue');
+    await fillField('Description', 'The gate is locked');
+    await takePhotos();
+    await pressButton('Save exception');
+    expect(await screen.findByText('Offline · 2 changes waiting to sync')).toBeOnTheScreen();
 
-  await sync.waitUntilIdle();
-  for (const durationMs of offlineDurationsMs) {
-    clock.advanceTime(durationMs);
     await sync.waitUntilIdle();
-  }
+    for (const durationMs of offlineDurationsMs) {
+      clock.advanceTime(durationMs);
+      await sync.waitUntilIdle();
+    }
 
-  // The phone's clock stands still from here on, so the changes wait for no timer.
-  await phone.setNetworkState('online');
-  await waitUntilSynced();
-  await phone.closeApp();
+    // The phone's clock stands still from here on, so the changes wait for no timer.
+    await phone.setNetworkState('online');
+    await waitUntilSynced();
+    await phone.closeApp();
 
-  const dispatcherPhone = await renderApp(dispatcher);
-  await dispatcherPhone.navigate('MoveReview', { moveId });
-  expect(await screen.findByText('The gate is locked')).toBeOnTheScreen();
-  expect(screen.getByRole('summary')).toHaveTextContent(/40\.00 USD/);
-  expect(await dispatcher.api.get(listImageUris()[0])).toMatchObject({ status: 200 });
-});
+    const dispatcherPhone = await renderApp(dispatcher);
+    await dispatcherPhone.navigate('MoveReview', { moveId });
+    expect(await screen.findByText('The gate is locked')).toBeOnTheScreen();
+    expect(screen.getByRole('summary')).toHaveTextContent(/40\.00 USD/);
+    expect(await dispatcher.api.get(listImageUris()[0])).toMatchObject({ status: 200 });
+  },
+);
 
-test('8. Expense totals', async () => {
+test('8. Expense totals: each currency has its own total', async () => {
   const { driver, createMove } = await createCarrier();
   const { id: moveId } = await createMove();
   const phone = await renderApp(driver);
@@ -85,7 +88,7 @@ test('8. Expense totals', async () => {
   expect(totals.map(({ props }) => props.children)).toEqual(['65.50 USD', '30.00 CAD']);
 });
 
-test('10. Annotation saved', async () => {
+test('10. Annotation saved: the dispatcher sees the annotated photo', async () => {
   const { driver, dispatcher, createMove } = await createCarrier();
   const { id: moveId } = await createMove();
   const phone = await renderApp(driver);

@@ -3,7 +3,7 @@ import { ACCORD, buildCheckInItem, DALLAS_PICKUP } from '@tiedown/dev/builders';
 import { createCarrier, fillField, pressButton, renderApp } from '@tiedown/dev/testing/app';
 import { startMoveForm } from '@tiedown/dev/testing/app/moveForm';
 
-test('1. Empty start', async () => {
+test('1. Empty start: the Board offers to create the first move', async () => {
   const { dispatcher } = await createCarrier();
 
   await renderApp(dispatcher);
@@ -11,7 +11,7 @@ test('1. Empty start', async () => {
   expect(await screen.findByText('Create your first move')).toBeOnTheScreen();
 });
 
-test('2. Move creation', async () => {
+test("2. Move creation: an assigned move reaches the driver's phone", async () => {
   const { dispatcher, driver } = await createCarrier();
   const { shownNotifications } = (await renderApp(driver)).services.notifications;
   // `screen` follows the latest render, and the driver's app keeps running beside it.
@@ -32,7 +32,7 @@ test('2. Move creation', async () => {
   expect(await driverScreen.findAllByText('Dallas, TX → Atlanta, GA')).toHaveLength(1);
 });
 
-test('3. VIN format', async () => {
+test('3. VIN format: a VIN that contains O is refused', async () => {
   const { dispatcher } = await createCarrier();
   const phone = await renderApp(dispatcher);
   await startMoveForm();
@@ -45,7 +45,7 @@ test('3. VIN format', async () => {
   expect((await dispatcher.pullChanges()).moves).toEqual([]);
 });
 
-test('9. Background permission denied', async () => {
+test('9. Background permission denied: the Live map shows limited tracking', async () => {
   const { dispatcher, driver, createMove } = await createCarrier();
   const move = await createMove();
   const driverPhone = await renderApp(driver);
@@ -68,7 +68,7 @@ test('9. Background permission denied', async () => {
   });
 });
 
-test('11. Aircraft route', async () => {
+test('11. Aircraft route: a straight line replaces the road route', async () => {
   const { dispatcher } = await createCarrier();
   const phone = await renderApp(dispatcher);
   await startMoveForm();

@@ -4,7 +4,7 @@ import { fillField, pressButton, swipeButton } from '@tiedown/dev/testing/app';
 import { drawSignature } from '@tiedown/dev/testing/app/capture';
 import { openStop } from '@tiedown/dev/testing/app/openStop';
 
-test('4. Mismatch scan', async () => {
+test('4. Mismatch scan: a VIN that is not on the move leads to an exception', async () => {
   const phone = await openStop({ nextEntity: 'scan' });
   await phone.openCamera();
 
@@ -15,7 +15,7 @@ test('4. Mismatch scan', async () => {
   expect(await screen.findByRole('radio', { name: 'Vehicle mismatch' })).toBeChecked();
 });
 
-test('5. Depart gate', async () => {
+test('5. Depart gate: Depart is disabled until the condition report is saved', async () => {
   await openStop({ nextEntity: 'condition_report' });
   expect(await screen.findByRole('button', { name: 'Depart' })).toBeDisabled();
 
@@ -26,7 +26,7 @@ test('5. Depart gate', async () => {
   expect(await screen.findByRole('button', { name: 'Depart' })).toBeEnabled();
 });
 
-test('6. Signature rule', async () => {
+test('6. Signature rule: a drop-off completes only with a drawn signature', async () => {
   const phone = await openStop({ stopId: DROPOFF_STOP_ID, nextEntity: 'signature' });
   await pressButton('Get customer signature');
   await fillField('Signer name', 'Dana Whitfield');

@@ -43,7 +43,7 @@ async function readShownImage(locator) {
   return Buffer.from(bytes);
 }
 
-test('Annotation saved: the arrow is in the pixels that the dispatcher loads', async () => {
+test('a drawn arrow is in the pixels that the dispatcher loads, and not in the original', async () => {
   const { driver, dispatcher, createMove } = await createCarrier();
   const { id: moveId } = await createMove();
   const { page, navigate } = await openPhone(browser, driver, { pixelRatio: 2 });

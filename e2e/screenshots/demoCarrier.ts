@@ -6,11 +6,11 @@ import axios from 'axios';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 
-const seedOnce = once(() => axios.post(`${getBackendUrls().controlUrl}/demo-carrier`, {}));
+const seedDemoCarrier = once(() => axios.post(`${getBackendUrls().controlUrl}/demo-carrier`, {}));
 
 /** Seeds the demo carrier on first use, so that a run whose scenes do not show it starts sooner. */
 export const signInDemoUser = memoize(async (role: Role) => {
-  await seedOnce();
+  await seedDemoCarrier();
 
   const { apiUrl } = getBackendUrls();
   const { data } = await axios.post<unknown>(`${apiUrl}/auth/login`, DEMO_LOGINS[role]);

@@ -55,7 +55,7 @@ describe('SIGKILL', () => {
   test('loses no acknowledged push or upload', LOAD_TEST_OPTIONS, async () => {
     const load = await createCaptureLoad(moveId);
 
-    for (let round = 0; round < FAULT_COUNT; round += 1) {
+    for (let faultIndex = 0; faultIndex < FAULT_COUNT; faultIndex += 1) {
       await load.runUntilFault(driver, () => server.stopProcess('SIGKILL'));
       await restartServer();
     }
@@ -103,7 +103,7 @@ describe.each(['shutdown', 'crash'])('a PostgreSQL %s', (cause) => {
   test('loses no acknowledged push or upload', LOAD_TEST_OPTIONS, async () => {
     const load = await createCaptureLoad(moveId);
 
-    for (let round = 0; round < FAULT_COUNT; round += 1) {
+    for (let faultIndex = 0; faultIndex < FAULT_COUNT; faultIndex += 1) {
       await load.runUntilFault(driver, () => proxy.startOutage(cause));
       await endOutage();
     }

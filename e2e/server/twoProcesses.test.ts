@@ -29,14 +29,14 @@ beforeEach(async () => {
 });
 
 /** Sends `requestCount` concurrent requests as `user`, to each server in turn. */
-function sendToBoth(user, requestCount, sendRequest) {
+function sendToBothServers(user, requestCount, sendRequest) {
   return Promise.all(
     times(requestCount, (index) => sendRequest(servers[index % 2].connectUser(user))),
   );
 }
 
 test('both start at once on an empty database', async () => {
-  const responses = await sendToBoth(driver, 2, ({ api }) => api.get('/health'));
+  const responses = await sendToBothServers(driver, 2, ({ api }) => api.get('/health'));
 
   expect(responses).toMatchObject([{ status: 200 }, { status: 200 }]);
 });
@@ -75,7 +75,7 @@ test('an upload to one is served by the other', async () => {
 });
 
 test('moves that are created on both at once get distinct references', async () => {
-  await sendToBoth(dispatcher, 9, (user) => user.applyItems([buildDraftItem()]));
+  await sendToBothServers(dispatcher, 9, (user) => user.applyItems([buildDraftItem()]));
 
   const { moves } = await dispatcher.pullChanges();
 
@@ -89,7 +89,7 @@ test('a batch that reaches both runs each of its jobs once', async () => {
   const countStatuses = async () =>
     countBy((await dispatcher.pullChanges()).messages, 'deliveryStatus');
 
-  await sendToBoth(dispatcher, 2, (user) => user.applyItems(items));
+  await sendToBothServers(dispatcher, 2, (user) => user.applyItems(items));
 
   await expect.poll(countStatuses, { interval: 200 }).toEqual({ sent: items.length });
   expect(deployment.smtp.listMail(driver.email)).toHaveLength(items.length);
@@ -99,7 +99,7 @@ test('both count towards one rate limit', async () => {
   const { maxCount } = PASSWORD_FAILURE_LIMIT;
   const credentials = { email: driver.email, password: 'wrong password' };
 
-  const responses = await sendToBoth(driver, maxCount + 4, ({ api }) =>
+  const responses = await sendToBothServers(driver, maxCount + 4, ({ api }) =>
     api.post('/auth/login', credentials, { validateStatus: null }),
   );
 

@@ -7,12 +7,12 @@ import { loadConfig } from './config';
 
 const DATABASE_URL = 'postgres://tiedown:secret@localhost/tiedown';
 
-test('listens on loopback, allows no sign-up and trusts no proxy by default', () => {
-  expect(loadConfig({ DATABASE_URL })).toMatchObject({
-    host: '127.0.0.1',
-    signupAllowedEmails: [],
-    trustedProxies: [],
-  });
+test.each([
+  ['listens on loopback', { host: '127.0.0.1' }],
+  ['allows no sign-up', { signupAllowedEmails: [] }],
+  ['trusts no proxy', { trustedProxies: [] }],
+])('%s by default', (_, expectedConfig) => {
+  expect(loadConfig({ DATABASE_URL })).toMatchObject(expectedConfig);
 });
 
 test('has the defaults that .env.example shows', () => {

@@ -27,9 +27,9 @@ export const PRIVATE_TEXT = 'Confidential';
 
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
-/** Adds a signed-in user with the organisation and role of `colleague`. */
-async function addColleague(server: TestServer, colleague: User) {
-  const user = { ...userSchema.parse(colleague), id: randomUUID(), email: createUniqueEmail() };
+/** Adds a signed-in user with the organisation and role of `sourceUser`. */
+async function cloneUser(server: TestServer, sourceUser: User) {
+  const user = { ...userSchema.parse(sourceUser), id: randomUUID(), email: createUniqueEmail() };
   await server.database
     .insertInto('users')
     .values({ ...user, changeCounter: 0 })
@@ -60,8 +60,8 @@ export async function addReassignedMove({
 export async function createScenario(server: TestServer) {
   const { admin, dispatcher, driver, otherDriver } = await createTestOrganisation(server);
   const foreignUsers = await createTestOrganisation(server);
-  const pastAssignee = await addColleague(server, driver);
-  const deactivatedAdmin = await addColleague(server, admin);
+  const pastAssignee = await cloneUser(server, driver);
+  const deactivatedAdmin = await cloneUser(server, admin);
   await admin.sendRequest('PATCH', `/users/${deactivatedAdmin.id}`, { active: false });
 
   const plan = await addReassignedMove({ dispatcher, pastAssignee, driver });

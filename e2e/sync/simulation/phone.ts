@@ -90,8 +90,11 @@ export function createPhone(server: SimulationServer, user: User) {
 
   /** Delivers requests without faults until the phone sends no more. */
   async function drainRequests(): Promise<void> {
-    for (let count = 0; network.hasWaitingRequest(); count += 1) {
-      assert(count < MAX_REQUESTS_UNTIL_IDLE, `${user.displayName} never stops sending requests`);
+    for (let requestCount = 0; network.hasWaitingRequest(); requestCount += 1) {
+      assert(
+        requestCount < MAX_REQUESTS_UNTIL_IDLE,
+        `${user.displayName} never stops sending requests`,
+      );
       await deliverRequest(null);
       await ensureSignedIn();
     }

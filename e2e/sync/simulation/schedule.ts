@@ -46,14 +46,14 @@ function defineStep<const Type extends string, Fields>(
   return { weight, arbitrary };
 }
 
-const choice = fc.noBias(fc.nat(9_999));
-const fault = fc.option(fc.constantFrom(...FAULTS), { freq: 2 });
+const choiceArbitrary = fc.noBias(fc.nat(9_999));
+const faultArbitrary = fc.option(fc.constantFrom(...FAULTS), { freq: 2 });
 
 export const scheduleArbitrary: fc.Arbitrary<Step[]> = fc.array(
   fc.oneof(
-    defineStep(12, 'act', { choices: fc.array(choice, { minLength: 1, maxLength: 4 }) }),
-    defineStep(12, 'sync', { faults: fc.array(fault, { minLength: 1, maxLength: 4 }) }),
-    defineStep(2, 'deliver_late_request', { choice }),
+    defineStep(12, 'act', { choices: fc.array(choiceArbitrary, { minLength: 1, maxLength: 4 }) }),
+    defineStep(12, 'sync', { faults: fc.array(faultArbitrary, { minLength: 1, maxLength: 4 }) }),
+    defineStep(2, 'deliver_late_request', { choice: choiceArbitrary }),
     defineStep(3, 'kill', { afterWriteCount: fc.noBias(fc.nat(24)) }),
     defineStep(1, 'skew_clock', { skewMs: fc.integer({ min: -MAX_SKEW_MS, max: MAX_SKEW_MS }) }),
     defineStep(1, 'time_out', {}),

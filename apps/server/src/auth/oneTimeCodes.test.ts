@@ -6,7 +6,7 @@ import { countOutcomes, getOutcome } from '@tiedown/dev/testing/server/outcomes'
 import { userSchema } from '@tiedown/domain';
 import { milliseconds } from 'date-fns/milliseconds';
 import times from 'lodash/times.js';
-import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 describe.each(SERVER_IMPLEMENTATIONS)('a one-time code on $name', ({ startServer }) => {
   let server, client, driver;
@@ -115,14 +115,20 @@ describe.each(SERVER_IMPLEMENTATIONS)('a one-time code on $name', ({ startServer
     expect(server.smtp.listMail(driver.email)).toHaveLength(5);
   });
 
-  test('reports an SMTP outage, which does not count against the request limit', async () => {
-    onTestFinished(() => server.smtp.setAvailable(true));
+  async function requestCodesDuringOutage() {
     server.smtp.setAvailable(false);
-    const outcomes = await countOutcomes(times(5, () => sendCodeRequest(driver.email)));
+    const requests = times(5, () => sendCodeRequest(driver.email));
 
-    server.smtp.setAvailable(true);
+    return countOutcomes(requests).finally(() => server.smtp.setAvailable(true));
+  }
 
-    expect(outcomes).toEqual({ '503 mail_unavailable': 5 });
+  test('answers mail_unavailable during an SMTP outage', async () => {
+    expect(await requestCodesDuringOutage()).toEqual({ '503 mail_unavailable': 5 });
+  });
+
+  test('does not count a request during an SMTP outage against the limit', async () => {
+    await requestCodesDuringOutage();
+
     expect(getOutcome(await client.signInWithCode(driver.email))).toBe('200');
   });
 });

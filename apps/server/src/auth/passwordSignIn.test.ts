@@ -35,11 +35,16 @@ describe.each(SERVER_IMPLEMENTATIONS)('password sign-in on $name', ({ startServe
     user = await createUser();
   });
 
-  test('returns the user and a working token', async () => {
-    const body = (await client.signInWithPassword(user.email, PASSWORD)).json();
-    const { sendRequest } = createTestUser(server.app, user, body.token);
+  test('returns the user', async () => {
+    const response = await client.signInWithPassword(user.email, PASSWORD);
 
-    expect(body.user).toEqual(user);
+    expect(response.json().user).toEqual(user);
+  });
+
+  test('returns a valid token', async () => {
+    const { token } = (await client.signInWithPassword(user.email, PASSWORD)).json();
+    const { sendRequest } = createTestUser(server.app, user, token);
+
     expect(getOutcome(await sendRequest('GET', '/sync/pull'))).toBe('200');
   });
 
@@ -55,7 +60,7 @@ describe.each(SERVER_IMPLEMENTATIONS)('password sign-in on $name', ({ startServe
     expect(getOutcome(response)).toBe('200');
   });
 
-  test('answers alike for an unknown, active, deactivated or passwordless address', async () => {
+  test('gives the same response for an unknown, active, deactivated or passwordless address', async () => {
     const users = [
       user,
       await createUser({ active: false }),
@@ -71,7 +76,7 @@ describe.each(SERVER_IMPLEMENTATIONS)('password sign-in on $name', ({ startServe
     expect(responses.map(({ body }) => body)).toEqual(times(3, () => expected.body));
   });
 
-  test('answers no_org to the right password of a deactivated user', async () => {
+  test('answers no_org to the correct password of a deactivated user', async () => {
     const { email } = await createUser({ active: false });
 
     expect(getOutcome(await client.signInWithPassword(email, PASSWORD))).toBe('403 no_org');

@@ -23,8 +23,8 @@ async function registerJob(options = {}) {
   const handler = vi.fn();
   await server.jobQueue.registerHandler(definition, handler);
 
-  function enqueueJobs(count, { database = server.database, delayS } = {}) {
-    const jobs = times(count, (index) => buildJob(definition, { index }, { delayS }));
+  function enqueueJobs(jobCount, { database = server.database, delayS } = {}) {
+    const jobs = times(jobCount, (index) => buildJob(definition, { index }, { delayS }));
     return server.jobQueue.enqueueJobs(database, jobs);
   }
 
@@ -61,7 +61,7 @@ test('drops the jobs of a transaction that rolls back', async () => {
   expect(handler).not.toHaveBeenCalled();
 });
 
-test('holds a delayed job until it is due', async () => {
+test('runs a delayed job only once it is due', async () => {
   const { handler, enqueueJobs } = await registerJob();
 
   await enqueueJobs(1, { delayS: 600 });
@@ -77,7 +77,8 @@ test('retries a failing job up to its limit, and marks the last attempt', async 
   handler.mockRejectedValue(new Error('SMTP is down'));
 
   await enqueueJobs(1);
-  for (let round = 0; round < 4; round += 1) await waitForJobs(server, { includeDelayed: true });
+  for (let attemptIndex = 0; attemptIndex < 4; attemptIndex += 1)
+    await waitForJobs(server, { includeDelayed: true });
 
   const attempts = handler.mock.calls.map(([, attempt]) => attempt.isLastAttempt);
   expect(attempts).toEqual([false, false, true]);
@@ -85,22 +86,22 @@ test('retries a failing job up to its limit, and marks the last attempt', async 
 
 test('runs as many jobs at a time as the concurrency allows', async () => {
   const { handler, enqueueJobs } = await registerJob({ concurrency: 3 });
-  const gate = new EventTarget();
-  const release = once(gate, 'release');
+  const releaseTarget = new EventTarget();
+  const release = once(releaseTarget, 'release');
   handler.mockImplementation(() => release);
 
   await enqueueJobs(5);
   await expect.poll(() => handler.mock.calls).toHaveLength(3);
-  gate.dispatchEvent(new Event('release'));
+  releaseTarget.dispatchEvent(new Event('release'));
 
   await expect.poll(() => handler.mock.calls).toHaveLength(5);
 });
 
 test('renews the lease of a running job', async () => {
   const { name, handler, enqueueJobs } = await registerJob();
-  const gate = new EventTarget();
-  handler.mockReturnValue(once(gate, 'release'));
-  onTestFinished(() => gate.dispatchEvent(new Event('release')));
+  const releaseTarget = new EventTarget();
+  handler.mockReturnValue(once(releaseTarget, 'release'));
+  onTestFinished(() => releaseTarget.dispatchEvent(new Event('release')));
   useFakeIntervals();
   await enqueueJobs(1);
   await expect.poll(() => handler.mock.calls).toHaveLength(1);

@@ -159,9 +159,9 @@ describe('SMS', () => {
   });
 
   test('is unavailable on a server without a gateway', async () => {
-    const plainServer = await startTestServer();
-    onTestFinished(plainServer.close);
-    const users = await createTestOrganisation(plainServer);
+    const serverWithoutGateway = await startTestServer();
+    onTestFinished(serverWithoutGateway.close);
+    const users = await createTestOrganisation(serverWithoutGateway);
 
     const response = await users.dispatcher.sendRequest('GET', '/messages/channels');
 

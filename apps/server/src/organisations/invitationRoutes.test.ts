@@ -93,7 +93,7 @@ describe('inviting', () => {
     });
   });
 
-  test('is closed to a dispatcher on every route', async () => {
+  test('is forbidden to a dispatcher on every route', async () => {
     const { id } = await inviteUser(admin);
 
     const outcomes = await countOutcomes([
@@ -141,15 +141,15 @@ describe('accepting', () => {
   });
 
   test('lists several invitations to choose among', async () => {
-    const redRiver = await inviteUser(admin);
-    const gulfCoast = await inviteUser(otherAdmin, { role: 'admin' });
+    const redRiverInvitation = await inviteUser(admin);
+    const gulfCoastInvitation = await inviteUser(otherAdmin, { role: 'admin' });
 
     const response = await client.signInWithCode(email);
 
     expect(getOutcome(response)).toBe('409 invitation_choice_required');
     expect(response.json().invitations).toEqual([
-      { id: gulfCoast.id, organisationName: 'Gulf Coast', role: 'admin' },
-      { id: redRiver.id, organisationName: 'Red River', role: 'driver' },
+      { id: gulfCoastInvitation.id, organisationName: 'Gulf Coast', role: 'admin' },
+      { id: redRiverInvitation.id, organisationName: 'Red River', role: 'driver' },
     ]);
   });
 

@@ -83,7 +83,7 @@ describe('changing a user', () => {
     expect(users).toContainEqual(expect.objectContaining({ id: dispatcher.id, role: 'driver' }));
   });
 
-  test('is closed to a dispatcher', async () => {
+  test('is forbidden to a dispatcher', async () => {
     const outcomes = await countOutcomes([
       dispatcher.sendRequest('GET', `/users/${driver.id}`),
       dispatcher.sendRequest('PATCH', `/users/${dispatcher.id}`, { role: 'admin' }),

@@ -155,12 +155,12 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /socket on $name', ({ startServer }) 
   });
 
   test('closes the socket of a session that signs out, and no other', async () => {
-    const signedOut = await openTestSocket(server, driver.token);
+    const signedOutSocket = await openTestSocket(server, driver.token);
     const secondPhone = { ...driver, token: await startSession(server, driver.id) };
 
     const frames = await collectFrames([secondPhone], async () => {
       await driver.sendRequest('POST', '/auth/logout');
-      expect(await signedOut.closeCode).toBe(UNAUTHORIZED_CLOSE_CODE);
+      expect(await signedOutSocket.closeCode).toBe(UNAUTHORIZED_CLOSE_CODE);
     });
 
     expect(frames).toEqual([[]]);

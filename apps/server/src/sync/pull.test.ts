@@ -68,12 +68,17 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
     expect(pages.map((page) => listIds(page.moves))).toEqual([[move.id], []]);
   });
 
-  test('sends a driver the dispatchers without their contact details', async () => {
-    const [self, ...others] = (await driver.pullChanges()).users;
+  test('sends a driver their own user with its contact details', async () => {
+    const [ownUser] = (await driver.pullChanges()).users;
 
-    expect(self).toMatchObject({ id: driver.id, email: driver.email });
-    expect(listIds(others).sort()).toEqual([admin.id, dispatcher.id].sort());
-    expect(others.filter((user) => 'email' in user || 'phone' in user)).toEqual([]);
+    expect(ownUser).toMatchObject({ id: driver.id, email: driver.email });
+  });
+
+  test('sends a driver the dispatchers without their contact details', async () => {
+    const [, ...otherUsers] = (await driver.pullChanges()).users;
+
+    expect(listIds(otherUsers).sort()).toEqual([admin.id, dispatcher.id].sort());
+    expect(otherUsers.filter((user) => 'email' in user || 'phone' in user)).toEqual([]);
   });
 
   test("omits the previous driver's expenses", async () => {
@@ -103,7 +108,13 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
     const page = await dispatcher.pullChanges(cursor);
 
     expect(listIds(page.moves)).toEqual([newMove.id]);
-    expect(page.visibleMoveIds).toBeUndefined();
+  });
+
+  test("omits visibleMoveIds from a dispatcher's second pull of a day", async () => {
+    const { cursor } = await dispatcher.pullChanges();
+    await createTestMove(dispatcher);
+
+    expect((await dispatcher.pullChanges(cursor)).visibleMoveIds).toBeUndefined();
   });
 
   test("advances a driver's cursor past another driver's change", async () => {
@@ -113,7 +124,13 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
     const page = await otherDriver.pullChanges(cursor);
 
     expect(page).toMatchObject({ moves: [], cursor: (await otherDriver.pullChanges()).cursor });
-    expect(page.visibleMoveIds).toBeUndefined();
+  });
+
+  test("omits visibleMoveIds after only another driver's change", async () => {
+    const { cursor } = await otherDriver.pullChanges();
+    await driver.applyItems([buildExpenseItem({ moveId: move.id })]);
+
+    expect((await otherDriver.pullChanges(cursor)).visibleMoveIds).toBeUndefined();
   });
 
   test('sends a driver a message that is the only change', async () => {
@@ -190,7 +207,7 @@ describe.each(SERVER_IMPLEMENTATIONS)('GET /sync/pull on $name', ({ startServer 
   });
 
   test('restarts from the beginning after a malformed cursor', async () => {
-    const page = await driver.pullChanges('%00garbage');
+    const page = await driver.pullChanges('%00malformed');
 
     expect(page).toMatchObject({ resetReason: 'unknown_cursor', moves: [{ id: move.id }] });
   });

@@ -86,16 +86,25 @@ describe.each(SERVER_IMPLEMENTATIONS)('POST /sync/push on $name', ({ startServer
     expect((await dispatcher.pullMove(moveId)).exceptions[0].description).toBe('ab\ufffd');
   });
 
-  test('applies the other four items when the second of five is rejected', async () => {
+  function pushBatchWithInvalidSecondItem() {
     const items = times(5, () => buildExpenseItem({ moveId }));
     items[1].payload.amountMinor = 0;
 
-    const results = await driver.pushItems(items);
+    return driver.pushItems(items);
+  }
+
+  test('names the invalid field of a rejected item', async () => {
+    const results = await pushBatchWithInvalidSecondItem();
 
     expect(results[1].error).toEqual({
       code: 'invalid_payload',
       message: expect.stringContaining('payload.amountMinor'),
     });
+  });
+
+  test('applies the other four items when the second of five is rejected', async () => {
+    await pushBatchWithInvalidSecondItem();
+
     expect((await dispatcher.pullMove(moveId)).expenses).toHaveLength(4);
   });
 
@@ -115,7 +124,7 @@ describe.each(SERVER_IMPLEMENTATIONS)('POST /sync/push on $name', ({ startServer
     expect((await dispatcher.pullMove(moveId)).revision).toBe(2);
   });
 
-  test('does not let one user use up the item id of another', async () => {
+  test('scopes an item id to its user', async () => {
     const checkIn = buildCheckInItem({ moveId });
     await dispatcher.applyItems([{ ...buildDraftItem(), id: checkIn.id }]);
 

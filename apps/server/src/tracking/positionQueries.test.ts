@@ -67,7 +67,7 @@ describe('GET /positions', () => {
       expect(isFixStale(await getFix(), new Date().toISOString())).toBe(expected);
     });
 
-    test('moves on from a fix that was sent before the clock was set back', async () => {
+    test('replaces a fix that was sent before the clock was set back', async () => {
       await sendPings([buildPing({ lat: 1, ageMinutes: 1 })]);
 
       await sendLaggingPing({ lat: 2 });
@@ -85,25 +85,25 @@ describe('GET /positions', () => {
       expect(Date.parse((await getFix()).recordedAt)).toBeLessThanOrEqual(Date.now());
     });
 
-    test('moves on with the next ping', async () => {
+    test('replaces the fix with the next ping', async () => {
       await sendPings([buildPing({ lat: 2, ageMinutes: -minutesInDay - 1 })]);
 
       expect((await getFix()).lat).toBe(2);
     });
 
-    test('does not move back with an older ping', async () => {
+    test('keeps the fix when an older ping arrives', async () => {
       await sendPings([buildPing({ lat: 2, ageMinutes: -minutesInDay + 60 })]);
 
       expect((await getFix()).lat).toBe(1);
     });
 
-    test('moves on once the clock is corrected', async () => {
+    test('replaces the fix once the clock is corrected', async () => {
       await sendPings([buildPing({ lat: 2 })]);
 
       expect((await getFix()).lat).toBe(2);
     });
 
-    test('moves on 5 minutes after the clock is set back but is still ahead', async () => {
+    test('replaces the fix 5 minutes after the clock is set back but is still ahead', async () => {
       server.clock.advanceTime(5 * 60_000 + 1);
 
       await sendPings([buildPing({ lat: 2, ageMinutes: -60 })]);

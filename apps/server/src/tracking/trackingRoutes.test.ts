@@ -51,13 +51,20 @@ describe('POST /locations', () => {
     expect(await listStoredPings(otherDriver)).toHaveLength(10);
   });
 
-  test('rejects a ping with impossible coordinates and stores the rest of its batch', async () => {
-    const response = await sendPings([buildPing(), buildPing({ lat: 91 }), null, buildPing()]);
+  const sendMixedBatch = () => sendPings([buildPing(), buildPing({ lat: 91 }), null, buildPing()]);
+
+  test('reports each invalid ping by its index', async () => {
+    const response = await sendMixedBatch();
 
     expect(response.json().rejectedPings).toEqual([
       { index: 1, message: expect.stringContaining('ping.lat') },
       { index: 2, message: expect.stringContaining('expected object') },
     ]);
+  });
+
+  test('stores the valid pings of a batch that has invalid ones', async () => {
+    await sendMixedBatch();
+
     expect(await listStoredPings()).toHaveLength(2);
   });
 
@@ -116,18 +123,27 @@ describe('POST /locations', () => {
   });
 });
 
-test.each([
+describe.each([
   ['/positions', []],
   ['/events?moveId=:id', { events: [] }],
   ['/moves/:id', { code: 'not_found' }],
   ['/moves/:id/trail', { code: 'not_found' }],
-])('GET %s shows nothing to a driver or another organisation', async (route, expectedBody) => {
-  const url = route.replace(':id', moveId);
-  const otherOrganisation = await createTestOrganisation(server);
-  await sendPings([buildPing({ moveId })]);
+])('GET %s', (route, expectedBody) => {
+  const getBody = (user) => getJson(route.replace(':id', moveId), user);
 
-  expect(await getJson(url, otherOrganisation.dispatcher)).toMatchObject(expectedBody);
-  expect(await getJson(url, driver)).toMatchObject({ code: 'forbidden' });
+  beforeEach(async () => {
+    await sendPings([buildPing({ moveId })]);
+  });
+
+  test('shows nothing to another organisation', async () => {
+    const otherOrganisation = await createTestOrganisation(server);
+
+    expect(await getBody(otherOrganisation.dispatcher)).toMatchObject(expectedBody);
+  });
+
+  test('is forbidden to a driver', async () => {
+    expect(await getBody(driver)).toMatchObject({ code: 'forbidden' });
+  });
 });
 
 describe('retention', () => {

@@ -110,7 +110,7 @@ describe('a move in progress', () => {
     expect(findNextStopEta(move, { now: NOW }).eta).toBe(addHours(durationS / 3600));
   });
 
-  test('slips while the driver stays checked in', () => {
+  test('counts from now while the driver stays checked in', () => {
     const move = applyItems(buildRoutedMove(), [buildCheckInItem()]);
 
     expect(findNextStopEta(move, { now: addHours(3) }).eta).toBe(addHours(13));

@@ -113,22 +113,25 @@ describe('optimizeStopOrder', { timeout: 60_000 }, () => {
     expect(isFeasible(instance, optimizeInstance(instance))).toBe(true);
   });
 
-  test.each([0, 1, 2, 3, 12, 25])('keeps an input order of %d stops that is optimal', (count) => {
-    const matrix = range(count).map(() => range(count).map(() => 7));
+  test.each([0, 1, 2, 3, 12, 25])(
+    'keeps an input order of %d stops that is optimal',
+    (stopCount) => {
+      const matrix = range(stopCount).map(() => range(stopCount).map(() => 7));
 
-    expect(optimizeStopOrder(matrix, [])).toEqual(range(count));
-  });
+      expect(optimizeStopOrder(matrix, [])).toEqual(range(stopCount));
+    },
+  );
 
   test.each([
-    [[[0, 1], [1]], [], 'costMatrix[1] must have 2 costs, received 1'],
-    [[[NaN]], [], 'costMatrix[0][0] must be finite and at least 0, received NaN'],
-    [[[-1]], [], 'costMatrix[0][0] must be finite and at least 0, received -1'],
-    [buildLineMatrix(range(61)), [], 'stopCount must be at most 60, received 61'],
-    [buildLineMatrix(range(4)), [[1, 4]], 'precedences[0] must hold indexes from 0 to 3'],
-    [buildLineMatrix(range(4)), [[1, 1]], 'precedences form a cycle through index 1'],
-    [buildLineMatrix(range(4)), [[2, 0]], 'precedences form a cycle through index 2'],
-    [buildLineMatrix(range(4)), [[3, 1]], 'precedences form a cycle through index 3'],
-  ])('rejects bad input %#', (matrix, precedences, expectedMessage) => {
+    ['costMatrix[1] must have 2 costs, received 1', [[0, 1], [1]], []],
+    ['costMatrix[0][0] must be finite and at least 0, received NaN', [[NaN]], []],
+    ['costMatrix[0][0] must be finite and at least 0, received -1', [[-1]], []],
+    ['stopCount must be at most 60, received 61', buildLineMatrix(range(61)), []],
+    ['precedences[0] must hold indexes from 0 to 3', buildLineMatrix(range(4)), [[1, 4]]],
+    ['precedences form a cycle through index 1', buildLineMatrix(range(4)), [[1, 1]]],
+    ['precedences form a cycle through index 2', buildLineMatrix(range(4)), [[2, 0]]],
+    ['precedences form a cycle through index 3', buildLineMatrix(range(4)), [[3, 1]]],
+  ])('throws "%s"', (expectedMessage, matrix, precedences) => {
     expect(() => optimizeStopOrder(matrix, precedences)).toThrow(expectedMessage);
   });
 });

@@ -58,7 +58,7 @@ test.each([
 ])('retrying a %s message leaves it %s', (deliveryStatus, expectedStatus) => {
   const message = { ...createMessage(DISPATCHER), deliveryStatus };
 
-  const retried = updateMessage(message, DISPATCHER, { deliveryStatus: 'queued' });
+  const retriedMessage = updateMessage(message, DISPATCHER, { deliveryStatus: 'queued' });
 
-  expect(retried.deliveryStatus).toBe(expectedStatus);
+  expect(retriedMessage.deliveryStatus).toBe(expectedStatus);
 });

@@ -21,13 +21,19 @@ function buildStartedMove(hour) {
   return applyItems(buildMove({ id: moveId }), [checkIn]);
 }
 
-test('a fix is stale after 10 minutes, and not at 10 minutes', () => {
+test('a fix is stale after 10 minutes', () => {
   expect(isFixStale(STALE_FIX, NOW)).toBe(true);
+});
+
+test('a fix is not stale at exactly 10 minutes', () => {
   expect(isFixStale({ recordedAt: '2027-01-08T11:50:00.000Z' }, NOW)).toBe(false);
 });
 
-test('a stale fix counts for the ETA only once the move is in progress', () => {
+test('a stale fix does not count for the ETA before the move starts', () => {
   expect(selectEtaFix(buildMove(), STALE_FIX, NOW)).toBeNull();
+});
+
+test('a stale fix counts for the ETA of a move in progress', () => {
   expect(selectEtaFix(buildStartedMove(10), STALE_FIX, NOW)).toBe(STALE_FIX);
 });
 

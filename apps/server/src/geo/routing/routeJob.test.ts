@@ -110,15 +110,22 @@ test('discards a result whose stops were edited meanwhile', async () => {
   expect(move.routeDistanceM).toBe((await requestRoute(DALLAS, HOUSTON)).distanceM);
 });
 
-test('keeps the estimate after a failure, and fills in the route on the retry', async () => {
+function createMoveWhileRoutingFails() {
   const calculateRoute = vi
     .spyOn(server.routingEngine, 'calculateRoute')
     .mockRejectedValue(new Error('ENOSPC'));
-  const move = await createRoutedMove();
 
-  calculateRoute.mockRestore();
+  return createRoutedMove().finally(() => calculateRoute.mockRestore());
+}
+
+test('keeps the estimate when routing fails', async () => {
+  expect((await createMoveWhileRoutingFails()).routeSource).toBe('estimated');
+});
+
+test('fills in the route on the retry after a failure', async () => {
+  const move = await createMoveWhileRoutingFails();
+
   await waitForJobs(server, { includeDelayed: true });
 
-  expect(move.routeSource).toBe('estimated');
   expect((await dispatcher.pullMove(move.id)).routeSource).toBe('default_network');
 });

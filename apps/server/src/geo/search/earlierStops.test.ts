@@ -42,7 +42,7 @@ const CONTACT = {
 };
 
 test.each(['dallas', 'north dal', 'Nort Dalas Auction', '100 Auction Way, Dallas, Texas, USA'])(
-  'ranks first for "%s", with the name and contact',
+  'an earlier stop ranks first for "%s", with the name and contact',
   async (text) => {
     await savePickupStop(CONTACT);
 
@@ -55,18 +55,18 @@ test.each(['dallas', 'north dal', 'Nort Dalas Auction', '100 Auction Way, Dallas
   },
 );
 
-test('are hidden from another organisation', async () => {
+test('an earlier stop is hidden from another organisation', async () => {
   await savePickupStop(CONTACT);
-  const other = await createTestOrganisation(server);
+  const otherOrganisation = await createTestOrganisation(server);
 
-  expect(await searchText('North Dallas Auction', other.dispatcher)).toEqual([]);
+  expect(await searchText('North Dallas Auction', otherOrganisation.dispatcher)).toEqual([]);
 });
 
-test('are hidden from a driver', async () => {
+test('an earlier stop is hidden from a driver', async () => {
   expect(await searchText('dallas', driver)).toMatchObject({ code: 'forbidden' });
 });
 
-test('appear once per address, with the latest contact', async () => {
+test('an earlier stop appears once per address, with the latest contact', async () => {
   await savePickupStop(CONTACT);
   await savePickupStop({ address: '100 AUCTION WAY Dallas TX 75236', contactName: 'Omar Reyes' });
 
@@ -75,14 +75,14 @@ test('appear once per address, with the latest contact', async () => {
   ]);
 });
 
-test('keep their contact when a later move names none', async () => {
+test('an earlier stop keeps its contact when a later move names none', async () => {
   await savePickupStop(CONTACT);
   await savePickupStop({});
 
   expect(await findFirstResult('100 auction')).toMatchObject(CONTACT);
 });
 
-test('follow an edit of the move', async () => {
+test('an earlier stop follows an edit of the move', async () => {
   const move = await savePickupStop({});
   const stops = [{ ...DALLAS_PICKUP, name: 'Trinity Remarketing' }, ATLANTA_DROPOFF];
 
@@ -92,7 +92,7 @@ test('follow an edit of the move', async () => {
   expect(await findFirstResult('100 auction')).toMatchObject({ name: 'Trinity Remarketing' });
 });
 
-test('keep a saved check-in position over later approximate ones', async () => {
+test('an earlier stop keeps a saved check-in position over later approximate ones', async () => {
   const position = { address: DALLAS_PICKUP.address, lat: 32.7, lon: -96.9 };
   await savePickupStop({ coordinatePrecision: 'town' });
 

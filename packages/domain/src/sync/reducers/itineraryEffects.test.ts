@@ -78,16 +78,16 @@ describe('an edit that the offline driver had not seen', () => {
   });
 
   test('restores a removed vehicle that the driver had loaded, with its stop', () => {
-    const original = buildMove({
+    const originalMove = buildMove({
       stops: [DALLAS_PICKUP, ATLANTA_DROPOFF, TAMPA_DROPOFF],
       vehicles: [REDIRECTED_ACCORD, ODYSSEY],
     });
-    const edited = applyEdit(original, {
+    const editedMove = applyEdit(originalMove, {
       stops: [DALLAS_PICKUP, ATLANTA_DROPOFF],
       vehicles: [ODYSSEY],
     });
 
-    const move = applyItems(edited, buildVisitItems(original, PICKUP_STOP_ID));
+    const move = applyItems(editedMove, buildVisitItems(originalMove, PICKUP_STOP_ID));
 
     expect(listDueVehicles(move, TAMPA_DROPOFF.id)).toMatchObject([
       { id: VEHICLE_ID, pickedUpAt: NOW },
@@ -96,13 +96,13 @@ describe('an edit that the offline driver had not seen', () => {
   });
 
   test('keeps a delivery at the stop that the vehicle was redirected from', () => {
-    const original = applyVisit(buildMove(), PICKUP_STOP_ID);
-    const edited = applyEdit(original, {
+    const originalMove = applyVisit(buildMove(), PICKUP_STOP_ID);
+    const editedMove = applyEdit(originalMove, {
       stops: [DALLAS_PICKUP, TAMPA_DROPOFF],
       vehicles: [REDIRECTED_ACCORD],
     });
 
-    const move = applyItems(edited, buildVisitItems(original, DROPOFF_STOP_ID));
+    const move = applyItems(editedMove, buildVisitItems(originalMove, DROPOFF_STOP_ID));
 
     expect(move).toMatchObject({
       status: 'completed',

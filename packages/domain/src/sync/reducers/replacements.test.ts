@@ -54,12 +54,12 @@ test('a vehicle removed and added again after its offline scan is on the move on
 
 test('vehicles exchanged after their offline scans keep their records and take the new drop-offs', () => {
   const tampaRow = { id: ODYSSEY.id, dropoffStopId: TAMPA_DROPOFF.id };
-  const original = buildMove({
+  const originalMove = buildMove({
     stops: THREE_STOPS,
     vehicles: [ACCORD, { ...ODYSSEY, ...tampaRow }],
   });
 
-  const move = applyOfflinePickup(original, {
+  const move = applyOfflinePickup(originalMove, {
     vehicles: [
       { ...ODYSSEY, id: ACCORD.id },
       { ...ACCORD, ...tampaRow },
