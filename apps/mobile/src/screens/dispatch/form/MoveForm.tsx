@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canCancelMove, isMoveOpen } from '@tiedown/domain';
+import { canCancelMove } from '@tiedown/domain';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +18,7 @@ import { ChangesSheet } from './ChangesSheet';
 import { CustomerFields } from './CustomerFields';
 import type { MoveFormSource } from './initialValues';
 import { RoutePreview } from './RoutePreview';
+import { SaveButton } from './SaveButton';
 import { ScrollTarget } from './ScrollTarget';
 import { StopsSection } from './StopsSection';
 import { FormScrollContext } from './useFormScroll';
@@ -49,16 +50,7 @@ export function MoveForm(source: MoveFormSource) {
             <DraftBanner {...draftStatus} />
           </>
         }
-        footer={
-          <Button
-            label={t('save')}
-            onPress={saveMove}
-            isLoading={form.formState.isSubmitting}
-            disabledReason={
-              move && !isMoveOpen(move) ? t('common:rejection.move_closed') : undefined
-            }
-          />
-        }
+        footer={<SaveButton move={move} isSaving={form.formState.isSubmitting} onSave={saveMove} />}
       >
         <FormScrollContext value={formScroll}>
           <Columns>

@@ -144,6 +144,45 @@ test('pasted VINs go to the chosen stop', async () => {
   expect((await getSyncedMove()).vehicles[1].pickupStopId).toBe(PICKUP_STOP_ID);
 });
 
+describe('a VIN that was pasted but not added', () => {
+  beforeEach(async () => {
+    await openScreen('MoveForm');
+    await pressButton('Scan or paste VINs');
+    await fillField('VINs', ODYSSEY.identifier);
+    await pressButton('Close');
+  });
+
+  test('is restored after a restart', async () => {
+    await phone.restartApp();
+    await phone.navigate('MoveForm', { moveId });
+
+    await pressButton('1 entry in the VIN list isn’t added');
+
+    expect(await screen.findByDisplayValue(ODYSSEY.identifier)).toBeOnTheScreen();
+  });
+
+  test("survives the merge of another dispatcher's edit", async () => {
+    await admin.applyItems([buildEditItem(move, { notes: 'Gate 2' })]);
+    await pressButton('Back');
+    await phone.syncNow();
+
+    await phone.navigate('MoveForm', { moveId });
+    await pressButton('Check the form');
+
+    await expectText('1 entry in the VIN list isn’t added');
+  });
+
+  test('is left out of a save only after a question', async () => {
+    await pressButton('Save move');
+    await expectText('Leave out 1 entry?');
+
+    await pressButton('Save anyway');
+
+    await expectText('Move saved');
+    expect((await getSyncedMove()).vehicles).toMatchObject([ACCORD]);
+  });
+});
+
 test('refuses a drop-off that was moved before its pick-up', async () => {
   await openScreen('MoveForm');
 

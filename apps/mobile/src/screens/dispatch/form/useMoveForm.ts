@@ -55,13 +55,13 @@ export function useMoveForm(source: MoveFormSource) {
 
   /** Merges what happened to the move since the form's base. Returns true if it showed a change. */
   function mergeChanges(): boolean {
-    const { base, ...edit } = form.getValues();
+    const { base, vinListInput, ...edit } = form.getValues();
     if (!move || !base) return false;
 
     const merged = rebaseMoveEdit(move, base, edit);
     const lines = describeChanges({ move, base, edit, merged, getMemberName });
     if (lines.length > 0 || !isEqual(base, toMoveEdit(move))) {
-      form.reset({ ...merged, base: toMoveEdit(move) });
+      form.reset({ ...merged, base: toMoveEdit(move), vinListInput });
       setChangeLines(lines);
     }
 

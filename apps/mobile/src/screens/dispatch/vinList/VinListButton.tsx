@@ -2,6 +2,7 @@ import { MAX_VEHICLE_COUNT, type StopPlan, type VehiclePlan } from '@tiedown/dom
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FullScreenModal } from '@/components/FullScreenModal';
 
@@ -22,7 +23,7 @@ interface VinListButtonProps {
 export function VinListButton({ vehicles, openStops, onAdd }: VinListButtonProps) {
   const { t } = useTranslation('vinList');
   const [isOpen, setIsOpen] = useState(false);
-  const vinList = useVinList(vehicles.map(({ identifier }) => identifier.toUpperCase()));
+  const vinList = useVinList();
   const [chosenStopIds, setChosenStopIds] = useState<VehicleStopIds | null>(null);
   const stopIds = chosenStopIds ?? suggestStopIds({ stops: openStops, vehicles });
 
@@ -46,6 +47,14 @@ export function VinListButton({ vehicles, openStops, onAdd }: VinListButtonProps
         label={t('open')}
         onPress={openEditor}
       />
+      {vinList.pendingCount > 0 && (
+        <Banner
+          isInline
+          tone="warning"
+          message={t('pending', { count: vinList.pendingCount })}
+          onPress={openEditor}
+        />
+      )}
       <FullScreenModal isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <VinListEditor
           vinList={vinList}
