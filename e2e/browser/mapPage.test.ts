@@ -157,6 +157,40 @@ test('draws a stop that the next stop would cover as a dot with no number', asyn
   await expectTexts(page.locator('.stop .disc'), ['2', '']);
 });
 
+test("moves a stop's title above its disc when a driver is below it", async () => {
+  const { page } = await openMap({
+    stops: [{ ...DALLAS, number: 1, title: 'Auction', state: 'next' }],
+    drivers: [{ ...DRIVER, lat: DALLAS.lat - 0.04 }],
+  });
+
+  const { y, height } = await page.getByText('Auction').boundingBox();
+
+  expect(y + height).toBeLessThan(PAGE_SIZE / 2);
+});
+
+test('hides a title that has no room on either side of its disc', async () => {
+  const { page } = await openMap({
+    stops: [{ ...DALLAS, number: 1, title: 'Auction', state: 'next' }],
+    drivers: [
+      { ...DRIVER, lat: DALLAS.lat - 0.04 },
+      { ...DRIVER, id: 'ana', lat: DALLAS.lat + 0.04 },
+    ],
+  });
+
+  expect(await page.getByText('Auction').isVisible()).toBe(false);
+});
+
+test("keeps the title of a stop at the map's edge in view", async () => {
+  const title = 'Southeastern Exchanges';
+  const { page } = await openMap({
+    stops: [{ ...DALLAS, lon: DALLAS.lon + 0.25, number: 1, title, state: 'next' }],
+  });
+
+  const { x, width } = await page.getByText(title).boundingBox();
+
+  expect(x + width).toBeLessThanOrEqual(PAGE_SIZE);
+});
+
 test('draws the travelled part of a route darker', async () => {
   const points = [-1, 1].map((offset) => ({ ...DALLAS, lon: DALLAS.lon + offset }));
   const route = { points, travelledPoints: [], isDashed: false };

@@ -14,8 +14,8 @@ import { buildRouteOverlay, type RoutedStops } from '@/map/routeOverlay';
 import { ExpandedRouteMap } from './ExpandedRouteMap';
 import { RouteSourceChip } from './RouteSourceChip';
 
-/** Keeps the stops below the chip and the expand icon, and their titles above the credits. */
-const MAP_PADDING = { top: SPACING.lg, right: 0, bottom: SPACING.md, left: 0 };
+/** Keeps the stops below the chip and the expand icon. */
+const MAP_PADDING = { top: SPACING.sm, right: 0, bottom: 0, left: 0 };
 
 interface RouteMapProps {
   move: RoutedStops;

@@ -3,8 +3,8 @@ import L from 'leaflet';
 import memoize from 'lodash/memoize';
 import type { Bbox } from 'protomaps-leaflet';
 
-/** The space that a stop's marker and title take, in pixels from the stop's position. */
-const MARKER_TOP_LEFT = L.point(-26, -16);
+/** The space that a stop's marker and its title, below or above, take in pixels from its position. */
+const MARKER_TOP_LEFT = L.point(-26, -30);
 const MARKER_BOTTOM_RIGHT = L.point(26, 34);
 
 const ROUTE_CLEARANCE_PX = 3;

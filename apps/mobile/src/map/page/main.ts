@@ -11,6 +11,7 @@ import { createPinLayer } from './pinLayer';
 import { toCoordinates, WORLD_BOUNDS } from './projection';
 import { createStopLayer } from './stopLayer';
 import { resolveStreetTile } from './tileSources';
+import { layOutTitles } from './titleLayout';
 import { createViewport } from './viewport';
 
 const map = L.map('map', {
@@ -81,7 +82,13 @@ function handleCommand(command: MapCommand): void {
   }
 }
 
-subscribeToCommands(handleCommand);
+subscribeToCommands((command) => {
+  handleCommand(command);
+  layOutTitles(map);
+});
+
+// Registered after the layers' own listeners, which redraw the markers.
+map.on('moveend resize', () => layOutTitles(map));
 
 // A canvas does not redraw its text when a font arrives, so the fonts load before any command.
 void Promise.allSettled([...document.fonts].map((font) => font.load())).then(() => {

@@ -76,14 +76,14 @@
   color: var(--onSolid);
 }
 
+/* titleLayout.ts offsets a title from its disc's center. */
 .title {
   position: absolute;
-  top: calc(50% + var(--discSize) / 2 + 3px);
+  top: 50%;
   left: 50%;
   max-width: 120px;
   padding: 0 3px;
   overflow: hidden;
-  transform: translateX(-50%);
   color: var(--textPrimary);
   text-overflow: ellipsis;
   text-shadow:
@@ -92,6 +92,10 @@
     1px -1px 1px var(--mapLand),
     -1px -1px 1px var(--mapLand);
   white-space: nowrap;
+}
+
+.title:empty {
+  display: none;
 }
 
 .stop {
@@ -128,22 +132,29 @@
   --discColor: var(--warning);
 }
 
+/* The basemap's labels do not avoid a driver, whose title therefore has a background. */
 .driver .title {
+  padding: 2px 6px;
+  border-radius: 10px;
+  background: var(--background);
+  box-shadow: 0 1px 3px var(--shadow);
   text-align: center;
+  text-shadow: none;
   white-space: pre;
 }
 
 .driver.selected .disc {
-  box-shadow: 0 0 0 3px var(--accent);
+  --discSize: 38px;
+
+  border: 3px solid var(--accent);
+  box-shadow: inset 0 0 0 2px var(--background);
 }
 
 .driver.selected .title {
-  margin-top: 5px;
   padding: 3px 8px;
   border-radius: 12px;
   background: var(--textPrimary);
   color: var(--onSolid);
-  text-shadow: none;
 }
 
 .cluster .disc {

@@ -10,24 +10,6 @@ const MIN_DISC_DISTANCE_PX = 26;
 const DOT_Z_OFFSET = -500;
 const STATE_RANKS = { next: 0, later: 1, visited: 2 };
 
-function measureBounds(element: Element): L.Bounds {
-  const { left, top, right, bottom } = element.getBoundingClientRect();
-
-  return L.bounds([left, top], [right, bottom]);
-}
-
-function hideOverlappingTitles(): void {
-  const occupiedBounds = [...document.querySelectorAll('.stop .disc')].map(measureBounds);
-
-  for (const title of document.querySelectorAll<HTMLElement>('.stop .title')) {
-    const bounds = measureBounds(title);
-    const isOverlapping = occupiedBounds.some((occupied) => occupied.overlaps(bounds));
-
-    title.style.visibility = isOverlapping ? 'hidden' : 'visible';
-    if (!isOverlapping) occupiedBounds.push(bounds);
-  }
-}
-
 /** Orders the stops by their claim to a numbered disc: the next stop, the route's ends, the rest. */
 function sortByPriority(stops: MapStop[]): MapStop[] {
   return sortBy(stops, [
@@ -64,8 +46,6 @@ export function createStopLayer(map: L.Map) {
       if (!isDot) discCenters.push(center);
       createMarker(stop, isDot).addTo(layer);
     }
-
-    hideOverlappingTitles();
   }
 
   function setStops(stops: MapStop[]): void {

@@ -6,8 +6,8 @@ import { toLatLng, toLatLngBounds } from './projection';
 
 const CONTIGUOUS_US_BOUNDS = L.latLngBounds([27, -120], [48, -72]);
 
-/** Room for a marker and its title. */
-const MARGIN = L.point(40, 36);
+/** Room for a marker, its title and the credits under them. */
+const MARGIN = L.point(40, 46);
 
 /** Without streets, a closer view would show nothing but land. */
 const MAX_FIT_ZOOM = 10;
