@@ -62,7 +62,7 @@ export default [
     async runSteps(phone) {
       await openDemoMap(phone);
       await phone.setNetworkState('offline');
-      await phone.page.getByText(/Positions aren’t being updated/).waitFor();
+      await phone.page.getByText(/Positions aren’t updating/).waitFor();
     },
   }),
   defineScene({

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { FieldButton } from '@/components/FieldFrame';
 import { FullScreenModal } from '@/components/FullScreenModal';
+import { SPACING } from '@/constants/theme';
 
 import { AddressSearch } from './AddressSearch';
 import {
@@ -110,5 +111,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    // Cancels the text button's padding, so that its label ends at the field's edge.
+    marginRight: -SPACING.md,
   },
 });

@@ -11,7 +11,7 @@ import { MapView } from '@/components/MapView';
 import { Screen } from '@/components/Screen';
 import { LimitedFontScale } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { SPACING } from '@/constants/theme';
+import { SIZE, SPACING } from '@/constants/theme';
 import { useStreetTiles } from '@/hooks/useStreetTiles';
 
 import {
@@ -104,6 +104,6 @@ export function PinEditor({ draft, onSave, onBack }: PinEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 0 },
+  form: { flexGrow: 0, width: '100%', maxWidth: SIZE.readableWidth, alignSelf: 'center' },
   fields: { gap: SPACING.md, padding: SPACING.lg },
 });

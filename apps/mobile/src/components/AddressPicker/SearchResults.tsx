@@ -1,9 +1,11 @@
 import type { GeoSearchResult } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { SkeletonList } from '@/components/Skeleton';
+import { SPACING } from '@/constants/theme';
 import { useMoves } from '@/hooks/useMoves';
 
 import { AddressList } from './AddressList';
@@ -17,19 +19,22 @@ interface SearchResultsProps {
 
 export function SearchResults({ text, onSelect }: SearchResultsProps) {
   const { t } = useTranslation(['map', 'common']);
-  const { results, isUnreachable, retrySearch } = useAddressSearch(text);
+  const { results, isUnreachable, isOffline, retrySearch } = useAddressSearch(text);
   const moves = useMoves();
 
   const localResults = isUnreachable ? listRecentAddresses(moves, text) : [];
   if (localResults.length > 0) {
     return (
       <>
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message={t('search.localOnly')}
-          onPress={retrySearch}
-        />
+        <View style={styles.banner}>
+          <Banner
+            isInline
+            tone="warning"
+            icon="cloud-off-outline"
+            message={t('search.localOnly')}
+            onPress={retrySearch}
+          />
+        </View>
         <AddressList results={localResults} onSelect={onSelect} />
       </>
     );
@@ -38,10 +43,10 @@ export function SearchResults({ text, onSelect }: SearchResultsProps) {
   if (isUnreachable) {
     return (
       <EmptyState
-        illustration="offline"
+        illustration={isOffline ? 'offline' : 'error'}
         title={t('search.unreachableTitle')}
-        message={t('search.unreachableMessage')}
-        action={{ label: t('common:actions.retry'), onPress: retrySearch }}
+        message={t(isOffline ? 'search.offlineMessage' : 'search.errorMessage')}
+        action={{ label: t('common:actions.retry'), icon: 'refresh', onPress: retrySearch }}
       />
     );
   }
@@ -60,3 +65,7 @@ export function SearchResults({ text, onSelect }: SearchResultsProps) {
 
   return <AddressList results={results} onSelect={onSelect} />;
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MAX_NAME_LENGTH } from '@tiedown/domain';
 import { useDebounce } from 'use-debounce';
 
+import { isConnectionError } from '@/api/ApiError';
 import { searchAddresses } from '@/api/geoRequests';
 import { useApi } from '@/hooks/useApi';
 
@@ -13,7 +14,7 @@ export function useAddressSearch(text: string) {
   const typedQuery = text.slice(0, MAX_NAME_LENGTH);
   const [query] = useDebounce(typedQuery, DEBOUNCE_MS);
 
-  const { data, isError, isPlaceholderData, refetch } = useQuery({
+  const { data, error, isError, isPlaceholderData, refetch } = useQuery({
     queryKey: ['geo', 'search', query],
     queryFn: ({ signal }) => searchAddresses(api, query, signal),
     enabled: query !== '',
@@ -27,6 +28,7 @@ export function useAddressSearch(text: string) {
   return {
     results: isOutdated && results?.length === 0 ? undefined : results,
     isUnreachable: isError,
+    isOffline: isConnectionError(error),
     retrySearch: () => refetch(),
   };
 }

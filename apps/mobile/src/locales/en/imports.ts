@@ -50,6 +50,7 @@ export const imports = {
     dropoff: 'Choose the drop-off first.',
     dateOrder: 'Choose the date order first.',
     identifier: 'Choose the column with the VIN.',
+    correction: 'Fix at least one line first.',
     moves: 'There is nothing to import.',
   },
   columns: {
@@ -57,6 +58,7 @@ export const imports = {
     summary: '{{usedCount}} of {{total}} used',
     unused: 'Not imported: {{names}}',
     unnamed: 'Column {{position}}',
+    sample: 'In the file: {{sample}}',
     ignore: 'Don’t import',
   },
   tabs: { label: 'Preview', problems: 'To check', moves: 'Moves', omitted: 'Left out' },
@@ -72,6 +74,7 @@ export const imports = {
   line: 'Line {{line}}',
   needsFix: 'Needs a fix',
   willImport: 'Will be imported',
+  closestMatches: 'Closest matches: {{detail}}',
   duplicate: 'Already on {{reference}}',
   skipped: 'You skipped it',
   actions: {
@@ -105,7 +108,7 @@ export const imports = {
     identifier_repeated: 'Line {{detail}} has the same vehicle. Correct or skip one of them.',
     id_kind_unknown: 'Write VIN, hull, tail or other.',
     vin_length: 'A VIN has 17 characters. Check it against the order.',
-    vin_forbidden_letter: 'A VIN never contains I, O or Q. It may be a 1 or a 0.',
+    vin_forbidden_letter: 'A VIN never contains I, O or Q. Try 1 or 0.',
     vin_character: 'A VIN has only letters and digits. Remove the rest.',
     year_invalid: 'Write the year with four digits, like 2019.',
     boolean_invalid: 'Write yes or no.',
@@ -113,8 +116,7 @@ export const imports = {
     date_invalid: 'Write the whole date, like Feb 15, 2027.',
     date_ambiguous: 'The month or the day could be first. Choose the date order above.',
     address_not_found: 'This address wasn’t found. Choose it for every line that has it.',
-    address_ambiguous:
-      'This address is unclear. Choose the right one below. Closest matches: {{detail}}',
+    address_ambiguous: 'This address is unclear. Choose it below.',
     vin_check_digit:
       'The check digit doesn’t match, so look for a typo. That can be normal outside North America.',
     class_unknown: 'This is imported as a car. Otherwise write truck, boat, aircraft or other.',

@@ -22,7 +22,7 @@ export const tracking = {
     },
     message: 'Message',
     call: 'Call',
-    offline: 'Offline. Positions aren’t being updated.',
+    offline: 'Offline. Positions aren’t updating.',
     unavailable: 'Positions can’t be updated. Tap to retry.',
     empty: {
       title: 'No drivers on the road',

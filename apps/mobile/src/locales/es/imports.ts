@@ -52,6 +52,7 @@ export const imports: typeof english = {
     dropoff: 'Primero elige la entrega.',
     dateOrder: 'Primero elige el orden de la fecha.',
     identifier: 'Elige la columna con el VIN.',
+    correction: 'Primero corrige al menos una línea.',
     moves: 'No hay nada que importar.',
   },
   columns: {
@@ -59,6 +60,7 @@ export const imports: typeof english = {
     summary: '{{usedCount}} de {{total}} en uso',
     unused: 'Sin importar: {{names}}',
     unnamed: 'Columna {{position}}',
+    sample: 'En el archivo: {{sample}}',
     ignore: 'No importar',
   },
   tabs: { label: 'Vista previa', problems: 'Revisar', moves: 'Traslados', omitted: 'Omitidas' },
@@ -74,6 +76,7 @@ export const imports: typeof english = {
   line: 'Línea {{line}}',
   needsFix: 'Hay que corregirla',
   willImport: 'Se importará',
+  closestMatches: 'Las más parecidas: {{detail}}',
   duplicate: 'Ya está en {{reference}}',
   skipped: 'La omitiste',
   actions: {
@@ -117,8 +120,7 @@ export const imports: typeof english = {
     date_ambiguous: 'Puede ir primero el mes o el día. Elige arriba el orden de la fecha.',
     address_not_found:
       'No se encontró esta dirección. Elígela para todas las líneas que la tengan.',
-    address_ambiguous:
-      'Esta dirección no está clara. Elige abajo la correcta. Las más parecidas: {{detail}}',
+    address_ambiguous: 'Esta dirección no está clara. Elige abajo la correcta.',
     vin_check_digit:
       'El dígito de control no coincide: busca una errata. Puede ser normal fuera de Norteamérica.',
     class_unknown: 'Se importa como auto. Si no lo es, escribe camión, barco, aeronave u otro.',

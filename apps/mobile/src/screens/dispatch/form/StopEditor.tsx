@@ -3,13 +3,16 @@ import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AddressPicker, type PickedAddress } from '@/components/AddressPicker';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
 import { formatWindow, joinDetails } from '@/formatting';
+import { preventLineBreaks } from '@/formatting/preventLineBreaks';
 
 import { OptionalFields } from './OptionalFields';
 import { RowHeading } from './RowHeading';
@@ -58,7 +61,9 @@ export function StopEditor(props: StopEditorProps) {
     <Card>
       <RowHeading title={title}>
         {status === 'arrived' ? (
-          <Chip icon="lock-outline" label={t('common:stopStatus.arrived')} />
+          <View style={styles.status}>
+            <Chip icon="lock-outline" label={t('common:stopStatus.arrived')} />
+          </View>
         ) : (
           <StopActions {...props} />
         )}
@@ -92,7 +97,7 @@ export function StopEditor(props: StopEditorProps) {
             stop.name,
             formatWindow(stop),
             stop.contactName,
-            stop.contactPhone,
+            stop.contactPhone && preventLineBreaks(stop.contactPhone),
             stop.contactEmail,
             stop.instructions,
           ])}
@@ -104,3 +109,7 @@ export function StopEditor(props: StopEditorProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { marginRight: SPACING.xs },
+});

@@ -64,7 +64,7 @@ export function ColumnsSection({
         <SelectField
           key={index}
           label={label}
-          hint={sample}
+          hint={t('columns.sample', { sample })}
           options={options}
           value={mapping[index] ?? null}
           onChange={(field) => assignField(index, field)}

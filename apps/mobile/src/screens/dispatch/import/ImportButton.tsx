@@ -21,7 +21,11 @@ interface ImportButtonProps {
 function findMissingInput(preview: ImportPreview, { choices }: ImportRequest) {
   if (!hasIdentifierColumn(preview)) return 'identifier';
 
-  return findOpenQuestion(preview, choices) ?? (preview.moveCount === 0 ? 'moves' : undefined);
+  const openQuestion = findOpenQuestion(preview, choices);
+  if (openQuestion) return openQuestion;
+  if (preview.moveCount > 0) return undefined;
+
+  return countErrorLines(preview) > 0 ? 'correction' : 'moves';
 }
 
 export function ImportButton({ preview, request, isOutdated, onImported }: ImportButtonProps) {

@@ -24,7 +24,7 @@ export function PreviewStep({ name, source, onChangeSource, onImported }: Previe
 
   if (!query.data) {
     return (
-      <Screen header={header}>
+      <Screen header={header} isPadded={false}>
         {refusal ? (
           <EmptyState
             illustration="error"

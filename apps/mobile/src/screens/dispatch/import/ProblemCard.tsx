@@ -23,7 +23,7 @@ export function ProblemCard({
   updateChoices,
 }: ChoicesProps & { problem: ImportProblem }) {
   const { t } = useTranslation('imports');
-  const { line, code, field, value } = problem;
+  const { line, code, field, value, detail } = problem;
   const [isEditing, setIsEditing] = useRecyclingState(false, [line, field]);
 
   const isError = isImportError(problem);
@@ -58,6 +58,11 @@ export function ProblemCard({
       <Text variant="detail" color={isError ? 'danger' : 'warning'}>
         {describeProblem(problem)}
       </Text>
+      {code === 'address_ambiguous' && (
+        <Text variant="detail" color="textSecondary">
+          {t('closestMatches', { detail })}
+        </Text>
+      )}
       {field && needsAddress && (
         <AddressPicker
           label={t(`fields.${field}`)}
