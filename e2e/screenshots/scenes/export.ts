@@ -8,6 +8,7 @@ import noop from 'lodash/noop.js';
 import type { Page } from 'playwright-core';
 
 import { defineScene } from '../scene';
+import { scrollToText } from '../support/dispatchScene';
 
 function defineExportScene(
   name: string,
@@ -27,11 +28,7 @@ function defineExportScene(
 
 export default [
   defineExportScene('export', (page) => page.getByText('in these dates').waitFor()),
-  defineExportScene(
-    'export-loading',
-    (page) => page.getByText('What to export').waitFor(),
-    'stalled',
-  ),
+  defineExportScene('export-loading', (page) => scrollToText(page, 'Dates'), 'stalled'),
   defineExportScene('export-error', (page) => page.getByText('didn’t answer').waitFor(), 'failing'),
   defineExportScene(
     'export-offline',

@@ -82,6 +82,7 @@ export default [
   defineImportScene('import-moves-validation', FLAWED_ROWS, async ({ page }) => {
     await page.getByRole('radio', { name: 'Month first' }).click();
     await page.getByRole('tab', { name: 'To check 1' }).waitFor();
+    await page.getByRole('button', { name: 'Skip line' }).scrollIntoViewIfNeeded();
   }),
   defineImportScene('import-moves-duplicates', FLAWED_ROWS, async ({ page }) => {
     await page.getByRole('button', { name: 'Skip line' }).first().click();

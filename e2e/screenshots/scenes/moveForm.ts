@@ -20,6 +20,7 @@ function defineCreateScene(name: string, runSteps?: RunSteps) {
   return defineScene({
     name,
     role: 'dispatcher',
+    dependsOnWidth: runSteps !== undefined,
     async runSteps(phone) {
       await pressButton(phone.page, 'Create move');
       await runSteps?.(phone);
@@ -69,6 +70,8 @@ export default [
     await phone.page.getByLabel('Contact email').fill('gate@');
     await pressButton(phone.page, 'Contact, instructions');
     await saveInvalidForm(phone);
+    // A browser scrolls to the focused field alone, and leaves its message under the footer.
+    await scrollToText(phone.page, 'Contact name');
   }),
 
   defineCreateScene('move-form-customers', ({ page }) =>

@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk.js';
 import type { Page } from 'playwright-core';
 
 import { defineScene, extendScene } from '../scene';
-import { pickTown } from '../support/dispatchScene';
+import { pickTown, scrollToText } from '../support/dispatchScene';
 
 const VIN_BATCHES = chunk(
   buildLoad(9).map(({ identifier }) => identifier),
@@ -33,7 +33,11 @@ const NINE_CARS_SCENE = defineScene({
   name: 'move-form-nine-cars',
   role: 'dispatcher',
   createData: () => null,
-  runSteps: ({ page }) => planNineCars(page),
+  dependsOnWidth: true,
+  async runSteps({ page }) {
+    await planNineCars(page);
+    await scrollToText(page, '9 vehicles');
+  },
 });
 
 export default [
