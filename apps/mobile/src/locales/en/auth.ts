@@ -72,7 +72,7 @@ export const auth = {
   createOrganisation: {
     header: 'Create an organisation',
     title: 'Set up your company',
-    message: 'You’ll be its administrator.\nWe’ll confirm your email with a code.',
+    message: 'You’ll be its administrator. We’ll confirm your email with a code.',
   },
   profile: {
     header: 'Profile',
