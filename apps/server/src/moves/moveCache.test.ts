@@ -36,9 +36,10 @@ test('returns a saved move without loading it again', async () => {
   expect(secondResult).toBe(firstResult);
 });
 
-test('returns a move that another process saved without loading it twice', async () => {
+test('keeps a move that another process saved once its driver has pulled it', async () => {
   const otherProcess = { ...server, syncRepository: createPostgresSyncRepository(server) };
   await pushItems(otherProcess, driver, [buildExpenseItem({ moveId: move.id })]);
+  await driver.pullChanges();
 
   const [firstResult] = await loadThroughCache(move.id);
   const [secondResult] = await loadThroughCache(move.id);

@@ -8,7 +8,7 @@ import { loadMoves } from './loadMoves';
 import { MOVE_LISTS } from './moveLists';
 
 // Sizes are in characters of JSON.
-const MAX_CACHE_SIZE = 10_000_000;
+const MAX_CACHE_SIZE = 5_000_000;
 const SIZE_WITHOUT_LISTS = 5_000;
 
 /**
@@ -48,9 +48,9 @@ function getMoveSize(move: Move): number {
 }
 
 /**
- * Keeps the moves that this process last saved or pulled, for the pulls and the push that follow. Each
- * use checks the last write in the caller's transaction, so a rollback or another process's write
- * needs no invalidation.
+ * Keeps the moves that this process last saved or sent to their driver, for the pulls and the push
+ * that follow. Each use checks the last write in the caller's transaction, so a rollback or another
+ * process's write needs no invalidation.
  */
 export function createMoveCache() {
   const entries = new LRUCache<string, CacheEntry>({

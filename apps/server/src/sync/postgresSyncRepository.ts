@@ -11,6 +11,8 @@ import type { SyncReader, SyncRepository, SyncTransaction } from './syncReposito
 
 type SyncAdapters = Pick<AppDependencies, 'database' | 'jobQueue' | 'changeNotifier'>;
 
+const SAVE_SYNC_TIME = 'UPDATE users SET last_sync_at = $2 WHERE id = $1';
+
 const SAVE_ITEM_IDS = `
   INSERT INTO applied_items (user_id, item_id) SELECT $1, unnest($2::uuid[])`;
 
@@ -33,9 +35,9 @@ function createSnapshotReader(moveCache: MoveCache, snapshot: Database): SyncRea
   return {
     ...createPostgresSyncReader(snapshot),
 
-    async loadMoves(moveIds) {
+    async loadMoves(moveIds, hints) {
       const entries = await moveCache.loadEntries(snapshot, moveIds);
-      moveCache.addEntries(entries);
+      if (hints?.expectsPush) moveCache.addEntries(entries);
 
       return entries.map(({ move }) => move);
     },
@@ -101,8 +103,7 @@ export function createPostgresSyncRepository(adapters: SyncAdapters): SyncReposi
         return write(await beginSyncTransaction(adapters, moveCache, transaction, orgId));
       }),
 
-    async saveLastSyncTime(userId, lastSyncAt) {
-      await database.updateTable('users').set({ lastSyncAt }).where('id', '=', userId).execute();
-    },
+    saveLastSyncTime: (userId, lastSyncAt) =>
+      sendWrite(database, SAVE_SYNC_TIME, [userId, lastSyncAt]),
   };
 }

@@ -72,7 +72,7 @@ export async function readPullPage(
     after: cursor?.lastMessage ?? messageCutoff ?? start,
     limit: MESSAGE_PAGE_SIZE,
   });
-  const moves = await snapshot.loadMoves(movePage.ids);
+  const moves = await snapshot.loadMoves(movePage.ids, { expectsPush: user.role === 'driver' });
 
   const hasMore = movePage.lastPosition !== undefined || messagePage.lastPosition !== undefined;
   const mayVisibilityHaveChanged =

@@ -36,7 +36,8 @@ export interface SyncReader {
    * includes the moves that were ever assigned to the driver.
    */
   isDriverUpToDate(driver: User, version: Version): Promise<boolean>;
-  loadMoves(moveIds: string[]): Promise<Move[]>;
+  /** `expectsPush` is a hint that the moves will be needed again soon. */
+  loadMoves(moveIds: string[], hints?: { expectsPush: boolean }): Promise<Move[]>;
   loadMessages(messageIds: string[]): Promise<Message[]>;
   loadUsers(userIds: string[]): Promise<User[]>;
   loadFileClaims(fileIds: string[]): Promise<FileClaim[]>;
