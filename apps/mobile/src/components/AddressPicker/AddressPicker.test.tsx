@@ -78,6 +78,17 @@ test('takes coordinates for the typed address when search is unreachable', async
   });
 });
 
+test('keeps typed coordinates after going back to the search', async () => {
+  await searchAddress('Hangar 4, Deer Valley', OFFLINE);
+  await pressButton('Enter coordinates or use the map');
+  await fillField('Coordinates', '33.6883, -11');
+
+  await pressButton('Back');
+  await pressButton('Enter coordinates or use the map');
+
+  expect(await screen.findByDisplayValue('33.6883, -11')).toBeOnTheScreen();
+});
+
 test('moves the pin, and its time zone, to a tap on the map', async () => {
   const getPickedAddress = await searchAddress('32.7767, -96.797', OFFLINE);
   await pressButton(/Use these coordinates/);

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@tiedown/domain';
+import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,7 @@ import {
   type PinDraft,
   toPinDraft,
 } from './pickedAddress';
-import { PinEditor } from './PinEditor';
+import { type PinEdit, PinEditor } from './PinEditor';
 
 interface AddressPickerProps {
   label: string;
@@ -42,6 +43,7 @@ export function AddressPicker({
   // The modal's views: each is null if it is absent, and the pin editor covers the search.
   const [searchText, setSearchText] = useState<string | null>(suggestedText);
   const [pinDraft, setPinDraft] = useState<PinDraft | null>(null);
+  const [pinEdit, setPinEdit] = useState<PinEdit | null>(null);
 
   function openModal(initialText: string | null, initialDraft: PinDraft | null): void {
     setSearchText(initialText);
@@ -61,6 +63,7 @@ export function AddressPicker({
 
   function saveAddress(picked: PickedAddress): void {
     setIsOpen(false);
+    setPinEdit(null);
     onChange(picked);
   }
 
@@ -90,7 +93,13 @@ export function AddressPicker({
       )}
       <FullScreenModal isOpen={isOpen} onClose={closeTopView}>
         {pinDraft ? (
-          <PinEditor draft={pinDraft} onSave={saveAddress} onBack={closeTopView} />
+          <PinEditor
+            draft={pinDraft}
+            initialEdit={isEqual(pinEdit?.draft, pinDraft) ? pinEdit : null}
+            onEdit={setPinEdit}
+            onSave={saveAddress}
+            onBack={closeTopView}
+          />
         ) : (
           <AddressSearch
             text={searchText ?? ''}

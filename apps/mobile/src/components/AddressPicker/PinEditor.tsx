@@ -1,6 +1,6 @@
 import { type Coordinates, formatCoordinates, parseCoordinates } from '@tiedown/domain';
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
@@ -22,27 +22,45 @@ import {
   pinFormSchema,
 } from './pickedAddress';
 
+/** The editor's fields as they were typed, and the `draft` that it started from. */
+export interface PinEdit {
+  draft: PinDraft;
+  address: string;
+  position: string;
+  precision: PinDraft['coordinatePrecision'];
+}
+
 interface PinEditorProps {
   draft: PinDraft;
+  /** An earlier edit of `draft` that was not saved. */
+  initialEdit: PinEdit | null;
+  onEdit: (edit: PinEdit) => void;
   onSave: (picked: PickedAddress) => void;
   onBack: () => void;
 }
 
 /** Sets a stop's position by tapping the map, or by typing or pasting coordinates. */
-export function PinEditor({ draft, onSave, onBack }: PinEditorProps) {
+export function PinEditor({ draft, initialEdit, onEdit, onSave, onBack }: PinEditorProps) {
   const { t } = useTranslation('map');
   const { streetBounds } = useStreetTiles();
-  const [precision, setPrecision] = useState(draft.coordinatePrecision);
+  const [precision, setPrecision] = useState(initialEdit?.precision ?? draft.coordinatePrecision);
   // The map follows typed coordinates, and stays still under a tap.
-  const [mapCenter, setMapCenter] = useState(draft.position);
+  const [mapCenter, setMapCenter] = useState(
+    parseCoordinates(initialEdit?.position ?? '') ?? draft.position,
+  );
 
   const { control, handleSubmit } = useZodForm(pinFormSchema, {
     defaultValues: {
-      address: draft.address,
-      position: draft.position ? formatCoordinates(draft.position) : '',
+      address: initialEdit?.address ?? draft.address,
+      position: initialEdit?.position ?? (draft.position ? formatCoordinates(draft.position) : ''),
     },
   });
   const { field: positionField, fieldState } = useController({ control, name: 'position' });
+  const address = useWatch({ control, name: 'address' });
+
+  useEffect(() => {
+    onEdit({ draft, address, position: positionField.value, precision });
+  }, [onEdit, draft, address, positionField.value, precision]);
 
   function handleTypedPosition(text: string): void {
     positionField.onChange(text);

@@ -35,6 +35,17 @@ describe('Import moves', () => {
     await pressButton('Choose a file');
   }
 
+  test('keeps a half-typed correction when its editor is closed', async () => {
+    await chooseFile(readSample('auction.tsv'));
+    await pressButton('Fix');
+    await fillField('VIN or identifier', '1HGCM826');
+
+    await pressButton('Close');
+    await pressButton('Fix');
+
+    expect(await screen.findByDisplayValue('1HGCM826')).toBeOnTheScreen();
+  });
+
   test('imports a file once its questions are answered and its VIN is corrected', async () => {
     await chooseFile(readSample('auction.tsv'));
 

@@ -9,6 +9,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { FormTextField, FormToggle, useZodForm } from '@/components/Form';
+import { FullScreenModal } from '@/components/FullScreenModal';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 
@@ -19,12 +20,13 @@ const cellFormSchema = z.object({ value: textSchema, isOtherIdKind: z.boolean() 
 interface CellEditorProps {
   problem: ImportProblem;
   field: ImportField;
+  isOpen: boolean;
   onApply: (corrections: ImportChoices['corrections']) => void;
   onClose: () => void;
 }
 
-/** Corrects one cell. The next preview checks the new value. */
-export function CellEditor({ problem, field, onApply, onClose }: CellEditorProps) {
+/** Corrects one cell, and keeps an unapplied value while it is closed. The next preview checks it. */
+export function CellEditor({ problem, field, isOpen, onApply, onClose }: CellEditorProps) {
   const { t } = useTranslation('imports');
   const { line, code } = problem;
   const { control, handleSubmit } = useZodForm(cellFormSchema, {
@@ -39,28 +41,30 @@ export function CellEditor({ problem, field, onApply, onClose }: CellEditorProps
   });
 
   return (
-    <Screen
-      header={<Header title={t('line', { line })} backIcon="close" onBack={onClose} />}
-      footer={<Button label={t('actions.apply')} onPress={applyCorrection} />}
-    >
-      <FormTextField
-        control={control}
-        name="value"
-        label={t(`fields.${field}`)}
-        hint={describeProblem(problem)}
-        multiline={code === 'text_too_long'}
-        autoCapitalize={field === 'identifier' ? 'characters' : 'none'}
-        autoCorrect={false}
-        autoFocus
-      />
-      {code.startsWith('vin_') && (
-        <FormToggle
+    <FullScreenModal isOpen={isOpen} onClose={onClose}>
+      <Screen
+        header={<Header title={t('line', { line })} backIcon="close" onBack={onClose} />}
+        footer={<Button label={t('actions.apply')} onPress={applyCorrection} />}
+      >
+        <FormTextField
           control={control}
-          name="isOtherIdKind"
-          label={t('actions.notVin')}
-          description={t('actions.notVinHint')}
+          name="value"
+          label={t(`fields.${field}`)}
+          hint={describeProblem(problem)}
+          multiline={code === 'text_too_long'}
+          autoCapitalize={field === 'identifier' ? 'characters' : 'none'}
+          autoCorrect={false}
+          autoFocus
         />
-      )}
-    </Screen>
+        {code.startsWith('vin_') && (
+          <FormToggle
+            control={control}
+            name="isOtherIdKind"
+            label={t('actions.notVin')}
+            description={t('actions.notVinHint')}
+          />
+        )}
+      </Screen>
+    </FullScreenModal>
   );
 }

@@ -8,7 +8,6 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { FullScreenModal } from '@/components/FullScreenModal';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 
@@ -89,16 +88,17 @@ export function ProblemCard({
         )}
       </ButtonRow>
       {field && (
-        <FullScreenModal isOpen={isEditing} onClose={() => setIsEditing(false)}>
-          <CellEditor
-            problem={problem}
-            field={field}
-            onApply={(corrections) =>
-              updateChoices({ corrections: [...choices.corrections, ...corrections] })
-            }
-            onClose={() => setIsEditing(false)}
-          />
-        </FullScreenModal>
+        <CellEditor
+          // The list recycles this card for other problems.
+          key={`${problem.line} ${field} ${problem.value}`}
+          isOpen={isEditing}
+          problem={problem}
+          field={field}
+          onApply={(corrections) =>
+            updateChoices({ corrections: [...choices.corrections, ...corrections] })
+          }
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </Card>
   );
