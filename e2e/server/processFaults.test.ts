@@ -4,7 +4,7 @@ import { startDatabaseProxy } from '@tiedown/dev/testing/server/databaseProxy';
 import { createTestDeployment } from '@tiedown/dev/testing/server/testDeployment';
 import { JOB_LEASE_S } from '@tiedown/server/src/jobs/jobLease';
 import { sql } from 'kysely';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { createCaptureLoad } from './captureLoad';
 import { pausePushes } from './pausePushes';
@@ -21,6 +21,10 @@ async function startServer() {
 async function restartServer() {
   await startServer();
   driver = server.connectUser(driver);
+}
+
+async function createAssignedMove() {
+  ({ dispatcher, driver, moveId } = await deployment.createAssignedMove(server));
 }
 
 /** Resolves to undefined if the server refuses the connection. */
@@ -47,11 +51,9 @@ beforeAll(async () => {
   };
 });
 
-beforeEach(async () => {
-  ({ dispatcher, driver, moveId } = await deployment.createAssignedMove(server));
-});
-
 describe('SIGKILL', () => {
+  beforeEach(createAssignedMove);
+
   test('loses no acknowledged push or upload', LOAD_TEST_OPTIONS, async () => {
     const load = await createCaptureLoad(moveId);
 
@@ -66,6 +68,7 @@ describe('SIGKILL', () => {
 
   test('commits nothing of a push that is half written', async () => {
     const { waitForBlockedPush, resumePushes } = await pausePushes(deployment.database);
+    onTestFinished(resumePushes);
     const push = Promise.allSettled([driver.applyItems([buildCheckInItem({ moveId })])]);
     await waitForBlockedPush();
 
@@ -94,6 +97,8 @@ describe('SIGKILL', () => {
 });
 
 describe.each(['shutdown', 'crash'])('a PostgreSQL %s', (cause) => {
+  beforeEach(createAssignedMove);
+
   async function endOutage() {
     await expect.poll(getHealthStatus).toBe(503);
     proxy.endOutage();
@@ -135,16 +140,34 @@ describe.each(['shutdown', 'crash'])('a PostgreSQL %s', (cause) => {
 });
 
 // Last, because it starts no new process.
-test('SIGTERM stops accepting, answers the push in flight and exits with 0', async () => {
-  await openTestSocket(server, dispatcher.token);
-  const { waitForBlockedPush, resumePushes } = await pausePushes(deployment.database);
-  const push = driver.applyItems([buildCheckInItem({ moveId })]);
-  await waitForBlockedPush();
+describe('SIGTERM, with a socket open and a push in flight,', () => {
+  let pausedPushes, push, exitCode;
 
-  const exitCode = server.stopProcess('SIGTERM');
-  await expect.poll(getHealthStatus).toBeUndefined();
-  await resumePushes();
+  beforeAll(async () => {
+    await createAssignedMove();
+    await openTestSocket(server, dispatcher.token);
+    pausedPushes = await pausePushes(deployment.database);
+    push = Promise.allSettled([driver.applyItems([buildCheckInItem({ moveId })])]);
+    await pausedPushes.waitForBlockedPush();
 
-  await expect(push).resolves.toBeUndefined();
-  expect(await exitCode).toBe(0);
+    exitCode = server.stopProcess('SIGTERM');
+
+    return pausedPushes.resumePushes;
+  });
+
+  test('refuses new connections', async () => {
+    await expect.poll(getHealthStatus).toBeUndefined();
+  });
+
+  test('answers the push', async () => {
+    await pausedPushes.resumePushes();
+
+    expect(await push).toMatchObject([{ status: 'fulfilled' }]);
+  });
+
+  test('exits with 0', async () => {
+    await pausedPushes.resumePushes();
+
+    expect(await exitCode).toBe(0);
+  });
 });
