@@ -7,6 +7,7 @@ import {
   formatDayTime,
   formatDistance,
   formatDuration,
+  formatEmailAddress,
   formatInitials,
   formatMoney,
   formatMoveTitle,
@@ -193,4 +194,10 @@ describe('after the phone changes its time zone', () => {
 
     expect(formatRelativeDate('2027-01-09')).toBe('Tomorrow');
   });
+});
+
+test('lets an email address wrap before its "@" and its dots', () => {
+  const segments = formatEmailAddress('dana.whitfield@lakeside.example').split('\u200B');
+
+  expect(segments).toEqual(['dana', '.whitfield', '@lakeside', '.example']);
 });

@@ -3,6 +3,7 @@ export * from './createTextMatcher';
 export * from './dates';
 export * from './describeNotice';
 export * from './evidence';
+export * from './formatEmailAddress';
 export * from './formatInitials';
 export * from './getPhoneTimeZone';
 export * from './joinDetails';

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/Avatar';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { SPACING, useHasLargeText } from '@/constants/theme';
+import { formatEmailAddress } from '@/formatting';
 
 export function UserSummary({ user }: { user: Member }) {
   const { t } = useTranslation(['admin', 'common']);
@@ -19,7 +20,7 @@ export function UserSummary({ user }: { user: Member }) {
         <View>
           <Text variant="title">{user.displayName}</Text>
           <Text variant="detail" color="textSecondary">
-            {user.email}
+            {user.email && formatEmailAddress(user.email)}
           </Text>
         </View>
         <ChipRow>

@@ -10,6 +10,7 @@ import { Header } from '@/components/Header';
 import { IconTile } from '@/components/IconTile';
 import { RequestError } from '@/components/RequestError';
 import { Screen } from '@/components/Screen';
+import { formatEmailAddress } from '@/formatting';
 
 import { ARTWORK_SIZE, AuthIntro } from './AuthIntro';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -48,7 +49,10 @@ export function CodeStep({ email, isSubmitting, error, onSubmit }: CodeStepProps
       <AuthIntro
         artwork={<IconTile icon="email-outline" tone="primary" size={ARTWORK_SIZE} />}
         title={t('code.title')}
-        message={t('code.message', { email, minutes: CODE_LIFETIME_MINUTES })}
+        message={t('code.message', {
+          email: formatEmailAddress(email),
+          minutes: CODE_LIFETIME_MINUTES,
+        })}
       />
       <CodeInput
         label={t('fields.code')}

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { RequestError } from '@/components/RequestError';
 import { Screen } from '@/components/Screen';
+import { formatEmailAddress } from '@/formatting';
 
 interface NoInvitationStepProps {
   email: string;
@@ -36,7 +37,7 @@ export function NoInvitationStep({ email, isSubmitting, error, onRetry }: NoInvi
       <EmptyState
         illustration="people"
         title={t('errors.no_org')}
-        message={t('noInvitation.message', { email })}
+        message={t('noInvitation.message', { email: formatEmailAddress(email) })}
       />
     </Screen>
   );
