@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 interface SkeletonListProps {
   /** The default is 5. */
@@ -12,10 +12,8 @@ interface SkeletonListProps {
 
 /** The loading state of a list. It brings its own screen margin. */
 export function SkeletonList({ rowCount = 5 }: SkeletonListProps) {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={48} height={48} radius={RADIUS.card} />
@@ -25,7 +23,7 @@ export function SkeletonList({ rowCount = 5 }: SkeletonListProps) {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

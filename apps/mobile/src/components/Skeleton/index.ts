@@ -1,3 +1,4 @@
 export * from './Skeleton';
 export * from './SkeletonForm';
+export * from './SkeletonGroup';
 export * from './SkeletonList';

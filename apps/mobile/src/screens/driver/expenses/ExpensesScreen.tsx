@@ -18,6 +18,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { ExpensesSkeleton } from './ExpensesSkeleton';
 import { useExpenseMoves } from './useExpenseMoves';
 
 export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
@@ -53,7 +54,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
       }
     >
       {groups.length === 0 && (
-        <FirstPullGate>
+        <FirstPullGate skeleton={<ExpensesSkeleton />}>
           <EmptyState
             illustration="receipts"
             title={t('expense.emptyTitle')}

@@ -10,17 +10,19 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { useMoveGroups } from '../shared/useMoveGroups';
 import { MoveOverview } from './MoveOverview';
+import { MoveOverviewSkeleton } from './MoveOverviewSkeleton';
 
 export function ActiveMoveScreen() {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
-  const { syncNow } = useSyncStatus();
+  const { hasPulled, isSyncing, syncNow } = useSyncStatus();
   const {
     inProgress: [activeMove],
     assigned: [nextMove],
   } = useMoveGroups();
 
   if (activeMove) return <MoveOverview key={activeMove.id} move={activeMove} />;
+  if (!hasPulled && isSyncing) return <MoveOverviewSkeleton title={t('activeMove.title')} />;
 
   const action = nextMove
     ? {

@@ -1,23 +1,19 @@
 import { findNextStop, isMoveOpen, type Move } from '@tiedown/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useHasColumns } from '@/components/Columns';
 import { Header } from '@/components/Header';
 import { MoveStats } from '@/components/MoveStats';
-import { Screen, usePullToRefresh } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { SyncBanner } from '@/components/SyncBanner';
 import { formatMoveReference } from '@/formatting';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { DriverRouteMap } from '../shared/DriverRouteMap';
 import { ShareDocumentsButton } from '../shared/ShareDocumentsButton';
 import { MoveFooter } from './MoveFooter';
 import { MoveMenu } from './MoveMenu';
+import { MovePanes } from './MovePanes';
 import { MoveTabs } from './MoveTabs';
-
-const MAP_HEIGHT_FRACTION = 0.26;
 
 function renderFooter(move: Move) {
   if (move.status === 'completed')
@@ -28,13 +24,10 @@ function renderFooter(move: Move) {
   return nextStop && <MoveFooter move={move} stop={nextStop} />;
 }
 
-/** Both Move detail and the Active move tab. On a tablet the map stays beside the scrolling part. */
+/** Both Move detail and the Active move tab. */
 export function MoveOverview({ move }: { move: Move }) {
   const { t } = useTranslation();
-  const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
-  const hasColumns = useHasColumns();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
 
   const header = (
     <Header
@@ -58,22 +51,11 @@ export function MoveOverview({ move }: { move: Move }) {
       isScrollable={false}
       isFullWidth
     >
-      <View style={styles.panes}>
-        {hasColumns && <DriverRouteMap move={move} height="fill" />}
-        <View style={styles.pane}>
-          <ScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-            {!hasColumns && <DriverRouteMap move={move} height={mapHeight} />}
-            <MoveStats move={move} />
-            <MoveTabs move={move} />
-          </ScrollView>
-        </View>
-      </View>
+      <MovePanes renderMap={(height) => <DriverRouteMap move={move} height={height} />}>
+        <MoveStats move={move} />
+        <MoveTabs move={move} />
+      </MovePanes>
       <MoveMenu move={move} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  pane: { flex: 1 },
-});

@@ -1,18 +1,15 @@
 import times from 'lodash/times';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { SPACING } from '@/constants/theme';
 
 const CARD_COUNT = 3;
 
 export function MoveListSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+    <SkeletonGroup style={styles.list}>
       <Skeleton width={96} height={16} />
       {times(CARD_COUNT, (index) => (
         <Card key={index} style={styles.card}>
@@ -21,7 +18,7 @@ export function MoveListSkeleton() {
           <Skeleton width="40%" />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
