@@ -1,4 +1,4 @@
-import { findStop } from '@tiedown/domain';
+import { findStop, formatPhone } from '@tiedown/domain';
 
 import type { DocumentRow } from '../database/tables/documents';
 import { buildMessageId } from '../mail/buildMessageId';
@@ -22,7 +22,7 @@ function buildEmail({ move, carrier }: MoveEvidence, document: DocumentRow, acce
   const title = [DOCUMENT_TITLES[stop.kind], move.reference].join(' ');
   const heading = document.version > 1 ? `${title} (version ${document.version})` : title;
   const rows = [
-    { label: 'Carrier', value: joinDetails([carrier.name, carrier.supportPhone]) },
+    { label: 'Carrier', value: joinDetails([carrier.name, formatPhone(carrier.supportPhone)]) },
     { label: PHASE_LABELS[stop.kind], value: joinDetails([stop.name, stop.address]) },
   ];
 

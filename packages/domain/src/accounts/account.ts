@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { mobilePhoneSchema, nameSchema } from '../model/fields';
+import { nameSchema } from '../model/fields';
+import { mobilePhoneSchema } from '../model/phone';
 import { newPasswordSchema, passwordSchema } from './password';
 
 /** The fields that users change on their own account. */

@@ -1,13 +1,7 @@
 import { z } from 'zod';
 
-import {
-  defaultToNull,
-  emailSchema,
-  idSchema,
-  mobilePhoneSchema,
-  nameSchema,
-  timestampSchema,
-} from '../model/fields';
+import { defaultToNull, emailSchema, idSchema, nameSchema, timestampSchema } from '../model/fields';
+import { mobilePhoneSchema } from '../model/phone';
 import { ROLES } from '../model/user';
 
 export const INVITATION_LIFETIME_DAYS = 14;

@@ -35,11 +35,6 @@ export const textSchema = z.string().overwrite(toStorableText).trim().max(MAX_TE
 
 export const emailSchema = shortTextSchema.toLowerCase().pipe(z.email());
 
-/** Accepts the separators that people type, and yields E.164. */
-export const mobilePhoneSchema = shortTextSchema
-  .overwrite((phone) => phone.replace(/[\s().-]/g, ''))
-  .pipe(z.e164());
-
 export const dateSchema = z.iso.date().refine(hasSupportedYear, UNSUPPORTED_YEAR_ISSUE);
 
 const UTC_MILLISECONDS_PATTERN = /\.\d{3}Z$/;

@@ -10,6 +10,7 @@ export * from './message';
 export * from './move';
 export * from './movePlan';
 export * from './organisation';
+export * from './phone';
 export * from './photo';
 export * from './route';
 export * from './scan';

@@ -9,6 +9,7 @@ import {
 import { FieldMessage } from '@/components/FieldMessage';
 import { NumberField, type NumberFieldProps } from '@/components/NumberField';
 import { PasswordField } from '@/components/PasswordField';
+import { PhoneField } from '@/components/PhoneField';
 import { PickerField } from '@/components/PickerField';
 import { SegmentedControl, type SegmentedControlProps } from '@/components/SegmentedControl';
 import { SelectField, type SelectFieldProps } from '@/components/SelectField';
@@ -41,6 +42,14 @@ export function FormPasswordField<Values extends FieldValues, Output>({
   ...props
 }: Controlled<TextFieldProps, Values, Output>) {
   return <PasswordField {...useTextBinding(control, name)} {...props} />;
+}
+
+export function FormPhoneField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Controlled<TextFieldProps, Values, Output>) {
+  return <PhoneField {...useTextBinding(control, name)} {...props} />;
 }
 
 export function FormNumberField<Values extends FieldValues, Output>({

@@ -38,8 +38,7 @@ export function translateIssue(issue: z.core.$ZodIssue): string {
     case 'too_big':
       return translateMaximum(issue);
     case 'invalid_format':
-      if (issue.format === 'email') return t('email');
-      return t(issue.format === 'e164' ? 'phone' : 'invalid');
+      return t(issue.format === 'email' ? 'email' : 'invalid');
     case 'invalid_type':
       if (issue.expected === 'int') return t('integer');
       return t(issue.expected === 'number' ? 'number' : 'required');

@@ -2,7 +2,7 @@ import type { Profile } from '@tiedown/domain';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/Form';
+import { FormPhoneField, FormTextField } from '@/components/Form';
 import { buildNextFieldProps } from '@/constants/inputProps';
 
 /** The `displayName` and `phone` fields of the enclosing `FormProvider`. */
@@ -19,12 +19,11 @@ export function ProfileFields() {
         autoCapitalize="words"
         {...buildNextFieldProps(() => setFocus('phone'))}
       />
-      <FormTextField
+      <FormPhoneField
         control={control}
         name="phone"
         label={t('fields.phone')}
         hint={t('fields.phoneHint')}
-        keyboardType="phone-pad"
       />
     </>
   );

@@ -9,7 +9,7 @@ export const auth = {
     ownName: 'Your name',
     name: 'Name',
     phone: 'Mobile phone (optional)',
-    phoneHint: 'For text messages. Include the country code, like +1.',
+    phoneHint: 'For text messages. Outside the US and Canada, start with + and the country code.',
   },
   signIn: {
     title: 'Sign in',

@@ -11,7 +11,8 @@ export const auth: typeof english = {
     ownName: 'Tu nombre',
     name: 'Nombre',
     phone: 'Celular (opcional)',
-    phoneHint: 'Para mensajes de texto. Incluye el código de país, como +1.',
+    phoneHint:
+      'Para mensajes de texto. Fuera de EE. UU. y Canadá, empieza con + y el código de país.',
   },
   signIn: {
     title: 'Inicia sesión',

@@ -1,3 +1,5 @@
+import { formatPhone } from '@tiedown/domain';
+
 import { LOGO_STROKES } from '../logo';
 import type { Carrier } from '../moveEvidence';
 import { html, type Html } from './html';
@@ -28,7 +30,9 @@ export function renderIcon(name: keyof typeof ICON_PATHS): Html {
 export function renderCallButton({ supportPhone }: CarrierContact): Html | undefined {
   if (!supportPhone) return undefined;
 
-  return html`<a class="button" href="tel:${encodeURI(supportPhone)}">Call ${supportPhone}</a>`;
+  return html`<a class="button" href="tel:${encodeURI(supportPhone)}"
+    >Call ${formatPhone(supportPhone)}</a
+  >`;
 }
 
 export function renderPage(

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { LIGHT_PALETTE as palette } from '@tiedown/domain';
+import { formatPhone, LIGHT_PALETTE as palette } from '@tiedown/domain';
 
 import { formatDateTime, formatUsdotNumber, joinDetails } from '../formatting';
 import { DOCUMENT_TITLES } from '../labels';
@@ -65,7 +65,10 @@ export async function drawLetterhead(pdf: Pdf, { carrier, record, version, issue
     [
       { text: carrier.name, style: 'heading' },
       { text: carrier.address, style: 'detail' },
-      { text: joinDetails(['Carrier', usdotLabel, carrier.supportPhone]), style: 'detail' },
+      {
+        text: joinDetails(['Carrier', usdotLabel, formatPhone(carrier.supportPhone)]),
+        style: 'detail',
+      },
     ],
     { x: x + LOGO_SIZE + GAP, y, width: width - LOGO_SIZE - TITLE_WIDTH - 2 * GAP },
   );

@@ -1,4 +1,10 @@
-import { LIGHT_PALETTE as palette, listSites, type Site, type StopRecord } from '@tiedown/domain';
+import {
+  formatPhone,
+  LIGHT_PALETTE as palette,
+  listSites,
+  type Site,
+  type StopRecord,
+} from '@tiedown/domain';
 import zip from 'lodash/zip.js';
 
 import { listAlerts } from '../alerts';
@@ -78,7 +84,8 @@ function describeParty(record: StopRecord, site: Site | undefined): Paragraph[] 
     { text: site.name, style: 'subheading' },
     { text: site.address, style: 'body' },
     {
-      text: handover === record && joinDetails([record.contactName, record.contactPhone]),
+      text:
+        handover === record && joinDetails([record.contactName, formatPhone(record.contactPhone)]),
       style: 'body',
     },
     { text: formatEvent('Arrived', handover?.arrivedAt), style: 'detail' },

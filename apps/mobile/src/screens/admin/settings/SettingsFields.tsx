@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   FormNumberField,
+  FormPhoneField,
   FormPickerField,
   FormSegmentedControl,
   FormTextField,
@@ -65,12 +66,11 @@ export function SettingsFields() {
       />
 
       <SectionIntro name="drivers" />
-      <FormTextField
+      <FormPhoneField
         control={control}
         name="supportPhone"
         label={t('settings.drivers.supportPhone')}
         hint={t('settings.drivers.supportPhoneHint')}
-        keyboardType="phone-pad"
       />
       <FormNumberField
         control={control}

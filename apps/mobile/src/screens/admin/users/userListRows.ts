@@ -1,4 +1,4 @@
-import { type Invitation, type Member, type Role, ROLES } from '@tiedown/domain';
+import { formatPhone, type Invitation, type Member, type Role, ROLES } from '@tiedown/domain';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
@@ -15,7 +15,7 @@ export type UserListRow =
 function searchPeople<Item extends Person>(people: Item[], query: string): Item[] {
   const matchesQuery = createTextMatcher(query);
   const matches = people.filter(({ displayName, email, phone }) =>
-    matchesQuery([displayName, email, phone].join(' ')),
+    matchesQuery([displayName, email, phone, formatPhone(phone)].join(' ')),
   );
 
   return sortBy(matches, ({ displayName }) => normalizeText(displayName));

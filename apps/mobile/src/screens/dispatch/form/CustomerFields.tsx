@@ -1,7 +1,7 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/Form';
+import { FormPhoneField, FormTextField } from '@/components/Form';
 import { SectionHeader } from '@/components/SectionHeader';
 import { EMAIL_INPUT_PROPS } from '@/constants/inputProps';
 import { joinDetails } from '@/formatting';
@@ -33,12 +33,7 @@ export function CustomerFields() {
         summary={joinDetails([...values])}
         hasError={OPTIONAL_FIELDS.some((field) => errors[field])}
       >
-        <FormTextField
-          control={control}
-          name="customerPhone"
-          label={t('fields.customerPhone')}
-          keyboardType="phone-pad"
-        />
+        <FormPhoneField control={control} name="customerPhone" label={t('fields.customerPhone')} />
         <FormTextField
           {...EMAIL_INPUT_PROPS}
           autoComplete="off"

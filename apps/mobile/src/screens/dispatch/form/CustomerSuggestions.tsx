@@ -1,3 +1,4 @@
+import { formatPhone } from '@tiedown/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -35,7 +36,8 @@ export function CustomerSuggestions() {
           icon="history"
           title={customer.customerName}
           subtitle={
-            joinDetails([customer.customerPhone, customer.customerEmail]) || t('earlierCustomer')
+            joinDetails([formatPhone(customer.customerPhone), customer.customerEmail]) ||
+            t('earlierCustomer')
           }
           onPress={() => applyCustomer(customer)}
         />

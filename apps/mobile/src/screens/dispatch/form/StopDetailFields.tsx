@@ -1,7 +1,7 @@
 import type { StopPlan } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateTimeField, FormTextField } from '@/components/Form';
+import { FormDateTimeField, FormPhoneField, FormTextField } from '@/components/Form';
 import { EMAIL_INPUT_PROPS } from '@/constants/inputProps';
 
 import { useMoveFormContext } from './moveFormValues';
@@ -22,7 +22,7 @@ export function StopDetailFields({ stop, index }: { stop: StopPlan; index: numbe
     <>
       <FormTextField {...bindField('name')} autoCapitalize="words" />
       <FormTextField {...bindField('contactName')} autoCapitalize="words" />
-      <FormTextField {...bindField('contactPhone')} keyboardType="phone-pad" />
+      <FormPhoneField {...bindField('contactPhone')} />
       <FormTextField {...bindField('contactEmail')} {...EMAIL_INPUT_PROPS} autoComplete="off" />
       <FormTextField {...bindField('instructions')} multiline />
       <FormDateTimeField {...bindField('windowStart')} timeZone={stop.timeZone} isClearable />

@@ -1,4 +1,4 @@
-import type { StopPlan, StopStatus } from '@tiedown/domain';
+import { formatPhone, type StopPlan, type StopStatus } from '@tiedown/domain';
 import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
@@ -97,7 +97,7 @@ export function StopEditor(props: StopEditorProps) {
             stop.name,
             formatWindow(stop),
             stop.contactName,
-            stop.contactPhone && preventLineBreaks(stop.contactPhone),
+            preventLineBreaks(formatPhone(stop.contactPhone)),
             stop.contactEmail,
             stop.instructions,
           ])}

@@ -3,6 +3,7 @@ import {
   findSignature,
   listDueVehicles,
   SIGNER_ROLES,
+  formatPhone,
 } from '@tiedown/domain';
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ export function StopCard({ move, stop, eta, position }: StopProgressProps & { po
     formatWindow(stop),
   ]);
   const contactLines = compact([
-    joinDetails([stop.contactName, stop.contactPhone]),
+    joinDetails([stop.contactName, formatPhone(stop.contactPhone)]),
     stop.instructions,
   ]);
 
