@@ -60,6 +60,10 @@ const failedThread = defineScene({
 export default [
   ...defineConversationScenes(messages),
   threadList,
+  extendScene({ ...threadList, dependsOnWidth: true }, 'detail', async ({ page }) => {
+    await pressButton(page, 'Luis Ortega');
+    await page.getByRole('heading', { name: 'Luis Ortega' }).waitFor();
+  }),
   defineScene({ ...threadList, name: 'messages-empty-list', createData: () => null }),
   defineScene({ ...threadList, name: 'messages-long-list', createData: createLongMessages }),
 

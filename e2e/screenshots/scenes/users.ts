@@ -53,6 +53,10 @@ const userDetail = defineScene({
 
 export default [
   users,
+  extendScene({ ...users, dependsOnWidth: true }, 'detail', async ({ page }) => {
+    await page.getByRole('button', { name: /Luis Ortega.*@/ }).click();
+    await page.getByRole('heading', { name: 'Details' }).waitFor();
+  }),
   ...defineFirstPullScenes('users', 'admin', ({ navigate }) => navigate('Users')),
   defineScene({ ...team, name: 'users-long' }),
   extendScene(users, 'empty-search', ({ page }) =>

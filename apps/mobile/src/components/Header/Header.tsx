@@ -1,8 +1,10 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, type IconButtonProps } from '@/components/IconButton';
+import { DetailPaneContext } from '@/components/SplitView';
 import { Text } from '@/components/Text';
 import {
   FIXED_LAYOUT_FONT_SCALE,
@@ -24,7 +26,7 @@ interface HeaderProps {
   leftAction?: HeaderAction;
   /** Shown on the right. At most two fit. */
   actions?: HeaderAction[];
-  /** The default is `chevron-left`. */
+  /** The default is `chevron-left`, or `close` in a pane. */
   backIcon?: 'chevron-left' | 'close';
   /** Replaces going back, and shows the back button on any screen. */
   onBack?: () => void;
@@ -36,19 +38,14 @@ function useIsPushedScreen(): boolean {
   return useNavigationState((state) => state.type === 'stack' && state.routes[0]?.key !== key);
 }
 
-/** A centred title. A screen that was pushed on a stack gets a back button. */
-export function Header({
-  title,
-  subtitle,
-  leftAction,
-  actions = [],
-  backIcon = 'chevron-left',
-  onBack,
-}: HeaderProps) {
+/** A centred title. A screen that was pushed on a stack gets a back button, and a pane a close button. */
+export function Header({ title, subtitle, leftAction, actions = [], ...backProps }: HeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
+  const pane = useContext(DetailPaneContext);
+  const { backIcon = pane ? 'close' : 'chevron-left', onBack = pane?.closePane } = backProps;
   const hasBackButton = useIsPushedScreen() || onBack !== undefined;
 
   // Equal widths on both sides keep the title centred, unless large text needs the room.

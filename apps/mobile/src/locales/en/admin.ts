@@ -12,6 +12,10 @@ export const admin = {
       deactivated: 'Deactivated',
     },
     noMatch: { title: 'Nobody matches', message: 'Check the spelling, or invite them.' },
+    noSelection: {
+      title: 'Choose a user',
+      message: 'See their open moves, and change their details, role or access.',
+    },
     onlyUser: {
       title: 'It’s just you so far',
       message: 'Invite your drivers and dispatchers by email.',

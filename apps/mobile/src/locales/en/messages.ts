@@ -9,6 +9,10 @@ export const messages = {
     title: 'No conversations match',
     message: 'Try another name, or start a new message.',
   },
+  noSelection: {
+    title: 'Choose a conversation',
+    message: 'Read it and reply here.',
+  },
   empty: {
     title: 'No messages yet',
     dispatcher: 'Reach a driver by push, SMS or email. Their replies arrive here.',

@@ -17,6 +17,10 @@ export const admin: typeof english = {
       title: 'Sin coincidencias',
       message: 'Revisa cómo se escribe o envía una invitación.',
     },
+    noSelection: {
+      title: 'Elige un usuario',
+      message: 'Consulta sus traslados abiertos y cambia sus datos, su rol o su acceso.',
+    },
     onlyUser: {
       title: 'Por ahora solo estás tú',
       message: 'Invita por correo a tus conductores y despachadores.',

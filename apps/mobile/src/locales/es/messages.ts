@@ -11,6 +11,10 @@ export const messages: typeof english = {
     title: 'Ninguna conversación coincide',
     message: 'Prueba con otro nombre o escribe un mensaje nuevo.',
   },
+  noSelection: {
+    title: 'Elige una conversación',
+    message: 'Léela y responde aquí.',
+  },
   empty: {
     title: 'Aún no hay mensajes',
     dispatcher: 'Escribe a un conductor por push, SMS o correo. Sus respuestas llegan aquí.',

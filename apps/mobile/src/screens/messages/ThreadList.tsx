@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { FLOATING_ACTION_CLEARANCE } from '@/components/FloatingActionButton';
 import { usePullToRefresh } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import type { DetailPane } from '@/components/SplitView';
 import { SPACING } from '@/constants/theme';
 import { createTextMatcher } from '@/formatting';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -15,7 +16,7 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useThreadTitle } from './shared/useThreadTitle';
 import { ThreadRow } from './ThreadRow';
 
-export function ThreadList({ threads }: { threads: Thread[] }) {
+export function ThreadList({ threads, pane }: { threads: Thread[]; pane: DetailPane }) {
   const { t } = useTranslation('messages');
   const getThreadTitle = useThreadTitle();
   const refreshProps = usePullToRefresh(useSyncStatus().syncNow);
@@ -33,7 +34,13 @@ export function ThreadList({ threads }: { threads: Thread[] }) {
         {...refreshProps}
         data={matchingThreads}
         keyExtractor={(thread) => thread.driverId}
-        renderItem={({ item }) => <ThreadRow thread={item} />}
+        renderItem={({ item }) => (
+          <ThreadRow
+            thread={item}
+            isSelected={item.driverId === pane.selectedId}
+            onPress={() => pane.showDetail(item.driverId)}
+          />
+        )}
         ListEmptyComponent={
           <EmptyState
             illustration="search"

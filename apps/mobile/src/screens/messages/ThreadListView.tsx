@@ -6,10 +6,12 @@ import { FirstPullGate } from '@/components/FirstPullGate';
 import { FloatingActionButton } from '@/components/FloatingActionButton';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { SplitView, useDetailPane } from '@/components/SplitView';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { useThreads } from './shared/useThreads';
+import { ThreadView } from './thread/ThreadView';
 import { ThreadList } from './ThreadList';
 
 export function ThreadListView() {
@@ -17,7 +19,15 @@ export function ThreadListView() {
   const navigation = useNavigation();
   const threads = useThreads();
   const { syncNow } = useSyncStatus();
+  const pane = useDetailPane(openThreadScreen);
+  const { selectedId } = pane;
   const hasThreads = threads.length > 0;
+
+  function openThreadScreen(userId: string) {
+    const messageId = threads.find(({ driverId }) => driverId === userId)?.messages.at(-1)?.id;
+
+    navigation.navigate('Thread', { userId, messageId });
+  }
 
   const composeAction = {
     icon: 'pencil-outline' as const,
@@ -26,26 +36,40 @@ export function ThreadListView() {
   };
 
   return (
-    <Screen
-      header={<Header title={t('title')} />}
-      banner={<SyncBanner />}
-      floatingAction={hasThreads && <FloatingActionButton {...composeAction} />}
-      isScrollable={!hasThreads}
-      isPadded={false}
-      onRefresh={syncNow}
-    >
-      {hasThreads ? (
-        <ThreadList threads={threads} />
-      ) : (
-        <FirstPullGate>
+    <SplitView
+      pane={pane}
+      detail={selectedId && <ThreadView key={selectedId} driverId={selectedId} />}
+      placeholder={
+        hasThreads && (
           <EmptyState
             illustration="messages"
-            title={t('empty.title')}
-            message={t('empty.dispatcher')}
-            action={composeAction}
+            title={t('noSelection.title')}
+            message={t('noSelection.message')}
           />
-        </FirstPullGate>
-      )}
-    </Screen>
+        )
+      }
+    >
+      <Screen
+        header={<Header title={t('title')} />}
+        banner={<SyncBanner />}
+        floatingAction={hasThreads && <FloatingActionButton {...composeAction} />}
+        isScrollable={!hasThreads}
+        isPadded={false}
+        onRefresh={syncNow}
+      >
+        {hasThreads ? (
+          <ThreadList threads={threads} pane={pane} />
+        ) : (
+          <FirstPullGate>
+            <EmptyState
+              illustration="messages"
+              title={t('empty.title')}
+              message={t('empty.dispatcher')}
+              action={composeAction}
+            />
+          </FirstPullGate>
+        )}
+      </Screen>
+    </SplitView>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Message, Thread } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +11,15 @@ import { useMemberName } from '@/hooks/useMemberName';
 import { InboxRow } from './shared/InboxRow';
 import { useThreadTitle } from './shared/useThreadTitle';
 
-export function ThreadRow({ thread: { driverId, messages, unreadMessages } }: { thread: Thread }) {
+interface ThreadRowProps {
+  thread: Thread;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ThreadRow({ thread, isSelected, onPress }: ThreadRowProps) {
   const { t } = useTranslation(['messages', 'common']);
-  const navigation = useNavigation();
+  const { driverId, messages, unreadMessages } = thread;
   const user = useCurrentUser();
   const getMemberName = useMemberName();
   const title = useThreadTitle()(driverId);
@@ -47,7 +52,8 @@ export function ThreadRow({ thread: { driverId, messages, unreadMessages } }: { 
           <Badge count={unreadMessages.length} />
         </>
       }
-      onPress={() => navigation.navigate('Thread', { userId: driverId, messageId: lastMessage.id })}
+      isSelected={isSelected}
+      onPress={onPress}
     />
   );
 }

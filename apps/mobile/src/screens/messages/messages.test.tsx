@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  setWindowWidth,
 } from '@tiedown/dev/testing/app';
 
 const sendMessage = (sender, recipient, channel, body = 'Use gate 4') =>
@@ -148,6 +149,19 @@ describe('a dispatcher', () => {
 
     expect(await screen.findByRole('heading', { name: driver.displayName })).toBeOnTheScreen();
     expect(await screen.findByText('Loaded')).toBeOnTheScreen();
+  });
+
+  test('reads a thread beside the list on a tablet', async () => {
+    const { dispatcher, driver } = await createCarrier();
+    await sendMessage(driver, dispatcher, 'in_app', 'Loaded');
+    setWindowWidth(1024);
+    await renderApp(dispatcher);
+    await pressControl('tab', 'Messages, 1 unread');
+
+    await pressButton(/^Luis Ortega, 1 unread, Loaded/);
+
+    expect(await screen.findByRole('heading', { name: 'Luis Ortega' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Luis Ortega, Loaded/ })).toBeSelected();
   });
 
   test('opens a move that needs attention from the bell', async () => {

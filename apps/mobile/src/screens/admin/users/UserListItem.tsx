@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Invitation, Member } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
+import { type DetailPane, getSelectedRowStyle } from '@/components/SplitView';
 import { type Palette, SPACING, useHasLargeText, useStyles } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { formatNumber } from '@/formatting';
@@ -16,26 +16,30 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import type { UserListRow } from './userListRows';
 
-function MemberRow({ member }: { member: Member }) {
+function MemberRow({ member, pane }: { member: Member; pane: DetailPane }) {
   const { t } = useTranslation('admin');
-  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
   const hasLargeText = useHasLargeText();
   const isCurrentUser = useCurrentUser().id === member.id;
+  const isSelected = pane.selectedId === member.id;
 
   return (
-    <ListRow
-      title={member.displayName}
-      subtitle={member.email}
-      isSubtitleSingleLine
-      leading={
-        !hasLargeText && (
-          <Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />
-        )
-      }
-      trailingLabel={isCurrentUser && <Chip label={t('users.you')} tone="primary" />}
-      hasChevron
-      onPress={() => navigation.navigate('UserDetail', { userId: member.id })}
-    />
+    <View style={isSelected && styles.selected}>
+      <ListRow
+        title={member.displayName}
+        subtitle={member.email}
+        isSubtitleSingleLine
+        leading={
+          !hasLargeText && (
+            <Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />
+          )
+        }
+        trailingLabel={isCurrentUser && <Chip label={t('users.you')} tone="primary" />}
+        hasChevron
+        isSelected={isSelected}
+        onPress={() => pane.showDetail(member.id)}
+      />
+    </View>
   );
 }
 
@@ -62,10 +66,11 @@ function InvitationRow({ invitation, onPress }: { invitation: Invitation; onPres
 
 interface UserListItemProps {
   row: UserListRow;
+  pane: DetailPane;
   onInvitationPress: (invitation: Invitation) => void;
 }
 
-export function UserListItem({ row, onInvitationPress }: UserListItemProps) {
+export function UserListItem({ row, pane, onInvitationPress }: UserListItemProps) {
   const { t } = useTranslation('admin');
   const styles = useStyles(createStyles);
 
@@ -80,7 +85,7 @@ export function UserListItem({ row, onInvitationPress }: UserListItemProps) {
         </View>
       );
     case 'member':
-      return <MemberRow member={row.member} />;
+      return <MemberRow member={row.member} pane={pane} />;
     case 'invitation':
       return (
         <InvitationRow
@@ -93,6 +98,7 @@ export function UserListItem({ row, onInvitationPress }: UserListItemProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    selected: getSelectedRowStyle(palette),
     header: {
       marginHorizontal: SPACING.lg,
       paddingTop: SPACING.md,

@@ -11,6 +11,7 @@ import { FLOATING_ACTION_CLEARANCE, FloatingActionButton } from '@/components/Fl
 import { Header } from '@/components/Header';
 import { Screen, usePullToRefresh } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { SplitView, useDetailPane } from '@/components/SplitView';
 import { SPACING } from '@/constants/theme';
 import { useMembers } from '@/hooks/useMembers';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -20,6 +21,7 @@ import { InvitationSheet } from './InvitationSheet';
 import { useInvitations } from './useInvitations';
 import { UserListItem } from './UserListItem';
 import { buildUserListRows } from './userListRows';
+import { UserView } from './UserView';
 
 export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
   const { t } = useTranslation('admin');
@@ -29,6 +31,8 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
   const refreshProps = usePullToRefresh(() => Promise.all([syncNow(), refetch()]));
   const [query, setQuery] = useState('');
   const [openInvitation, setOpenInvitation] = useState<Invitation | null>(null);
+  const pane = useDetailPane((userId) => navigation.navigate('UserDetail', { userId }));
+  const { selectedId } = pane;
 
   const rows = useMemo(
     () => buildUserListRows(members, invitations ?? [], query),
@@ -52,53 +56,69 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
   }
 
   return (
-    <Screen
-      isScrollable={false}
-      header={header}
-      banner={
-        isError && (
-          <Banner tone="warning" message={t('users.invitationsFailed')} onPress={refetch} />
+    <SplitView
+      pane={pane}
+      detail={selectedId && <UserView key={selectedId} userId={selectedId} />}
+      placeholder={
+        !isOnlyUser && (
+          <EmptyState
+            illustration="people"
+            title={t('users.noSelection.title')}
+            message={t('users.noSelection.message')}
+          />
         )
       }
-      floatingAction={!isOnlyUser && <FloatingActionButton {...inviteAction} />}
     >
-      {!isOnlyUser && (
-        <View style={styles.search}>
-          <SearchField placeholder={t('users.search')} value={query} onChangeText={setQuery} />
-        </View>
-      )}
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => row.id}
-        getItemType={(row) => row.type}
-        renderItem={({ item }) => <UserListItem row={item} onInvitationPress={setOpenInvitation} />}
-        ListEmptyComponent={
-          <EmptyState
-            illustration="search"
-            title={t('users.noMatch.title')}
-            message={t('users.noMatch.message')}
-          />
+      <Screen
+        isScrollable={false}
+        header={header}
+        banner={
+          isError && (
+            <Banner tone="warning" message={t('users.invitationsFailed')} onPress={refetch} />
+          )
         }
-        ListFooterComponent={
-          isOnlyUser ? (
+        floatingAction={!isOnlyUser && <FloatingActionButton {...inviteAction} />}
+      >
+        {!isOnlyUser && (
+          <View style={styles.search}>
+            <SearchField placeholder={t('users.search')} value={query} onChangeText={setQuery} />
+          </View>
+        )}
+        <FlashList
+          data={rows}
+          keyExtractor={(row) => row.id}
+          getItemType={(row) => row.type}
+          renderItem={({ item }) => (
+            <UserListItem row={item} pane={pane} onInvitationPress={setOpenInvitation} />
+          )}
+          ListEmptyComponent={
             <EmptyState
-              illustration="people"
-              title={t('users.onlyUser.title')}
-              message={t('users.onlyUser.message')}
-              action={inviteAction}
+              illustration="search"
+              title={t('users.noMatch.title')}
+              message={t('users.noMatch.message')}
             />
-          ) : null
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
-        {...refreshProps}
-      />
-      {openInvitation && (
-        <InvitationSheet invitation={openInvitation} onClose={() => setOpenInvitation(null)} />
-      )}
-    </Screen>
+          }
+          ListFooterComponent={
+            isOnlyUser ? (
+              <EmptyState
+                illustration="people"
+                title={t('users.onlyUser.title')}
+                message={t('users.onlyUser.message')}
+                action={inviteAction}
+              />
+            ) : null
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.list}
+          {...refreshProps}
+        />
+        {openInvitation && (
+          <InvitationSheet invitation={openInvitation} onClose={() => setOpenInvitation(null)} />
+        )}
+      </Screen>
+    </SplitView>
   );
 }
 

@@ -5,6 +5,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  setWindowWidth,
 } from '@tiedown/dev/testing/app';
 import { createUniqueEmail } from '@tiedown/dev/testing/server/oneTimeCodes';
 
@@ -40,6 +41,7 @@ describe('the user list', () => {
     [' ANGEL ', ['driver', 'angel']],
     ['z@a', ['driver', 'zoe']],
     ['214 555', ['deactivated', 'bo']],
+    ['(214) 555-0142', ['deactivated', 'bo']],
   ])('finds %j', (query, expectedRowIds) => {
     expect(listRowIds([], query)).toEqual(expectedRowIds);
   });
@@ -149,6 +151,38 @@ describe('a user', () => {
     await openScreen('UserDetail', { userId: admin.id });
 
     expect(await screen.findByRole('button', { name: 'Deactivate user' })).toBeDisabled();
+  });
+});
+
+describe("an edit in a tablet's pane", () => {
+  beforeEach(async () => {
+    setWindowWidth(1024);
+    await openScreen('Users');
+    await pressButton('Luis Ortega');
+    await fillField('Name', 'Luis A. Ortega');
+  });
+
+  test('shows in the list after Save', async () => {
+    await pressButton('Save');
+
+    expect(await screen.findByText('Choose a user')).toBeOnTheScreen();
+    expect(await screen.findByText('Luis A. Ortega')).toBeOnTheScreen();
+  });
+
+  test('gives way to another user only after a confirmation', async () => {
+    await pressButton('Dee Carter');
+    expect(screen.getByDisplayValue('Luis A. Ortega')).toBeOnTheScreen();
+
+    await pressButton('Discard');
+
+    expect(await screen.findByDisplayValue('Dee Carter')).toBeOnTheScreen();
+  });
+
+  test('survives rotation to a narrow window', async () => {
+    await act(async () => setWindowWidth(600));
+
+    expect(screen.getByDisplayValue('Luis A. Ortega')).toBeOnTheScreen();
+    expect(screen.queryByText('Dee Carter')).toBeNull();
   });
 });
 

@@ -5,12 +5,13 @@ import { useWindowDimensions } from 'react-native';
 
 import { FloatingActionButton } from '@/components/FloatingActionButton';
 import { Screen } from '@/components/Screen';
+import { DETAIL_PANE_WIDTH } from '@/components/SplitView';
 import { SyncBanner } from '@/components/SyncBanner';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDataState } from '@/hooks/useDataState';
 import { OwnMoveBanner } from '@/screens/driver/today/OwnMoveBanner';
 
-import { MOVE_PANE_WIDTH, MovePaneLayout } from '../shared/MovePaneLayout';
+import { MovePaneLayout } from '../shared/MovePaneLayout';
 import { useMovePane } from '../shared/useMovePane';
 import { BoardHeader } from './BoardHeader';
 import { BoardList } from './BoardList';
@@ -33,7 +34,7 @@ export function BoardScreen() {
   const isListVisible = board.hasMoves || isSearchOpen;
   // Before the first pull, a skeleton has the list's layout.
   const isFullWidth = isListVisible || !hasPulled;
-  const listWidth = pane.move ? width - MOVE_PANE_WIDTH : width;
+  const listWidth = pane.move ? width - DETAIL_PANE_WIDTH : width;
   const hasColumns = listWidth >= MIN_TABLE_WIDTH * fontScale;
   const createMove = () => navigation.navigate('MoveForm');
 
@@ -65,7 +66,7 @@ export function BoardScreen() {
             hasColumns={hasColumns}
             onCreateMove={createMove}
             selectedMoveId={pane.move?.id}
-            onOpenMove={pane.showMove}
+            onOpenMove={pane.showDetail}
           />
         ) : (
           <EmptyBoard onCreateMove={createMove} onOpenSearch={() => setIsSearchOpen(true)} />

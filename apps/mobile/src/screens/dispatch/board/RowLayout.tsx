@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { getSelectedRowStyle } from '@/components/SplitView';
 import { type PressHandler, Touchable } from '@/components/Touchable';
 import { type Palette, SPACING, useStyles } from '@/constants/theme';
 
@@ -50,5 +51,5 @@ const createStyles = (palette: Palette) =>
       borderBottomWidth: 1,
       borderBottomColor: palette.border,
     },
-    selected: { backgroundColor: palette.surface, boxShadow: `inset 4px 0 0 ${palette.accent}` },
+    selected: getSelectedRowStyle(palette),
   });

@@ -46,8 +46,6 @@ export function MoveReview({ move, onClosePane }: MoveReviewProps) {
     <Header
       title={formatMoveReference(move)}
       subtitle={move.customerName}
-      backIcon={onClosePane ? 'close' : 'chevron-left'}
-      onBack={onClosePane}
       actions={compact([
         onClosePane && {
           icon: 'arrow-expand-horizontal',

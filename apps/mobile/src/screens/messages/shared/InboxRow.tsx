@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getSelectedRowStyle } from '@/components/SplitView';
 import { Text } from '@/components/Text';
 import { type PressHandler, Touchable } from '@/components/Touchable';
 import { type Palette, SPACING, useHasLargeText, useIsNarrow, useStyles } from '@/constants/theme';
@@ -15,6 +16,7 @@ interface InboxRowProps {
   /** Tints the row, and tells screen readers why. Null for a row that has been read. */
   unreadLabel: string | null;
   trailing?: ReactNode;
+  isSelected?: boolean;
   onPress: PressHandler;
 }
 
@@ -26,6 +28,7 @@ export function InboxRow({
   timestamp,
   unreadLabel,
   trailing,
+  isSelected,
   onPress,
 }: InboxRowProps) {
   const styles = useStyles(createStyles);
@@ -43,8 +46,9 @@ export function InboxRow({
   return (
     <Touchable
       aria-label={[title, unreadLabel, preview, time].filter(Boolean).join(', ')}
+      aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.row, isUnread && styles.unreadRow]}
+      style={[styles.row, isUnread && styles.unreadRow, isSelected && styles.selectedRow]}
     >
       {!hasLargeText && leading}
       <View style={styles.texts}>
@@ -88,6 +92,7 @@ const createStyles = (palette: Palette) =>
       borderBottomColor: palette.border,
     },
     unreadRow: { backgroundColor: palette.primaryContainer },
+    selectedRow: getSelectedRowStyle(palette),
     texts: { flex: 1, gap: 2 },
     heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
     line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -1,0 +1,3 @@
+export * from './getSelectedRowStyle';
+export * from './SplitView';
+export * from './useDetailPane';
