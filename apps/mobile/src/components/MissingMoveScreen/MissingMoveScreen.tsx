@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { canDispatch } from '@tiedown/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -9,17 +10,26 @@ import { SkeletonList } from '@/components/Skeleton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
+interface MissingMoveScreenProps {
+  /** The screen's shape, which gets the window's full width. The default is a list's. */
+  skeleton?: ReactNode;
+}
+
 /** Replaces a screen whose move is not on the phone: it was withdrawn, or is still being pulled. */
-export function MissingMoveScreen() {
+export function MissingMoveScreen({ skeleton }: MissingMoveScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isSyncing, isOnline } = useSyncStatus();
   const { role } = useCurrentUser();
 
   return (
-    <Screen header={<Header title={t('missingMove.header')} />} isPadded={false}>
+    <Screen
+      header={<Header title={t('missingMove.header')} />}
+      isPadded={false}
+      isFullWidth={Boolean(skeleton)}
+    >
       {isSyncing && isOnline ? (
-        <SkeletonList />
+        (skeleton ?? <SkeletonList />)
       ) : (
         <EmptyState
           illustration="search"

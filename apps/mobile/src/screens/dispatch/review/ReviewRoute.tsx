@@ -7,7 +7,7 @@ import { RouteMap } from '@/components/RouteMap';
 import { listMarkers } from '../liveMap/liveDrivers';
 import { useLiveDrivers } from '../liveMap/useLiveDrivers';
 
-const MAP_HEIGHT = 180;
+export const REVIEW_MAP_HEIGHT = 180;
 
 /** The route with the driver's live position, and its figures unless a dry run left it no leg. */
 export function ReviewRoute({ move }: { move: Move }) {
@@ -22,7 +22,12 @@ export function ReviewRoute({ move }: { move: Move }) {
 
   return (
     <>
-      <RouteMap move={move} position={drivers[0]?.fix} drivers={markers} height={MAP_HEIGHT} />
+      <RouteMap
+        move={move}
+        position={drivers[0]?.fix}
+        drivers={markers}
+        height={REVIEW_MAP_HEIGHT}
+      />
       {listActiveStops(move).length > 1 && <MoveStats move={move} />}
     </>
   );
