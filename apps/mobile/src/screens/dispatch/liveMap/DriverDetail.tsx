@@ -3,19 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { StopTimeline } from '@/components/StopTimeline';
 import { SPACING } from '@/constants/theme';
 import { formatMoveTitle } from '@/formatting';
-import { useDialPhone } from '@/hooks/useDialPhone';
-import { useMember } from '@/hooks/useMember';
 
 import { describeProgress } from '../board/describeProgress';
-import { useMessageDriverAction } from '../shared/useMessageDriverAction';
 import { DriverRow } from './DriverRow';
 import { findDriverEta, type LiveDriver } from './liveDrivers';
 
@@ -23,9 +18,6 @@ export function DriverDetail({ driver, onClose }: { driver: LiveDriver; onClose:
   const { t } = useTranslation(['tracking', 'common']);
   const { move, restriction } = driver;
   const navigation = useNavigation();
-  const dialPhone = useDialPhone();
-  const messageAction = useMessageDriverAction(move);
-  const phone = useMember(driver.id)?.phone;
   const eta = findDriverEta(driver);
 
   return (
@@ -43,20 +35,6 @@ export function DriverDetail({ driver, onClose }: { driver: LiveDriver; onClose:
             onPress={() => navigation.navigate('MoveReview', { moveId: move.id })}
           />
         </Card>
-        {messageAction && (
-          <ButtonRow>
-            <Button {...messageAction} isCompact label={t('map.message')} />
-            {phone ? (
-              <Button
-                isCompact
-                variant="outline"
-                icon="phone-outline"
-                label={t('map.call')}
-                onPress={() => dialPhone(phone)}
-              />
-            ) : null}
-          </ButtonRow>
-        )}
         {restriction && (
           <Banner isInline tone="warning" message={t(`map.modeReason.${restriction}`)} />
         )}

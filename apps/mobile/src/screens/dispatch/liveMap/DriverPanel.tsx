@@ -1,9 +1,11 @@
 import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { FlatList, ScrollView } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { SkeletonList } from '@/components/Skeleton';
 import { Touchable } from '@/components/Touchable';
+import { SIZE, SPACING } from '@/constants/theme';
 
+import { DriverActions } from './DriverActions';
 import { DriverCard } from './DriverCard';
 import { DriverDetail } from './DriverDetail';
 import { DriverRow } from './DriverRow';
@@ -27,14 +29,21 @@ export function DriverPanel({
   isInSheet,
   onSelectDriver,
 }: DriverPanelProps) {
-  const PanelScrollView = isInSheet ? BottomSheetScrollView : ScrollView;
   const PanelList = isInSheet ? BottomSheetFlatList<LiveDriver> : FlatList<LiveDriver>;
 
   if (selectedDriver) {
-    return (
-      <PanelScrollView>
-        <DriverDetail driver={selectedDriver} onClose={() => onSelectDriver(null)} />
-      </PanelScrollView>
+    const detail = <DriverDetail driver={selectedDriver} onClose={() => onSelectDriver(null)} />;
+
+    // A sheet has the actions as its footer.
+    return isInSheet ? (
+      <BottomSheetScrollView contentContainerStyle={styles.aboveSheetFooter}>
+        {detail}
+      </BottomSheetScrollView>
+    ) : (
+      <>
+        <ScrollView>{detail}</ScrollView>
+        <DriverActions driverId={selectedDriver.id} />
+      </>
     );
   }
 
@@ -58,3 +67,7 @@ export function DriverPanel({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  aboveSheetFooter: { paddingBottom: SIZE.touchTarget + SPACING.lg },
+});

@@ -1,7 +1,7 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
 import { type ReactNode, type Ref, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SheetBackground, SheetHandle } from '@/components/BottomSheet';
 import { Touchable } from '@/components/Touchable';
@@ -10,6 +10,8 @@ import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
 interface DriverSheetProps {
   ref: Ref<BottomSheet>;
   collapsedHeight: number;
+  /** Covers the bottom edge at every height of the sheet. */
+  footer: ReactNode;
   children: ReactNode;
 }
 
@@ -30,27 +32,31 @@ function ResizeHandle() {
 }
 
 /** A sheet that stays over the map. It can be dragged up, but not closed. */
-export function DriverSheet({ ref, collapsedHeight, children }: DriverSheetProps) {
+export function DriverSheet({ ref, collapsedHeight, footer, children }: DriverSheetProps) {
   const styles = useStyles(createStyles);
   const snapPoints = useMemo(() => [collapsedHeight, '90%'], [collapsedHeight]);
 
   return (
-    <BottomSheet
-      ref={ref}
-      accessible={false}
-      animateOnMount={false}
-      enableDynamicSizing={false}
-      snapPoints={snapPoints}
-      backgroundComponent={SheetBackground}
-      handleComponent={ResizeHandle}
-      style={styles.sheet}
-    >
-      {children}
-    </BottomSheet>
+    <>
+      <BottomSheet
+        ref={ref}
+        accessible={false}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        snapPoints={snapPoints}
+        backgroundComponent={SheetBackground}
+        handleComponent={ResizeHandle}
+        style={styles.sheet}
+      >
+        {children}
+      </BottomSheet>
+      <View style={styles.footer}>{footer}</View>
+    </>
   );
 }
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     sheet: { borderRadius: RADIUS.sheet, boxShadow: `0 -2px 12px ${palette.shadow}` },
+    footer: { position: 'absolute', bottom: 0, width: '100%', backgroundColor: palette.card },
   });

@@ -14,6 +14,7 @@ import { usePositionsQuery } from '@/hooks/usePositionsQuery';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { ConnectionBanner } from '../shared/ConnectionBanner';
+import { DriverActions } from './DriverActions';
 import { DriverPanel } from './DriverPanel';
 import { DriverSheet } from './DriverSheet';
 import { FleetMap } from './FleetMap';
@@ -96,7 +97,11 @@ export function LiveMapScreen() {
         <FleetMap {...selection} ref={mapRef} bottomPadding={isTablet ? 0 : sheetHeight} />
       </View>
       {!isTablet && (
-        <DriverSheet ref={sheetRef} collapsedHeight={sheetHeight}>
+        <DriverSheet
+          ref={sheetRef}
+          collapsedHeight={sheetHeight}
+          footer={selectedDriver && <DriverActions driverId={selectedDriver.id} />}
+        >
           {panel}
         </DriverSheet>
       )}

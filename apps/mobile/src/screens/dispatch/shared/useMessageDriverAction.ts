@@ -6,7 +6,9 @@ import type { IconButtonProps } from '@/components/IconButton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 /** Returns null if the move has no driver, or if an administrator drives it themselves. */
-export function useMessageDriverAction({ driverId }: Move): IconButtonProps | null {
+export function useMessageDriverAction({
+  driverId,
+}: Pick<Move, 'driverId'>): IconButtonProps | null {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
   const user = useCurrentUser();
