@@ -61,6 +61,11 @@ export default [
     await typeQuery(phone, 'Dallas');
     await phone.page.getByText(/Showing the stops on this phone/).waitFor();
   }),
+  defineSearchScene('address-error-match', async (phone) => {
+    await phone.setNetworkState('failing');
+    await typeQuery(phone, 'Dallas');
+    await phone.page.getByText(/The server has a problem. Showing the stops/).waitFor();
+  }),
   defineSearchScene('address-results', async (phone) => {
     await typeQuery(phone, 'Dallas');
     await phone.page.getByText(/Used before/).waitFor();

@@ -61,6 +61,23 @@ test('yields the contact of an earlier stop', async () => {
   });
 });
 
+test.each([
+  ['offline', 'No connection. Showing the stops on this phone.'],
+  ['failing', 'The server has a problem. Showing the stops on this phone.'],
+])('says why it lists only local stops when the network is %s', async (state, expectedText) => {
+  await carrier.createMove();
+  const phone = await renderForDispatcher(
+    <AddressPicker label="Address" value={null} onChange={jest.fn()} />,
+  );
+  await phone.syncNow();
+  await phone.setNetworkState(state);
+
+  await pressButton('Address');
+  await fillField('Address, town or coordinates', 'Dallas');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('takes coordinates for the typed address when search is unreachable', async () => {
   const getPickedAddress = await searchAddress('Hangar 4, Deer Valley', OFFLINE);
   await screen.findByText('Search isn’t available');

@@ -30,8 +30,8 @@ export function SearchResults({ text, onSelect }: SearchResultsProps) {
           <Banner
             isInline
             tone="warning"
-            icon="cloud-off-outline"
-            message={t('search.localOnly')}
+            icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
+            message={t(isOffline ? 'search.offlineLocalOnly' : 'search.errorLocalOnly')}
             onPress={retrySearch}
           />
         </View>
