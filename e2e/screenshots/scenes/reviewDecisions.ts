@@ -103,6 +103,10 @@ export default [
     await scrollToText(page, 'Records from Luis Ortega');
   }),
   defineTaskScene('move-review-nothing-to-load', createUnavailableLoad, 'Dallas'),
+  defineReviewScene('move-review-close-dry-run', createUnavailableLoad, async ({ page }) => {
+    await pressButton(page, 'Close as dry run');
+    await page.getByText('Close as a dry run?').waitFor();
+  }),
   defineTaskScene('move-review-dry-run', createDryRun, 'Dallas'),
   defineTaskScene('move-review-added-after-departure', createLateAddition, 'Dallas → Atlanta'),
   defineTaskScene('move-review-refused', createRefusedDelivery, 'Dallas → Atlanta'),

@@ -5,6 +5,7 @@ import {
   findStopEvent,
   listDocumentFileIds,
   type Stop,
+  type StopEventType,
   type StopRecord,
 } from '@tiedown/domain';
 
@@ -31,12 +32,19 @@ function listRecordIds({ vehicles, remarks }: StopRecord): string[] {
   return [...reports, ...vehicleRemarks, ...remarks].map(({ id }) => id);
 }
 
+/** A dispatcher may have recorded the departure of a dry run. */
+function findDriverName({ move, drivers }: MoveEvidence, stop: Stop): string | undefined {
+  const findAuthor = (type: StopEventType) =>
+    drivers.find(({ id }) => id === findStopEvent(move, stop.id, type)?.authorId);
+
+  return (findAuthor('departure') ?? findAuthor('check_in'))?.displayName;
+}
+
 function buildDraft(evidence: MoveEvidence, stop: Stop) {
-  const { move, carrier, drivers, uploadedFilesById } = evidence;
+  const { move, carrier, uploadedFilesById } = evidence;
 
   const record = buildStopRecord(move, stop);
-  const driverId = findStopEvent(move, stop.id, 'departure')?.authorId;
-  const driverName = drivers.find(({ id }) => id === driverId)?.displayName;
+  const driverName = findDriverName(evidence, stop);
   const content: DocumentContent = { carrier, driverName, record };
 
   const fileIds = listDocumentFileIds(record);

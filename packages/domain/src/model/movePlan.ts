@@ -75,28 +75,40 @@ function listVehicleStopIssues(
   return [];
 }
 
-/** What a dispatcher saves: the payload of a `move` item, and the rules of the move form. */
-export const movePlanSchema = moveDetailsSchema
-  .extend({
-    stops: z.array(stopPlanSchema).min(2).max(MAX_STOP_COUNT, { abort: true }),
-    vehicles: z.array(vehiclePlanSchema).min(1).max(MAX_VEHICLE_COUNT, { abort: true }),
-  })
-  .superRefine(({ stops, vehicles }, context) => {
-    const issues = [
-      ...listDuplicateIssues('stops', stops, 'id'),
-      ...listDuplicateIssues('stops', stops, 'seq'),
-      ...listDuplicateIssues('vehicles', vehicles, 'id'),
-      ...listDuplicateIssues('vehicles', vehicles, 'identifier'),
-      ...stops.flatMap(listWindowIssues),
-      ...vehicles.flatMap((vehicle, index) => listVehicleStopIssues(vehicle, index, stops)),
-    ];
+const stopPlansSchema = z.array(stopPlanSchema).max(MAX_STOP_COUNT, { abort: true });
+const vehiclePlansSchema = z.array(vehiclePlanSchema).max(MAX_VEHICLE_COUNT, { abort: true });
 
-    for (const { path, reason, message } of issues) {
-      context.addIssue({ code: 'custom', path, ...describeIssue(reason, message) });
-    }
-  });
+function refineItinerary(
+  { stops, vehicles }: { stops: StopPlan[]; vehicles: VehiclePlan[] },
+  context: z.RefinementCtx,
+): void {
+  const issues = [
+    ...listDuplicateIssues('stops', stops, 'id'),
+    ...listDuplicateIssues('stops', stops, 'seq'),
+    ...listDuplicateIssues('vehicles', vehicles, 'id'),
+    ...listDuplicateIssues('vehicles', vehicles, 'identifier'),
+    ...stops.flatMap(listWindowIssues),
+    ...vehicles.flatMap((vehicle, index) => listVehicleStopIssues(vehicle, index, stops)),
+  ];
+
+  for (const { path, reason, message } of issues) {
+    context.addIssue({ code: 'custom', path, ...describeIssue(reason, message) });
+  }
+}
+
+/** What a dispatcher saves to create a move. */
+export const movePlanSchema = moveDetailsSchema
+  .extend({ stops: stopPlansSchema.min(2), vehicles: vehiclePlansSchema.min(1) })
+  .superRefine(refineItinerary);
 export type MovePlan = z.infer<typeof movePlanSchema>;
 
-/** `revision` is the revision that the edit is based on. */
-export const moveEditSchema = movePlanSchema.safeExtend({ revision: z.int32().min(1) });
+/** The revision that an edit is based on. */
+const revisionSchema = z.int32().min(1);
+
+/** It can be empty, because a driver may have reported every vehicle unavailable. */
+export const moveEditSchema = moveDetailsSchema
+  .extend({ stops: stopPlansSchema, vehicles: vehiclePlansSchema, revision: revisionSchema })
+  .superRefine(refineItinerary);
 export type MoveEdit = z.infer<typeof moveEditSchema>;
+
+export const nonEmptyMoveEditSchema = movePlanSchema.safeExtend({ revision: revisionSchema });

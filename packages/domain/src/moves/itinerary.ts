@@ -52,8 +52,20 @@ export function findNextStop(move: Pick<Move, 'stops'>): Stop | undefined {
   );
 }
 
+/** True if every vehicle was left behind. */
+export function isMoveEmpty(move: Pick<Move, 'vehicles'>): boolean {
+  return listActiveVehicles(move).length === 0;
+}
+
+/** Returns the stop whose departure completes an empty move as a dry run. */
+export function findDryRunStop(move: Move): Stop | undefined {
+  if (!isMoveOpen(move) || !isMoveEmpty(move)) return undefined;
+
+  return move.stops.find((stop) => stop.status === 'arrived');
+}
+
 export function isDryRun(move: Pick<Move, 'status' | 'vehicles'>): boolean {
-  return move.status === 'completed' && listActiveVehicles(move).length === 0;
+  return move.status === 'completed' && isMoveEmpty(move);
 }
 
 /** Lists the vehicles that were not loaded and still have to be hauled. */

@@ -99,7 +99,7 @@ export function areConditionReportsLocked(move: Move, stopId: string): boolean {
 export function listLockingRecords(move: Move, stopId: string): (Signature | StopEvent)[] {
   return [
     ...move.signatures.filter((signature) => signature.signerRole === 'customer'),
-    ...move.stopEvents.filter((event) => event.type === 'departure'),
+    ...move.stopEvents.filter((event) => event.type === 'departure' && event.undoneAt === null),
   ].filter((record) => record.stopId === stopId);
 }
 

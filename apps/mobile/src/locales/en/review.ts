@@ -31,9 +31,18 @@ export const review = {
     plannedDate: 'Planned date',
     notes: 'Notes for the driver',
     unacknowledged: 'The assignment hasn’t reached their phone',
-    nothingToHaul:
-      'Nothing is left to load. Add a vehicle, or the move closes as a dry run when the driver departs. To send another driver, create a follow-up move.',
     dryRun: 'Dry run: the driver went, but there was nothing to load.',
+  },
+  emptyMove: {
+    title: 'Nothing left to load',
+    message: 'The move closes as a dry run when the driver departs. If they can’t, close it here.',
+    action: 'Close as dry run',
+    question: 'Close as a dry run?',
+    consequence:
+      'The departure from {{stop}} is recorded under your name, and the move is completed.',
+    confirm: 'Close move',
+    keep: 'Keep it open',
+    done: 'Closed as a dry run',
   },
   failedEdit: 'Your edit wasn’t saved. Review it to save again.',
   conflict: {

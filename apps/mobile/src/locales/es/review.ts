@@ -33,9 +33,18 @@ export const review: typeof english = {
     plannedDate: 'Fecha prevista',
     notes: 'Notas para el conductor',
     unacknowledged: 'La asignación no ha llegado a su teléfono',
-    nothingToHaul:
-      'No queda nada que cargar. Agrega un vehículo, o el traslado se cierra como viaje en vacío cuando el conductor salga. Para enviar a otro conductor, crea un traslado de seguimiento.',
     dryRun: 'Viaje en vacío: el conductor fue, pero no había nada que cargar.',
+  },
+  emptyMove: {
+    title: 'No queda nada que cargar',
+    message:
+      'El traslado se cierra como viaje en vacío cuando el conductor salga. Si no puede, ciérralo aquí.',
+    action: 'Cerrar como viaje en vacío',
+    question: '¿Cerrar como viaje en vacío?',
+    consequence: 'La salida de {{stop}} se registra a tu nombre y el traslado queda completado.',
+    confirm: 'Cerrar traslado',
+    keep: 'Dejarlo abierto',
+    done: 'Cerrado como viaje en vacío',
   },
   failedEdit: 'Tu edición no se guardó. Revísala para volver a guardarla.',
   conflict: {

@@ -9,6 +9,8 @@ import type { RemovalReason, Vehicle } from '../../model/vehicle';
 import {
   findStop,
   findVehicle,
+  isDryRun,
+  isMoveEmpty,
   isStopOfVehicle,
   listActiveVehicles,
   listStopVehicles,
@@ -32,9 +34,10 @@ function replaceVehicle(move: Move, vehicle: Vehicle, at: string): Move {
     dropoffStopId,
   ]);
   const vehicles = patchById(move.vehicles, vehicle.id, vehicle);
+  const isEmpty = isMoveEmpty({ vehicles });
 
   const stops = move.stops.map((stop) => {
-    if (!affectedStopIds.includes(stop.id)) return stop;
+    if (!affectedStopIds.includes(stop.id) && !isEmpty) return stop;
 
     const isVisited = findStopEvent(move, stop.id, 'check_in') !== undefined;
     const isNeeded = isVisited || listStopVehicles({ vehicles }, stop.id).length > 0;
@@ -93,11 +96,19 @@ function confirmVehicle(move: Move, scan: Scan): Move {
   return linkRecords(removeVehicles(scannedMove, duplicates, 'edited', scan.scannedAt));
 }
 
+/** Undoes the departure with which a dispatcher closed a dry run: the driver is still loading. */
+function reopenDryRun(move: Move, { stopId, scannedAt }: Scan): Move {
+  const departure = isDryRun(move) ? findStopEvent(move, stopId, 'departure') : undefined;
+  if (!departure || move.assigneeIds.includes(departure.authorId)) return move;
+
+  return { ...move, stopEvents: patchById(move.stopEvents, departure.id, { undoneAt: scannedAt }) };
+}
+
 /** The scan of a refused vehicle has no effect, so that it does not undo the redirect. */
 function applyScanEffect(move: Move, scan: Scan): Move {
   if (findDeliveryRefusal(move, scan.vehicleId, scan.stopId)) return move;
 
-  return confirmVehicle(restoreVisitedStop(move, scan), scan);
+  return confirmVehicle(restoreVisitedStop(reopenDryRun(move, scan), scan), scan);
 }
 
 /** Stores a new or conflicting scan as accepted, and applies its effect. */

@@ -5,7 +5,13 @@ import type { MoveEdit, MovePlan } from '../../model/movePlan';
 import type { Stop } from '../../model/stop';
 import type { Vehicle } from '../../model/vehicle';
 import { listEditViolations } from '../../moves/editLocks';
-import { canCancelMove, findVehicle, isMoveOpen, renumberStops } from '../../moves/itinerary';
+import {
+  canCancelMove,
+  findVehicle,
+  isMoveEmpty,
+  isMoveOpen,
+  renumberStops,
+} from '../../moves/itinerary';
 import { buildStraightRoute } from '../../routes/straightRoute';
 import { RejectionError } from '../rejection';
 import { assignDriver } from './assignment';
@@ -116,6 +122,9 @@ export function editMove(move: Move, edit: MoveEdit, context: ReducerContext): M
 
   const [violation] = listEditViolations(move, edit);
   if (violation) throw new RejectionError(violation.code, violation.message);
+  if (edit.vehicles.length === 0 && !isMoveEmpty(move)) {
+    throw new RejectionError('invalid_payload', 'vehicles: an edit cannot remove every vehicle');
+  }
 
   const plannedMove: Move = {
     ...move,

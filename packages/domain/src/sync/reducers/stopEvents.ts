@@ -1,6 +1,9 @@
+import type { Authorship } from '../../model/capturedRecord';
 import type { Move } from '../../model/move';
 import type { StopEvent } from '../../model/stopEvent';
+import { canDispatch } from '../../model/user';
 import { measureStopEvent } from '../../moves/checkIn';
+import { isMoveEmpty } from '../../moves/itinerary';
 import { findStopEvent } from '../../moves/records';
 import type { OutboxPayload } from '../outboxItem';
 import { RejectionError } from '../rejection';
@@ -9,12 +12,28 @@ import { findById, patchById, requireById } from './collections';
 import type { ReducerContext } from './context';
 import { applyStopEventEffect } from './itineraryEffects';
 
+/** A dispatcher may record the departure that completes a dry run, since no vehicle changes hands. */
+function authorizeStopEvent(
+  move: Move,
+  payload: OutboxPayload<'stop_event', 'create'>,
+  context: ReducerContext,
+): Authorship {
+  const isDryRunDeparture =
+    payload.type === 'departure' &&
+    isMoveEmpty(move) &&
+    findStopEvent(move, payload.stopId, 'check_in') !== undefined;
+
+  return isDryRunDeparture && canDispatch(context.actor.role)
+    ? { authorId: context.actor.id, isConflict: false }
+    : authorizeCapture(move, payload, context);
+}
+
 export function addStopEvent(
   move: Move,
   payload: OutboxPayload<'stop_event', 'create'>,
   context: ReducerContext,
 ): Move {
-  const { authorId, isConflict } = authorizeCapture(move, payload, context);
+  const { authorId, isConflict } = authorizeStopEvent(move, payload, context);
   if (findById(move.stopEvents, payload.id)) return move;
 
   const stop = requireById(move.stops, payload.stopId, 'stopId');

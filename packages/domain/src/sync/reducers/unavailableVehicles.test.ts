@@ -9,10 +9,12 @@ import {
   buildEditItem,
   buildExceptionItem,
   buildMove,
+  buildReportItem,
   buildScanItem,
   DALLAS_PICKUP,
   DISPATCHER,
   NOW,
+  OTHER_DRIVER,
   PICKUP_STOP_ID,
   TAMPA_DROPOFF,
   VEHICLE_ID,
@@ -76,6 +78,50 @@ describe('a vehicle that is not at the pick-up', () => {
 
     expect(listDueVehicles(reportedMove, otherLot.id)).toHaveLength(1);
   });
+});
+
+describe('a move whose vehicles are all unavailable', () => {
+  const move = applyItems(buildMove(), [buildCheckInItem(), buildUnavailableItem()]);
+  const closeMove = (openMove) => applyItems(openMove, [buildDepartureItem()], DISPATCHER);
+
+  test('also loses a pending stop that never had a vehicle', () => {
+    const plannedMove = buildMove({ stops: [DALLAS_PICKUP, ATLANTA_DROPOFF, TAMPA_DROPOFF] });
+
+    const emptyMove = applyItems(plannedMove, [buildCheckInItem(), buildUnavailableItem()]);
+
+    expect(listActiveStops(emptyMove)).toMatchObject([{ id: PICKUP_STOP_ID }]);
+  });
+
+  test('can be given to another driver', () => {
+    expect(applyEdit(move, { driverId: OTHER_DRIVER.id }).driverId).toBe(OTHER_DRIVER.id);
+  });
+
+  test('can be closed as a dry run by a dispatcher', () => {
+    expect(isDryRun(closeMove(move))).toBe(true);
+  });
+
+  test("stays a dry run when the driver's own departure arrives later", () => {
+    expect(isDryRun(applyItems(closeMove(move), [buildDepartureItem()]))).toBe(true);
+  });
+
+  test('cannot be closed by a dispatcher once a vehicle is found', () => {
+    expect(() => closeMove(applyItems(move, [buildScanItem()]))).toThrow('was never assigned');
+  });
+
+  test('reopens for the records of an offline driver who found a vehicle', () => {
+    const loadedMove = applyItems(closeMove(move), [buildScanItem(), buildReportItem()]);
+
+    expect(loadedMove).toMatchObject({
+      status: 'in_progress',
+      closedAt: null,
+      stops: [{ status: 'arrived' }, { status: 'pending' }],
+      conditionReports: [{ isConflict: false }],
+    });
+  });
+});
+
+test('an edit cannot remove every vehicle', () => {
+  expect(() => applyEdit(buildMove(), { vehicles: [] })).toThrow('cannot remove every vehicle');
 });
 
 describe('a scanned vehicle that cannot be loaded', () => {

@@ -1,4 +1,11 @@
-import { type MoveEdit, moveEditSchema, rebaseMoveEdit, toMoveEdit } from '@tiedown/domain';
+import {
+  isMoveEmpty,
+  type MoveEdit,
+  moveEditSchema,
+  nonEmptyMoveEditSchema,
+  rebaseMoveEdit,
+  toMoveEdit,
+} from '@tiedown/domain';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +46,7 @@ export function useMoveForm(source: MoveFormSource) {
   const { form, draftStatus, saveForm } = useDraftForm({
     draftKey: `move:${JSON.stringify(params)}`,
     draftSchema: moveDraftSchema,
-    schema: moveEditSchema,
+    schema: move && isMoveEmpty(move) ? moveEditSchema : nonEmptyMoveEditSchema,
     initialValues,
     scrollToError(errors, values) {
       // A field that already has the focus would not scroll into view.

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canCancelMove, isMoveOpen, listActiveVehicles, type Move } from '@tiedown/domain';
+import { canCancelMove, isMoveOpen, type Move } from '@tiedown/domain';
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
@@ -31,12 +31,11 @@ export function MoveActionSheet({
       label: t('actions.edit'),
       onPress: () => navigation.navigate('MoveForm', { moveId: move.id }),
     },
-    isMoveOpen(move) &&
-      listActiveVehicles(move).length > 0 && {
-        icon: 'account-switch-outline',
-        label: t(move.driverId ? 'actions.reassign' : 'actions.assign'),
-        onPress: onAssign,
-      },
+    isMoveOpen(move) && {
+      icon: 'account-switch-outline',
+      label: t(move.driverId ? 'actions.reassign' : 'actions.assign'),
+      onPress: onAssign,
+    },
     messageAction,
     {
       icon: 'content-copy',

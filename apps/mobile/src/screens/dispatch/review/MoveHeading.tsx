@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isDryRun, isMoveOpen, listActiveVehicles, type Move } from '@tiedown/domain';
+import { isDryRun, isMoveOpen, type Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,9 +35,6 @@ export function MoveHeading({ move }: { move: Move }) {
         )}
       </View>
       {isDryRun(move) && <Banner isInline tone="warning" message={t('summary.dryRun')} />}
-      {move.status === 'in_progress' && listActiveVehicles(move).length === 0 && (
-        <Banner isInline tone="warning" message={t('summary.nothingToHaul')} />
-      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { Move } from '@tiedown/domain';
+import { findDryRunStop, type Move } from '@tiedown/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -8,6 +8,7 @@ import { DocumentsSection } from '@/screens/documents/DocumentsSection';
 import { FailedEmailBanner } from '@/screens/documents/FailedEmailBanner';
 
 import { ConflictCards } from './ConflictCards';
+import { EmptyMoveCard } from './EmptyMoveCard';
 import { ExceptionsSection } from './ExceptionsSection';
 import { ExpensesSection } from './ExpensesSection';
 import { FailedEditBanner } from './FailedEditBanner';
@@ -21,12 +22,15 @@ import { VehiclesSection } from './VehiclesSection';
 
 /** What awaits a decision and the summary, then the stops and vehicles: beside them if `hasColumns`. */
 export function ReviewSections({ move, hasColumns }: { move: Move; hasColumns: boolean }) {
+  const dryRunStop = findDryRunStop(move);
+
   const overview = (
     <>
       <FailedEditBanner moveId={move.id} />
       <MoveHeading move={move} />
       <FailedEmailBanner moveId={move.id} />
       <ConflictCards move={move} />
+      {dryRunStop && <EmptyMoveCard stop={dryRunStop} />}
       <UndeliveredVehicles move={move} />
       <ExceptionsSection move={move} />
       <MoveSummary move={move} />

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import {
   ACCORD,
   buildCheckInItem,
@@ -64,15 +63,14 @@ describe('an undelivered vehicle', () => {
     await expectText(/Follow-up: TD-/);
   });
 
-  test('a move with nothing left to load offers a follow-up in place of another driver', async () => {
+  test('closes a move with nothing left to load as a dry run', async () => {
     await reportVehicleUnavailable();
     await openMoveReview();
-    await expectText(/To send another driver, create a follow-up move/);
 
-    await pressButton('More options');
+    await pressButton('Close as dry run');
+    await pressButton('Close move');
 
-    await expectText('Edit move');
-    expect(screen.queryByText('Change driver')).toBeNull();
+    expect((await getSyncedMove()).status).toBe('completed');
   });
 
   test('declines the follow-up of a vehicle added after departure', async () => {
