@@ -152,6 +152,9 @@ const DOCUMENT_SAMPLES: RouteSamples = {
     params: { id: await addDocument(scenario) },
     body: { recipient: createUniqueEmail() },
   }),
+  'DELETE /documents/:id/email': async (scenario) => ({
+    params: { id: await addDocument(scenario) },
+  }),
   'GET /moves/:id/links': buildMoveRequest,
   'POST /moves/:id/stops/:stopId/links': buildStopRequest,
   'DELETE /links/:id': async (scenario) => ({ params: { id: (await addLink(scenario)).id } }),

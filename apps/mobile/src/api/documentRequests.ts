@@ -29,6 +29,10 @@ export async function emailDocument(
   await api.post(`/documents/${documentId}/email`, { recipient }, NO_CONTENT_CONFIG);
 }
 
+export async function dismissFailedEmail(api: AxiosInstance, documentId: string) {
+  await api.delete(`/documents/${documentId}/email`, NO_CONTENT_CONFIG);
+}
+
 export async function fetchFailedEmails(api: AxiosInstance) {
   const response = await api.get('/documents/failed-emails');
 

@@ -1,4 +1,3 @@
-import { DocumentsScreen } from '@/screens/documents/DocumentsScreen';
 import { ConditionScreen } from '@/screens/driver/condition/ConditionScreen';
 import { ExceptionScreen } from '@/screens/driver/exception/ExceptionScreen';
 import { ExpenseScreen } from '@/screens/driver/expenses/ExpenseScreen';
@@ -17,7 +16,6 @@ export const driverScreens = (
     <Stack.Screen name="MoveDetail" component={MoveDetailScreen} />
     <Stack.Screen name="Scan" component={ScanScreen} options={{ animation: 'fade' }} />
     <Stack.Screen name="Expenses" component={ExpensesScreen} />
-    <Stack.Screen name="Documents" component={DocumentsScreen} />
     {/* From iOS 26 a swipe anywhere goes back. Here one departs, draws or pages through photos. */}
     <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Stop" component={StopScreen} />

@@ -1,5 +1,6 @@
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { DocumentsScreen } from '@/screens/documents/DocumentsScreen';
 import { ScannerHelpScreen } from '@/screens/more/scanner/ScannerHelpScreen';
 import { SettingsScreen } from '@/screens/more/settings/SettingsScreen';
 import { NotificationsScreen } from '@/screens/messages/notifications/NotificationsScreen';
@@ -17,6 +18,7 @@ export const sharedScreens = (
     <Stack.Screen name="ScannerHelp" component={ScannerHelpScreen} />
     <Stack.Screen name="Thread" component={ThreadScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="Documents" component={DocumentsScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen

@@ -16,7 +16,7 @@ import { assertMoveVisible, isMoveVisible } from '../moves/moveAccess';
 import type { DocumentDependencies } from './documentDependencies';
 import { listDrafts } from './documentDraft';
 import { PDF_CONTENT_TYPE, readDocument, setDocumentHeaders } from './documentStorage';
-import { EMAIL_JOB, queueDocumentEmail, runEmailJob } from './emailJob';
+import { dismissFailedEmail, EMAIL_JOB, queueDocumentEmail, runEmailJob } from './emailJob';
 import { issueDocuments } from './issueDocuments';
 import { ISSUE_JOB } from './issueJob';
 import { linkRoutes } from './links/linkRoutes';
@@ -57,6 +57,14 @@ const emailRoute = {
     summary: 'Email a version of a document, unless its email is queued or sent',
     params: idParamsSchema,
     body: documentEmailRequestSchema,
+  },
+};
+
+const dismissEmailRoute = {
+  config: DISPATCH_CONFIG,
+  schema: {
+    summary: 'Dismiss the failed email of a document, which also stops its retries',
+    params: idParamsSchema,
   },
 };
 
@@ -135,6 +143,13 @@ export const documentRoutes: FastifyPluginAsyncZod<DocumentDependencies> = async
     await database
       .transaction()
       .execute((transaction) => queueDocumentEmail(jobQueue, transaction, id, body.recipient));
+
+    return reply.code(204).send();
+  });
+
+  app.delete('/documents/:id/email', dismissEmailRoute, async ({ actor, params }, reply) => {
+    const { id } = await getVisibleDocument(database, actor, params.id);
+    await dismissFailedEmail(database, id);
 
     return reply.code(204).send();
   });

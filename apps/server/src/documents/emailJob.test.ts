@@ -65,6 +65,27 @@ describe("a document's email", () => {
     expect(await listFailedEmails(dispatcher)).toEqual([]);
   });
 
+  function dismissEmail(dispatcher, { id }) {
+    return dispatcher.sendRequest('DELETE', `/documents/${id}/email`);
+  }
+
+  test('is no longer listed as failed once it is dismissed', async () => {
+    const { dispatcher, document } = await issueWhileSmtpIsDown();
+
+    await dismissEmail(dispatcher, document);
+
+    expect(await listFailedEmails(dispatcher)).toEqual([]);
+  });
+
+  test('is not retried once it is dismissed', async () => {
+    const { dispatcher, document, pickupEmail } = await issueWhileSmtpIsDown();
+
+    await dismissEmail(dispatcher, document);
+    await waitForJobs(server, { includeDelayed: true });
+
+    expect(server.smtp.listMail(pickupEmail)).toEqual([]);
+  });
+
   test('is retried without the dispatcher', async () => {
     const { pickupEmail } = await issueWhileSmtpIsDown();
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { idSchema } from '@tiedown/domain';
 import { z } from 'zod';
 
-import type { DatabaseTransaction } from '../database/database';
+import type { Database, DatabaseTransaction } from '../database/database';
 import { buildJob, type JobDefinition, type JobQueue } from '../jobs/jobQueue';
 import { getEmailFailureReason } from '../mail/emailFailure';
 import type { DocumentDependencies } from './documentDependencies';
@@ -38,6 +38,16 @@ export async function queueDocumentEmail(
   if (numUpdatedRows > 0) {
     await jobQueue.enqueueJobs(transaction, [buildJob(EMAIL_JOB, { documentId, emailId })]);
   }
+}
+
+/** Clears a failure. Without its `emailId`, a pending retry sends nothing. */
+export async function dismissFailedEmail(database: Database, documentId: string): Promise<void> {
+  await database
+    .updateTable('documents')
+    .set({ emailId: null, emailStatus: null, emailFailureReason: null })
+    .where('id', '=', documentId)
+    .where('emailStatus', '=', 'failed')
+    .execute();
 }
 
 /** Records a failure at once for the dispatcher to see, and still retries unless it is permanent. */

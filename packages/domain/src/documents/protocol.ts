@@ -14,8 +14,9 @@ const documentVersionSchema = z.object({
   issuedAt: timestampSchema,
   /** How many photos and signature images had not arrived when it was issued. */
   omittedFileCount: z.int(),
-  /** Null, like `emailStatus`, if neither the stop nor the move has an email address. */
+  /** Null if neither the stop nor the move has an email address. */
   recipient: z.string().nullable(),
+  /** Null without a `recipient`, and once a dispatcher has dismissed a failure. */
   emailStatus: z.enum(['queued', 'sent', 'failed']).nullable(),
   emailFailureReason: z.enum(DELIVERY_FAILURE_REASONS).nullable(),
 });

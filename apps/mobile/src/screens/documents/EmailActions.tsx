@@ -10,6 +10,7 @@ import { EMAIL_INPUT_PROPS } from '@/constants/inputProps';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useInlineForm } from '@/hooks/useInlineForm';
 
+import { DismissEmailButton } from './DismissEmailButton';
 import { useRefreshOptions } from './useRefreshOptions';
 
 const emailDraftSchema = z.object({ recipient: z.string() });
@@ -60,15 +61,14 @@ export function EmailActions({ stop, version }: { stop: Stop; version: DocumentV
     );
   }
 
+  if (emailStatus === null || recipient === null) {
+    return <Button isCompact variant="outline" label={t('email.addAddress')} onPress={openForm} />;
+  }
+
   return (
-    <ButtonRow>
-      <Button
-        isCompact
-        variant="outline"
-        label={t(recipient === null ? 'email.addAddress' : 'email.changeAddress')}
-        onPress={openForm}
-      />
-      {recipient !== null && (
+    <>
+      <ButtonRow>
+        <Button isCompact variant="outline" label={t('email.changeAddress')} onPress={openForm} />
         <Button
           isCompact
           variant="outline"
@@ -76,7 +76,8 @@ export function EmailActions({ stop, version }: { stop: Stop; version: DocumentV
           isLoading={mutation.isPending}
           onPress={() => mutation.mutate({ documentId, recipient })}
         />
-      )}
-    </ButtonRow>
+      </ButtonRow>
+      <DismissEmailButton documentId={documentId} />
+    </>
   );
 }

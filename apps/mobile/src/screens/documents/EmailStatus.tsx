@@ -8,14 +8,16 @@ import { SPACING } from '@/constants/theme';
 
 const APPEARANCES = {
   none: { icon: 'email-off-outline', color: 'textSecondary' },
+  dismissed: { icon: 'email-off-outline', color: 'textSecondary' },
   queued: { icon: 'email-fast-outline', color: 'textSecondary' },
   sent: { icon: 'email-check-outline', color: 'success' },
   rejected: { icon: 'email-alert-outline', color: 'danger' },
   unavailable: { icon: 'email-alert-outline', color: 'danger' },
 } as const;
 
-function getEmailState({ emailStatus, emailFailureReason }: DocumentVersion) {
-  if (emailStatus !== 'failed') return emailStatus ?? 'none';
+function getEmailState({ recipient, emailStatus, emailFailureReason }: DocumentVersion) {
+  if (emailStatus === null) return recipient === null ? 'none' : 'dismissed';
+  if (emailStatus !== 'failed') return emailStatus;
 
   return emailFailureReason === 'email_rejected' ? 'rejected' : 'unavailable';
 }
