@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, type TouchableOpacityProps, View } from 'react-native';
 import SwipeRail from 'rn-swipe-button';
+import useLatestCallback from 'use-latest-callback';
 
 import { Gradient } from '@/components/Gradient';
 import { Icon } from '@/components/Icon';
@@ -37,8 +38,6 @@ export function SwipeButton({ label, instruction, onConfirm, lockedReason }: Swi
   const [isConfirming, setIsConfirming] = useState(false);
   const isConfirmingRef = useRef(false);
 
-  if (lockedReason) return <LockedRail label={label} reason={lockedReason} />;
-
   async function confirmAction() {
     if (isConfirmingRef.current) return;
 
@@ -52,12 +51,17 @@ export function SwipeButton({ label, instruction, onConfirm, lockedReason }: Swi
     setConfirmationCount((count) => count + 1);
   }
 
+  // A changed prop makes the library forget how far the thumb has been dragged.
+  const handleConfirm = useLatestCallback(() => void confirmAction());
+
+  if (lockedReason) return <LockedRail label={label} reason={lockedReason} />;
+
   // The library passes these on to its touchable, although its types omit them.
   const touchableProps: TouchableOpacityProps = {
     'aria-busy': isConfirming,
     accessibilityHint: undefined,
     accessibilityActions: [{ name: 'activate', label }],
-    onAccessibilityAction: () => void confirmAction(),
+    onAccessibilityAction: handleConfirm,
   };
 
   return (
@@ -88,7 +92,7 @@ export function SwipeButton({ label, instruction, onConfirm, lockedReason }: Swi
             {instruction}
           </Text>
         )}
-        onSwipeSuccess={() => void confirmAction()}
+        onSwipeSuccess={handleConfirm}
       />
     </View>
   );

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import {
   ACCORD,
   ATLANTA_DROPOFF,
+  buildExpenseItem,
   buildLoad,
   DALLAS_PICKUP,
   DROPOFF_STOP_ID,
@@ -129,6 +130,39 @@ test.each([
 });
 
 describe('Depart', () => {
+  /** Sends a responder event of one finger that has moved from `fromX` to `toX`. */
+  function touchThumb(eventName, fromX, toX) {
+    const touch = {
+      touchActive: true,
+      currentTimeStamp: toX,
+      previousPageX: fromX,
+      currentPageX: toX,
+    };
+    const touchHistory = {
+      touchBank: [touch],
+      numberActiveTouches: 1,
+      indexOfSingleActiveTouch: 0,
+      mostRecentTimeStamp: toX,
+    };
+
+    screen.getByTestId('SwipeThumb').props[eventName]({ touchHistory });
+  }
+
+  test('completes a swipe during which the screen renders again', async () => {
+    const phone = await openStop({ nextEntity: 'departure' });
+    const rail = await screen.findByRole('button', { name: 'Depart', disabled: false });
+    await fireEventAsync(rail, 'layout', { nativeEvent: { layout: { width: 350 } } });
+
+    touchThumb('onResponderGrant', 0, 0);
+    touchThumb('onResponderMove', 0, 150);
+    await phone.carrier.driver.applyItems([buildExpenseItem({ moveId: phone.move.id })]);
+    await phone.syncNow();
+    touchThumb('onResponderMove', 150, 300);
+    touchThumb('onResponderRelease', 300, 300);
+
+    expect(await screen.findByText('You’re on your way')).toBeOnTheScreen();
+  });
+
   test('says what is missing', async () => {
     await openStop({ stopId: DROPOFF_STOP_ID, nextEntity: 'scan' });
 
