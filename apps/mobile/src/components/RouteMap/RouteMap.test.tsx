@@ -2,7 +2,9 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { ACCORD, buildMove, buildMovePlan } from '@tiedown/dev/builders';
 import { createCarrier, pressButton } from '@tiedown/dev/testing/app';
 import { renderComponent } from '@tiedown/dev/testing/app/renderComponent';
+import { ScrollView } from 'react-native';
 
+import { Screen } from '@/components/Screen';
 import { useRoutePreview } from '@/hooks/useRoutePreview';
 
 import { RouteMap } from '.';
@@ -40,6 +42,17 @@ test('sends the stops again when the page has reloaded', async () => {
     { number: 2, title: 'Atlanta' },
   ];
   expect(listCommands(phone, 'set_stops')).toMatchObject([{ stops }, { stops }]);
+});
+
+test('is in a scroll view without the overscroll effect that crashes Android 12', async () => {
+  await renderForDispatcher(
+    <Screen>
+      <RouteMap move={buildMove()} />
+    </Screen>,
+    OFFLINE,
+  );
+
+  expect(screen.UNSAFE_getByType(ScrollView).props.overScrollMode).toBe('never');
 });
 
 test('answers a street tile request that fails, so that the page does not wait', async () => {

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_ACTION_CLEARANCE } from '@/components/FloatingActionButton';
 import { LimitedFontScale } from '@/components/Text';
 import { type Palette, SIZE, SPACING, useIsDarkTheme, useStyles } from '@/constants/theme';
+import { WEB_VIEW_SCROLL_PROPS } from '@/device/webView/scrollViewProps';
 
 import { ScrollToViewContext, useScrollToView } from './scrollToView';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -82,6 +83,7 @@ export function Screen({
           {isScrollable ? (
             <KeyboardAwareScrollView
               ref={scrollViewRef}
+              {...WEB_VIEW_SCROLL_PROPS}
               bottomOffset={footerHeight + FIELD_MESSAGE_CLEARANCE}
               keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <RefreshControl {...refreshProps} />}

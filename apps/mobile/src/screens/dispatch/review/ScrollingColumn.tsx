@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { usePullToRefresh } from '@/components/Screen';
 import { SPACING } from '@/constants/theme';
+import { WEB_VIEW_SCROLL_PROPS } from '@/device/webView/scrollViewProps';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 /** Keeps the buttons under a focused note above the keyboard. */
@@ -16,6 +17,7 @@ export function ScrollingColumn({ children }: PropsWithChildren) {
   return (
     <View style={styles.column}>
       <KeyboardAwareScrollView
+        {...WEB_VIEW_SCROLL_PROPS}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={<RefreshControl {...refreshProps} />}
