@@ -39,6 +39,10 @@ if (Platform.OS === 'ios') {
     expect(nativeFiles.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
 
+  test('Info.plist allows asking whether the device can dial', () => {
+    expect(nativeFiles.infoPlist.LSApplicationQueriesSchemes).toEqual(['tel']);
+  });
+
   test('the app has no entitlements', () => {
     expect(nativeFiles.entitlements).toEqual({});
   });

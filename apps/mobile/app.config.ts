@@ -84,6 +84,8 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       ...ENGLISH_USAGE_TEXTS,
+      // Linking.canOpenURL answers only for the schemes listed here.
+      LSApplicationQueriesSchemes: ['tel'],
       // Plain HTTP is allowed only on the local network, for the development server.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },

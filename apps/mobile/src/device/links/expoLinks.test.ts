@@ -11,6 +11,20 @@ test.each([
   expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
 });
 
+test('resolves if the user cancels the call', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  Linking.canOpenURL.mockResolvedValueOnce(true);
+
+  await expect(expoLinks.dialPhone('+12145550100')).resolves.toBeUndefined();
+});
+
+test('rejects on a device without a dialler', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  Linking.canOpenURL.mockResolvedValueOnce(false);
+
+  await expect(expoLinks.dialPhone('+12145550100')).rejects.toThrow('Unable to open URL');
+});
+
 test.each([
   [{ lat: 32.7, lon: -96.8 }, '32.7,-96.8'],
   [{ address: 'A&B #4' }, 'A%26B%20%234'],

@@ -21,7 +21,14 @@ function buildMapsUrl(destination: Destination): string {
 
 export const expoLinks: Links = {
   async dialPhone(phone) {
-    await Linking.openURL(buildPhoneUrl(phone));
+    const url = buildPhoneUrl(phone);
+
+    try {
+      await Linking.openURL(url);
+    } catch (error) {
+      // iOS asks before it dials, and can reject when the user cancels.
+      if (!(await Linking.canOpenURL(url))) throw error;
+    }
   },
 
   async openMaps(destination) {
