@@ -27,8 +27,7 @@ const tokenStore: TokenStore = {
 };
 
 const viewCapture: ViewCapture = {
-  captureView: (viewRef, { format, size }) =>
-    captureRef(viewRef, { format, ...size, result: 'data-uri' }),
+  captureView: (viewRef, { format }) => captureRef(viewRef, { format, result: 'data-uri' }),
 };
 
 export type BrowserServices = Awaited<ReturnType<typeof createBrowserServices>>;

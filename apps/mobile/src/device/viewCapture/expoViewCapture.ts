@@ -1,4 +1,3 @@
-import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { ViewCapture } from './types';
@@ -6,15 +5,8 @@ import type { ViewCapture } from './types';
 const JPEG_QUALITY = 0.85;
 
 export const expoViewCapture: ViewCapture = {
-  async captureView(viewRef, { format, size }) {
-    // view-shot reads the size as points on iOS and as pixels on Android.
-    const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-
-    const pathOrUri = await captureRef(viewRef, {
-      format,
-      quality: JPEG_QUALITY,
-      ...(size && { width: size.width / pixelsPerUnit, height: size.height / pixelsPerUnit }),
-    });
+  async captureView(viewRef, { format }) {
+    const pathOrUri = await captureRef(viewRef, { format, quality: JPEG_QUALITY });
 
     // iOS returns a path, not a URI.
     return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
