@@ -51,10 +51,7 @@ export default [
     },
   }),
   defineSearchScene('address-recent', ({ page }) =>
-    page
-      .getByText(/Used before/)
-      .first()
-      .waitFor(),
+    page.getByText('Used before').first().waitFor(),
   ),
   defineSearchScene('address-offline-match', async (phone) => {
     await phone.setNetworkState('offline');
@@ -68,7 +65,7 @@ export default [
   }),
   defineSearchScene('address-results', async (phone) => {
     await typeQuery(phone, 'Dallas');
-    await phone.page.getByText(/Used before/).waitFor();
+    await phone.page.getByText('Used before').waitFor();
   }),
   defineSearchScene('address-loading', async (phone) => {
     await phone.setNetworkState('stalled');

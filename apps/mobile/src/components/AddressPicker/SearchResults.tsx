@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { SkeletonList } from '@/components/Skeleton';
+import { LimitedFontScale } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { useMoves } from '@/hooks/useMoves';
 
@@ -27,13 +28,15 @@ export function SearchResults({ text, onSelect }: SearchResultsProps) {
     return (
       <>
         <View style={styles.banner}>
-          <Banner
-            isInline
-            tone="warning"
-            icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
-            message={t(isOffline ? 'search.offlineLocalOnly' : 'search.errorLocalOnly')}
-            onPress={retrySearch}
-          />
+          <LimitedFontScale>
+            <Banner
+              isInline
+              tone="warning"
+              icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
+              message={t(isOffline ? 'search.offlineLocalOnly' : 'search.errorLocalOnly')}
+              onPress={retrySearch}
+            />
+          </LimitedFontScale>
         </View>
         <AddressList results={localResults} onSelect={onSelect} />
       </>

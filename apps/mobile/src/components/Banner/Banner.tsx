@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { type PressHandler, Touchable } from '@/components/Touchable';
-import { RADIUS, SIZE, SPACING, type Tone, TONES, usePalette } from '@/constants/theme';
+import {
+  RADIUS,
+  SIZE,
+  SPACING,
+  type Tone,
+  TONES,
+  useHasLargeText,
+  usePalette,
+} from '@/constants/theme';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -35,11 +43,12 @@ export function Banner({
 }: BannerProps) {
   const { foreground, background } = TONES[tone];
   const backgroundColor = usePalette()[background];
+  const hasLargeText = useHasLargeText();
   const bannerStyle = [styles.banner, isInline && styles.inline, { backgroundColor }];
 
   const content = (
     <>
-      <Icon name={icon} size={20} color={foreground} />
+      {!hasLargeText && <Icon name={icon} size={20} color={foreground} />}
       <Text
         variant="label"
         weight={isInline ? 'medium' : 'semibold'}

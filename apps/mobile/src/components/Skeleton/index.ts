@@ -2,3 +2,4 @@ export * from './Skeleton';
 export * from './SkeletonForm';
 export * from './SkeletonGroup';
 export * from './SkeletonList';
+export * from './SkeletonStatRow';

@@ -32,7 +32,7 @@ export const history = {
     empty: 'Nothing to export. Choose other dates.',
     share: 'Share CSV file',
     offline: 'You’re offline. Exporting needs a connection.',
-    unavailable: 'The server didn’t answer. Tap to retry.',
+    unavailable: 'The server has a problem. Tap to retry.',
     failed: 'The file couldn’t be downloaded. Check your connection and try again.',
   },
 };

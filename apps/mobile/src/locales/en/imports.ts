@@ -30,8 +30,8 @@ export const imports = {
     moves_other: 'Moves',
     vehicles_one: 'Vehicle',
     vehicles_other: 'Vehicles',
-    errors_one: 'Line to fix',
-    errors_other: 'Lines to fix',
+    errors_one: 'To fix',
+    errors_other: 'To fix',
   },
   sheet: 'Sheet',
   questions: {

@@ -33,8 +33,8 @@ export const history: typeof english = {
     },
     empty: 'No hay nada que exportar. Elige otras fechas.',
     share: 'Compartir archivo CSV',
-    offline: 'No hay conexión. Para exportar se necesita una.',
-    unavailable: 'El servidor no respondió. Toca para reintentar.',
+    offline: 'Sin conexión. Conéctate para exportar.',
+    unavailable: 'El servidor tiene un problema. Toca para reintentar.',
     failed: 'No se pudo descargar el archivo. Revisa tu conexión y vuelve a intentarlo.',
   },
 };

@@ -45,7 +45,7 @@ export const map: typeof english = {
     errorMessage: 'El servidor tiene un problema. Escribe coordenadas o usa el mapa.',
     offlineLocalOnly: 'Sin conexión. Se muestran las paradas de este teléfono.',
     errorLocalOnly: 'El servidor tiene un problema. Se muestran las paradas de este teléfono.',
-    setPosition: 'Ingresar coordenadas o usar el mapa',
+    setPosition: 'Usar coordenadas o el mapa',
     useCoordinates: 'Usar estas coordenadas',
     earlierStop: 'Ya usada',
     approximate: 'Pin aproximado en {{area}}',

@@ -48,7 +48,7 @@ export const tracking: typeof english = {
     undone: 'Anulada',
     conflict: 'Conflicto',
     approximate: 'La posición de esta parada era aproximada.',
-    savePosition: 'Guardar posición de llegada',
+    savePosition: 'Guardar esta posición',
     saveTitle: '¿Guardar esta posición?',
     saveMessage:
       'Las nuevas paradas en {{address}} usarán el lugar donde el conductor registró su llegada.',

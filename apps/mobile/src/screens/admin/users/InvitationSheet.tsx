@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { showRequestError } from '@/components/RequestError';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import { formatRelativeTime, joinDetails } from '@/formatting';
+import { formatEmailAddress, formatRelativeTime, joinDetails } from '@/formatting';
 import { useApiMutation } from '@/hooks/useApiMutation';
 
 import { INVITATIONS_QUERY_KEY } from './useInvitations';
@@ -38,7 +38,7 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
   return (
     <BottomSheet isOpen title={displayName} onClose={onClose}>
       <View>
-        <Text>{email}</Text>
+        <Text>{formatEmailAddress(email)}</Text>
         <Text variant="detail" color="textSecondary">
           {joinDetails([
             t(`common:role.${role}`),

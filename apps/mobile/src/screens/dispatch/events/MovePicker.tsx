@@ -8,10 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
-import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';
 import { createTextMatcher, formatMoveReference, formatMoveTitle, joinDetails } from '@/formatting';
 import { useMoves } from '@/hooks/useMoves';
@@ -58,12 +59,18 @@ export function MovePicker({ onSelect, onClose }: MovePickerProps) {
       <FlashList
         data={matches}
         keyExtractor={({ move }) => move.id}
-        renderItem={({ item: { move, ...texts } }) => (
-          <ListRow
-            {...texts}
-            trailingLabel={<StatusChip move={move} />}
-            onPress={() => onSelect(move.id)}
-          />
+        renderItem={({ item: { move, title, subtitle } }) => (
+          <Touchable onPress={() => onSelect(move.id)} style={styles.row}>
+            <View style={styles.titleLine}>
+              <Text variant="bodyStrong" style={styles.title}>
+                {title}
+              </Text>
+              <StatusChip move={move} />
+            </View>
+            <Text variant="detail" color="textSecondary">
+              {subtitle}
+            </Text>
+          </Touchable>
         )}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
@@ -82,4 +89,7 @@ export function MovePicker({ onSelect, onClose }: MovePickerProps) {
 
 const styles = StyleSheet.create({
   search: { padding: SPACING.lg, paddingBottom: SPACING.sm },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

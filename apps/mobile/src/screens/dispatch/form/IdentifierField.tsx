@@ -9,6 +9,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/TextField';
+import { IDENTIFIER_INPUT_PROPS } from '@/constants/inputProps';
 import { useHasLargeText } from '@/constants/theme';
 import { formatMoveLabel } from '@/formatting';
 
@@ -66,8 +67,7 @@ export function IdentifierField({ vehicle, index }: { vehicle: VehiclePlan; inde
       warning={warnings.filter(Boolean).join('\n') || null}
       {...(hasLargeText ? { hint: lengthText } : { suffix: lengthText })}
       autoFocus={value === ''}
-      autoCapitalize="characters"
-      autoCorrect={false}
+      {...IDENTIFIER_INPUT_PROPS}
     />
   );
 }

@@ -12,6 +12,7 @@ import { FormTextField, FormToggle, useZodForm } from '@/components/Form';
 import { FullScreenModal } from '@/components/FullScreenModal';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { IDENTIFIER_INPUT_PROPS } from '@/constants/inputProps';
 
 import { describeProblem } from './describeProblem';
 
@@ -52,9 +53,10 @@ export function CellEditor({ problem, field, isOpen, onApply, onClose }: CellEdi
           label={t(`fields.${field}`)}
           hint={describeProblem(problem)}
           multiline={code === 'text_too_long'}
-          autoCapitalize={field === 'identifier' ? 'characters' : 'none'}
+          autoCapitalize="none"
           autoCorrect={false}
           autoFocus
+          {...(field === 'identifier' && IDENTIFIER_INPUT_PROPS)}
         />
         {code.startsWith('vin_') && (
           <FormToggle

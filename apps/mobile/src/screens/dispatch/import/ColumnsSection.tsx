@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Accordion } from '@/components/Accordion';
 import { IconTile } from '@/components/IconTile';
 import { SelectField } from '@/components/SelectField';
+import { useHasLargeText } from '@/constants/theme';
 import { joinDetails } from '@/formatting';
 
 import { hasIdentifierColumn } from './previewItems';
@@ -20,6 +21,7 @@ export function ColumnsSection({
   updateChoices,
 }: ChoicesProps & { preview: ImportPreview }) {
   const { t } = useTranslation('imports');
+  const hasLargeText = useHasLargeText();
   const mapping = choices.mapping ?? preview.columns.map(({ field }) => field);
   const columns = preview.columns
     .map(({ name, sample }, index) => ({
@@ -55,7 +57,7 @@ export function ColumnsSection({
     <Accordion
       title={t('columns.title')}
       subtitle={summary}
-      leading={<IconTile icon="table-column" />}
+      leading={!hasLargeText && <IconTile icon="table-column" />}
       isInitiallyExpanded={
         !hasIdentifierColumn(preview) || (compact(mapping).length === 1 && columns.length > 1)
       }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ImportButton } from './ImportButton';
 import type { NamedSource } from './importSource';
 import { PreviewList } from './PreviewList';
+import { PreviewSkeleton } from './PreviewSkeleton';
 import { useImportPreview } from './useImportPreview';
 
 interface PreviewStepProps extends NamedSource {
@@ -33,7 +34,7 @@ export function PreviewStep({ name, source, onChangeSource, onImported }: Previe
             action={{ label: t('refusal.action'), onPress: onChangeSource }}
           />
         ) : (
-          <QueryFallback query={query} />
+          <QueryFallback query={query} skeleton={<PreviewSkeleton />} />
         )}
       </Screen>
     );

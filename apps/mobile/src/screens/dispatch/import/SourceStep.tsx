@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 
 import type { NamedSource } from './importSource';
 import { useSpreadsheetPicker } from './useSpreadsheetPicker';
@@ -24,11 +24,18 @@ interface SourceStepProps {
 export function SourceStep({ pastedText, onChangeText, onSelect }: SourceStepProps) {
   const { t } = useTranslation('imports');
   const { pickFile, errorMessage } = useSpreadsheetPicker(onSelect);
+  const hasLargeText = useHasLargeText();
   const hasText = pastedText.trim() !== '';
 
   function selectText() {
     onSelect({ name: t('source.pastedRows'), source: { type: 'text', text: pastedText } });
   }
+
+  const message = (
+    <Text color="textSecondary" align="center">
+      {t('source.message')}
+    </Text>
+  );
 
   return (
     <Screen
@@ -36,13 +43,11 @@ export function SourceStep({ pastedText, onChangeText, onSelect }: SourceStepPro
       footer={hasText && <Button label={t('source.preview')} onPress={selectText} />}
     >
       <Card style={styles.card}>
-        <IconTile icon="file-table-outline" tone="primary" size={64} />
+        {!hasLargeText && <IconTile icon="file-table-outline" tone="primary" size={64} />}
         <Text variant="title" align="center">
           {t('source.title')}
         </Text>
-        <Text color="textSecondary" align="center">
-          {t('source.message')}
-        </Text>
+        {!hasLargeText && message}
         <Button
           variant={hasText ? 'outline' : 'primary'}
           icon="folder-open-outline"
@@ -50,6 +55,8 @@ export function SourceStep({ pastedText, onChangeText, onSelect }: SourceStepPro
           onPress={pickFile}
           style={styles.button}
         />
+        {/* Above the button, large text would push it off a small screen. */}
+        {hasLargeText && message}
       </Card>
       {errorMessage && <Banner isInline tone="danger" message={errorMessage} />}
       <SectionHeader title={t('source.pasteTitle')} />

@@ -24,8 +24,8 @@ import { useLiveDrivers } from './useLiveDrivers';
 const SIDE_PANEL_WIDTH = 380;
 
 /** Room for three drivers, or for one driver's move and buttons. */
-const MAX_COLLAPSED_SHEET_HEIGHT = 248;
-const MAX_COLLAPSED_SHEET_FRACTION = 0.34;
+const COLLAPSED_SHEET_HEIGHT = 248;
+const COLLAPSED_SHEET_FRACTION = 0.34;
 
 export function LiveMapScreen() {
   const { t } = useTranslation('tracking');
@@ -67,9 +67,10 @@ export function LiveMapScreen() {
   const selection = { drivers, selectedDriver, onSelectDriver: selectDriver };
   const isLoading = !hasPulled || (isOnline && isPending);
   const panel = <DriverPanel {...selection} isLoading={isLoading} isInSheet={!isTablet} />;
+  const proportionalHeight = Math.round(windowHeight * COLLAPSED_SHEET_FRACTION);
   const sheetHeight = selectedDriver
-    ? MAX_COLLAPSED_SHEET_HEIGHT
-    : Math.min(MAX_COLLAPSED_SHEET_HEIGHT, windowHeight * MAX_COLLAPSED_SHEET_FRACTION);
+    ? Math.max(COLLAPSED_SHEET_HEIGHT, proportionalHeight)
+    : Math.min(COLLAPSED_SHEET_HEIGHT, proportionalHeight);
 
   return (
     <Screen

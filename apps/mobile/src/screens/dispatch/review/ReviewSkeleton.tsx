@@ -3,26 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Column, Columns, useHasColumns } from '@/components/Columns';
-import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup, SkeletonStatRow } from '@/components/Skeleton';
 import { RADIUS, SPACING } from '@/constants/theme';
 
 import { REVIEW_MAP_HEIGHT } from './ReviewRoute';
 
-const STAT_COUNT = 3;
 const ICON_SIZE = 24;
 
 function RouteSkeleton() {
   return (
     <>
       <Skeleton height={REVIEW_MAP_HEIGHT} radius={0} />
-      <View style={styles.stats}>
-        {times(STAT_COUNT, (index) => (
-          <View key={index} style={styles.stat}>
-            <Skeleton width={64} height={18} />
-            <Skeleton width={48} height={12} />
-          </View>
-        ))}
-      </View>
+      <SkeletonStatRow />
     </>
   );
 }
@@ -74,8 +66,6 @@ export function ReviewSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', paddingVertical: SPACING.lg },
-  stat: { flex: 1, alignItems: 'center', gap: SPACING.sm },
   sections: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   wideSections: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
   card: { gap: SPACING.xl },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { LimitedFontScale } from '@/components/Text';
 import { useServices } from '@/context/ServicesContext';
 import { usePermission } from '@/hooks/usePermission';
 
@@ -12,10 +13,12 @@ export function PermissionBanner() {
   if (status === null || status === 'granted') return null;
 
   return (
-    <Banner
-      icon={status === 'denied' ? 'bell-off-outline' : 'bell-ring-outline'}
-      message={t(`notifications.permission.${status}`)}
-      onPress={status === 'denied' ? links.openSettings : requestPermission}
-    />
+    <LimitedFontScale>
+      <Banner
+        icon={status === 'denied' ? 'bell-off-outline' : 'bell-ring-outline'}
+        message={t(`notifications.permission.${status}`)}
+        onPress={status === 'denied' ? links.openSettings : requestPermission}
+      />
+    </LimitedFontScale>
   );
 }

@@ -53,7 +53,7 @@ export function InboxRow({
       {!hasLargeText && leading}
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <Text weight={isUnread ? 'semibold' : 'medium'} numberOfLines={3} style={styles.fill}>
+          <Text weight={isUnread ? 'semibold' : 'medium'} style={styles.fill}>
             {title}
           </Text>
           {!isStacked && timeLabel}

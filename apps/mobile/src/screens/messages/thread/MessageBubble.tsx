@@ -7,7 +7,7 @@ import { Gradient } from '@/components/Gradient';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { PressHandler } from '@/components/Touchable';
-import { type Palette, SPACING, useStyles } from '@/constants/theme';
+import { type Palette, SPACING, useHasLargeText, useStyles } from '@/constants/theme';
 import { formatTime, joinDetails } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useMemberName } from '@/hooks/useMemberName';
@@ -30,6 +30,7 @@ export function MessageBubble({ message, driverId, isUnsent, onRetry }: MessageB
   const styles = useStyles(createStyles);
   const user = useCurrentUser();
   const getMemberName = useMemberName();
+  const hasLargeText = useHasLargeText();
 
   const { fromUserId, channel, body, sentAt, deliveryStatus } = message;
   const isOutgoing = !isIncomingMessage(message, driverId, user.id);
@@ -45,6 +46,7 @@ export function MessageBubble({ message, driverId, isUnsent, onRetry }: MessageB
           styles.bubble,
           isOutgoing ? styles.outgoingBubble : styles.incomingBubble,
           isFailed && styles.failedBubble,
+          hasLargeText && styles.wideBubble,
         ]}
       >
         {hasGradient && <Gradient radius={0} />}
@@ -66,7 +68,7 @@ export function MessageBubble({ message, driverId, isUnsent, onRetry }: MessageB
             delivery?.label,
           ])}
         </Text>
-        {delivery && <Icon name={delivery.icon} size={14} color={detailColor} />}
+        {delivery && !hasLargeText && <Icon name={delivery.icon} size={14} color={detailColor} />}
       </View>
       {isFailed && (
         <>
@@ -88,20 +90,16 @@ export function MessageBubble({ message, driverId, isUnsent, onRetry }: MessageB
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    message: {
-      maxWidth: '86%',
-      alignSelf: 'flex-start',
-      alignItems: 'flex-start',
-      gap: SPACING.xs,
-    },
-    outgoingMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+    message: { alignItems: 'flex-start', gap: SPACING.xs },
+    outgoingMessage: { alignItems: 'flex-end' },
     bubble: {
-      maxWidth: '100%',
+      maxWidth: '86%',
       paddingHorizontal: 14,
       paddingVertical: 10,
       borderRadius: BUBBLE_RADIUS,
       overflow: 'hidden',
     },
+    wideBubble: { maxWidth: '100%' },
     incomingBubble: {
       borderBottomLeftRadius: SPACING.xs,
       backgroundColor: palette.neutralContainer,
