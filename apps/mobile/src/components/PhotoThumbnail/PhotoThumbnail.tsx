@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnnotatedImage } from '@/components/AnnotatedImage';
 import { Icon } from '@/components/Icon';
+import type { StoredImageProps } from '@/components/StoredImage';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import {
@@ -19,11 +20,21 @@ interface PhotoThumbnailProps {
   photo: CapturedPhoto;
   /** The time zone of the stop at which the photo was taken. */
   timeZone?: string | null;
+  /** The default is `thumbnail`, which crops the photo to its frame. */
+  size?: StoredImageProps['size'];
+  /** The frame's width divided by its height. The default is 1. */
+  aspectRatio?: number;
   onPress: () => void;
 }
 
-/** A square photo with its angle, its time, and a pin if it has a position. */
-export function PhotoThumbnail({ photo, timeZone, onPress }: PhotoThumbnailProps) {
+/** A photo with its angle, its time, and a pin if it has a position. */
+export function PhotoThumbnail({
+  photo,
+  timeZone,
+  size = 'thumbnail',
+  aspectRatio = 1,
+  onPress,
+}: PhotoThumbnailProps) {
   const { t } = useTranslation(['capture', 'common']);
   const styles = useStyles(createStyles);
   const angle = photo.angle && t(`common:photoAngle.${photo.angle}`);
@@ -37,8 +48,8 @@ export function PhotoThumbnail({ photo, timeZone, onPress }: PhotoThumbnailProps
       accessibilityHint={formatPosition(photo)}
       onPress={onPress}
     >
-      <View style={styles.image}>
-        <AnnotatedImage photo={photo} size="thumbnail" />
+      <View style={[styles.image, { aspectRatio }]}>
+        <AnnotatedImage photo={photo} size={size} />
         {angle ? (
           <Text
             variant="caption"
@@ -72,7 +83,6 @@ export function PhotoThumbnail({ photo, timeZone, onPress }: PhotoThumbnailProps
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     image: {
-      aspectRatio: 1,
       justifyContent: 'flex-end',
       overflow: 'hidden',
       borderRadius: RADIUS.input,

@@ -1,9 +1,10 @@
 import { CUSTOMER_UNAVAILABLE_REASON_CODES, EXCEPTION_TYPES, type Move } from '@tiedown/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { Column, Columns } from '@/components/Columns';
+import { Column, Columns, useHasColumns } from '@/components/Columns';
 import { FormTextField } from '@/components/Form';
 import { Header } from '@/components/Header';
 import { formatMoveReference, formatStopTitle, joinDetails } from '@/formatting';
@@ -32,6 +33,7 @@ export function ExceptionEditor({ move, prefill, draftKey }: ExceptionEditorProp
     draftKey,
   );
   const photoCapture = usePhotoCapture(form, { canAnnotate: true });
+  const hasColumns = useHasColumns();
   const { control } = form;
   const [type, reasonCode] = useWatch({ control, name: ['type', 'customerReasonCode'] });
   const isUnattendedDelivery =
@@ -89,18 +91,23 @@ export function ExceptionEditor({ move, prefill, draftKey }: ExceptionEditorProp
           ) : (
             <VehicleFields form={form} move={move} vehicleReason={vehicleReason} />
           )}
-        </Column>
-        <Column>
           <FormTextField
             control={control}
             name="description"
             label={t('description')}
             hint={isUnattendedDelivery ? t('exception.unattendedHint') : null}
             multiline
+            style={hasColumns && styles.tallDescription}
           />
-          <PhotoField {...photoCapture.fieldProps} />
+        </Column>
+        <Column>
+          <PhotoField columnHint={t('exception.photoHint')} {...photoCapture.fieldProps} />
         </Column>
       </Columns>
     </CaptureScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  tallDescription: { minHeight: 192 },
+});

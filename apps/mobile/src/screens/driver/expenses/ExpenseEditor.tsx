@@ -1,9 +1,10 @@
 import { type Expense, MAX_NAME_LENGTH, type Move } from '@tiedown/domain';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Column, Columns } from '@/components/Columns';
+import { Column, Columns, useHasColumns } from '@/components/Columns';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormDateField, FormPickerField, FormSelectField, FormTextField } from '@/components/Form';
 import { Header } from '@/components/Header';
@@ -15,6 +16,7 @@ import { FormChips } from '../capture/FormChips';
 import { QuantityRow } from '../capture/QuantityRow';
 import { PhotoField } from '../photos/PhotoField';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
+import { OtherExpenses } from './OtherExpenses';
 import { useExpenseForm } from './useExpenseForm';
 
 interface ExpenseEditorProps {
@@ -34,10 +36,16 @@ export function ExpenseEditor({ move, moves, expense, draftKey }: ExpenseEditorP
   );
   const photoCapture = usePhotoCapture(form, { maxCount: 1 });
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const hasColumns = useHasColumns();
   const { control } = form;
+  const chosenMoveId = useWatch({ control, name: 'moveId' });
+  const chosenMove = moves.find(({ id }) => id === chosenMoveId);
 
   // A draft may be for a move that is no longer among `moves`.
   const hasMoveChoice = moves.length > 1 || form.formState.defaultValues?.moveId !== move.id;
+  const noteField = (
+    <FormTextField control={control} name="note" label={t('expense.note')} multiline />
+  );
 
   return (
     <CaptureScreen
@@ -106,10 +114,16 @@ export function ExpenseEditor({ move, moves, expense, draftKey }: ExpenseEditorP
             options={categories.map((value) => ({ value, label: value }))}
           />
           <FormDateField control={control} name="date" label={t('expense.date')} />
+          {hasColumns && noteField}
+          {hasColumns && chosenMove && <OtherExpenses move={chosenMove} excludedId={expense?.id} />}
         </Column>
         <Column>
-          <PhotoField title={t('expense.receipt')} {...photoCapture.fieldProps} />
-          <FormTextField control={control} name="note" label={t('expense.note')} multiline />
+          <PhotoField
+            title={t('expense.receipt')}
+            columnHint={t('expense.receiptHint')}
+            {...photoCapture.fieldProps}
+          />
+          {!hasColumns && noteField}
         </Column>
       </Columns>
       {expense && (

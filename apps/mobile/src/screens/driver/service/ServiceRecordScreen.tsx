@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Column, Columns } from '@/components/Columns';
+import { Column, Columns, useHasColumns } from '@/components/Columns';
 import { FormSegmentedControl, FormTextField } from '@/components/Form';
 import { Header } from '@/components/Header';
 import { MissingMoveScreen } from '@/components/MissingMoveScreen';
 import { Toggle } from '@/components/Toggle';
+import { VehicleCard } from '@/components/VehicleCard';
 import { formatDateTime, formatVehicleLabel } from '@/formatting';
 import { useMove } from '@/hooks/useMove';
 import type { ScreenProps } from '@/navigation/routes';
@@ -16,6 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { CaptureScreen } from '../capture/CaptureScreen';
 import { PhotoField } from '../photos/PhotoField';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
+import { OtherServiceRecords } from './OtherServiceRecords';
 import { useServiceRecordForm } from './useServiceRecordForm';
 
 interface ServiceRecordEditorProps {
@@ -32,6 +34,7 @@ function ServiceRecordEditor({ move, vehicle, recordId }: ServiceRecordEditorPro
     recordId,
   );
   const photoCapture = usePhotoCapture(form);
+  const hasColumns = useHasColumns();
   const { control } = form;
   const confirmedAt = useWatch({ control, name: 'confirmedAt' });
 
@@ -50,6 +53,7 @@ function ServiceRecordEditor({ move, vehicle, recordId }: ServiceRecordEditorPro
     >
       <Columns>
         <Column>
+          {hasColumns && <VehicleCard vehicle={vehicle} />}
           <FormSegmentedControl
             control={control}
             name="type"
@@ -74,9 +78,12 @@ function ServiceRecordEditor({ move, vehicle, recordId }: ServiceRecordEditorPro
               onChange={setConfirmed}
             />
           </Card>
+          {hasColumns && (
+            <OtherServiceRecords move={move} vehicleId={vehicle.id} excludedId={recordId} />
+          )}
         </Column>
         <Column>
-          <PhotoField {...photoCapture.fieldProps} />
+          <PhotoField columnHint={t('service.photoHint')} {...photoCapture.fieldProps} />
         </Column>
       </Columns>
     </CaptureScreen>
