@@ -4,11 +4,9 @@ import type { BrowserPhone } from '@tiedown/dev/testing/browser';
 import { drawSignature } from '@tiedown/dev/testing/browser/capture';
 import { pressButton } from '@tiedown/dev/testing/browser/interactions';
 
-import {
-  saveInvalidForm,
-  saveWithFullStorage,
-  saveWithStalledStorage,
-} from '../support/captureSteps';
+import { extendScene } from '../scene';
+import { defineSaveScenes } from '../support/captureFormScenes';
+import { saveInvalidForm } from '../support/captureSteps';
 import { LONG_PLAN, LONG_TEXT } from '../support/driverMoves';
 import { defineDropoffScene } from '../support/dropoffScene';
 import { CHECKED_IN, defineStopScene, READY_TO_DEPART } from '../support/stopScene';
@@ -19,29 +17,46 @@ const MARKS = [
   { zone: 'left_rear_door', type: 'dent' },
 ] as const;
 
-async function fillForm({ page }: BrowserPhone) {
-  await page.getByLabel('Signer name').fill('Dana Whitfield');
-  await drawSignature(page);
+/** On the smallest phone one damaged vehicle takes a step of its own. */
+async function showPad({ page }: BrowserPhone) {
+  if (page.viewportSize()?.width === 320) await pressButton(page, 'Continue to sign');
 }
+
+async function fillForm(phone: BrowserPhone) {
+  await showPad(phone);
+  await phone.page.getByLabel('Signer name').fill('Dana Whitfield');
+  await drawSignature(phone.page);
+}
+
+const longReview = defineStopScene(
+  'signature-long',
+  { ...READY_TO_DEPART, plan: LONG_PLAN },
+  async ({ page, getUser, syncNow }, { id: moveId, vehicles }) => {
+    await getUser().applyItems(
+      vehicles
+        .slice(0, 3)
+        .map(({ id }) =>
+          buildReportItem({ moveId, vehicleId: id, marks: [...MARKS], notes: LONG_TEXT }),
+        ),
+    );
+    await syncNow();
+    await pressButton(page, 'Customer signature');
+    await page.getByText('3 marks').first().waitFor();
+  },
+);
 
 export default [
   defineDropoffScene('signature', 'Signature', fillForm),
   defineDropoffScene('signature-empty', 'Signature'),
-  defineDropoffScene('signature-scrolled-to-pad', 'Signature', async ({ page, width }) => {
-    if (width === '320') await pressButton(page, 'Go to the signature');
-  }),
+  defineStopScene('signature-no-damage', READY_TO_DEPART, ({ page }) =>
+    pressButton(page, 'Customer signature'),
+  ),
   defineDropoffScene('signature-validation', 'Signature', async (phone) => {
+    await showPad(phone);
     await drawSignature(phone.page);
     await saveInvalidForm(phone);
   }),
-  defineDropoffScene('signature-saving', 'Signature', async (phone) => {
-    await fillForm(phone);
-    await saveWithStalledStorage(phone);
-  }),
-  defineDropoffScene('signature-error', 'Signature', async (phone) => {
-    await fillForm(phone);
-    await saveWithFullStorage(phone);
-  }),
+  ...defineSaveScenes('Signature', fillForm),
   defineDropoffScene('signature-signed', 'Signature', async ({ page }, { key, driver }) => {
     const item = buildSignatureItem(key);
     await driver.uploadFile({
@@ -58,20 +73,8 @@ export default [
   defineStopScene('signature-uninspected', CHECKED_IN, ({ navigate }, move) =>
     navigate('Signature', { moveId: move.id, stopId: PICKUP_STOP_ID }),
   ),
-  defineStopScene(
-    'signature-long',
-    { ...READY_TO_DEPART, plan: LONG_PLAN },
-    async ({ page, getUser, syncNow }, { id: moveId, vehicles }) => {
-      await getUser().applyItems(
-        vehicles
-          .slice(0, 3)
-          .map(({ id }) =>
-            buildReportItem({ moveId, vehicleId: id, marks: [...MARKS], notes: LONG_TEXT }),
-          ),
-      );
-      await syncNow();
-      await pressButton(page, 'Customer signature');
-      await page.getByText('3 marks').first().waitFor();
-    },
-  ),
+  longReview,
+  extendScene(longReview, 'pad', async ({ page, width }) => {
+    if (width !== 'tablet') await pressButton(page, 'Continue to sign');
+  }),
 ];

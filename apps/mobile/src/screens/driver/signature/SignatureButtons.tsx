@@ -10,26 +10,14 @@ import { hasSignatureInk, type SignatureControl } from './signatureForm';
 
 interface SignatureButtonsProps {
   control: SignatureControl;
-  /** Until there is ink, replaces Clear and Save with a button that calls `onGoToPad`. */
-  isPadBelowWindow: boolean;
-  onGoToPad: () => void;
   onClear: () => void;
   onSave: PressHandler;
 }
 
-export function SignatureButtons({
-  control,
-  isPadBelowWindow,
-  onGoToPad,
-  onClear,
-  onSave,
-}: SignatureButtonsProps) {
+export function SignatureButtons({ control, onClear, onSave }: SignatureButtonsProps) {
   const { t } = useTranslation(['capture', 'common']);
   const hasInk = useWatch({ control, name: 'strokes', compute: hasSignatureInk });
   const { isSubmitting } = useFormState({ control });
-
-  if (isPadBelowWindow && !hasInk)
-    return <Button icon="arrow-down" label={t('signature.goToPad')} onPress={onGoToPad} />;
 
   return (
     <View style={styles.row}>

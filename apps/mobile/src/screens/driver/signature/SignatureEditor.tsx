@@ -3,27 +3,29 @@ import {
   findSignature,
   listDueVehicles,
   listUninspectedVehicles,
-  SIGNER_ROLES,
   type SignerRole,
 } from '@tiedown/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Column, Columns } from '@/components/Columns';
 import { Header } from '@/components/Header';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { SignatureImage } from '@/components/SignatureImage';
+import { useHasLargeText } from '@/constants/theme';
 import { formatStopTitle, formatVehicleCount, joinDetails } from '@/formatting';
 
 import { CaptureScreen } from '../capture/CaptureScreen';
 import { UnsavedConditionBanners } from '../condition/UnsavedConditionBanners';
 import type { MoveStop } from '../shared/useDriverMove';
 import { DamageReview } from './DamageReview';
+import { ReviewSummary } from './ReviewSummary';
 import { SignatureButtons } from './SignatureButtons';
 import { SignatureFields } from './SignatureFields';
+import { getReviewKey } from './signatureForm';
+import { SignerRoleControl } from './SignerRoleControl';
 import { useSignatureForm } from './useSignatureForm';
+import { useSignatureSteps } from './useSignatureSteps';
 
 interface SignatureEditorProps extends MoveStop {
   signerRole: SignerRole;
@@ -41,41 +43,63 @@ export function SignatureEditor({
   const { t } = useTranslation(['capture', 'common']);
   const navigation = useNavigation();
   const { form, draftStatus, saveForm, inkRef } = useSignatureForm(move, stop, signerRole);
-  const [isPadBelowWindow, setIsPadBelowWindow] = useState(false);
+  const hasLargeText = useHasLargeText();
 
   const isCustomer = signerRole === 'customer';
   const signature = findSignature(move, stop.id, signerRole);
   const uninspectedCount = isCustomer ? listUninspectedVehicles(move, stop.id).length : 0;
   const canSign = !signature && uninspectedCount === 0;
-  const vehicleCount = formatVehicleCount(listDueVehicles(move, stop.id));
+  const steps = useSignatureSteps(getReviewKey(move, stop.id), canSign);
 
-  function goToPad() {
-    form.setFocus('strokes');
-    setIsPadBelowWindow(false);
+  const subtitle = joinDetails([
+    formatStopTitle(stop),
+    formatVehicleCount(listDueVehicles(move, stop.id)),
+  ]);
+  const fields = (
+    <SignatureFields
+      control={form.control}
+      inkRef={inkRef}
+      statement={t(`signature.statement.${signerRole}.${stop.kind}`)}
+    />
+  );
+
+  function renderFooter() {
+    if (!canSign)
+      return <Button label={t('signature.backToStop')} onPress={() => navigation.goBack()} />;
+    if (steps.isReviewStep)
+      return <Button icon="draw" label={t('signature.continue')} onPress={steps.showPad} />;
+
+    return (
+      <SignatureButtons
+        control={form.control}
+        onClear={() => form.setValue('strokes', [])}
+        onSave={saveForm}
+      />
+    );
   }
 
-  const footer = canSign ? (
-    <SignatureButtons
-      control={form.control}
-      isPadBelowWindow={isPadBelowWindow}
-      onGoToPad={goToPad}
-      onClear={() => form.setValue('strokes', [])}
-      onSave={saveForm}
-    />
-  ) : (
-    <Button label={t('signature.backToStop')} onPress={() => navigation.goBack()} />
-  );
+  // The key opens this step at its top, wherever the review was scrolled to.
+  if (steps.isPadStep) {
+    return (
+      <CaptureScreen
+        key="pad"
+        draftStatus={draftStatus}
+        header={
+          <Header title={t('signature.padTitle')} subtitle={subtitle} onBack={steps.showReview} />
+        }
+        footer={renderFooter()}
+      >
+        {!hasLargeText && <ReviewSummary move={move} stop={stop} onPress={steps.showReview} />}
+        {fields}
+      </CaptureScreen>
+    );
+  }
 
   return (
     <CaptureScreen
       draftStatus={draftStatus}
-      header={
-        <Header
-          title={t('signature.title')}
-          subtitle={joinDetails([formatStopTitle(stop), vehicleCount])}
-        />
-      }
-      footer={footer}
+      header={<Header title={t('signature.title')} subtitle={subtitle} />}
+      footer={renderFooter()}
     >
       <UnsavedConditionBanners move={move} stopId={stop.id} />
       {!signature && !canSign && (
@@ -87,28 +111,13 @@ export function SignatureEditor({
       )}
       <Columns>
         <Column>
-          <DamageReview move={move} stop={stop} />
+          <DamageReview move={move} stop={stop} onDamageLayout={steps.onDamageLayout} />
         </Column>
         <Column>
-          <SegmentedControl
-            label={t('signature.role')}
-            options={SIGNER_ROLES.map((value) => ({
-              value,
-              label: t(`common:signerRole.${value}`),
-            }))}
-            value={signerRole}
-            onChange={onRoleChange}
-          />
+          <SignerRoleControl value={signerRole} onChange={onRoleChange}>
+            {canSign && !steps.isReviewStep && fields}
+          </SignerRoleControl>
           {signature && <SignatureImage signature={signature} timeZone={stop.timeZone} />}
-
-          {canSign && (
-            <SignatureFields
-              control={form.control}
-              inkRef={inkRef}
-              statement={t(`signature.statement.${signerRole}.${stop.kind}`)}
-              onMeasure={setIsPadBelowWindow}
-            />
-          )}
           {isCustomer && !signature && (
             <Button
               variant="text"

@@ -1,11 +1,10 @@
 import { buildStrokePath, LIGHT_PALETTE, type Point } from '@tiedown/domain';
-import { type RefObject, useContext, useImperativeHandle, useRef } from 'react';
+import type { RefObject } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { ScrollToViewContext } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 
@@ -40,32 +39,15 @@ interface SignaturePadProps {
   inkRef: RefObject<View | null>;
   /** What the signer confirms. */
   statement: string;
-  /** Called after each layout, with whether the pad ends below the window. */
-  onMeasure: (isBelowWindow: boolean) => void;
 }
 
 /** Dark ink on white in both themes, because the image is printed on documents. */
-export function SignaturePad({ control, inkRef, statement, onMeasure }: SignaturePadProps) {
+export function SignaturePad({ control, inkRef, statement }: SignaturePadProps) {
   const { t } = useTranslation('capture');
-  const { ref, value: strokes, onChange } = useController({ control, name: 'strokes' }).field;
-  const scrollToView = useContext(ScrollToViewContext);
-  const windowHeight = useWindowDimensions().height;
-  const padRef = useRef<View>(null);
-
-  useImperativeHandle(ref, () => ({
-    focus() {
-      if (padRef.current) scrollToView?.(padRef.current);
-    },
-  }));
-
-  function measurePad() {
-    padRef.current?.measureInWindow((_x, y, _width, height) =>
-      onMeasure(y + height > windowHeight),
-    );
-  }
+  const { value: strokes, onChange } = useController({ control, name: 'strokes' }).field;
 
   return (
-    <View ref={padRef} onLayout={measurePad} style={styles.pad}>
+    <View style={styles.pad}>
       <View style={styles.signingArea}>
         <View ref={inkRef} collapsable={false} style={styles.paper}>
           <Ink strokes={strokes} />

@@ -4,7 +4,7 @@ import { fillField, pressButton, pressControl } from '@tiedown/dev/testing/app';
 import { addMark, drawSignature, LEFT_REAR_DOOR } from '@tiedown/dev/testing/app/capture';
 import { startAtStop, WITH_TWO_MARKS } from '@tiedown/dev/testing/app/startAtStop';
 import { listDepartureBlockers } from '@tiedown/domain';
-import { Dimensions, View } from 'react-native';
+import { Dimensions } from 'react-native';
 
 test('offers the customer no pad while a vehicle lacks its report', async () => {
   const { openScreen } = await startAtStop(DROPOFF_STOP_ID);
@@ -54,24 +54,32 @@ test('keeps the cause of a failed save in a banner on the form', async () => {
   expect(await screen.findByText(/out of space.* Your work is still here/)).toBeOnTheScreen();
 });
 
-describe('a pad below the window', () => {
+describe('damage that leaves no room for the pad', () => {
+  let getSavedMove;
+
   beforeEach(async () => {
-    const { openScreen } = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
-    await openScreen('Signature');
-    jest
-      .spyOn(View.prototype, 'measureInWindow')
-      .mockImplementationOnce((callback) => callback(0, Dimensions.get('window').height, 360, 200));
-    await fireEvent(screen.getByText(/^I received these vehicles/), 'layout');
+    const stop = await startAtStop(DROPOFF_STOP_ID, WITH_TWO_MARKS);
+    getSavedMove = stop.getSavedMove;
+    await stop.openScreen('Signature', { signerRole: 'driver' });
+    await fireEvent(screen.getByText('1 new mark'), 'layout', {
+      nativeEvent: { layout: Dimensions.get('window') },
+    });
+    await screen.findByRole('button', { name: 'Continue to sign' });
   });
 
-  test('has a button that leads to it', () => {
-    expect(screen.getByRole('button', { name: 'Go to the signature' })).toBeOnTheScreen();
+  test('is reviewed before the pad appears', () => {
+    expect(screen.queryByLabelText('Signature pad')).not.toBeOnTheScreen();
   });
 
-  test('can be saved by a signer who scrolled to it', async () => {
+  test('can be reviewed again without losing the ink', async () => {
+    await pressButton('Continue to sign');
     await drawSignature();
 
-    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+    await pressButton('Back');
+    await pressButton('Continue to sign');
+    await pressButton('Save');
+
+    expect((await getSavedMove()).signatures).toHaveLength(1);
   });
 });
 

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   diagram: { width: '30%' },
   column: { gap: SPACING.md },
-  wideDiagram: { width: 180 },
+  wideDiagram: { width: 180, alignSelf: 'center' },
   texts: { flexShrink: 1, gap: 2 },
 });
