@@ -7,18 +7,14 @@ import {
   createTestImage,
   createTestMove,
   createTestOrganisation,
-  startTestServer,
 } from '@tiedown/dev/testing/server';
 import { getOutcome } from '@tiedown/dev/testing/server/outcomes';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { sql } from 'kysely';
-import { beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-let server, driver, moveId;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let driver, moveId;
 
 beforeEach(async () => {
   const users = await createTestOrganisation(server);

@@ -2,8 +2,9 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 
 import { buildSignatureItem } from '@tiedown/dev/builders';
-import { startTestServer, waitForJobs } from '@tiedown/dev/testing/server';
+import { waitForJobs } from '@tiedown/dev/testing/server';
 import { createAnonymousClient } from '@tiedown/dev/testing/server/anonymousClient';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { RETENTION_TASKS } from '@tiedown/server/src/retention';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -12,7 +13,8 @@ import { createScenario } from './matrix/scenario';
 
 const TEN_YEARS_MS = 10 * 365 * 86_400_000;
 
-let server, initialState, finalState;
+const server = setUpServerWithoutJobs();
+let initialState, finalState;
 
 async function countRowsByTable() {
   const tables = await server.database
@@ -39,7 +41,6 @@ async function readState() {
 }
 
 beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
   const scenario = await createScenario(server);
   for (const addResource of [addPing, addReportPhoto, addDocument]) await addResource(scenario);
   await scenario.driver.applyItems([buildSignatureItem({ moveId: scenario.moveId })]);
@@ -51,8 +52,6 @@ beforeAll(async () => {
   await server.jobQueue.enqueueJobs(server.database, jobs);
   await waitForJobs(server);
   finalState = await readState();
-
-  return server.close;
 });
 
 test('after ten years, retention has deleted credentials, pings and cursors, and no other row', () => {

@@ -1,18 +1,14 @@
 import { buildCheckInItem, buildEditItem, buildExceptionItem } from '@tiedown/dev/builders';
-import { startAssignedDriver, startSyncServer } from '@tiedown/dev/testing/phone';
+import { startAssignedDriver } from '@tiedown/dev/testing/phone';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import {
   CURSOR_RETENTION_DAYS,
   deleteExpiredChangeTokens,
 } from '@tiedown/server/src/sync/changeTokenRetention';
 import { sql } from 'kysely';
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 async function ageChangeTokens(dayCount) {
   await sql`UPDATE change_tokens SET created_at = created_at - ${dayCount} * interval '1 day'`.execute(

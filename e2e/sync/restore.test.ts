@@ -20,28 +20,22 @@ import {
   ODYSSEY,
   PICKUP_STOP_ID,
 } from '@tiedown/dev/builders';
-import {
-  dropRequest,
-  startAssignedDriver,
-  startSyncServer,
-  startTestPhone,
-} from '@tiedown/dev/testing/phone';
+import { dropRequest, startAssignedDriver, startTestPhone } from '@tiedown/dev/testing/phone';
 import { createTestMove } from '@tiedown/dev/testing/server';
+import {
+  setUpServerWithoutJobs,
+  startServerWithoutJobs,
+} from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { createTestDatabase } from '@tiedown/dev/testing/server/testDatabase';
 import { MOVE_PAGE_SIZE } from '@tiedown/server/src/sync/pullPage';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import times from 'lodash/times';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { RETENTION_MS } from '@/sync/retention';
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 async function createDirectory() {
   const directory = await mkdtemp(join(tmpdir(), 'tiedown-restore-'));
@@ -69,7 +63,7 @@ async function backUpServer() {
     const environment = { DATABASE_URL: database.url, DATA_DIRECTORY: await createDirectory() };
     await runDocumentedScript('Restore', { ...environment, BACKUP_DIRECTORY });
 
-    const { app, url, syncRepository, close } = await startSyncServer(environment);
+    const { app, url, syncRepository, close } = await startServerWithoutJobs(environment);
     onTestFinished(close);
     for (const phone of phones) phone.setServerUrl(url);
 

@@ -1,7 +1,8 @@
 import { createApiUser } from '@tiedown/dev/api/apiUser';
 import { buildExpenseItem, buildVisitItems, PICKUP_STOP_ID } from '@tiedown/dev/builders';
-import { startSyncServer, startTestPhone } from '@tiedown/dev/testing/phone';
+import { startTestPhone } from '@tiedown/dev/testing/phone';
 import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
+import { startServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { createTestDatabase } from '@tiedown/dev/testing/server/testDatabase';
 import { createDatabase } from '@tiedown/server/src/database/database';
 import { MIGRATIONS } from '@tiedown/server/src/database/migrations';
@@ -50,7 +51,7 @@ async function loadMove(server) {
 }
 
 beforeAll(async () => {
-  previousServer = await startSyncServer();
+  previousServer = await startServerWithoutJobs();
   const users = await createTestOrganisation(previousServer);
   driver = users.driver;
   const move = await createTestMove(users.dispatcher, { driverId: driver.id });
@@ -65,7 +66,7 @@ beforeAll(async () => {
   previousMove = await loadMove(previousServer);
 
   const outdatedCopy = await createOutdatedCopy(previousServer);
-  upgradedServer = await startSyncServer({ DATABASE_URL: outdatedCopy.url });
+  upgradedServer = await startServerWithoutJobs({ DATABASE_URL: outdatedCopy.url });
   migratedMove = await loadMove(upgradedServer);
 
   return async () => {

@@ -1,4 +1,3 @@
 export * from './interceptors';
 export * from './startAssignedDriver';
-export * from './startSyncServer';
 export * from './testPhone';

@@ -28,6 +28,10 @@ export function respondWith(status: number, body: string | object): Interceptor 
     settleRequest(request, status, typeof body === 'string' ? body : JSON.stringify(body));
 }
 
+export const refuseRequest = respondWith(403, { code: 'forbidden', message: 'refused' });
+
+export const failWithServerError = respondWith(500, { code: 'internal', message: 'failed' });
+
 export const dropRequest: Interceptor = (request) => Promise.reject(buildNetworkError(request));
 
 export const loseResponse: Interceptor = async (request, forwardRequest) => {

@@ -1,18 +1,14 @@
 import { buildExpenseItem, NOW } from '@tiedown/dev/builders';
-import { createTestPhone, startSyncServer } from '@tiedown/dev/testing/phone';
+import { createTestPhone } from '@tiedown/dev/testing/phone';
 import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import range from 'lodash/range';
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { USER_DATABASE_MIGRATIONS } from './migrations';
 import { openMigratedDatabase } from './openMigratedDatabase';
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 /** An outbox row as version 1 stored it. It must not follow later changes to `OutboxEntry`. */
 function buildFirstVersionEntry(moveId) {

@@ -1,23 +1,19 @@
 import { existsSync } from 'node:fs';
 
 import { buildExceptionItem, buildReportItem } from '@tiedown/dev/builders';
-import { startAssignedDriver, startSyncServer } from '@tiedown/dev/testing/phone';
+import { startAssignedDriver } from '@tiedown/dev/testing/phone';
 import { createTestMove } from '@tiedown/dev/testing/server';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { MAX_TEXT_LENGTH } from '@tiedown/domain';
 import times from 'lodash/times';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { StorageFullError } from './StorageFullError';
 
 const DRAFT_KEY = 'report';
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 const findDraft = (phone) => phone.getRuntime().drafts.findDraft(DRAFT_KEY, z.unknown());
 

@@ -1,14 +1,10 @@
 import { buildExceptionItem, buildExpenseItem } from '@tiedown/dev/builders';
-import { createTestPhone, startAssignedDriver, startSyncServer } from '@tiedown/dev/testing/phone';
+import { createTestPhone, startAssignedDriver } from '@tiedown/dev/testing/phone';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { startSession } from '@tiedown/server/src/auth/sessions';
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 const getSessionState = (phone) => phone.getSession().store.getState();
 

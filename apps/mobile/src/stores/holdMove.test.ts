@@ -1,15 +1,11 @@
 import { buildExpenseItem, buildItem } from '@tiedown/dev/builders';
-import { startAssignedDriver, startSyncServer, startTestPhone } from '@tiedown/dev/testing/phone';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { startAssignedDriver, startTestPhone } from '@tiedown/dev/testing/phone';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
+import { describe, expect, test } from 'vitest';
 
 import { holdMove } from './holdMove';
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 describe('a move fetched by search', () => {
   async function holdExpiredMove() {

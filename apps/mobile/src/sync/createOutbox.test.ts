@@ -10,23 +10,12 @@ import {
   buildReportItem,
   buildScanItem,
 } from '@tiedown/dev/builders';
-import {
-  respondWith,
-  startAssignedDriver,
-  startSyncServer,
-  startTestPhone,
-} from '@tiedown/dev/testing/phone';
+import { refuseRequest, startAssignedDriver, startTestPhone } from '@tiedown/dev/testing/phone';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import times from 'lodash/times';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-const REFUSAL = { code: 'forbidden', message: 'refused' };
-
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 describe('submit', () => {
   test('shows a record at once while offline', async () => {
@@ -121,7 +110,7 @@ describe('a rejected item', () => {
 
   async function startWithFailedException() {
     const context = await startAssignedDriver(server);
-    context.phone.interceptRequests('/sync/push', respondWith(403, REFUSAL));
+    context.phone.interceptRequests('/sync/push', refuseRequest);
     await context.phone.submitItems([buildExceptionItem({ moveId: context.moveId })]);
     context.phone.clearInterceptors();
 

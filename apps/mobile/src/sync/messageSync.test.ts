@@ -5,20 +5,15 @@ import {
   dropRequest,
   loseResponse,
   startAssignedDriver,
-  startSyncServer,
   startTestPhone,
 } from '@tiedown/dev/testing/phone';
 import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
 import { insertReadMessages } from '@tiedown/dev/testing/server/insertReadMessages';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { MAX_SYNCED_MESSAGE_COUNT } from '@tiedown/domain';
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 const sendPush = (dispatcher, driver) =>
   dispatcher.applyItems([buildMessageItem({ id: randomUUID(), toUserId: driver.id })]);

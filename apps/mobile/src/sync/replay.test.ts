@@ -5,23 +5,16 @@ import {
   buildItem,
 } from '@tiedown/dev/builders';
 import {
+  failWithServerError,
   loseResponse,
-  respondWith,
   startAssignedDriver,
-  startSyncServer,
   startTestPhone,
 } from '@tiedown/dev/testing/phone';
 import { createTestMove } from '@tiedown/dev/testing/server';
-import { beforeAll, expect, test } from 'vitest';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
+import { expect, test } from 'vitest';
 
-const failWithServerError = respondWith(500, { code: 'internal', message: 'failed' });
-
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 test('shows a pending record over a newly pulled edit', async () => {
   const { phone, move, moveId, dispatcher } = await startAssignedDriver(server);

@@ -1,15 +1,11 @@
 import { buildExceptionItem } from '@tiedown/dev/builders';
-import { dropRequest, startAssignedDriver, startSyncServer } from '@tiedown/dev/testing/phone';
-import { beforeAll, expect, test } from 'vitest';
+import { dropRequest, startAssignedDriver } from '@tiedown/dev/testing/phone';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
+import { expect, test } from 'vitest';
 
 import { RETENTION_MS } from './retention';
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 async function submitPhotoException(phone, moveId) {
   const attachment = await phone.capturePhotos(1);

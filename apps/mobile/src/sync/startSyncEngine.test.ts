@@ -5,22 +5,17 @@ import {
   respondWith,
   stallRequest,
   startAssignedDriver,
-  startSyncServer,
 } from '@tiedown/dev/testing/phone';
 import { createTestMove } from '@tiedown/dev/testing/server';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
+import { describe, expect, test } from 'vitest';
 import WebSocket from 'ws';
 
 import { createSocketPushChannel } from '@/device/pushChannel/createSocketPushChannel';
 
 const BACKOFF_DELAYS_MS = [5_000, 30_000, 120_000, 600_000, 600_000];
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 describe('backoff', () => {
   test('retries after 5 s, 30 s, 2 min and then every 10 min', async () => {

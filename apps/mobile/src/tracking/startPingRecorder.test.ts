@@ -1,20 +1,12 @@
 import { buildCheckInItem, buildDepartureItem } from '@tiedown/dev/builders';
-import {
-  loseResponse,
-  respondWith,
-  startAssignedDriver,
-  startSyncServer,
-} from '@tiedown/dev/testing/phone';
+import { loseResponse, respondWith, startAssignedDriver } from '@tiedown/dev/testing/phone';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { isFixStale } from '@tiedown/domain';
 import times from 'lodash/times';
-import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
-let server, phone, driver, dispatcher, moveId;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let phone, driver, dispatcher, moveId;
 
 beforeEach(async () => {
   ({ phone, driver, dispatcher, moveId } = await startAssignedDriver(server));

@@ -1,15 +1,12 @@
-import { createTestOrganisation, startTestServer } from '@tiedown/dev/testing/server';
-import { beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { createTestOrganisation } from '@tiedown/dev/testing/server';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
+import { beforeEach, expect, test, vi } from 'vitest';
 
 import { createPostgresAuthRepository } from './postgresAuthRepository';
 import { createSessionCache } from './sessionCache';
 
-let server, admin, driver;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let admin, driver;
 
 beforeEach(async () => {
   ({ admin, driver } = await createTestOrganisation(server));

@@ -6,25 +6,18 @@ import {
   buildExpenseItem,
   ODYSSEY,
 } from '@tiedown/dev/builders';
-import {
-  createTestMove,
-  createTestOrganisation,
-  startTestServer,
-} from '@tiedown/dev/testing/server';
+import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
 import { getOutcome } from '@tiedown/dev/testing/server/outcomes';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { parse } from 'csv-parse/sync';
 import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 const RANGE = { from: '2027-02-01', to: '2027-02-28' };
 
-let server, dispatcher, driver, move;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let dispatcher, driver, move;
 
 // Each test has a new organisation with the same move, so a leak between them fails these tests.
 beforeEach(async () => {

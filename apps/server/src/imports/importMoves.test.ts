@@ -6,14 +6,11 @@ import {
   ODYSSEY,
 } from '@tiedown/dev/builders';
 import { readSample } from '@tiedown/dev/testing/imports/samples';
-import {
-  createTestMove,
-  createTestOrganisation,
-  startTestServer,
-} from '@tiedown/dev/testing/server';
+import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { importChoicesSchema, importPreviewSchema } from '@tiedown/domain';
 import times from 'lodash/times.js';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { importMoves } from './importMoves';
 import { planImport } from './planImport';
@@ -23,12 +20,8 @@ const BROKER = readSample('broker.csv');
 const AUCTION = readSample('auction.tsv');
 const AUCTION_CHOICES = { customerName: 'Harbor Salvage', dropoff: ATLANTA_DROPOFF };
 
-let server, dispatcher, admin;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let dispatcher, admin;
 
 beforeEach(async () => {
   ({ dispatcher, admin } = await createTestOrganisation(server));

@@ -1,17 +1,14 @@
 import { readSample } from '@tiedown/dev/testing/imports/samples';
-import { createTestOrganisation, startTestServer } from '@tiedown/dev/testing/server';
+import { createTestOrganisation } from '@tiedown/dev/testing/server';
 import { getOutcome } from '@tiedown/dev/testing/server/outcomes';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { MAX_SPREADSHEET_BYTES } from '@tiedown/domain';
-import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 const BROKER = readSample('broker.csv');
 
-let server, dispatcher, driver;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let dispatcher, driver;
 
 beforeEach(async () => {
   ({ dispatcher, driver } = await createTestOrganisation(server));

@@ -3,23 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { buildExpenseItem } from '@tiedown/dev/builders';
 import { driveSampleMove } from '@tiedown/dev/testing/documents/driveSampleMove';
 import { SAMPLE_MOVES } from '@tiedown/dev/testing/documents/sampleMoves';
-import {
-  createTestMove,
-  createTestOrganisation,
-  startTestServer,
-} from '@tiedown/dev/testing/server';
-import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
+import { beforeEach, expect, test } from 'vitest';
 
 import { createPostgresSyncRepository } from '../sync/postgresSyncRepository';
 import { pushItems } from '../sync/pushItems';
 import { loadMoves } from './loadMoves';
 
-let server, dispatcher, driver, move;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let dispatcher, driver, move;
 
 beforeEach(async () => {
   ({ dispatcher, driver } = await createTestOrganisation(server));

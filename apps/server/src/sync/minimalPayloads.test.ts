@@ -3,7 +3,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { DROPOFF_STOP_ID, NOW, PICKUP_STOP_ID, VEHICLE_ID } from '@tiedown/dev/builders';
-import { createTestOrganisation, startTestServer } from '@tiedown/dev/testing/server';
+import { createTestOrganisation } from '@tiedown/dev/testing/server';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 
 const stopId = PICKUP_STOP_ID;
@@ -17,12 +18,11 @@ const EXPENSE = {
 };
 const EXCEPTION = { type: 'delay', description: 'Flat tyre', photoIds: [], createdAt: NOW };
 
-let server, dispatcher, driver, otherDriver, move;
+const server = setUpServerWithoutJobs();
+let dispatcher, driver, otherDriver, move;
 
 beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
   ({ dispatcher, driver, otherDriver } = await createTestOrganisation(server));
-  return server.close;
 });
 
 function applyItem(user, entity, op, payload) {

@@ -12,12 +12,12 @@ import {
   createTestMove,
   createTestOrganisation,
   openTestSocket,
-  startTestServer,
   waitForJobs,
 } from '@tiedown/dev/testing/server';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { sql } from 'kysely';
 import times from 'lodash/times.js';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { buildJob } from '../jobs/jobQueue';
@@ -26,12 +26,8 @@ import { pullChanges } from './pullChanges';
 import { pushItems } from './pushItems';
 import { updateMessage, updateMove } from './serverUpdates';
 
-let server, orgId, admin, dispatcher, driver, otherDriver, move;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let orgId, admin, dispatcher, driver, otherDriver, move;
 
 beforeEach(async () => {
   ({ admin, dispatcher, driver, otherDriver } = await createTestOrganisation(server));

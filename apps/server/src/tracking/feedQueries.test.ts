@@ -1,17 +1,14 @@
 import { buildDepartureItem, buildExceptionItem } from '@tiedown/dev/builders';
-import { createTestMove, startTestServer } from '@tiedown/dev/testing/server';
+import { createTestMove } from '@tiedown/dev/testing/server';
 import { createTrackedMove } from '@tiedown/dev/testing/server/createTrackedMove';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { feedPageSchema, mergeFeed } from '@tiedown/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 import times from 'lodash/times.js';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-let server, dispatcher, driver, moveId, getJson;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let dispatcher, driver, moveId, getJson;
 
 beforeEach(async () => {
   server.clock.resetTime();

@@ -1,17 +1,13 @@
 import { buildPing } from '@tiedown/dev/builders';
-import { startTestServer } from '@tiedown/dev/testing/server';
 import { createTrackedMove } from '@tiedown/dev/testing/server/createTrackedMove';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { isFixStale } from '@tiedown/domain';
 import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
 import times from 'lodash/times.js';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-let server, driver, otherDriver, moveId, sendPings, getJson;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let driver, otherDriver, moveId, sendPings, getJson;
 
 beforeEach(async () => {
   server.clock.resetTime();

@@ -1,22 +1,15 @@
 import { buildEditItem, buildPing } from '@tiedown/dev/builders';
-import {
-  createTestOrganisation,
-  openTestSocket,
-  startTestServer,
-} from '@tiedown/dev/testing/server';
+import { createTestOrganisation, openTestSocket } from '@tiedown/dev/testing/server';
 import { createTrackedMove } from '@tiedown/dev/testing/server/createTrackedMove';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
 import times from 'lodash/times.js';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { deleteExpiredPings } from './pingRetention';
 
-let server, dispatcher, driver, otherDriver, moveId, sendPings, getJson;
-
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { jobPlanners: [] } });
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
+let dispatcher, driver, otherDriver, moveId, sendPings, getJson;
 
 beforeEach(async () => {
   server.clock.resetTime();

@@ -3,27 +3,21 @@ import { randomUUID } from 'node:crypto';
 import { buildEditItem, buildExceptionItem, buildItem, buildMoveItem } from '@tiedown/dev/builders';
 import {
   dropRequest,
-  respondWith,
+  failWithServerError,
+  refuseRequest,
   startAssignedDriver,
-  startSyncServer,
   startTestPhone,
 } from '@tiedown/dev/testing/phone';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { MOVE_PAGE_SIZE } from '@tiedown/server/src/sync/pullPage';
 import { updateMove } from '@tiedown/server/src/sync/serverUpdates';
 import times from 'lodash/times';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { listRows } from '@/database/documentTable';
 import { markNoticesSeen } from '@/stores/markNoticesSeen';
 
-const failWithServerError = respondWith(500, { code: 'internal', message: 'failed' });
-
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 describe('a pull that fails after its first page', () => {
   async function interruptPull() {
@@ -110,7 +104,7 @@ describe('a reassigned move', () => {
 
   test('is unlisted but still opens while it has a failed item', async () => {
     const { phone, moveId } = await reassignMove();
-    phone.interceptRequests('/sync/push', respondWith(403, { code: 'forbidden', message: 'no' }));
+    phone.interceptRequests('/sync/push', refuseRequest);
 
     await phone.submitItems([buildExceptionItem({ moveId })]);
 

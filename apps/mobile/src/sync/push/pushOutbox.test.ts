@@ -5,22 +5,17 @@ import {
   loseResponse,
   respondWith,
   startAssignedDriver,
-  startSyncServer,
   startTestPhone,
 } from '@tiedown/dev/testing/phone';
 import { createTestOrganisation, startTestServer, waitForJobs } from '@tiedown/dev/testing/server';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
 import { MAX_BODY_BYTES, MAX_PUSH_ITEM_COUNT, MAX_TEXT_LENGTH } from '@tiedown/domain';
 import times from 'lodash/times';
-import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 const REFUSAL = { code: 'forbidden', message: 'refused' };
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 describe('the response to a push', () => {
   test.each([

@@ -3,20 +3,16 @@ import { readFile, rm } from 'node:fs/promises';
 import { buildExceptionItem, buildExpenseItem } from '@tiedown/dev/builders';
 import {
   dropRequest,
+  failWithServerError,
   respondWith,
   stallRequest,
   startAssignedDriver,
-  startSyncServer,
 } from '@tiedown/dev/testing/phone';
 import { createTestImage } from '@tiedown/dev/testing/server';
-import { beforeAll, expect, test } from 'vitest';
+import { setUpServerWithoutJobs } from '@tiedown/dev/testing/server/serverWithoutJobs';
+import { expect, test } from 'vitest';
 
-let server;
-
-beforeAll(async () => {
-  server = await startSyncServer();
-  return server.close;
-});
+const server = setUpServerWithoutJobs();
 
 /** Saves an exception with photos, without waiting for the sync. */
 async function savePhotoException({ phone, moveId }, photoCount = 1) {
@@ -101,9 +97,8 @@ test('uploads the other files when the server fails on the first', async () => {
   const { phone } = context;
   await phone.setConnected(false);
   const [firstId, secondId] = await savePhotoException(context, 2);
-  const failRequest = respondWith(500, { code: 'internal', message: 'failed' });
   phone.interceptRequests('/files', (request, forward) =>
-    request.data.includes(firstId) ? failRequest(request) : forward(),
+    request.data.includes(firstId) ? failWithServerError(request) : forward(),
   );
 
   await phone.setConnected(true);
