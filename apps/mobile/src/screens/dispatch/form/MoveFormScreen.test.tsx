@@ -17,9 +17,9 @@ import {
   fillField,
   pressButton,
   pressControl,
-  renderApp,
 } from '@tiedown/dev/testing/app';
 import { pickAddress } from '@tiedown/dev/testing/app/moveForm';
+import { openMoveScreen } from '@tiedown/dev/testing/app/openMoveScreen';
 
 let admin, dispatcher, driver, otherDriver, move, moveId, phone;
 
@@ -31,18 +31,7 @@ beforeEach(async () => {
 });
 
 async function openScreen(name, params = { moveId }) {
-  phone = await renderApp(dispatcher);
-  await phone.navigate(name, params);
-}
-
-async function getSyncedMove() {
-  await phone.syncNow();
-  return dispatcher.getMove(moveId);
-}
-
-async function getCreatedMove() {
-  await phone.syncNow();
-  return (await dispatcher.pullChanges()).moves.find(({ id }) => id !== moveId);
+  phone = await openMoveScreen(dispatcher, name, moveId, params);
 }
 
 test('restores what was typed after a restart', async () => {
@@ -75,7 +64,9 @@ test('saves a VIN with a failed check digit, after a warning', async () => {
   await expectText(/^The check digit doesn’t match/);
   await pressButton('Save move');
 
-  expect((await getCreatedMove()).vehicles).toMatchObject([{ identifier: '1HGCM82633A004353' }]);
+  expect((await phone.getCreatedMove()).vehicles).toMatchObject([
+    { identifier: '1HGCM82633A004353' },
+  ]);
 });
 
 test('removing a vehicle leaves the fields of the next one', async () => {
@@ -87,7 +78,7 @@ test('removing a vehicle leaves the fields of the next one', async () => {
   await pressButton('Remove');
   await pressButton('Save move');
 
-  expect((await getSyncedMove()).vehicles).toMatchObject([
+  expect((await phone.getSyncedMove()).vehicles).toMatchObject([
     { ...ODYSSEY, removedAt: null },
     { id: ACCORD.id, removalReason: 'edited' },
   ]);
@@ -122,7 +113,7 @@ test('a return trip takes the next vehicle back to the first pick-up', async () 
   await fillField('VIN', ODYSSEY.identifier);
   await pressButton('Save move');
 
-  const { stops, vehicles } = await getSyncedMove();
+  const { stops, vehicles } = await phone.getSyncedMove();
   expect(stops.slice(2)).toMatchObject([
     { id: vehicles[1].pickupStopId, address: stops[1].address },
     { id: vehicles[1].dropoffStopId, address: stops[0].address },
@@ -141,7 +132,7 @@ test('pasted VINs go to the chosen stop', async () => {
   await pressButton('Remove');
   await pressButton('Save move');
 
-  expect((await getSyncedMove()).vehicles[1].pickupStopId).toBe(PICKUP_STOP_ID);
+  expect((await phone.getSyncedMove()).vehicles[1].pickupStopId).toBe(PICKUP_STOP_ID);
 });
 
 describe('a VIN that was pasted but not added', () => {
@@ -179,7 +170,7 @@ describe('a VIN that was pasted but not added', () => {
     await pressButton('Save anyway');
 
     await expectText('Move saved');
-    expect((await getSyncedMove()).vehicles).toMatchObject([ACCORD]);
+    expect((await phone.getSyncedMove()).vehicles).toMatchObject([ACCORD]);
   });
 });
 
@@ -241,7 +232,10 @@ describe('two dispatchers edit one move', () => {
     await pressButton('Check the form');
     await pressButton('Save move');
 
-    expect(await getSyncedMove()).toMatchObject({ driverId: otherDriver.id, notes: 'Call first' });
+    expect(await phone.getSyncedMove()).toMatchObject({
+      driverId: otherDriver.id,
+      notes: 'Call first',
+    });
   });
 
   test('the second is told which typed value replaces a change', async () => {
@@ -266,7 +260,7 @@ describe('two dispatchers edit one move', () => {
     await pressButton('Check the form');
     await pressButton('Save move');
 
-    expect(await getSyncedMove()).toMatchObject({
+    expect(await phone.getSyncedMove()).toMatchObject({
       vehicles: [ACCORD, ODYSSEY],
       notes: 'Call first',
     });

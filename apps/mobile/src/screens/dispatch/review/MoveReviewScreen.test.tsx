@@ -19,8 +19,8 @@ import {
   fillField,
   pressButton,
   pressControl,
-  renderApp,
 } from '@tiedown/dev/testing/app';
+import { openMoveScreen } from '@tiedown/dev/testing/app/openMoveScreen';
 
 let dispatcher, driver, move, moveId, phone;
 
@@ -32,13 +32,7 @@ beforeEach(async () => {
 });
 
 async function openMoveReview() {
-  phone = await renderApp(dispatcher);
-  await phone.navigate('MoveReview', { moveId });
-}
-
-async function getSyncedMove() {
-  await phone.syncNow();
-  return dispatcher.getMove(moveId);
+  phone = await openMoveScreen(dispatcher, 'MoveReview', moveId);
 }
 
 test('shows how far off-site a check-in was', async () => {
@@ -96,7 +90,7 @@ test('resolves an exception with a note', async () => {
   await fillField('Note (optional)', 'The gate is open now');
   await pressButton('Mark resolved');
 
-  expect((await getSyncedMove()).exceptions).toMatchObject([
+  expect((await phone.getSyncedMove()).exceptions).toMatchObject([
     { status: 'resolved', resolutionNote: 'The gate is open now' },
   ]);
 });
@@ -107,7 +101,7 @@ test('approves an expense', async () => {
 
   await pressButton('Approve');
 
-  expect((await getSyncedMove()).expenses).toMatchObject([{ status: 'approved' }]);
+  expect((await phone.getSyncedMove()).expenses).toMatchObject([{ status: 'approved' }]);
 });
 
 test('rejects an expense with a reason', async () => {
@@ -118,7 +112,7 @@ test('rejects an expense with a reason', async () => {
   await fillField('Reason, for the driver', 'No receipt');
   await pressButton('Reject expense');
 
-  expect((await getSyncedMove()).expenses).toMatchObject([
+  expect((await phone.getSyncedMove()).expenses).toMatchObject([
     { status: 'rejected', rejectionReason: 'No receipt' },
   ]);
 });
@@ -133,7 +127,7 @@ test('Approve all leaves a rejected expense rejected', async () => {
 
   await pressButton('Approve all 2');
 
-  const statuses = (await getSyncedMove()).expenses.map(({ status }) => status);
+  const statuses = (await phone.getSyncedMove()).expenses.map(({ status }) => status);
   expect(statuses.sort()).toEqual(['approved', 'approved', 'rejected']);
 });
 
@@ -154,7 +148,7 @@ test('cancels a move that has not started', async () => {
   await expectText('Cancel this move?');
   await pressButton('Cancel move');
 
-  expect((await getSyncedMove()).status).toBe('cancelled');
+  expect((await phone.getSyncedMove()).status).toBe('cancelled');
 });
 
 test('says that an identifier was typed and not scanned', async () => {

@@ -9,8 +9,9 @@ import {
   ODYSSEY,
   PICKUP_STOP_ID,
 } from '@tiedown/dev/builders';
-import { createCarrier, expectText, pressButton, renderApp } from '@tiedown/dev/testing/app';
+import { createCarrier, expectText, pressButton } from '@tiedown/dev/testing/app';
 import { pickAddress } from '@tiedown/dev/testing/app/moveForm';
+import { openMoveScreen } from '@tiedown/dev/testing/app/openMoveScreen';
 import { listConflictAuthorIds } from '@tiedown/domain';
 
 let dispatcher, driver, otherDriver, move, moveId, phone;
@@ -23,18 +24,7 @@ beforeEach(async () => {
 });
 
 async function openMoveReview() {
-  phone = await renderApp(dispatcher);
-  await phone.navigate('MoveReview', { moveId });
-}
-
-async function getSyncedMove() {
-  await phone.syncNow();
-  return dispatcher.getMove(moveId);
-}
-
-async function getCreatedMove() {
-  await phone.syncNow();
-  return (await dispatcher.pullChanges()).moves.find(({ id }) => id !== moveId);
+  phone = await openMoveScreen(dispatcher, 'MoveReview', moveId);
 }
 
 describe('an undelivered vehicle', () => {
@@ -59,7 +49,7 @@ describe('an undelivered vehicle', () => {
     await pressButton('Create follow-up move');
     await pressButton('Save move');
 
-    expect(await getCreatedMove()).toMatchObject({ status: 'draft', vehicles: [ACCORD] });
+    expect(await phone.getCreatedMove()).toMatchObject({ status: 'draft', vehicles: [ACCORD] });
     await expectText(/Follow-up: TD-/);
   });
 
@@ -70,7 +60,7 @@ describe('an undelivered vehicle', () => {
     await pressButton('Close as dry run');
     await pressButton('Close move');
 
-    expect((await getSyncedMove()).status).toBe('completed');
+    expect((await phone.getSyncedMove()).status).toBe('completed');
   });
 
   test('declines the follow-up of a vehicle added after departure', async () => {
@@ -81,7 +71,7 @@ describe('an undelivered vehicle', () => {
     await pressButton('No follow-up needed');
     await expectText('Marked as needing no follow-up');
 
-    expect((await getSyncedMove()).vehicles[1].isFollowUpDeclined).toBe(true);
+    expect((await phone.getSyncedMove()).vehicles[1].isFollowUpDeclined).toBe(true);
   });
 
   test('redirects a refused vehicle to a new drop-off', async () => {
@@ -102,7 +92,7 @@ describe('an undelivered vehicle', () => {
     await pickAddress('Drop-off address', 'Tampa, FL');
     await pressButton('Save move');
 
-    const { stops, vehicles } = await getSyncedMove();
+    const { stops, vehicles } = await phone.getSyncedMove();
     expect(stops[2]).toMatchObject({ id: vehicles[0].dropoffStopId, address: 'Tampa, FL' });
   });
 });
@@ -124,7 +114,7 @@ describe('reassignment while the driver was offline', () => {
     await pressButton('Accept records');
     await pressButton('Accept');
 
-    expect(await getSyncedMove()).toMatchObject({
+    expect(await phone.getSyncedMove()).toMatchObject({
       status: 'in_progress',
       driverId: otherDriver.id,
     });
@@ -135,7 +125,7 @@ describe('reassignment while the driver was offline', () => {
     await pressButton('Dismiss');
 
     await expectText('Dismissed, and kept as evidence');
-    expect(listConflictAuthorIds(await getSyncedMove())).toEqual([]);
+    expect(listConflictAuthorIds(await phone.getSyncedMove())).toEqual([]);
   });
 
   test('dismissed records can be opened and accepted', async () => {
@@ -146,13 +136,16 @@ describe('reassignment while the driver was offline', () => {
     await pressButton('Accept records');
     await pressButton('Accept');
 
-    expect((await getSyncedMove()).status).toBe('in_progress');
+    expect((await phone.getSyncedMove()).status).toBe('in_progress');
   });
 
   test('accepting can return the move to the first driver', async () => {
     await pressButton('Accept and return to Luis Ortega');
     await pressButton('Accept');
 
-    expect(await getSyncedMove()).toMatchObject({ status: 'in_progress', driverId: driver.id });
+    expect(await phone.getSyncedMove()).toMatchObject({
+      status: 'in_progress',
+      driverId: driver.id,
+    });
   });
 });
