@@ -7,8 +7,8 @@ const HOUR_MS = 3_600_000;
 
 let journalDatabase, nowMs, fileStore;
 
-function launchFileStore() {
-  return createExpoFileStore(async () => journalDatabase, { now: () => new Date(nowMs) });
+function launchFileStore(openDatabase = async () => journalDatabase) {
+  return createExpoFileStore(openDatabase, { now: () => new Date(nowMs) });
 }
 
 beforeEach(async () => {
@@ -77,4 +77,22 @@ test('keeps a copy of recent files only', async () => {
   expect(await journalDatabase.selectRows('SELECT path FROM files')).toEqual([
     { path: 'recent/second.jpg' },
   ]);
+});
+
+test('opens the journal once for concurrent calls', async () => {
+  const openDatabase = jest.fn().mockResolvedValue(journalDatabase);
+  const { listFileNames } = launchFileStore(openDatabase);
+
+  await Promise.all([listFileNames('first'), listFileNames('second')]);
+
+  expect(openDatabase).toHaveBeenCalledTimes(1);
+});
+
+test('opens the journal again after a failure', async () => {
+  const { listFileNames } = launchFileStore(
+    jest.fn().mockRejectedValueOnce(new Error('disk is full')).mockResolvedValue(journalDatabase),
+  );
+  await Promise.allSettled([listFileNames('missing')]);
+
+  expect(await listFileNames('missing')).toEqual([]);
 });

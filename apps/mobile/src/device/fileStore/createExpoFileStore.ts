@@ -6,12 +6,16 @@ import { type FileJournal, openFileJournal } from './openFileJournal';
 import type { FileStore } from './types';
 
 export function createExpoFileStore(openDatabase: OpenDatabase, clock: Clock): FileStore {
-  let openJournal: FileJournal | undefined;
+  let journalPromise: Promise<FileJournal> | undefined;
 
-  async function getJournal(): Promise<FileJournal> {
-    openJournal ??= await openFileJournal(openDatabase, clock);
+  /** Concurrent callers share one opening. After a failure, the next caller tries again. */
+  function getJournal(): Promise<FileJournal> {
+    journalPromise ??= openFileJournal(openDatabase, clock).catch((error: unknown) => {
+      journalPromise = undefined;
+      throw error;
+    });
 
-    return openJournal;
+    return journalPromise;
   }
 
   return {
