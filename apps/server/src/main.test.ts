@@ -92,25 +92,38 @@ describe('on an empty database', () => {
     expect(moves).toMatchObject([{ id: item.payload.id, status: 'assigned' }]);
   });
 
-  test('writes no code, password or token to the log or to any table', async () => {
-    const { owner, driver } = await setUpOrganisation('second.example');
-    const unusedCode = await requestCode(driver.email);
-    const [newPassword, wrongPassword] = ['green trailer', 'wrong password'];
-    await sendRequest('PUT', '/account/password', { token: driver.token, body: { newPassword } });
-    await expect(
-      sendRequest('POST', '/auth/login', { body: { email: owner.email, password: wrongPassword } }),
-    ).rejects.toThrow('invalid_credentials');
-    await expect.poll(serverProcess.getOutput).toContain('"statusCode":401');
+  describe('writes no code, password or token', () => {
+    let secretPattern;
 
-    const codes = [owner.code, driver.code, unusedCode];
-    const passwords = [owner.password, newPassword, wrongPassword];
-    const secrets = [...codes, ...passwords, owner.token, driver.token];
-    // The boundaries keep a code from matching inside a timestamp or an id by chance.
-    const secretPattern = new RegExp(`(?<![\\w.])(${secrets.join('|')})(?!\\w)`);
-    const tableDump = await dumpTables();
+    beforeAll(async () => {
+      const { owner, driver } = await setUpOrganisation('second.example');
+      const unusedCode = await requestCode(driver.email);
+      const [newPassword, wrongPassword] = ['green trailer', 'wrong password'];
+      await sendRequest('PUT', '/account/password', { token: driver.token, body: { newPassword } });
+      await Promise.allSettled([
+        sendRequest('POST', '/auth/login', {
+          body: { email: owner.email, password: wrongPassword },
+        }),
+      ]);
 
-    expect(tableDump).toContain(driver.email);
-    expect(tableDump).not.toMatch(secretPattern);
-    expect(serverProcess.getOutput()).not.toMatch(secretPattern);
+      const codes = [owner.code, driver.code, unusedCode];
+      const passwords = [owner.password, newPassword, wrongPassword];
+      const secrets = [...codes, ...passwords, owner.token, driver.token];
+      // The boundaries keep a code from matching inside a timestamp or an id by chance.
+      secretPattern = new RegExp(`(?<![\\w.])(${secrets.join('|')})(?!\\w)`);
+    });
+
+    test('to the log', async () => {
+      await expect.poll(serverProcess.getOutput).toContain('"statusCode":401');
+
+      expect(serverProcess.getOutput()).not.toMatch(secretPattern);
+    });
+
+    test('to any table', async () => {
+      const tableDump = await dumpTables();
+
+      expect(tableDump).toContain('driver@second.example');
+      expect(tableDump).not.toMatch(secretPattern);
+    });
   });
 });
