@@ -19,7 +19,7 @@ export async function pushAtTime(
   actor: Actor,
   items: OutboxItem[],
 ): Promise<void> {
-  const results = await pushItems(
+  const { results } = await pushItems(
     { ...target, clock: { getCurrentTime: () => time } },
     actor,
     items,

@@ -5,6 +5,7 @@ import {
   applyOrganisationItem,
   applyOutboxItem,
   isMoveItem,
+  listCapturedRecords,
   type Message,
   type Move,
   type MoveOutboxItem,
@@ -35,10 +36,7 @@ function isMissingEvidence(move: Move | undefined, item: MoveOutboxItem): boolea
   const { payload } = item;
   if (!move || !isEvidence(item) || !('id' in payload)) return false;
 
-  const { stopEvents, scans, conditionReports, serviceRecords, exceptions, signatures } = move;
-  const recordLists = [stopEvents, scans, conditionReports, serviceRecords, exceptions, signatures];
-
-  return [...recordLists.flat(), ...move.expenses].every((record) => record.id !== payload.id);
+  return [...listCapturedRecords(move), ...move.expenses].every(({ id }) => id !== payload.id);
 }
 
 /** Failed evidence stays visible on its move, but never hides the server's version of a record. */

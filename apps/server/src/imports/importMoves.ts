@@ -30,8 +30,9 @@ export type ImportDependencies = SyncDependencies & Pick<AppDependencies, 'datab
 
 async function createMoves(dependencies: SyncDependencies, actor: Actor, moves: MoveDraft[]) {
   const items = moves.map((payload) => ({ id: payload.id, entity: 'move', op: 'create', payload }));
+  const { results } = await pushItems(dependencies, actor, items);
 
-  for (const result of await pushItems(dependencies, actor, items)) {
+  for (const result of results) {
     if (result.status === 'applied') continue;
 
     const { code, message } = result.error;

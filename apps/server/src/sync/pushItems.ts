@@ -63,7 +63,7 @@ async function commitOrBisect(
 }
 
 /** Applies outbox items in order, and returns a result for each. A rejected item blocks no other. */
-export async function pushBatch(
+export async function pushItems(
   dependencies: SyncDependencies,
   actor: Actor,
   inputs: PushRequest['items'],
@@ -81,11 +81,4 @@ export async function pushBatch(
   });
 
   return { results, version };
-}
-
-/** Calls `pushBatch`, and returns its results. */
-export async function pushItems(
-  ...parameters: Parameters<typeof pushBatch>
-): Promise<PushResult[]> {
-  return (await pushBatch(...parameters)).results;
 }

@@ -8,7 +8,7 @@ import { getFrequentRouteLogLevel } from '../logger';
 import { isCheckpointUnknown } from './checkpoints';
 import { encodeCheckpoint } from './cursor';
 import { pullChanges } from './pullChanges';
-import { pushBatch } from './pushItems';
+import { pushItems } from './pushItems';
 import type { SyncDependencies } from './syncDependencies';
 
 const pushOptions = {
@@ -39,7 +39,7 @@ export const syncRoutes: FastifyPluginCallbackZod<SyncDependencies> = (app, depe
       throw new ApiError('unknown_cursor', 'checkpoint was not issued by this server');
     }
 
-    const { results, version } = await pushBatch(dependencies, actor, items);
+    const { results, version } = await pushItems(dependencies, actor, items);
     if (checkpoint === undefined) return { results };
 
     const latestVersion = version ?? (await syncRepository.getHead(actor.id)).version;
