@@ -1,4 +1,4 @@
-import type { Message, Move, OutboxItem } from '@tiedown/domain';
+import { listCapturedRecords, type Message, type Move, type OutboxItem } from '@tiedown/domain';
 import omit from 'lodash/omit';
 
 import { listChanges } from '@/sync/changes';
@@ -7,17 +7,9 @@ import type { Phone } from './phone';
 
 /** Lists the moves, all records on them, and the messages. */
 export function listRecords(moves: Move[], messages: Message[]): { id: string }[] {
-  const capturedRecords = moves.flatMap((move) => [
-    ...move.stopEvents,
-    ...move.scans,
-    ...move.conditionReports,
-    ...move.serviceRecords,
-    ...move.exceptions,
-    ...move.signatures,
-    ...move.expenses,
-  ]);
+  const records = moves.flatMap((move) => [...listCapturedRecords(move), ...move.expenses]);
 
-  return [...moves, ...capturedRecords, ...messages];
+  return [...moves, ...records, ...messages];
 }
 
 /** Lists the items that the user saved and that the phone does not show as failed. */
