@@ -1,5 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildExceptionItem, buildExpenseItem, ODYSSEY } from '@tiedown/dev/builders';
+import {
+  buildCheckInItem,
+  buildExceptionItem,
+  buildExpenseItem,
+  ODYSSEY,
+} from '@tiedown/dev/builders';
 import {
   createCarrier,
   expectAccessibleControls,
@@ -10,6 +15,8 @@ import {
   setWindowWidth,
 } from '@tiedown/dev/testing/app';
 import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { applyLanguage } from '@/locales';
 
 let dispatcher, driver, moveId;
 
@@ -49,6 +56,16 @@ test('the banner filters to the moves that need attention', async () => {
   await pressButton(/^1 open exception · 1 expense to review/);
 
   await expectOnlyRow('Lakeside Auto Group');
+});
+
+test("translates a row's progress when the language changes", async () => {
+  await driver.applyItems([buildCheckInItem({ moveId })]);
+  await renderApp(dispatcher);
+  await screen.findByText(/Stop 1 of 2/);
+
+  await act(() => applyLanguage('es'));
+
+  expect(screen.getByText(/Parada 1 de 2/)).toBeOnTheScreen();
 });
 
 test('opens a move beside the list on a tablet', async () => {

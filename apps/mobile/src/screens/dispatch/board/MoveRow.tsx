@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AttentionChips } from './AttentionChips';
 import type { BoardRow } from './boardRows';
@@ -14,6 +15,9 @@ interface MoveRowProps extends ColumnProps {
 
 // Rows are rebuilt on every change. The comparison is cheap, since an unchanged move keeps its identity.
 export const MoveRow = memo(function MoveRow({ row, onOpenMove, ...layoutProps }: MoveRowProps) {
+  // Subscribes to the language, on which the progress texts depend.
+  useTranslation();
+
   return (
     <RowLayout
       {...layoutProps}
