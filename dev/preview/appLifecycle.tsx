@@ -9,9 +9,9 @@ import { createBrowserServices } from './device/createBrowserServices';
 import { createMemoryDatabases } from './device/createMemoryDatabases';
 import { setPhotoSubject } from './device/drawnCamera';
 import { deleteBrowserFiles } from './device/openBrowserFileStore';
-import { ScalableText } from './device/ScalableText';
+import { ScalableText, ScalableTextInput } from './device/ScalableText';
 
-const TEXT_VIEW = { NativeText: ScalableText };
+const TEXT_VIEW = { NativeText: ScalableText, NativeTextInput: ScalableTextInput };
 
 const useMountedPhone = create<{ phone?: PreviewPhone }>(() => ({}));
 

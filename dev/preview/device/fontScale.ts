@@ -3,8 +3,6 @@
 import once from 'lodash/once.js';
 import { Dimensions } from 'react-native';
 
-import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/theme';
-
 const FITTING_STEP = 0.05;
 
 let fontScale = 1;
@@ -25,14 +23,10 @@ function scaleText(element: HTMLElement): void {
   }
 }
 
-function scaleInput(element: HTMLElement): void {
-  const maxScale = element.enterKeyHint === 'search' ? FIXED_LAYOUT_FONT_SCALE : Infinity;
-
-  setElementScale(element, Math.min(fontScale, maxScale));
-}
-
 function scaleAllText(): void {
-  document.querySelectorAll<HTMLElement>('input, textarea').forEach(scaleInput);
+  document
+    .querySelectorAll<HTMLElement>('input, textarea')
+    .forEach((input) => setElementScale(input, fontScale));
   document.querySelectorAll<HTMLElement>('[data-max-font-scale]').forEach(scaleText);
 }
 

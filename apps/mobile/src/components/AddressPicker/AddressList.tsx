@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { SPACING, useHasLargeText } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { joinDetails } from '@/formatting';
 
 const SOURCE_ICONS: Record<GeoResultSource, IconName> = {
@@ -26,20 +25,14 @@ interface AddressListProps {
 
 export function AddressList({ results, onSelect }: AddressListProps) {
   const { t } = useTranslation('map');
-  const hasLargeText = useHasLargeText();
 
   return results.map((result) => (
     <View key={[result.source, result.name, result.address, result.lat].join()} style={styles.row}>
       <ListRow
         isPadded={false}
-        leading={
-          !hasLargeText && (
-            <IconTile
-              icon={SOURCE_ICONS[result.source]}
-              tone={result.source === 'earlier_stop' ? 'primary' : 'neutral'}
-            />
-          )
-        }
+        icon={SOURCE_ICONS[result.source]}
+        tone={result.source === 'earlier_stop' ? 'primary' : 'neutral'}
+        hasIconTile
         title={result.name ?? result.address}
         subtitle={joinDetails([
           result.source === 'earlier_stop' && t('search.earlierStop'),

@@ -86,6 +86,7 @@ export function AddressPicker({
           <Button
             isCompact
             variant="text"
+            style={styles.pinButton}
             label={t('pin.move')}
             onPress={() => openModal(null, toPinDraft(value))}
           />
@@ -120,7 +121,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    // Cancels the text button's padding, so that its label ends at the field's edge.
-    marginRight: -SPACING.md,
+    columnGap: SPACING.md,
   },
+  pinButton: { paddingHorizontal: 0 },
 });

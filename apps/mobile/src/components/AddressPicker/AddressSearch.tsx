@@ -9,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
-import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -68,7 +67,9 @@ export function AddressSearch({
       {position && (
         <ListRow
           hasChevron
-          leading={<IconTile icon="crosshairs-gps" tone="primary" />}
+          icon="crosshairs-gps"
+          tone="primary"
+          hasIconTile
           title={t('search.useCoordinates')}
           subtitle={formatCoordinates(position)}
           onPress={() => onEditPin(position)}

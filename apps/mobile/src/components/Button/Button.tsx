@@ -110,7 +110,12 @@ const createStyles = (palette: Palette) =>
       borderRadius: RADIUS.card,
     },
     primary: {},
-    outline: { borderWidth: 1, borderColor: palette.gradientStart },
+    // The border takes its width from the padding, so that all variants have one height.
+    outline: {
+      paddingVertical: SPACING.sm - 1,
+      borderWidth: 1,
+      borderColor: palette.gradientStart,
+    },
     destructive: { backgroundColor: palette.danger },
     text: { minHeight: SIZE.touchTarget },
     compact: { minHeight: SIZE.touchTarget },

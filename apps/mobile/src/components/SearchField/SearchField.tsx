@@ -1,8 +1,8 @@
-import type { Ref } from 'react';
+import { type Ref, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
-  TextInput,
+  type TextInput,
   type TextInputProps,
   useWindowDimensions,
   View,
@@ -10,6 +10,7 @@ import {
 
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { NativeTextContext } from '@/components/Text';
 import {
   FIXED_LAYOUT_FONT_SCALE,
   FONT_FAMILIES,
@@ -38,13 +39,14 @@ export function SearchField({ placeholder, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const palette = usePalette();
+  const { NativeTextInput } = useContext(NativeTextContext);
   const isNarrow = useIsNarrow();
   const { width, fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.frame}>
       <Icon name="magnify" size={22} color="textSecondary" />
-      <TextInput
+      <NativeTextInput
         role="searchbox"
         aria-label={placeholder}
         placeholder={width < FULL_PLACEHOLDER_WIDTH * fontScale ? t('actions.search') : placeholder}

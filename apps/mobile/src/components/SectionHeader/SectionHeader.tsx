@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { PressHandler } from '@/components/Touchable';
-import { SPACING } from '@/constants/theme';
+import { SIZE, SPACING } from '@/constants/theme';
 
 interface SectionHeaderProps {
   title: string;
@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   spaced: { paddingTop: SPACING.xs },
   title: { flexGrow: 1, flexShrink: 1 },
-  action: { paddingRight: 0 },
+  action: { minWidth: SIZE.touchTarget, paddingHorizontal: 0 },
 });

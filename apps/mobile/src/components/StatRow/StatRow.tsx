@@ -19,6 +19,8 @@ export function StatRow({ stats }: StatRowProps) {
             variant="heading"
             weight="bold"
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
           >
             {value}

@@ -1,7 +1,13 @@
-import { type ComponentType, createContext } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { type ComponentType, createContext, type RefAttributes } from 'react';
+import { Text, TextInput, type TextInputProps, type TextProps } from 'react-native';
 
-/** The view that draws text at the system's text size. An entry point may hand in its own. */
-export const NativeTextContext = createContext<{ NativeText: ComponentType<TextProps> }>({
+interface NativeTextViews {
+  NativeText: ComponentType<TextProps>;
+  NativeTextInput: ComponentType<TextInputProps & RefAttributes<TextInput>>;
+}
+
+/** The views that draw text at the system's text size. An entry point may hand in its own. */
+export const NativeTextContext = createContext<NativeTextViews>({
   NativeText: Text,
+  NativeTextInput: TextInput,
 });

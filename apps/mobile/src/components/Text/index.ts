@@ -1,3 +1,3 @@
-export { LimitedFontScale } from './LimitedFontScale';
+export { LimitedFontScale, MaxFontScaleContext } from './LimitedFontScale';
 export { NativeTextContext } from './NativeTextContext';
 export * from './Text';

@@ -1,10 +1,10 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
 import { FieldFrame, useFieldValueStyle } from '@/components/FieldFrame';
 import type { FieldMessageProps } from '@/components/FieldMessage';
-import { Text } from '@/components/Text';
-import { MAX_FONT_SCALE, SPACING, usePalette } from '@/constants/theme';
+import { MaxFontScaleContext, NativeTextContext, Text } from '@/components/Text';
+import { SPACING, usePalette } from '@/constants/theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'value'>, FieldMessageProps {
   label: string;
@@ -32,6 +32,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const palette = usePalette();
+  const { NativeTextInput } = useContext(NativeTextContext);
+  const maxFontScale = useContext(MaxFontScaleContext);
   const valueStyle = useFieldValueStyle(inputProps.multiline);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -53,14 +55,14 @@ export function TextField({
         )
       }
     >
-      <TextInput
+      <NativeTextInput
         aria-label={label}
         accessibilityHint={error ?? undefined}
         value={value ?? ''}
         placeholder={isFocused ? placeholder : undefined}
         placeholderTextColor={palette.textSecondary}
         selectionColor={palette.accent}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
+import { formatEmailAddress } from '@/formatting';
 
 const APPEARANCES = {
   none: { icon: 'email-off-outline', color: 'textSecondary' },
@@ -24,12 +25,13 @@ function getEmailState({ recipient, emailStatus, emailFailureReason }: DocumentV
 
 export function EmailStatus({ version }: { version: DocumentVersion }) {
   const { t } = useTranslation('documents');
+  const hasLargeText = useHasLargeText();
   const state = getEmailState(version);
   const { icon, color } = APPEARANCES[state];
 
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={20} color={color} />
+      {!hasLargeText && <Icon name={icon} size={20} color={color} />}
       <Text variant="detail" color={color} style={styles.text}>
         {t(`email.${state}`, { recipient: version.recipient ?? '' })}
       </Text>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { Text } from '@/components/Text';
-import { SPACING, useFontScale } from '@/constants/theme';
+import { SPACING, useFontScale, useHasLargeText } from '@/constants/theme';
 import { formatDayTime, joinDetails } from '@/formatting';
 
 import { EmailStatus } from './EmailStatus';
@@ -24,6 +24,7 @@ interface VersionRowProps {
 export function VersionRow({ version, timeZone, children }: VersionRowProps) {
   const { t } = useTranslation(['documents', 'common']);
   const sharing = useDocumentSharing();
+  const hasLargeText = useHasLargeText();
   const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const { issuedAt, omittedFileCount } = version;
 
@@ -47,6 +48,7 @@ export function VersionRow({ version, timeZone, children }: VersionRowProps) {
           label={t('common:actions.share')}
           isLoading={sharing.isPending}
           onPress={() => sharing.mutate(version)}
+          style={hasLargeText && styles.wideButton}
         />
       </View>
       <EmailStatus version={version} />
@@ -58,4 +60,5 @@ export function VersionRow({ version, timeZone, children }: VersionRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   texts: { flexGrow: 1 },
+  wideButton: { flexGrow: 1 },
 });

@@ -1,10 +1,11 @@
+import { formatPhone } from '@tiedown/domain';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormPhoneField, FormTextField } from '@/components/Form';
 import { SectionHeader } from '@/components/SectionHeader';
 import { EMAIL_INPUT_PROPS } from '@/constants/inputProps';
-import { joinDetails } from '@/formatting';
+import { formatEmailAddress, joinDetails } from '@/formatting';
 
 import { CustomerSuggestions } from './CustomerSuggestions';
 import { useMoveFormContext } from './moveFormValues';
@@ -15,7 +16,7 @@ const OPTIONAL_FIELDS = ['customerPhone', 'customerEmail', 'externalReference'] 
 export function CustomerFields() {
   const { t } = useTranslation('moveForm');
   const { control } = useMoveFormContext();
-  const values = useWatch({ control, name: OPTIONAL_FIELDS });
+  const [phone, email, orderNumber] = useWatch({ control, name: OPTIONAL_FIELDS });
   const { errors } = useFormState({ control });
 
   return (
@@ -30,7 +31,7 @@ export function CustomerFields() {
       <CustomerSuggestions />
       <OptionalFields
         label={t('customerDetails')}
-        summary={joinDetails([...values])}
+        summary={joinDetails([formatPhone(phone), email && formatEmailAddress(email), orderNumber])}
         hasError={OPTIONAL_FIELDS.some((field) => errors[field])}
       >
         <FormPhoneField control={control} name="customerPhone" label={t('fields.customerPhone')} />

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { joinDetails } from '@/formatting';
+import { formatEmailAddress, joinDetails } from '@/formatting';
 import { useMoves } from '@/hooks/useMoves';
 
 import { useMoveFormContext } from './moveFormValues';
@@ -36,8 +36,10 @@ export function CustomerSuggestions() {
           icon="history"
           title={customer.customerName}
           subtitle={
-            joinDetails([formatPhone(customer.customerPhone), customer.customerEmail]) ||
-            t('earlierCustomer')
+            joinDetails([
+              formatPhone(customer.customerPhone),
+              customer.customerEmail && formatEmailAddress(customer.customerEmail),
+            ]) || t('earlierCustomer')
           }
           onPress={() => applyCustomer(customer)}
         />

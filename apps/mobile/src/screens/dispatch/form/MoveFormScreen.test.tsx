@@ -21,6 +21,8 @@ import {
 import { pickAddress } from '@tiedown/dev/testing/app/moveForm';
 import { openMoveScreen } from '@tiedown/dev/testing/app/openMoveScreen';
 
+import { formatEmailAddress } from '@/formatting';
+
 let admin, dispatcher, driver, otherDriver, move, moveId, phone;
 
 beforeEach(async () => {
@@ -53,7 +55,7 @@ test("an earlier customer's name completes with their contact details", async ()
   await pressButton(/^Lakeside Auto Group/);
 
   expect(await screen.findByDisplayValue('Lakeside Auto Group')).toBeOnTheScreen();
-  await expectText('fleet@lakeside.test');
+  await expectText(formatEmailAddress('fleet@lakeside.test'));
 });
 
 test('saves a VIN with a failed check digit, after a warning', async () => {

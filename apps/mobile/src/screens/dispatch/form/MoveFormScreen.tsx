@@ -6,6 +6,7 @@ import { useMove } from '@/hooks/useMove';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { MoveForm } from './MoveForm';
+import { MoveFormSkeleton } from './MoveFormSkeleton';
 
 /** Create move and Edit move. */
 export function MoveFormScreen({ route: { params = {} } }: ScreenProps<'MoveForm'>) {
@@ -18,7 +19,7 @@ export function MoveFormScreen({ route: { params = {} } }: ScreenProps<'MoveForm
   const moveId = params.moveId ?? failedChange?.basePlan?.id;
   const move = useMove(moveId);
   const original = useMove(params.duplicateOfMoveId ?? params.followUpOfMoveId);
-  if (moveId && !move) return <MissingMoveScreen />;
+  if (moveId && !move) return <MissingMoveScreen skeleton={<MoveFormSkeleton />} />;
 
   return <MoveForm params={params} move={move} original={original} failedChange={failedChange} />;
 }

@@ -3,7 +3,10 @@ import { ATLANTA_DROPOFF, DALLAS_PICKUP } from '@tiedown/dev/builders';
 import { createCarrier, pressButton, renderApp } from '@tiedown/dev/testing/app';
 import { pickAddress } from '@tiedown/dev/testing/app/moveForm';
 
+import { formatEmailAddress } from '@/formatting';
+
 const CONTACT_EMAIL = 'receiving@lakeside.test';
+const EMAIL_TEXT = formatEmailAddress(CONTACT_EMAIL);
 
 describe('a new address for a saved stop', () => {
   beforeEach(async () => {
@@ -18,12 +21,12 @@ describe('a new address for a saved stop', () => {
   });
 
   test('clears the previous contact', () => {
-    expect(screen.queryByText(CONTACT_EMAIL, { exact: false })).not.toBeOnTheScreen();
+    expect(screen.queryByText(EMAIL_TEXT, { exact: false })).not.toBeOnTheScreen();
   });
 
   test('offers to restore the previous contact', async () => {
     await pressButton(/^Same place/);
 
-    expect(await screen.findByText(CONTACT_EMAIL, { exact: false })).toBeOnTheScreen();
+    expect(await screen.findByText(EMAIL_TEXT, { exact: false })).toBeOnTheScreen();
   });
 });

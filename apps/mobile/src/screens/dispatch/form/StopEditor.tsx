@@ -11,7 +11,7 @@ import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
-import { formatWindow, joinDetails } from '@/formatting';
+import { formatEmailAddress, formatWindow, joinDetails } from '@/formatting';
 import { preventLineBreaks } from '@/formatting/preventLineBreaks';
 
 import { OptionalFields } from './OptionalFields';
@@ -98,7 +98,7 @@ export function StopEditor(props: StopEditorProps) {
             formatWindow(stop),
             stop.contactName,
             preventLineBreaks(formatPhone(stop.contactPhone)),
-            stop.contactEmail,
+            stop.contactEmail && formatEmailAddress(stop.contactEmail),
             stop.instructions,
           ])}
           hasError={Object.keys(errors).some((field) => field !== 'address')}

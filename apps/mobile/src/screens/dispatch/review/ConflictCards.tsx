@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { CardHeading } from '@/components/CardHeading';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconTile } from '@/components/IconTile';
+import { useHasLargeText } from '@/constants/theme';
 import { useMemberName } from '@/hooks/useMemberName';
 
 import { useDecision } from '../shared/useDecision';
@@ -62,10 +63,11 @@ function OpenConflictCard({ move, authorId }: ConflictCardProps) {
 function DismissedConflictCard({ move, authorId }: ConflictCardProps) {
   const { t } = useTranslation('review');
   const getMemberName = useMemberName();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Accordion
-      leading={<IconTile icon="call-merge" tone="neutral" size={40} />}
+      leading={!hasLargeText && <IconTile icon="call-merge" tone="neutral" size={40} />}
       title={t('conflict.title', { name: getMemberName(authorId) })}
       subtitle={t('conflict.dismissed')}
     >
