@@ -15,7 +15,8 @@ import {
   useStyles,
 } from '@/constants/theme';
 
-const MAX_LINE_COUNT = 2;
+/** Holds a name of 40 characters on the smallest phone, at the largest text size. */
+const MAX_LINE_COUNT = 3;
 
 export type HeaderAction = IconButtonProps;
 
@@ -50,10 +51,13 @@ export function Header({ title, subtitle, leftAction, actions = [], ...backProps
 
   // Equal widths on both sides keep the title centred, unless large text needs the room.
   const sideWidth = SIZE.touchTarget * Math.max(1, actions.length);
+  const leftWidth = hasLargeText ? SIZE.touchTarget : sideWidth;
+  const canLeftShrink = hasLargeText && !hasBackButton && !leftAction;
+  const canRightShrink = hasLargeText && actions.length === 0;
 
   return (
     <View style={styles.header}>
-      <View style={{ width: hasLargeText ? SIZE.touchTarget : sideWidth }}>
+      <View style={canLeftShrink ? styles.emptySide : { width: leftWidth }}>
         {hasBackButton ? (
           <IconButton
             icon={backIcon}
@@ -88,7 +92,7 @@ export function Header({ title, subtitle, leftAction, actions = [], ...backProps
           </Text>
         ) : null}
       </View>
-      <View style={[styles.actions, { width: sideWidth }]}>
+      <View style={[styles.actions, canRightShrink ? styles.emptySide : { width: sideWidth }]}>
         {actions.map((action) => (
           <IconButton key={action.icon} {...action} />
         ))}
@@ -107,6 +111,8 @@ const createStyles = (palette: Palette) =>
       borderBottomWidth: 1,
       borderBottomColor: palette.border,
     },
-    titles: { flex: 1, paddingVertical: SPACING.xs },
+    // Takes the width that the titles leave before they grow, up to that of a button.
+    emptySide: { flexBasis: SPACING.md, flexGrow: 100, maxWidth: SIZE.touchTarget },
+    titles: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
     actions: { flexDirection: 'row' },
   });
