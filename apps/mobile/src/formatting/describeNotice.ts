@@ -1,6 +1,7 @@
 import { i18n } from '@/locales';
 import type { Notice } from '@/sync/notices';
 
+import { formatExpenseCategory } from './formatExpenseCategory';
 import { joinDetails } from './joinDetails';
 import { formatMoveReference } from './moves';
 import { formatMoney } from './numbers';
@@ -22,7 +23,13 @@ export function describeNotice(notice: Notice): { title: string; lines: string[]
 
       return {
         title: t(status === 'approved' ? 'expenseApproved' : 'expenseRejected', { reference }),
-        lines: [joinDetails([category, formatMoney(amountMinor, currency), rejectionReason])],
+        lines: [
+          joinDetails([
+            formatExpenseCategory(category),
+            formatMoney(amountMinor, currency),
+            rejectionReason,
+          ]),
+        ],
       };
     }
     default:

@@ -1,6 +1,6 @@
 const ZERO_WIDTH_SPACE = '\u200B';
 
-/** Lets a line wrap before the "@" and each dot, and so not within a word. For display only. */
+/** For display only: lets a line wrap before the "@" and each dot but the last, not mid-word. */
 export function formatEmailAddress(email: string): string {
-  return email.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);
+  return email.replace(/@|\.(?=.*\.)/g, `${ZERO_WIDTH_SPACE}$&`);
 }

@@ -1,5 +1,8 @@
 import { ACCORD, buildMove, DALLAS_PICKUP } from '@tiedown/dev/builders';
 import { changePhoneTimeZone } from '@tiedown/dev/testing/jest/changePhoneTimeZone';
+import { DEFAULT_ORGANISATION_SETTINGS } from '@tiedown/domain';
+
+import { applyLanguage } from '@/locales';
 
 import {
   createTextMatcher,
@@ -8,6 +11,7 @@ import {
   formatDistance,
   formatDuration,
   formatEmailAddress,
+  formatExpenseCategory,
   formatInitials,
   formatMoney,
   formatMoveTitle,
@@ -196,8 +200,21 @@ describe('after the phone changes its time zone', () => {
   });
 });
 
-test('lets an email address wrap before its "@" and its dots', () => {
+test('lets an email address wrap before its "@" and each dot but the last', () => {
   const segments = formatEmailAddress('dana.whitfield@lakeside.example').split('\u200B');
 
-  expect(segments).toEqual(['dana', '.whitfield', '@lakeside', '.example']);
+  expect(segments).toEqual(['dana', '.whitfield', '@lakeside.example']);
+});
+
+describe('an expense category in Spanish', () => {
+  beforeEach(() => applyLanguage('es'));
+  afterEach(() => applyLanguage(null));
+
+  test.each(DEFAULT_ORGANISATION_SETTINGS.expenseCategories)('%s is translated', (category) => {
+    expect(formatExpenseCategory(category)).not.toBe(category);
+  });
+
+  test("stays as typed if it is the organisation's own", () => {
+    expect(formatExpenseCategory('Permits: oversize')).toBe('Permits: oversize');
+  });
 });

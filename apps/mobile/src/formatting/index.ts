@@ -4,6 +4,7 @@ export * from './dates';
 export * from './describeNotice';
 export * from './evidence';
 export * from './formatEmailAddress';
+export * from './formatExpenseCategory';
 export * from './formatInitials';
 export * from './getPhoneTimeZone';
 export * from './joinDetails';

@@ -6,7 +6,7 @@ import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';
-import { formatMoney, formatRelativeDate, joinDetails } from '@/formatting';
+import { formatExpenseCategory, formatMoney, formatRelativeDate, joinDetails } from '@/formatting';
 
 const STATUS_TONES = { submitted: 'neutral', approved: 'success', rejected: 'danger' } as const;
 
@@ -26,7 +26,7 @@ export function ExpenseRow({ expense, onPress }: ExpenseRowProps) {
     <View style={styles.content}>
       <View style={[styles.line, styles.titleLine]}>
         <Text weight="medium" style={styles.lead}>
-          {category}
+          {formatExpenseCategory(category)}
         </Text>
         <Text
           variant="bodyStrong"

@@ -147,7 +147,7 @@ export const common: typeof english = {
   serviceType: {
     maintenance: 'Mantenimiento',
     service: 'Servicio',
-    reconditioning: 'Reacondicionamiento',
+    reconditioning: 'Renovación',
   },
   exceptionType: {
     damage: 'Daño',
@@ -166,6 +166,15 @@ export const common: typeof english = {
     refused_to_sign: 'Se negó a firmar',
   },
   signerRole: { customer: 'Cliente', driver: 'Conductor' },
+  expenseCategory: {
+    Fuel: 'Combustible',
+    Tolls: 'Peajes',
+    Parking: 'Estacionamiento',
+    Lodging: 'Hospedaje',
+    Meals: 'Comidas',
+    Repairs: 'Reparaciones',
+    Other: 'Otro',
+  },
   expenseStatus: { submitted: 'Enviado', approved: 'Aprobado', rejected: 'Rechazado' },
   messageChannel: { push: 'Notificación', sms: 'SMS', email: 'Correo', in_app: 'En la app' },
   deliveryStatus: { queued: 'En cola', sent: 'Enviado', failed: 'Falló' },

@@ -9,7 +9,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormDateField, FormPickerField, FormSelectField, FormTextField } from '@/components/Form';
 import { Header } from '@/components/Header';
 import { CURRENCY_OPTIONS } from '@/constants/currencyOptions';
-import { formatMoney, formatMoveLabel, joinDetails } from '@/formatting';
+import { formatExpenseCategory, formatMoney, formatMoveLabel, joinDetails } from '@/formatting';
 
 import { CaptureScreen } from '../capture/CaptureScreen';
 import { FormChips } from '../capture/FormChips';
@@ -111,7 +111,7 @@ export function ExpenseEditor({ move, moves, expense, draftKey }: ExpenseEditorP
             control={control}
             name="category"
             label={t('expense.category')}
-            options={categories.map((value) => ({ value, label: value }))}
+            options={categories.map((value) => ({ value, label: formatExpenseCategory(value) }))}
           />
           <FormDateField control={control} name="date" label={t('expense.date')} />
           {hasColumns && noteField}
@@ -132,7 +132,7 @@ export function ExpenseEditor({ move, moves, expense, draftKey }: ExpenseEditorP
           onClose={() => setIsConfirmingDeletion(false)}
           title={t('expense.deleteTitle')}
           message={joinDetails([
-            expense.category,
+            formatExpenseCategory(expense.category),
             formatMoney(expense.amountMinor, expense.currency),
           ])}
           confirmLabel={t('common:actions.delete')}

@@ -1,6 +1,11 @@
 import { findStop, findVehicle, type Move, type OutboxItem } from '@tiedown/domain';
 
-import { formatMoney, formatStopTitle, formatVehicleLabel } from '@/formatting';
+import {
+  formatExpenseCategory,
+  formatMoney,
+  formatStopTitle,
+  formatVehicleLabel,
+} from '@/formatting';
 import { i18n } from '@/locales';
 
 const t = i18n.getFixedT(null, 'sync', 'changes');
@@ -20,7 +25,7 @@ function describeExpense({
 
   return {
     title: t('expense'),
-    subject: `${payload.category}, ${formatMoney(payload.amountMinor, payload.currency)}`,
+    subject: `${formatExpenseCategory(payload.category)}, ${formatMoney(payload.amountMinor, payload.currency)}`,
   };
 }
 
