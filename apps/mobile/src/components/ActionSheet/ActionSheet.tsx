@@ -1,6 +1,5 @@
 import { BottomSheet, type BottomSheetProps } from '@/components/BottomSheet';
 import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import type { PressHandler } from '@/components/Touchable';
 
@@ -32,13 +31,9 @@ export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetPro
           key={index}
           title={action.label}
           subtitle={action.description}
-          leading={
-            <IconTile
-              icon={action.icon}
-              tone={action.isDestructive ? 'danger' : 'primary'}
-              size={40}
-            />
-          }
+          icon={action.icon}
+          tone={action.isDestructive ? 'danger' : 'primary'}
+          hasIconTile
           onPress={() => runAction(action)}
         />
       ))}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { RADIUS, SPACING, type Tone, TONES, usePalette } from '@/constants/theme';
+import { RADIUS, SPACING, type Tone, TONES, useHasLargeText, usePalette } from '@/constants/theme';
 
 interface ChipProps {
   label: string;
@@ -15,11 +15,12 @@ interface ChipProps {
 export function Chip({ label, tone = 'neutral', icon }: ChipProps) {
   const { foreground, background } = TONES[tone];
   const backgroundColor = usePalette()[background];
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.anchor}>
       <View style={[styles.chip, { backgroundColor }]}>
-        {icon && <Icon name={icon} size={14} color={foreground} />}
+        {icon && !hasLargeText && <Icon name={icon} size={14} color={foreground} />}
         <Text variant="caption" weight="semibold" color={foreground} style={styles.label}>
           {label}
         </Text>

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   largeTextAction: { alignSelf: 'stretch', paddingHorizontal: SPACING.sm },
-  largeTextContainer: { padding: SPACING.md },
+  largeTextContainer: { padding: SPACING.lg },
   message: { width: '100%', maxWidth: 320 },
   action: { minWidth: 200, marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ExpenseCard } from '@/components/ExpenseCard';
-import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -29,7 +28,9 @@ export function ExpenseList({ move }: { move: Move }) {
       ) : (
         <ListRow
           isPadded={false}
-          leading={<IconTile icon="receipt-text-outline" tone="primary" />}
+          icon="receipt-text-outline"
+          tone="primary"
+          hasIconTile
           title={t('expense.emptyTitle')}
           subtitle={t('expense.emptyMessage')}
         />

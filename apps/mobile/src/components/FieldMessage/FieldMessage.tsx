@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { SPACING, TEXT_VARIANTS, useFontScale } from '@/constants/theme';
+import { SPACING, TEXT_VARIANTS, useFontScale, useHasLargeText } from '@/constants/theme';
 
 export interface FieldMessageProps {
   /** Blocks saving. It takes precedence over `warning` and `hint`. */
@@ -15,6 +15,7 @@ export interface FieldMessageProps {
 /** The line under a field. */
 export function FieldMessage({ error, warning, hint }: FieldMessageProps) {
   const lineHeight = TEXT_VARIANTS.detail.lineHeight * useFontScale();
+  const hasLargeText = useHasLargeText();
   const problem = error ?? warning;
 
   if (problem) {
@@ -22,9 +23,11 @@ export function FieldMessage({ error, warning, hint }: FieldMessageProps) {
 
     return (
       <View aria-live="polite" collapsable={false} style={styles.row}>
-        <View style={[styles.icon, { height: lineHeight }]}>
-          <Icon name={error ? 'alert-circle' : 'alert'} size={18} color={color} />
-        </View>
+        {!hasLargeText && (
+          <View style={[styles.icon, { height: lineHeight }]}>
+            <Icon name={error ? 'alert-circle' : 'alert'} size={18} color={color} />
+          </View>
+        )}
         <Text role="alert" variant="detail" color={color} style={styles.text}>
           {problem}
         </Text>

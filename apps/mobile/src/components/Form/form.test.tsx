@@ -75,7 +75,7 @@ test.each([
   ['This is required.', z.enum(['car']), null],
   ['This is required.', z.number(), undefined],
   ['Use at most 200 characters.', nameSchema, 'x'.repeat(201)],
-  ['Enter an email like name@company.com.', emailSchema, 'dana@'],
+  ['Enter an email like you@company.com.', emailSchema, 'dana@'],
   ['Enter a number like (214) 555-0142 or +52 55 1234 5678.', mobilePhoneSchema, '555 0142'],
   ['Enter a whole number.', z.int(), 1.5],
   ['Enter more than 0.', z.number().positive(), 0],

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { type PressHandler, Touchable } from '@/components/Touchable';
 import {
@@ -24,6 +25,8 @@ interface ListRowProps {
   icon?: IconName;
   /** Colours the icon. The default is `neutral`. */
   tone?: Tone;
+  /** Sets the icon on a tile in the colour of `tone`. */
+  hasIconTile?: boolean;
   /** An avatar or a thumbnail in place of `icon`. */
   leading?: ReactNode;
   /** A chip or a short text at the right. Large text moves it under the subtitle. */
@@ -47,6 +50,7 @@ export function ListRow({
   isSubtitleSingleLine,
   icon,
   tone = 'neutral',
+  hasIconTile,
   leading,
   trailingLabel,
   trailing,
@@ -63,7 +67,13 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && !hasLargeText && <Icon name={icon} color={TONES[tone].foreground} />}
+      {icon &&
+        !hasLargeText &&
+        (hasIconTile ? (
+          <IconTile icon={icon} tone={tone} size={40} />
+        ) : (
+          <Icon name={icon} color={TONES[tone].foreground} />
+        ))}
       <View style={styles.texts}>
         <Text weight="medium">{title}</Text>
         {subtitle ? (

@@ -6,7 +6,7 @@ import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import type { PressHandler } from '@/components/Touchable';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 
 interface PermissionPromptProps {
@@ -35,10 +35,11 @@ export function PermissionPrompt({
 }: PermissionPromptProps) {
   const { t } = useTranslation();
   const { links } = useServices();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone="primary" size={72} />
+      {!hasLargeText && <IconTile icon={icon} tone="primary" size={72} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
 import { formatDateTime, formatPosition } from '@/formatting';
 
 interface GalleryFooterProps {
@@ -50,6 +51,6 @@ export function GalleryFooter({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
   stamp: { flex: 1 },
 });

@@ -77,7 +77,7 @@ const createStyles = (palette: Palette) =>
       minWidth: SIZE.touchTarget,
       minHeight: SIZE.touchTarget - 2 * SPACING.xs,
       justifyContent: 'center',
-      paddingHorizontal: SPACING.xs,
+      padding: SPACING.xs,
       borderRadius: RADIUS.input,
     },
     selectedSegment: { backgroundColor: palette.primary },

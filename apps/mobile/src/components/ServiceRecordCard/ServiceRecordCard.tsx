@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { PhotoGrid } from '@/components/PhotoGrid';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 import { formatDateTime } from '@/formatting';
 
 interface ServiceRecordCardProps {
@@ -19,11 +19,12 @@ interface ServiceRecordCardProps {
 
 export function ServiceRecordCard({ move, record, onEdit }: ServiceRecordCardProps) {
   const { t } = useTranslation(['capture', 'common']);
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card>
       <View style={styles.row}>
-        <IconTile icon="wrench-outline" tone="primary" size={40} />
+        {!hasLargeText && <IconTile icon="wrench-outline" tone="primary" size={40} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{t(`common:serviceType.${record.type}`)}</Text>
           <Text variant="detail" color="textSecondary">

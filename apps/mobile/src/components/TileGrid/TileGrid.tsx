@@ -1,25 +1,25 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsNarrow } from '@/constants/theme';
 
 export interface TileGridProps {
-  /** The default is 4. */
+  /** The default is 4, or 3 in a narrow window. */
   columnCount?: number;
   children: ReactNode;
 }
 
 /** Sets its children in rows of equally wide cells. */
-export function TileGrid({ columnCount = 4, children }: TileGridProps) {
+export function TileGrid({ columnCount, children }: TileGridProps) {
+  const defaultColumnCount = useIsNarrow() ? 3 : 4;
+  const widthPercentage = Math.floor(1000 / (columnCount ?? defaultColumnCount)) / 10;
+
   return (
     <View style={styles.grid}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((tile) => (
-          <View
-            key={tile.key}
-            style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
-          >
+          <View key={tile.key} style={[styles.cell, { width: `${widthPercentage}%` }]}>
             {tile}
           </View>
         ))}

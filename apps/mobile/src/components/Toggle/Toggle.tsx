@@ -13,7 +13,7 @@ const TRACK_PADDING = 3;
 
 export interface ToggleProps {
   label: string;
-  /** A second line under the label. */
+  /** A second line under the label. In large text it runs under the switch too. */
   description?: string;
   /** A leading icon, omitted in large text. */
   icon?: IconName;
@@ -35,6 +35,12 @@ export function Toggle({ label, description, icon, value, onChange, isDisabled }
     onChange(!value);
   }
 
+  const descriptionText = description ? (
+    <Text variant="detail" color="textSecondary">
+      {description}
+    </Text>
+  ) : null;
+
   return (
     <Touchable
       role="switch"
@@ -43,34 +49,29 @@ export function Toggle({ label, description, icon, value, onChange, isDisabled }
       accessibilityHint={description}
       disabled={isDisabled}
       onPress={toggleValue}
-      style={styles.row}
+      style={styles.toggle}
     >
-      {icon && !hasLargeText && <Icon name={icon} color="textSecondary" />}
-      <View style={styles.texts}>
-        <Text weight="medium">{label}</Text>
-        {description ? (
-          <Text variant="detail" color="textSecondary">
-            {description}
-          </Text>
-        ) : null}
+      <View style={styles.row}>
+        {icon && !hasLargeText && <Icon name={icon} color="textSecondary" />}
+        <View style={styles.texts}>
+          <Text weight="medium">{label}</Text>
+          {!hasLargeText && descriptionText}
+        </View>
+        <View
+          style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabledTrack]}
+        >
+          <Animated.View style={[styles.thumb, thumbStyle]} />
+        </View>
       </View>
-      <View
-        style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabledTrack]}
-      >
-        <Animated.View style={[styles.thumb, thumbStyle]} />
-      </View>
+      {hasLargeText && descriptionText}
     </Touchable>
   );
 }
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    row: {
-      minHeight: SIZE.touchTarget,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.md,
-    },
+    toggle: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     texts: { flex: 1 },
     track: {
       width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,

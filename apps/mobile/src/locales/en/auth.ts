@@ -29,7 +29,7 @@ export const auth = {
     request: 'Email me a code',
     header: 'Enter code',
     title: 'Check your email',
-    message: 'We sent a code to {{email}}.\nIt expires in {{minutes}} minutes.',
+    message: 'We sent a code to\n{{email}}\nIt expires in {{minutes}} minutes.',
     incomplete: 'Enter all {{length}} digits',
     resend: 'Send a new code',
     resendLater: 'Send a new code in {{remainingS}} s',

@@ -3,7 +3,7 @@ export const validation = {
   invalid: 'Check this value.',
   number: 'Enter a number.',
   integer: 'Enter a whole number.',
-  email: 'Enter an email like name@company.com.',
+  email: 'Enter an email like you@company.com.',
   minLength: 'Use at least {{limit, number}} characters.',
   maxLength: 'Use at most {{limit, number}} characters.',
   minCount: 'Add at least {{limit, number}}.',

@@ -32,7 +32,7 @@ export const auth: typeof english = {
     request: 'Enviarme un código',
     header: 'Escribe el código',
     title: 'Revisa tu correo',
-    message: 'Enviamos un código a {{email}}.\nVence en {{minutes}} minutos.',
+    message: 'Enviamos un código a\n{{email}}\nVence en {{minutes}} minutos.',
     incomplete: 'Escribe los {{length}} dígitos',
     resend: 'Enviar otro código',
     resendLater: 'Enviar otro código en {{remainingS}} s',

@@ -3,7 +3,7 @@ import type { sync as english } from '../en/sync';
 export const sync: typeof english = {
   title: 'Sincronización',
   summary: {
-    synced: 'Todo está sincronizado',
+    synced: 'Todo sincronizado',
     loading: 'Descargando los datos',
     unavailable: 'El servidor no está disponible',
     offline: 'Sin conexión',
@@ -13,7 +13,7 @@ export const sync: typeof english = {
     failed_one: '{{count}} cambio requiere atención',
     failed_other: '{{count}} cambios requieren atención',
   },
-  lastSync: 'Última sincronización {{time}}',
+  lastSync: 'Última vez: {{time}}',
   neverSynced: 'Aún sin sincronizar',
   syncNow: 'Sincronizar ahora',
   empty: {

@@ -5,7 +5,7 @@ export const validation: typeof english = {
   invalid: 'Revisa este dato.',
   number: 'Escribe un número.',
   integer: 'Escribe un número entero.',
-  email: 'Escribe un correo como nombre@empresa.com.',
+  email: 'Escribe un correo como ana@empresa.com.',
   minLength: 'Usa al menos {{limit, number}} caracteres.',
   maxLength: 'Usa como máximo {{limit, number}} caracteres.',
   minCount: 'Agrega al menos {{limit, number}}.',

@@ -134,7 +134,7 @@ const createStyles = (palette: Palette) =>
       outlineColor: palette.textPrimary,
     },
     tool: {
-      flex: 1,
+      flexGrow: 1,
       minHeight: SIZE.button,
       alignItems: 'center',
       justifyContent: 'center',

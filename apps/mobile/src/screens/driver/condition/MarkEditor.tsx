@@ -10,9 +10,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Column, Columns } from '@/components/Columns';
+import { FilterChips } from '@/components/FilterChips';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SectionHeader } from '@/components/SectionHeader';
 import { TextField } from '@/components/TextField';
 import { formatZone } from '@/formatting';
 
@@ -68,7 +69,9 @@ export function MarkEditor({
           />
         </Column>
         <Column>
-          <SegmentedControl
+          <SectionHeader title={t('damage.type')} />
+          <FilterChips
+            isWrapping
             label={t('damage.type')}
             options={DAMAGE_TYPES.map((value) => ({
               value,

@@ -5,12 +5,12 @@ import { useHasColumns } from '@/components/Columns';
 import { Divider } from '@/components/Divider';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup, SkeletonStatRow } from '@/components/Skeleton';
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 
 import { MovePanes } from './MovePanes';
 
-const STAT_COUNT = 3;
+const TAB_COUNT = 3;
 const STOP_COUNT = { phone: 4, tablet: 6 };
 
 /** The loading state of `MoveOverview`: its map, figures, tabs, stops and main button. */
@@ -28,15 +28,10 @@ export function MoveOverviewSkeleton({ title }: { title: string }) {
         renderMap={(height) => <Skeleton height={height === 'fill' ? '100%' : height} radius={0} />}
       >
         <SkeletonGroup>
-          <View style={styles.stats}>
-            {times(STAT_COUNT, (index) => (
-              <View key={index} style={styles.stat}>
-                <Skeleton width={64} height={18} />
-                <Skeleton width={48} height={12} />
-                <View style={styles.tab}>
-                  <Skeleton width={64} />
-                </View>
-              </View>
+          <SkeletonStatRow />
+          <View style={styles.tabs}>
+            {times(TAB_COUNT, (index) => (
+              <Skeleton key={index} width={64} />
             ))}
           </View>
           <Divider />
@@ -58,9 +53,7 @@ export function MoveOverviewSkeleton({ title }: { title: string }) {
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', paddingTop: SPACING.lg },
-  stat: { flex: 1, alignItems: 'center', gap: SPACING.sm },
-  tab: { height: SIZE.touchTarget, justifyContent: 'center' },
+  tabs: { flexDirection: 'row', justifyContent: 'space-around', paddingVertical: SPACING.lg },
   stops: { gap: SPACING.xl, padding: SPACING.lg },
   stop: { flexDirection: 'row', gap: SPACING.md },
   lines: { flex: 1, gap: SPACING.sm, paddingTop: 2 },

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { PERMISSION_ICONS } from '@/constants/permissionIcons';
 
@@ -44,7 +43,9 @@ export function StartMoveButton({ move, stop }: MoveStop) {
             <ListRow
               key={name}
               isPadded={false}
-              leading={<IconTile icon={PERMISSION_ICONS[name]} tone="primary" />}
+              icon={PERMISSION_ICONS[name]}
+              tone="primary"
+              hasIconTile
               title={t(`permissions.${name}.title`)}
               subtitle={t(`permissions.${name}.reason`)}
             />

@@ -43,7 +43,7 @@ export function AngleSelector({ list, value, onChange }: AngleSelectorProps) {
               size={18}
               color={isTaken ? 'success' : color}
             />
-            <Text variant="caption" weight="semibold" color={color}>
+            <Text variant="caption" weight={isSelected ? 'semibold' : 'regular'} color={color}>
               {t(`common:photoAngle.${angle}`)}
             </Text>
           </Touchable>

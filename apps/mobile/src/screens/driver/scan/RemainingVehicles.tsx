@@ -7,7 +7,8 @@ import { Text } from '@/components/Text';
 import { SIZE, SPACING, useIsNarrow } from '@/constants/theme';
 import { formatVehicleTitle, getIdentifierSuffix, joinDetails } from '@/formatting';
 
-const MAX_ROW_COUNT = { narrow: 2, regular: 4 };
+/** As many rows of two lines as fit above the camera's frame. */
+const MAX_ROW_COUNT = { narrow: 2, regular: 3 };
 
 /** Names the vehicles to look for. */
 export function RemainingVehicles({ vehicles }: { vehicles: Vehicle[] }) {
@@ -18,12 +19,12 @@ export function RemainingVehicles({ vehicles }: { vehicles: Vehicle[] }) {
 
   return (
     <Card style={styles.card}>
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text variant="caption" color="textSecondary">
         {joinDetails([t('scan.remaining'), otherCount > 0 && t('scan.otherCount', { otherCount })])}
       </Text>
       {shownVehicles.map((vehicle) => (
         <View key={vehicle.id} accessible style={styles.row}>
-          <Text variant="detail" numberOfLines={1} style={styles.title}>
+          <Text variant="detail" numberOfLines={2} style={styles.title}>
             {joinDetails([vehicle.stockNumber, formatVehicleTitle(vehicle), vehicle.colour])}
           </Text>
           <Text variant="label" isTabular>

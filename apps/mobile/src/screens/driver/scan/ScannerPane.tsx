@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
-import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { LimitedFontScale, Text } from '@/components/Text';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 
 import { MethodSwitch, type MethodSwitchProps } from './MethodSwitch';
 import { RemainingVehicles } from './RemainingVehicles';
@@ -19,12 +19,15 @@ interface ScannerPaneProps extends MethodSwitchProps {
 export function ScannerPane({ unscannedVehicles, ...switchProps }: ScannerPaneProps) {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <>
-      <RemainingVehicles vehicles={unscannedVehicles} />
+      <LimitedFontScale>
+        <RemainingVehicles vehicles={unscannedVehicles} />
+      </LimitedFontScale>
       <View style={styles.pane}>
-        <IconTile icon="barcode-scan" tone="primary" size={96} />
+        {!hasLargeText && <IconTile icon="barcode-scan" tone="primary" size={96} />}
         <Text role="heading" variant="title" align="center">
           {t('scan.scanner.title')}
         </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
+import { type Palette, RADIUS, SPACING, useHasLargeText, useStyles } from '@/constants/theme';
 import { describeNotice } from '@/formatting';
 import { useNotices } from '@/hooks/useNotices';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
@@ -15,11 +15,12 @@ const PLAN_CHANGE_KINDS: Notice['kind'][] = ['edited', 'withdrawn', 'cancelled']
 function NoticeCard({ notice, onAcknowledge }: { notice: Notice; onAcknowledge: () => unknown }) {
   const { t } = useTranslation('driver');
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const { title, lines } = describeNotice(notice);
 
   return (
     <View style={styles.card}>
-      <Icon name="bell-ring-outline" size={22} color="info" />
+      {!hasLargeText && <Icon name="bell-ring-outline" size={22} color="info" />}
       <View style={styles.texts}>
         <Text role="heading" variant="bodyStrong" color="info">
           {title}

@@ -3,7 +3,7 @@ import type { Move, Stop } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { useIsNarrow } from '@/constants/theme';
+import { useHasLargeText, useIsNarrow } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { ActionRow } from '../shared/ActionRow';
@@ -27,6 +27,7 @@ export function DepartureSummaryFooter({
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
 
   function openMoveList() {
     if (role === 'driver') navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
@@ -43,7 +44,9 @@ export function DepartureSummaryFooter({
       onCheckedIn={() => navigation.navigate('Stop', { moveId: move.id, stopId: nextStop.id })}
     />
   ) : (
-    <ActionRow mainButton={<ContinueButton move={move} stop={nextStop} />}>
+    <ActionRow
+      mainButton={<ContinueButton move={move} stop={nextStop} hasShortLabel={hasLargeText} />}
+    >
       <NavigateButton stop={nextStop} isIconOnly={isNarrow} />
     </ActionRow>
   );

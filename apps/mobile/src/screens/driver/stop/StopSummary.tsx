@@ -8,7 +8,7 @@ import { CheckInFlag } from '@/components/CheckInFlag';
 import { Chip, ChipRow } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { SPACING, useIsNarrow } from '@/constants/theme';
+import { SPACING, useHasLargeText, useIsNarrow } from '@/constants/theme';
 import { formatDayTime, formatStopTitle, formatWindow } from '@/formatting';
 import { useDialPhone } from '@/hooks/useDialPhone';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
@@ -45,6 +45,7 @@ function VisitChips({ move, stop }: MoveStop) {
 export function StopSummary({ move, stop }: MoveStop) {
   const { t } = useTranslation('driver');
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const dialPhone = useDialPhone();
   const { undoCheckIn } = useStopEvents({ move, stop });
   const handleSaveError = useSaveErrorHandler();
@@ -80,7 +81,7 @@ export function StopSummary({ move, stop }: MoveStop) {
         <Banner isInline tone="neutral" icon="key-outline" message={instructions} />
       ) : null}
       <View style={styles.visitRow}>
-        <View style={styles.chips}>
+        <View style={hasLargeText ? styles.fullWidthChips : styles.chips}>
           <VisitChips move={move} stop={stop} />
         </View>
         {canUndoCheckIn(move, stop.id) && (
@@ -105,6 +106,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   visitRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   chips: { flexGrow: 1, flexBasis: 160 },
+  fullWidthChips: { width: '100%' },
   // The touch target extends into the gaps around the row, which leaves more room for the vehicles.
   undoButton: { marginVertical: -SPACING.sm, paddingHorizontal: 0 },
 });

@@ -18,7 +18,7 @@ function ScanResult({ identifier }: { identifier: string }) {
       <Text accessibilityLiveRegion="polite" variant="label" color={tone}>
         {t(isVin ? 'scanner.result.vin' : 'scanner.result.other')}
       </Text>
-      <Identifier value={identifier} variant="body" />
+      {isVin ? <Identifier value={identifier} variant="body" /> : <Text>{identifier}</Text>}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Header } from '@/components/Header';
-import { IconTile } from '@/components/IconTile';
+import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -28,7 +28,7 @@ export function ScannerHelpScreen() {
         {STEPS.map(({ name, icon }) => (
           <ListRow
             key={name}
-            leading={<IconTile icon={icon} tone="primary" />}
+            leading={<Icon name={icon} size={28} color="primary" />}
             title={t(`scanner.steps.${name}.title`)}
             subtitle={t(`scanner.steps.${name}.text`)}
           />

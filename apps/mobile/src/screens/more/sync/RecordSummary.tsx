@@ -21,7 +21,7 @@ export function RecordSummary({ icon, title, subject, details }: RecordSummaryPr
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         {subject ? (
-          <Text variant="detail" numberOfLines={2}>
+          <Text variant="detail" numberOfLines={hasLargeText ? 5 : 3}>
             {subject}
           </Text>
         ) : null}
