@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    marginTop: SPACING.xs,
   },
   pinButton: { paddingHorizontal: 0 },
 });

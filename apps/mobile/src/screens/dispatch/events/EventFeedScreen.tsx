@@ -57,6 +57,7 @@ export function EventFeedScreen() {
         <EventList
           key={JSON.stringify(filter)}
           feed={feed}
+          selectedMoveId={pane.move?.id}
           emptyState={<EmptyFeed feed={feed} filter={filter} onClear={() => setFilter({})} />}
         />
         <FullScreenModal isOpen={isPickingMove} onClose={() => setIsPickingMove(false)}>

@@ -12,8 +12,14 @@ import { formatRelativeDate } from '@/formatting';
 import { EventRow } from './EventRow';
 import type { EventFeed } from './useEventFeed';
 
+interface EventListProps {
+  feed: EventFeed;
+  selectedMoveId: string | undefined;
+  emptyState: ReactElement;
+}
+
 /** The events under a heading for each day. */
-export function EventList({ feed, emptyState }: { feed: EventFeed; emptyState: ReactElement }) {
+export function EventList({ feed, selectedMoveId, emptyState }: EventListProps) {
   const styles = useStyles(createStyles);
   const refreshProps = usePullToRefresh(feed.refreshFeed);
 
@@ -29,7 +35,11 @@ export function EventList({ feed, emptyState }: { feed: EventFeed; emptyState: R
             {day}
           </Text>
         )}
-        <EventRow event={item} savedPositions={feed.savedPositions} />
+        <EventRow
+          event={item}
+          savedPositions={feed.savedPositions}
+          isSelected={item.moveId === selectedMoveId}
+        />
       </>
     );
   }

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { IconTile } from '@/components/IconTile';
+import { getSelectedRowStyle } from '@/components/SplitView';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { type Palette, SPACING, useHasLargeText, useIsTablet, useStyles } from '@/constants/theme';
@@ -25,9 +26,11 @@ const ICON_SIZE = 40;
 interface EventRowProps {
   event: FeedEvent;
   savedPositions: AddressPosition[];
+  /** True if the event's move is open in the tablet's pane. */
+  isSelected: boolean;
 }
 
-export function EventRow({ event, savedPositions }: EventRowProps) {
+export function EventRow({ event, savedPositions, isSelected }: EventRowProps) {
   const styles = useStyles(createStyles);
   const getMemberName = useMemberName();
   const openMove = useOpenMove();
@@ -47,8 +50,12 @@ export function EventRow({ event, savedPositions }: EventRowProps) {
   );
 
   return (
-    <View style={styles.row}>
-      <Touchable onPress={() => openMove(event.moveId)} style={styles.summary}>
+    <View style={[styles.row, isSelected && styles.selected]}>
+      <Touchable
+        aria-selected={isSelected}
+        onPress={() => openMove(event.moveId)}
+        style={styles.summary}
+      >
         {hasIcon && <IconTile icon={icon} tone={tone} size={ICON_SIZE} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
@@ -85,6 +92,7 @@ export function EventRow({ event, savedPositions }: EventRowProps) {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     row: { borderBottomWidth: 1, borderBottomColor: palette.border },
+    selected: getSelectedRowStyle(palette),
     summary: {
       flexDirection: 'row',
       gap: SPACING.md,

@@ -8,7 +8,7 @@ import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { PermissionPrompt } from '@/components/PermissionPrompt';
 import { Text } from '@/components/Text';
-import { type Palette, RADIUS, useStyles } from '@/constants/theme';
+import { FIXED_LAYOUT_FONT_SCALE, type Palette, RADIUS, useStyles } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { usePermission } from '@/hooks/usePermission';
 import { useTorch } from '@/hooks/useTorch';
@@ -64,6 +64,7 @@ export function VinCamera({ onScan }: { onScan: (vin: string) => void }) {
         <Text
           variant="detail"
           color={problem ? 'danger' : 'textSecondary'}
+          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
           style={styles.captionText}
         >
           {problem ? t('vinList:noVin') : t('scan.aim')}
