@@ -78,6 +78,11 @@ export default [
   }),
 
   inviteUser,
+  extendScene({ ...team, name: inviteUser.name }, 'edit', async ({ page }) => {
+    await pressButton(page, 'María');
+    await pressButton(page, 'Edit invitation');
+    await page.getByRole('button', { name: 'Send invitation', exact: true }).waitFor();
+  }),
   ...defineRequestScenes(inviteUser, sendInvitation),
   extendScene(inviteUser, 'validation', async ({ page }) => {
     await pressButton(page, 'Send invitation');

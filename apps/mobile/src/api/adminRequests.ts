@@ -1,4 +1,5 @@
 import {
+  type Invitation,
   type InvitationRequest,
   invitationSchema,
   type UserChange,
@@ -7,7 +8,7 @@ import {
 } from '@tiedown/domain';
 import type { AxiosInstance } from 'axios';
 
-import { parseResponse } from './ApiError';
+import { hasErrorCode, parseResponse } from './ApiError';
 import { NO_CONTENT_CONFIG } from './noContentConfig';
 
 export async function fetchInvitations(api: AxiosInstance) {
@@ -26,6 +27,20 @@ export async function resendInvitation(api: AxiosInstance, invitationId: string)
 
 export async function revokeInvitation(api: AxiosInstance, invitationId: string) {
   await api.delete(`/invitations/${invitationId}`, NO_CONTENT_CONFIG);
+}
+
+/** Sends `request`, and revokes `replaced` if that was for another address. */
+export async function replaceInvitation(
+  api: AxiosInstance,
+  replaced: Invitation,
+  request: InvitationRequest,
+) {
+  const { email } = await inviteUser(api, request);
+  if (email === replaced.email) return;
+
+  await revokeInvitation(api, replaced.id).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  });
 }
 
 export async function fetchUserDetail(api: AxiosInstance, userId: string) {

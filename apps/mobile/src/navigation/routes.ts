@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Exception, SignerRole } from '@tiedown/domain';
+import type { Exception, Invitation, SignerRole } from '@tiedown/domain';
 
 /** A driver has Today and ActiveMove, the other roles Board, LiveMap and Events. */
 export type TabParamList = {
@@ -27,6 +27,7 @@ export type StackParamList = {
   SyncStatus: undefined;
   Thread: { userId: string; messageId?: string };
   Notifications: undefined;
+  Documents: { moveId: string };
   Profile: undefined;
   Settings: undefined;
   ScannerHelp: undefined;
@@ -50,7 +51,6 @@ export type StackParamList = {
   ServiceRecord: { moveId: string; vehicleId: string; recordId?: string };
   Expense: { moveId?: string; expenseId?: string } | undefined;
   Expenses: undefined;
-  Documents: { moveId: string };
 
   // Dispatchers and administrators
   MoveForm:
@@ -71,7 +71,7 @@ export type StackParamList = {
   // Administrators
   MyMoves: undefined;
   Users: undefined;
-  InviteUser: undefined;
+  InviteUser: { replacedInvitation: Invitation } | undefined;
   UserDetail: { userId: string };
   OrganisationSettings: { focusedField: 'supportPhone' | 'address' | 'truckHeightM' } | undefined;
 };

@@ -30,6 +30,7 @@ export const admin = {
     expired: 'Expired',
     sentAt: 'Sent {{time}}',
     resend: 'Resend invitation',
+    edit: 'Edit invitation',
     revoke: 'Revoke invitation',
     sent: 'Invitation sent',
     revoked: 'Invitation revoked',

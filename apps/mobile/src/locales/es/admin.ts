@@ -35,6 +35,7 @@ export const admin: typeof english = {
     expired: 'Vencida',
     sentAt: 'Enviada {{time}}',
     resend: 'Reenviar invitación',
+    edit: 'Editar invitación',
     revoke: 'Revocar invitación',
     sent: 'Invitación enviada',
     revoked: 'Invitación revocada',

@@ -14,12 +14,18 @@ export function useSetupSteps() {
   const invitationCount = useInvitations().data?.length ?? 0;
   if (!organisation) return [];
 
+  // A sent invitation returns to Users, where the next one starts.
+  function openInvitation() {
+    navigation.navigate('Users');
+    navigation.navigate('InviteUser');
+  }
+
   return listSetupSteps(organisation, memberCount + invitationCount).map(
     ({ focusedField, ...step }) => ({
       ...step,
       openStep: () => {
         if (focusedField) navigation.navigate('OrganisationSettings', { focusedField });
-        else navigation.navigate('InviteUser');
+        else openInvitation();
       },
     }),
   );

@@ -33,6 +33,20 @@ test('signs its administrator in after the code', async () => {
   expect(await screen.findByRole('tab', { name: 'Board' })).toBeSelected();
 });
 
+test("ends the set-up checklist's invitation on Users, ready for the next", async () => {
+  await fillField('Password', PASSWORD);
+  await pressButton('Continue');
+  await screen.findByText('Check your email');
+  await fillField('One-time code', await inbox.takeCode(email));
+
+  await pressButton(/^Invite your team/);
+  await fillField('Email', createUniqueEmail());
+  await fillField('Name', 'Nia Brooks');
+  await pressButton('Send invitation');
+
+  expect(await screen.findByRole('button', { name: 'Invite user' })).toBeOnTheScreen();
+});
+
 test('keeps the details when going back from the code', async () => {
   await fillField('Password', PASSWORD);
   await pressButton('Continue');

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { Invitation } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ interface InvitationSheetProps {
 export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
   const { id, displayName, email, role, sentAt } = invitation;
   const { t } = useTranslation(['admin', 'common']);
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
 
   const buildMutationOptions = (successMessage: string) => ({
@@ -34,6 +36,11 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
   });
   const resend = useApiMutation(resendInvitation, buildMutationOptions(t('invitation.sent')));
   const revoke = useApiMutation(revokeInvitation, buildMutationOptions(t('invitation.revoked')));
+
+  function editInvitation() {
+    onClose();
+    navigation.navigate('InviteUser', { replacedInvitation: invitation });
+  }
 
   return (
     <BottomSheet isOpen title={displayName} onClose={onClose}>
@@ -51,6 +58,12 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
         icon="email-fast-outline"
         isLoading={resend.isPending}
         onPress={() => resend.mutate(id)}
+      />
+      <Button
+        variant="outline"
+        label={t('invitation.edit')}
+        icon="pencil-outline"
+        onPress={editInvitation}
       />
       <Button
         variant="outline"

@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { invitationRequestSchema } from '@tiedown/domain';
+import { type InvitationRequest, invitationRequestSchema } from '@tiedown/domain';
+import type { AxiosInstance } from 'axios';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { inviteUser } from '@/api/adminRequests';
+import { inviteUser, replaceInvitation } from '@/api/adminRequests';
 import { hasErrorCode } from '@/api/ApiError';
 import { translateRequestError } from '@/api/translateRequestError';
 import { Button } from '@/components/Button';
@@ -16,18 +17,27 @@ import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { buildNextFieldProps, EMAIL_INPUT_PROPS } from '@/constants/inputProps';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import type { ScreenProps } from '@/navigation/routes';
 
 import { RoleField } from './RoleField';
 import { INVITATIONS_QUERY_KEY } from './useInvitations';
 
-export function InviteUserScreen() {
+const BLANK_VALUES = { email: '', displayName: '', phone: '', role: 'driver' } as const;
+
+export function InviteUserScreen({ route }: ScreenProps<'InviteUser'>) {
+  const replacedInvitation = route.params?.replacedInvitation;
   const { t } = useTranslation(['admin', 'auth']);
   const queryClient = useQueryClient();
   const form = useZodForm(invitationRequestSchema, {
-    defaultValues: { email: '', displayName: '', phone: '', role: 'driver' },
+    defaultValues: replacedInvitation ?? BLANK_VALUES,
   });
 
-  const invitation = useApiMutation(inviteUser, {
+  async function sendInvitation(api: AxiosInstance, request: InvitationRequest) {
+    if (replacedInvitation) await replaceInvitation(api, replacedInvitation, request);
+    else await inviteUser(api, request);
+  }
+
+  const invitation = useApiMutation(sendInvitation, {
     async onSuccess() {
       await queryClient.invalidateQueries({ queryKey: INVITATIONS_QUERY_KEY });
       showToast(t('invitation.sent'));
@@ -41,7 +51,7 @@ export function InviteUserScreen() {
 
   return (
     <Screen
-      header={<Header title={t('invite.header')} />}
+      header={<Header title={t(replacedInvitation ? 'invitation.edit' : 'invite.header')} />}
       footer={
         <>
           {!hasErrorCode(invitation.error, 'email_in_use') && (

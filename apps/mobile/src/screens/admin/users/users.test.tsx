@@ -95,6 +95,18 @@ describe('a pending invitation', () => {
     expect((await act(() => inbox.takeMessage(email))).text).toContain('has invited you');
   });
 
+  test('is replaced when its address is corrected', async () => {
+    const correctedEmail = createUniqueEmail();
+
+    await pressButton('Edit invitation');
+    await fillField('Email', correctedEmail);
+    await pressButton('Send invitation');
+    await screen.findByText('Invitation sent');
+
+    const { data: invitations } = await admin.api.get('/invitations');
+    expect(invitations).toMatchObject([{ email: correctedEmail, displayName: 'Nia Brooks' }]);
+  });
+
   test('leaves the list when revoked', async () => {
     await pressButton('Revoke invitation');
 
