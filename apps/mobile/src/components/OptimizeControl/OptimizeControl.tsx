@@ -57,9 +57,14 @@ export function OptimizeControl({ onReorder, ...itinerary }: OptimizeControlProp
   return (
     <View style={styles.result}>
       <Icon name="check-circle-outline" size={20} color="success" />
-      <Text role="alert" variant="label" color="success" style={styles.message}>
-        {describeResult(result)}
-      </Text>
+      <View style={styles.message}>
+        <Text role="alert" variant="label" color="success">
+          {describeResult(result)}
+        </Text>
+        <Text variant="caption" color="success">
+          {t('optimize.fixedEnds')}
+        </Text>
+      </View>
       {result.isReordered && (
         <Button isCompact variant="text" label={t('optimize.undo')} onPress={restoreOrder} />
       )}

@@ -27,6 +27,7 @@ export const map = {
     savedDistance: 'Saved {{amount}} in a straight line',
     repaired: 'Every pick-up now comes before its drop-off',
     unchanged: 'No better order was found',
+    fixedEnds: 'The first and last stops stay in place.',
     impossible:
       'The first, last and visited stops stay in place. Start with a pick-up and end with a drop-off, then try again.',
   },

@@ -1,6 +1,8 @@
 export const moveForm = {
   createTitle: 'Create move',
   editTitle: 'Edit move',
+  followUpOf: 'Follow-up of {{reference}}',
+  duplicateOf: 'Copy of {{reference}}',
   save: 'Save move',
   saved: 'Move saved',
   sections: {

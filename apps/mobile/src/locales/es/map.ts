@@ -29,6 +29,7 @@ export const map: typeof english = {
     savedDistance: 'Ahorras {{amount}} en línea recta',
     repaired: 'Ahora cada recogida va antes de su entrega',
     unchanged: 'No se encontró un orden mejor',
+    fixedEnds: 'La primera y la última parada no cambian.',
     impossible:
       'La primera parada, la última y las visitadas no se mueven. Empieza con una recogida, termina con una entrega e inténtalo de nuevo.',
   },

@@ -3,6 +3,8 @@ import type { moveForm as english } from '../en/moveForm';
 export const moveForm: typeof english = {
   createTitle: 'Crear traslado',
   editTitle: 'Editar traslado',
+  followUpOf: 'Seguimiento de {{reference}}',
+  duplicateOf: 'Copia de {{reference}}',
   save: 'Guardar traslado',
   saved: 'Traslado guardado',
   sections: {

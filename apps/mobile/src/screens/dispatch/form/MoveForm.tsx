@@ -32,17 +32,22 @@ export function MoveForm(source: MoveFormSource) {
     useMoveForm(source);
   const [isCancelling, setIsCancelling] = useState(false);
   const hasColumns = useHasColumns();
-  const { move } = source;
+  const { params, move, original } = source;
+
+  function formatSubtitle(): string | undefined {
+    if (move) return formatMoveReference(move);
+    if (!original) return undefined;
+
+    const reference = formatMoveReference(original);
+    return t(params.followUpOfMoveId ? 'followUpOf' : 'duplicateOf', { reference });
+  }
 
   return (
     <FormProvider {...form}>
       <Screen
         isFullWidth={hasColumns}
         header={
-          <Header
-            title={t(move ? 'editTitle' : 'createTitle')}
-            subtitle={move && formatMoveReference(move)}
-          />
+          <Header title={t(move ? 'editTitle' : 'createTitle')} subtitle={formatSubtitle()} />
         }
         banner={
           <>
@@ -69,7 +74,7 @@ export function MoveForm(source: MoveFormSource) {
               <ScrollTarget id="assignment">
                 <AssignmentFields move={move} />
               </ScrollTarget>
-              <RoutePreview />
+              <RoutePreview move={move} />
               {move && canCancelMove(move) && (
                 <Button
                   variant="text"

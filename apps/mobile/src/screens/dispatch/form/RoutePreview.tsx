@@ -1,22 +1,22 @@
-import { validateIdentifier } from '@tiedown/domain';
-import { useWatch } from 'react-hook-form';
+import { type Move, validateIdentifier } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { MoveStats } from '@/components/MoveStats';
+import { OptimizeControl } from '@/components/OptimizeControl';
 import { RouteMap } from '@/components/RouteMap';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useRoutePreview } from '@/hooks/useRoutePreview';
 
-import { useMoveFormContext } from './moveFormValues';
 import { hasAddress } from './stopPlans';
+import { useItinerary } from './useItinerary';
 
 const MAP_HEIGHT = 180;
 
-export function RoutePreview() {
+/** Follows the vehicles in the form, because Optimize needs to know the stops of each. */
+export function RoutePreview({ move }: { move: Move | undefined }) {
   const { t } = useTranslation('moveForm');
-  const { control } = useMoveFormContext();
-  const [stops, vehicles] = useWatch({ control, name: ['stops', 'vehicles'] });
+  const { stops, vehicles, visitedStopIds, setStops } = useItinerary(move);
 
   // A new row is a car by default, and may yet become an aircraft that needs no road route.
   const { preview } = useRoutePreview({
@@ -34,6 +34,14 @@ export function RoutePreview() {
         <RouteMap move={preview} height={MAP_HEIGHT} />
         <MoveStats move={preview} />
       </Card>
+      {stops.every(hasAddress) && (
+        <OptimizeControl
+          stops={stops}
+          vehicles={vehicles}
+          visitedStopIds={visitedStopIds}
+          onReorder={setStops}
+        />
+      )}
     </>
   );
 }

@@ -15,7 +15,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { OptimizeControl } from '@/components/OptimizeControl';
 import { PageChips } from '@/components/PageChips';
 import { SectionHeader } from '@/components/SectionHeader';
 import { usePagination } from '@/hooks/usePagination';
@@ -108,15 +107,6 @@ export function StopsSection({ move }: { move: Move | undefined }) {
           icon="swap-horizontal"
           label={t('stops.addReturnTrip')}
           onPress={() => setStops(appendReturnTrip(stops, createId))}
-        />
-      )}
-      {/* Without vehicles nothing keeps a pick-up before its drop-off. */}
-      {vehicles.length > 0 && stops.every(hasAddress) && (
-        <OptimizeControl
-          stops={stops}
-          vehicles={vehicles}
-          visitedStopIds={visitedStopIds}
-          onReorder={setStops}
         />
       )}
     </>

@@ -59,6 +59,7 @@ export function VinListEditor({ vinList, capacity, onAdd, onClose, children }: V
           hint={t('hint')}
           value={vinList.text}
           onChangeText={vinList.changeText}
+          autoFocus={count === 0}
           multiline
           numberOfLines={5}
           autoCapitalize="characters"

@@ -65,6 +65,7 @@ export function ComposeForm({ drivers, initialUserId }: ComposeFormProps) {
         name="body"
         label={t('thread.field')}
         multiline
+        autoFocus={initialUserId !== undefined}
         hint={
           isSms
             ? t('compose.length', { length: body.length, maxLength: MAX_SMS_LENGTH })
