@@ -63,6 +63,13 @@ async function createDryRun(carrier: Carrier) {
   return move;
 }
 
+async function createFollowedUpMove(carrier: Carrier) {
+  const move = await createDryRun(carrier);
+  await carrier.createMove({ driverId: null });
+
+  return move;
+}
+
 async function createLateAddition({ createMove, dispatcher, driver }: Carrier) {
   const move = await createMove();
   await dispatcher.applyItems([buildEditItem(move, { vehicles: [ACCORD, ODYSSEY] })]);
@@ -82,6 +89,14 @@ async function createRefusedDelivery(carrier: Carrier) {
       reasonCode: 'delivery_refused',
     }),
   ]);
+
+  return move;
+}
+
+async function createMoveOfDeactivatedDriver({ admin, createMove, driver }: Carrier) {
+  const move = await createMove();
+  await driver.applyItems(buildVisitItems(move, PICKUP_STOP_ID));
+  await admin.api.patch(`/users/${driver.id}`, { active: false });
 
   return move;
 }
@@ -108,8 +123,19 @@ export default [
     await page.getByText('Close as a dry run?').waitFor();
   }),
   defineTaskScene('move-review-dry-run', createDryRun, 'Dallas'),
+  defineTaskScene('move-review-follow-up', createFollowedUpMove, 'Exceptions'),
+  defineReviewScene('move-review-follow-up-declined', createDryRun, async ({ page }) => {
+    await pressButton(page, 'No follow-up needed');
+    await page.getByText('No follow-up is planned').waitFor();
+    await scrollToText(page, 'Dallas');
+  }),
   defineTaskScene('move-review-added-after-departure', createLateAddition, 'Dallas → Atlanta'),
   defineTaskScene('move-review-refused', createRefusedDelivery, 'Dallas → Atlanta'),
+  defineReviewScene('move-review-redirect', createRefusedDelivery, async ({ page }) => {
+    await pressButton(page, 'Set a new drop-off');
+    await page.getByText('Where does it go?').waitFor();
+  }),
+  defineReviewScene('move-review-deactivated-driver', createMoveOfDeactivatedDriver),
   defineReviewScene('move-review-validation', 'TD-1004', async ({ page }) => {
     await pressExactButton(page, 'Reject');
     await pressButton(page, 'Reject expense');

@@ -2,6 +2,7 @@
 import {
   canDispatch,
   canDrive,
+  isActiveDriver,
   type Message,
   type Move,
   RejectionError,
@@ -11,7 +12,7 @@ import {
 import { type FileClaim, isSameClaim } from '../files/fileRepository';
 
 export function assertDriverAvailable(move: Move, driver: User | undefined): void {
-  if (driver?.orgId === move.orgId && driver.active && canDrive(driver.role)) return;
+  if (driver?.orgId === move.orgId && isActiveDriver(driver)) return;
 
   throw new RejectionError(
     'driver_unavailable',
@@ -24,7 +25,7 @@ function canReceiveMessage(recipient: User, sender: User, message: Message): boo
   const isReply = canDrive(sender.role) && canDispatch(recipient.role);
   if (isReply && message.channel === 'in_app') return true;
 
-  return recipient.active && canDispatch(sender.role) && canDrive(recipient.role);
+  return canDispatch(sender.role) && isActiveDriver(recipient);
 }
 
 export function assertRecipientAvailable(

@@ -32,3 +32,7 @@ export function canDispatch(role: Role): boolean {
 export function canDrive(role: Role): boolean {
   return role === 'driver' || role === 'admin';
 }
+
+export function isActiveDriver({ active, role }: Pick<User, 'active' | 'role'>): boolean {
+  return active && canDrive(role);
+}

@@ -61,6 +61,19 @@ test('marks a document that could not be emailed', () => {
   expect(listTypes(checkedInMove, { failedEmailCount: 1 })).toEqual(['email_failed']);
 });
 
+test.each([
+  ['was deactivated', { role: 'driver', active: false }],
+  ['became a dispatcher', { role: 'dispatcher', active: true }],
+])('asks for another driver if the assigned one %s', (_, driver) => {
+  expect(listTypes(checkedInMove, { driver })).toEqual(['driver_needed']);
+});
+
+test('asks for no other driver on a closed move', () => {
+  const driver = { role: 'driver', active: false };
+
+  expect(listTypes({ ...checkedInMove, status: 'completed' }, { driver })).toEqual([]);
+});
+
 test('marks an unacknowledged assignment', () => {
   expect(listTypes(buildMove())).toEqual(['assignment_unacknowledged']);
 });

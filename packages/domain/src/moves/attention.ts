@@ -1,5 +1,6 @@
 import type { Exception } from '../model/exception';
 import type { Move } from '../model/move';
+import { isActiveDriver, type Member } from '../model/user';
 import type { Vehicle } from '../model/vehicle';
 import { listConflictAuthorIds } from './conflicts';
 import { listVehiclesNeedingDropoff } from './departure';
@@ -8,6 +9,7 @@ import { isMoveOpen, listActiveVehicles, listFollowUpVehicles } from './itinerar
 /** The most urgent first. */
 export const ATTENTION_TYPES = [
   'conflict',
+  'driver_needed',
   'dropoff_needed',
   'open_exception',
   'follow_up_needed',
@@ -27,6 +29,8 @@ export interface AttentionItem {
 interface AttentionContext {
   /** The organisation's moves, among which a follow-up may exist. */
   moves: Move[];
+  /** The user whom the move is assigned to. */
+  driver?: Member;
   /** True if the ETA of any pending stop is after its window. */
   isPastWindow: boolean;
   /** How many of the move's documents could not be emailed. Only the server knows it. */
@@ -54,14 +58,23 @@ export function listVehiclesWithoutFollowUp(move: Move, moves: Move[]): Vehicle[
   return listFollowUpVehicles(move).filter((vehicle) => !findFollowUpMove(move, vehicle, moves));
 }
 
+/** Lists the driver's reports that `vehicle` was not at its pick-up. */
+export function listUnavailableReports(move: Move, vehicle: Vehicle): Exception[] {
+  return move.exceptions.filter(
+    ({ vehicleId, reasonCode }) => vehicleId === vehicle.id && reasonCode === 'vehicle_unavailable',
+  );
+}
+
 /** Resolving the report of a missing vehicle also declines its follow-up. */
 export function isFollowUpDeclined(move: Move, vehicle: Vehicle): boolean {
   if (vehicle.isFollowUpDeclined) return true;
 
-  return move.exceptions.some(
-    ({ vehicleId, reasonCode, status }) =>
-      vehicleId === vehicle.id && reasonCode === 'vehicle_unavailable' && status === 'resolved',
-  );
+  return listUnavailableReports(move, vehicle).some(({ status }) => status === 'resolved');
+}
+
+/** True if the driver of an open move was deactivated, or given a role that cannot drive. */
+export function isDriverUnavailable(move: Move, driver: Member | undefined): boolean {
+  return isMoveOpen(move) && driver !== undefined && !isActiveDriver(driver);
 }
 
 /** A check-in since the assignment also proves that the phone has it. */
@@ -89,6 +102,7 @@ function countOffSiteCheckIns(move: Move): number {
 export function listAttentionItems(move: Move, context: AttentionContext): AttentionItem[] {
   const counts: Record<AttentionType, number> = {
     conflict: listConflictAuthorIds(move).length,
+    driver_needed: Number(isDriverUnavailable(move, context.driver)),
     dropoff_needed: listVehiclesNeedingDropoff(move).length,
     open_exception: listOpenExceptions(move).length,
     follow_up_needed: listVehiclesWithoutFollowUp(move, context.moves).filter(

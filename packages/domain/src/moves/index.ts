@@ -10,6 +10,7 @@ export * from './itinerary';
 export * from './progress';
 export * from './rebaseMoveEdit';
 export * from './records';
+export * from './redirect';
 export * from './scanMatching';
 export * from './toMoveEdit';
 export * from './visibility';

@@ -29,6 +29,8 @@ export const board = {
   summary: {
     conflict_one: '{{count}} conflict',
     conflict_other: '{{count}} conflicts',
+    driver_needed_one: '{{count}} move needs another driver',
+    driver_needed_other: '{{count}} moves need another driver',
     dropoff_needed_one: '{{count}} vehicle needs a drop-off',
     dropoff_needed_other: '{{count}} vehicles need a drop-off',
     open_exception_one: '{{count}} open exception',
@@ -48,6 +50,7 @@ export const board = {
   },
   marks: {
     conflict: 'Conflict',
+    driver_needed: 'Needs driver',
     dropoff_needed: 'Needs drop-off',
     open_exception: '{{count}} exceptions',
     follow_up_needed: 'Needs follow-up',

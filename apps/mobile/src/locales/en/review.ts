@@ -19,6 +19,7 @@ export const review = {
     none: 'No driver',
     noneHint: 'Keeps the move as a draft',
     free: 'No open moves',
+    unavailable: 'No longer an active driver',
     onTheRoad: 'On the road',
     openMoves_one: '{{count}} open move',
     openMoves_other: '{{count}} open moves',
@@ -31,6 +32,7 @@ export const review = {
     plannedDate: 'Planned date',
     notes: 'Notes for the driver',
     unacknowledged: 'The assignment hasn’t reached their phone',
+    driverUnavailable: '{{name}} is no longer an active driver.',
     dryRun: 'Dry run: the driver went, but there was nothing to load.',
   },
   emptyMove: {
@@ -70,6 +72,12 @@ export const review = {
     title: 'New drop-off needed',
     message: 'Still on the truck. The move stays in progress until you say where it goes.',
     action: 'Set a new drop-off',
+    question: 'Where does it go?',
+    plannedStop: 'Already a stop of this move',
+    returnTo: 'Back to {{stop}}',
+    returnHint: 'Adds a last stop where it was picked up',
+    other: 'Another address',
+    done: 'Now going to {{stop}}',
   },
   followUp: {
     title: 'Left behind',
@@ -78,6 +86,11 @@ export const review = {
     decline: 'No follow-up needed',
     declined: 'Marked as needing no follow-up',
     booked: 'Follow-up: {{reference}}',
+  },
+  declinedFollowUp: {
+    title: 'Left behind',
+    message: 'No follow-up is planned. You can still create one.',
+    action: 'Create follow-up move',
   },
   stops: {
     title: 'Stops',

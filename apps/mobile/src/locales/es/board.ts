@@ -36,6 +36,8 @@ export const board: typeof english = {
   summary: {
     conflict_one: '{{count}} conflicto',
     conflict_other: '{{count}} conflictos',
+    driver_needed_one: '{{count}} traslado necesita otro conductor',
+    driver_needed_other: '{{count}} traslados necesitan otro conductor',
     dropoff_needed_one: '{{count}} vehículo necesita otra entrega',
     dropoff_needed_other: '{{count}} vehículos necesitan otra entrega',
     open_exception_one: '{{count}} incidencia abierta',
@@ -55,6 +57,7 @@ export const board: typeof english = {
   },
   marks: {
     conflict: 'Conflicto',
+    driver_needed: 'Falta conductor',
     dropoff_needed: 'Necesita entrega',
     open_exception: '{{count}} incidencias',
     follow_up_needed: 'Necesita otro traslado',

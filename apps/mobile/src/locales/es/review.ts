@@ -21,6 +21,7 @@ export const review: typeof english = {
     none: 'Sin conductor',
     noneHint: 'Deja el traslado como borrador',
     free: 'Sin traslados abiertos',
+    unavailable: 'Ya no es un conductor activo',
     onTheRoad: 'En ruta',
     openMoves_one: '{{count}} traslado abierto',
     openMoves_other: '{{count}} traslados abiertos',
@@ -33,6 +34,7 @@ export const review: typeof english = {
     plannedDate: 'Fecha prevista',
     notes: 'Notas para el conductor',
     unacknowledged: 'La asignación no ha llegado a su teléfono',
+    driverUnavailable: '{{name}} ya no es un conductor activo.',
     dryRun: 'Viaje en vacío: el conductor fue, pero no había nada que cargar.',
   },
   emptyMove: {
@@ -73,6 +75,12 @@ export const review: typeof english = {
     title: 'Hace falta otra entrega',
     message: 'Sigue en el camión. El traslado continúa en curso hasta que indiques adónde va.',
     action: 'Indicar otra entrega',
+    question: '¿Adónde va?',
+    plannedStop: 'Ya es una parada de este traslado',
+    returnTo: 'De vuelta a {{stop}}',
+    returnHint: 'Agrega una última parada donde se recogió',
+    other: 'Otra dirección',
+    done: 'Ahora va a {{stop}}',
   },
   followUp: {
     title: 'Sin cargar',
@@ -82,6 +90,11 @@ export const review: typeof english = {
     decline: 'No necesita seguimiento',
     declined: 'Marcado sin seguimiento',
     booked: 'Seguimiento: {{reference}}',
+  },
+  declinedFollowUp: {
+    title: 'Sin cargar',
+    message: 'No hay seguimiento previsto. Aún puedes crear uno.',
+    action: 'Crear traslado de seguimiento',
   },
   stops: {
     title: 'Paradas',

@@ -4,6 +4,7 @@ import type { Tone } from '@/constants/theme';
 
 export const ATTENTION_TONES: Record<AttentionType, Tone> = {
   conflict: 'danger',
+  driver_needed: 'danger',
   dropoff_needed: 'danger',
   open_exception: 'danger',
   follow_up_needed: 'warning',

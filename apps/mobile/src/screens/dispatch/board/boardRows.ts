@@ -3,10 +3,12 @@ import {
   type FailedEmail,
   findNextStop,
   listAttentionItems,
+  type Member,
   type Move,
   type MoveStatus,
 } from '@tiedown/domain';
 import countBy from 'lodash/countBy';
+import keyBy from 'lodash/keyBy';
 import orderBy from 'lodash/orderBy';
 
 import { createTextMatcher } from '@/formatting/createTextMatcher';
@@ -55,20 +57,23 @@ export function buildRows(
   getMemberName: (userId: string) => string,
   listEtas: ListEtas,
   failedEmails: FailedEmail[] = [],
+  members: Member[] = [],
 ): BoardRow[] {
   const failedEmailCounts = countBy(failedEmails, 'moveId');
+  const membersById = keyBy(members, 'id');
 
   return moves.map((move) => {
     const etas = listEtas(move);
     const nextStopId = findNextStop(move)?.id;
     const isPastWindow = etas.some((eta) => eta.isPastWindow);
     const failedEmailCount = failedEmailCounts[move.id];
+    const driver = move.driverId ? membersById[move.driverId] : undefined;
 
     return {
       move,
       driverName: move.driverId && getMemberName(move.driverId),
       eta: etas.find(({ stopId }) => stopId === nextStopId)?.eta ?? null,
-      attentionItems: listAttentionItems(move, { moves, isPastWindow, failedEmailCount }),
+      attentionItems: listAttentionItems(move, { moves, driver, isPastWindow, failedEmailCount }),
     };
   });
 }

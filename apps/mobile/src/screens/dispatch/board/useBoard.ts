@@ -2,6 +2,7 @@ import countBy from 'lodash/countBy';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useMemberName } from '@/hooks/useMemberName';
+import { useMembers } from '@/hooks/useMembers';
 import { useMoves } from '@/hooks/useMoves';
 import { useFailedEmails } from '@/screens/documents/useFailedEmails';
 
@@ -20,10 +21,11 @@ export function useBoardRows(): BoardRow[] {
   const getMemberName = useMemberName();
   const listEtas = useMoveEtas();
   const failedEmails = useFailedEmails();
+  const members = useMembers();
 
   return useMemo(
-    () => buildRows(moves, getMemberName, listEtas, failedEmails),
-    [moves, getMemberName, listEtas, failedEmails],
+    () => buildRows(moves, getMemberName, listEtas, failedEmails, members),
+    [moves, getMemberName, listEtas, failedEmails, members],
   );
 }
 

@@ -1,7 +1,7 @@
 import {
   buildDuplicatePlan,
   buildFollowUpPlan,
-  listVehiclesNeedingDropoff,
+  buildRedirectPlan,
   listVehiclesWithoutFollowUp,
   type Move,
   type MoveEdit,
@@ -14,7 +14,7 @@ import type { StackParamList } from '@/navigation/routes';
 import type { Change } from '@/sync/changes';
 
 import type { MoveFormValues } from './moveFormValues';
-import { buildBlankStop, insertStop } from './stopPlans';
+import { buildBlankStop } from './stopPlans';
 
 /** What the form was opened with. */
 export interface MoveFormSource {
@@ -43,19 +43,6 @@ function buildBlankPlan(createId: () => string): MoveEdit {
   };
 }
 
-function buildRedirectPlan(move: Move, dropoffStopId: string): MoveEdit {
-  const plan = toMoveEdit(move);
-  const vehicleIds = listVehiclesNeedingDropoff(move).map(({ id }) => id);
-
-  return {
-    ...plan,
-    stops: insertStop(plan.stops, buildBlankStop(dropoffStopId, 'dropoff')),
-    vehicles: plan.vehicles.map((vehicle) =>
-      vehicleIds.includes(vehicle.id) ? { ...vehicle, dropoffStopId } : vehicle,
-    ),
-  };
-}
-
 export function buildInitialValues(
   { params, move, original, failedChange }: MoveFormSource,
   moves: Move[],
@@ -66,7 +53,9 @@ export function buildInitialValues(
   }
 
   if (move) {
-    const plan = params.isRedirect ? buildRedirectPlan(move, createId()) : toMoveEdit(move);
+    const plan = params.isRedirect
+      ? buildRedirectPlan(move, buildBlankStop(createId(), 'dropoff'))
+      : toMoveEdit(move);
     return { ...plan, base: toMoveEdit(move) };
   }
 

@@ -58,16 +58,21 @@ export function insertStop(
   return renumberStops([...stops.slice(0, index), stop, ...stops.slice(index)]);
 }
 
-/** Appends the way back, as in a dealer swap: the same addresses in reverse, with opposite kinds. */
-export function appendReturnTrip(stops: StopPlan[], createId: () => string): StopPlan[] {
-  const returnStops = [...stops].reverse().map((stop): StopPlan => ({
+/** Returns a second visit to the site of `stop`, of the opposite kind. */
+export function buildReturnStop(stop: StopPlan, id: string): StopPlan {
+  return {
     ...stop,
-    id: createId(),
+    id,
     kind: stop.kind === 'pickup' ? 'dropoff' : 'pickup',
     instructions: null,
     windowStart: null,
     windowEnd: null,
-  }));
+  };
+}
+
+/** Appends the way back, as in a dealer swap: the same addresses in reverse, with opposite kinds. */
+export function appendReturnTrip(stops: StopPlan[], createId: () => string): StopPlan[] {
+  const returnStops = [...stops].reverse().map((stop) => buildReturnStop(stop, createId()));
 
   return renumberStops([...stops, ...returnStops]);
 }

@@ -16,6 +16,8 @@ import {
 } from '@/formatting';
 
 import { useDecision } from '../shared/useDecision';
+import { buildResolution } from './buildResolution';
+import { FollowUpLink } from './FollowUpLink';
 import { NoteForm } from './NoteForm';
 import { useNoteForm } from './useNoteForm';
 
@@ -25,10 +27,7 @@ function Resolution({ exception }: { exception: Exception }) {
   const noteForm = useNoteForm(exception.id, { isRequired: false });
 
   function resolveException(resolutionNote: string | null) {
-    const { id, moveId } = exception;
-    const payload = { id, moveId, status: 'resolved' as const, resolutionNote };
-
-    return saveDecision({ entity: 'exception', op: 'update', payload }, t('exceptions.done'));
+    return saveDecision(buildResolution(exception, resolutionNote), t('exceptions.done'));
   }
 
   if (exception.status === 'resolved') {
@@ -74,6 +73,7 @@ export function ExceptionCard({ move, exception }: { move: Move; exception: Exce
       />
       {description ? <Text>{description}</Text> : null}
       <PhotoGrid move={move} recordId={exception.id} />
+      {vehicle?.removalReason === 'unavailable' && <FollowUpLink move={move} vehicle={vehicle} />}
       {!exception.isConflict && <Resolution exception={exception} />}
     </Card>
   );

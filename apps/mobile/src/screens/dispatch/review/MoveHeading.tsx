@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isDryRun, isMoveOpen, type Move } from '@tiedown/domain';
+import { isDriverUnavailable, isDryRun, isMoveOpen, type Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +10,13 @@ import { Text } from '@/components/Text';
 import { SPACING, useHasLargeText } from '@/constants/theme';
 import { formatMoveTitle } from '@/formatting';
 
+import { useMoveDriver } from '../shared/useMoveDriver';
+
 export function MoveHeading({ move }: { move: Move }) {
   const { t } = useTranslation(['review', 'common']);
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
+  const driver = useMoveDriver(move);
 
   return (
     <>
@@ -34,6 +37,14 @@ export function MoveHeading({ move }: { move: Move }) {
           />
         )}
       </View>
+      {driver && isDriverUnavailable(move, driver) && (
+        <Banner
+          isInline
+          tone="danger"
+          icon="account-off-outline"
+          message={t('summary.driverUnavailable', { name: driver.displayName })}
+        />
+      )}
       {isDryRun(move) && <Banner isInline tone="warning" message={t('summary.dryRun')} />}
     </>
   );

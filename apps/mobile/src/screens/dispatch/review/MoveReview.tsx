@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Move } from '@tiedown/domain';
+import { isDriverUnavailable, type Move } from '@tiedown/domain';
 import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { formatMoveReference } from '@/formatting';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { CancelMoveSheet } from '../shared/CancelMoveSheet';
+import { useMoveDriver } from '../shared/useMoveDriver';
 import { AssignDriverSheet } from './AssignDriverSheet';
 import { MoveActionSheet } from './MoveActionSheet';
 import { ReviewSections } from './ReviewSections';
@@ -29,6 +30,7 @@ export function MoveReview({ move, onClosePane }: MoveReviewProps) {
   const navigation = useNavigation();
   const hasColumns = useHasColumns() && !onClosePane;
   const { syncNow } = useSyncStatus();
+  const driver = useMoveDriver(move);
   const [openSheet, setOpenSheet] = useState<'actions' | 'assign' | 'cancel' | null>(null);
 
   function expandPane() {
@@ -66,10 +68,10 @@ export function MoveReview({ move, onClosePane }: MoveReviewProps) {
       header={header}
       banner={!onClosePane && <SyncBanner />}
       footer={
-        move.status === 'draft' && (
+        (move.status === 'draft' || isDriverUnavailable(move, driver)) && (
           <Button
             icon="account-plus-outline"
-            label={t('actions.assign')}
+            label={t(driver ? 'actions.reassign' : 'actions.assign')}
             onPress={() => setOpenSheet('assign')}
           />
         )

@@ -5,6 +5,7 @@ import {
   buildEditItem,
   buildExceptionItem,
   buildExpenseItem,
+  buildItem,
   buildLoad,
   buildReportItem,
   buildScanItem,
@@ -12,6 +13,7 @@ import {
   DALLAS_PICKUP,
   DROPOFF_STOP_ID,
   PICKUP_STOP_ID,
+  TAMPA_DROPOFF,
 } from '@tiedown/dev/builders';
 import {
   createCarrier,
@@ -95,6 +97,23 @@ test('resolves an exception with a note', async () => {
   ]);
 });
 
+test('lists an open exception before a resolved one', async () => {
+  await driver.applyItems([
+    buildExceptionItem({ moveId, description: 'First report' }),
+    buildExceptionItem({ moveId, description: 'Second report' }),
+  ]);
+  const [{ id }] = (await dispatcher.getMove(moveId)).exceptions;
+  await dispatcher.applyItems([
+    buildItem('exception', 'update', { id, moveId, status: 'resolved' }),
+  ]);
+
+  await openMoveReview();
+
+  expect((await screen.findAllByText(/^(First|Second) report$/))[0]).toHaveTextContent(
+    'Second report',
+  );
+});
+
 test('approves an expense', async () => {
   await driver.applyItems([buildExpenseItem({ moveId })]);
   await openMoveReview();
@@ -138,6 +157,15 @@ test('shows a large load ten vehicles at a time', async () => {
   await pressControl('radio', '11–13');
 
   expect(screen.getAllByText('Awaiting pick-up')).toHaveLength(3);
+});
+
+test('names the route of each vehicle on a move with several stops', async () => {
+  const stops = [DALLAS_PICKUP, ATLANTA_DROPOFF, TAMPA_DROPOFF];
+  await dispatcher.applyItems([buildEditItem(move, { stops })]);
+
+  await openMoveReview();
+
+  await expectText('Dallas → Atlanta Awaiting pick-up');
 });
 
 test('cancels a move that has not started', async () => {

@@ -9,16 +9,16 @@ import { ContactRow } from '@/components/ContactRow';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { formatRelativeDate, joinDetails } from '@/formatting';
-import { useMembers } from '@/hooks/useMembers';
 import { useMemberName } from '@/hooks/useMemberName';
 
 import { useMessageDriverAction } from '../shared/useMessageDriverAction';
+import { useMoveDriver } from '../shared/useMoveDriver';
 
 export function MoveSummary({ move }: { move: Move }) {
   const { t } = useTranslation(['review', 'board', 'common']);
   const { driverId, externalReference: orderNumber, plannedDate, notes } = move;
   const getMemberName = useMemberName();
-  const driverPhone = useMembers().find(({ id }) => id === driverId)?.phone;
+  const driverPhone = useMoveDriver(move)?.phone;
   const messageAction = useMessageDriverAction(move);
   const driverName = driverId ? getMemberName(driverId) : t('board:noDriver');
 

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   isFollowUpDeclined,
+  listUnavailableReports,
   listVehiclesNeedingDropoff,
   listVehiclesWithoutFollowUp,
   type Move,
   type Vehicle,
 } from '@tiedown/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -17,10 +18,13 @@ import { VehicleCard } from '@/components/VehicleCard';
 import { useMoves } from '@/hooks/useMoves';
 
 import { useDecision } from '../shared/useDecision';
+import { buildResolution } from './buildResolution';
+import { RedirectSheet } from './RedirectSheet';
 
 const TASK_STYLES = {
   dropoff: { icon: 'truck-alert-outline', tone: 'danger' },
   followUp: { icon: 'car-off', tone: 'warning' },
+  declinedFollowUp: { icon: 'car-off', tone: 'neutral' },
 } as const;
 
 interface VehicleTaskCardProps {
@@ -48,7 +52,11 @@ function VehicleTaskCard({ task, vehicles, onPress, children }: VehicleTaskCardP
           )}
         </VehicleCard>
       ))}
-      <Button label={t(`${task}.action`)} onPress={onPress} />
+      <Button
+        variant={task === 'declinedFollowUp' ? 'outline' : 'primary'}
+        label={t(`${task}.action`)}
+        onPress={onPress}
+      />
       {children}
     </Card>
   );
@@ -60,12 +68,21 @@ export function UndeliveredVehicles({ move }: { move: Move }) {
   const navigation = useNavigation();
   const moves = useMoves();
   const saveDecision = useDecision();
+  const [isRedirecting, setIsRedirecting] = useState(false);
   const followUpVehicles = listVehiclesWithoutFollowUp(move, moves);
+  const isUndecided = followUpVehicles.some((vehicle) => !isFollowUpDeclined(move, vehicle));
 
   function declineFollowUp() {
     const payload = { moveId: move.id, vehicleIds: followUpVehicles.map(({ id }) => id) };
+    const resolutions = followUpVehicles
+      .flatMap((vehicle) => listUnavailableReports(move, vehicle))
+      .filter(({ status, isConflict }) => status === 'open' && !isConflict)
+      .map((report) => buildResolution(report, t('followUp.decline')));
 
-    return saveDecision({ entity: 'follow_up', op: 'delete', payload }, t('followUp.declined'));
+    return saveDecision(
+      [{ entity: 'follow_up', op: 'delete', payload }, ...resolutions],
+      t('followUp.declined'),
+    );
   }
 
   return (
@@ -73,14 +90,15 @@ export function UndeliveredVehicles({ move }: { move: Move }) {
       <VehicleTaskCard
         task="dropoff"
         vehicles={listVehiclesNeedingDropoff(move)}
-        onPress={() => navigation.navigate('MoveForm', { moveId: move.id, isRedirect: true })}
+        onPress={() => setIsRedirecting(true)}
       />
+      <RedirectSheet move={move} isOpen={isRedirecting} onClose={() => setIsRedirecting(false)} />
       <VehicleTaskCard
-        task="followUp"
+        task={isUndecided ? 'followUp' : 'declinedFollowUp'}
         vehicles={followUpVehicles}
         onPress={() => navigation.navigate('MoveForm', { followUpOfMoveId: move.id })}
       >
-        {followUpVehicles.some((vehicle) => !isFollowUpDeclined(move, vehicle)) && (
+        {isUndecided && (
           <Button variant="text" label={t('followUp.decline')} onPress={declineFollowUp} />
         )}
       </VehicleTaskCard>

@@ -1,4 +1,11 @@
-import { findFollowUpMove, listNewDamage, type Move, type Vehicle } from '@tiedown/domain';
+import {
+  findFollowUpMove,
+  listActiveStops,
+  listNewDamage,
+  type Move,
+  type Vehicle,
+} from '@tiedown/domain';
+import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +22,7 @@ import { formatMoveReference, formatVehicleLabel, joinDetails } from '@/formatti
 import { useMoves } from '@/hooks/useMoves';
 import { usePagination } from '@/hooks/usePagination';
 
+import { formatVehicleRoute } from '../form/formatVehicleRoute';
 import { VehicleComparison } from './VehicleComparison';
 
 /** On a larger load only the vehicles with new damage start expanded. */
@@ -34,6 +42,7 @@ function VehicleReview({ move, vehicle }: { move: Move; vehicle: Vehicle }) {
   const newMarkCount = listNewDamage(move, vehicle, vehicle.dropoffStopId).length;
   const isExpanded =
     newMarkCount > 0 || (move.vehicles.length <= MAX_EXPANDED_COUNT && hasRecords(move, vehicle));
+  const route = listActiveStops(move).length > 2 && formatVehicleRoute(vehicle, move.stops);
   const details = joinDetails([
     colour,
     stockNumber && t('common:format.stockNumber', { stockNumber }),
@@ -65,7 +74,7 @@ function VehicleReview({ move, vehicle }: { move: Move; vehicle: Vehicle }) {
       key={String(isExpanded)}
       isInitiallyExpanded={isExpanded}
       title={formatVehicleLabel(vehicle)}
-      subtitle={describeState()}
+      subtitle={compact([route, describeState()]).join('\n')}
       leading={
         !hasLargeText && (
           <IconTile

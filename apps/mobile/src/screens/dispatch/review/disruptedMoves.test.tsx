@@ -14,12 +14,11 @@ import { pickAddress } from '@tiedown/dev/testing/app/moveForm';
 import { openMoveScreen } from '@tiedown/dev/testing/app/openMoveScreen';
 import { listConflictAuthorIds } from '@tiedown/domain';
 
-let dispatcher, driver, otherDriver, move, moveId, phone;
+let admin, dispatcher, driver, otherDriver, createMove, move, moveId, phone;
 
 beforeEach(async () => {
-  const carrier = await createCarrier();
-  ({ dispatcher, driver, otherDriver } = carrier);
-  move = await carrier.createMove();
+  ({ admin, dispatcher, driver, otherDriver, createMove } = await createCarrier());
+  move = await createMove();
   moveId = move.id;
 });
 
@@ -50,7 +49,7 @@ describe('an undelivered vehicle', () => {
     await pressButton('Save move');
 
     expect(await phone.getCreatedMove()).toMatchObject({ status: 'draft', vehicles: [ACCORD] });
-    await expectText(/Follow-up: TD-/);
+    await expectText(/· Follow-up: TD-/);
   });
 
   test('closes a move with nothing left to load as a dry run', async () => {
@@ -74,7 +73,28 @@ describe('an undelivered vehicle', () => {
     expect((await phone.getSyncedMove()).vehicles[1].isFollowUpDeclined).toBe(true);
   });
 
-  test('redirects a refused vehicle to a new drop-off', async () => {
+  test("declining a follow-up resolves the driver's report", async () => {
+    await reportVehicleUnavailable();
+    await openMoveReview();
+
+    await pressButton('No follow-up needed');
+
+    await expectText('Resolved · No follow-up needed');
+  });
+
+  test("the driver's report opens the follow-up", async () => {
+    await reportVehicleUnavailable();
+    const followUp = await createMove({ driverId: null });
+    await openMoveReview();
+
+    await pressButton(new RegExp(`^Follow-up: ${followUp.reference}`));
+
+    await expectText(followUp.reference);
+  });
+});
+
+describe('a refused vehicle', () => {
+  beforeEach(async () => {
     await driver.applyItems([
       ...buildVisitItems(move, PICKUP_STOP_ID),
       buildCheckInItem({ moveId, stopId: DROPOFF_STOP_ID }),
@@ -87,14 +107,35 @@ describe('an undelivered vehicle', () => {
       buildDepartureItem({ moveId, stopId: DROPOFF_STOP_ID }),
     ]);
     await openMoveReview();
-
     await pressButton('Set a new drop-off');
+  });
+
+  test('can go to a new address', async () => {
+    await pressButton('Another address');
     await pickAddress('Drop-off address', 'Tampa, FL');
     await pressButton('Save move');
 
     const { stops, vehicles } = await phone.getSyncedMove();
     expect(stops[2]).toMatchObject({ id: vehicles[0].dropoffStopId, address: 'Tampa, FL' });
   });
+
+  test('can go back to its pick-up', async () => {
+    await pressButton(/^Back to North Dallas Auction/);
+
+    const { stops, vehicles } = await phone.getSyncedMove();
+    expect(stops[2]).toMatchObject({ id: vehicles[0].dropoffStopId, address: stops[0].address });
+  });
+});
+
+test('a move whose driver was deactivated asks for another', async () => {
+  await admin.api.patch(`/users/${driver.id}`, { active: false });
+  await openMoveReview();
+  await expectText('Luis Ortega is no longer an active driver.');
+
+  await pressButton('Change driver');
+  await pressButton(new RegExp(otherDriver.displayName));
+
+  expect((await phone.getSyncedMove()).driverId).toBe(otherDriver.id);
 });
 
 describe('reassignment while the driver was offline', () => {

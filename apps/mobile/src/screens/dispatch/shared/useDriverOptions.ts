@@ -1,4 +1,4 @@
-import { isMoveOpen, type Move } from '@tiedown/domain';
+import { isActiveDriver, isMoveOpen, type Move } from '@tiedown/domain';
 import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +7,13 @@ import { joinDetails } from '@/formatting';
 import { useDrivers } from '@/hooks/useDrivers';
 import { useMoves } from '@/hooks/useMoves';
 
+import { useMoveDriver } from './useMoveDriver';
+
 /** Lists the users whom `move` can be assigned to, each with their current workload. */
 export function useDriverOptions(move: Move | undefined): Option<string | null>[] {
   const { t } = useTranslation('review');
   const drivers = useDrivers();
+  const currentDriver = useMoveDriver(move);
   const openMovesByDriverId = groupBy(useMoves().filter(isMoveOpen), 'driverId');
 
   function describeWorkload(openMoves: Move[] = []): string {
@@ -28,6 +31,14 @@ export function useDriverOptions(move: Move | undefined): Option<string | null>[
     description: describeWorkload(openMovesByDriverId[id]),
     icon: 'account-outline',
   }));
+  if (currentDriver && !isActiveDriver(currentDriver)) {
+    options.unshift({
+      value: currentDriver.id,
+      label: currentDriver.displayName,
+      description: t('drivers.unavailable'),
+      icon: 'account-off-outline',
+    });
+  }
   if (move?.status === 'in_progress') return options;
 
   return [

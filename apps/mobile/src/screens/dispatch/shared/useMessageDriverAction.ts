@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Move } from '@tiedown/domain';
+import { isActiveDriver, type Move } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import type { IconButtonProps } from '@/components/IconButton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
-/** Returns null if the move has no driver, or if an administrator drives it themselves. */
-export function useMessageDriverAction({
-  driverId,
-}: Pick<Move, 'driverId'>): IconButtonProps | null {
+import { useMoveDriver } from './useMoveDriver';
+
+/** Returns null if the move has no active driver, or if an administrator drives it themselves. */
+export function useMessageDriverAction(move: Pick<Move, 'driverId'>): IconButtonProps | null {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
   const user = useCurrentUser();
-  if (driverId === null || driverId === user.id) return null;
+  const driver = useMoveDriver(move);
+  if (!driver || !isActiveDriver(driver) || driver.id === user.id) return null;
 
   return {
     icon: 'message-text-outline',
     label: t('actions.message'),
-    onPress: () => navigation.navigate('Compose', { userId: driverId }),
+    onPress: () => navigation.navigate('Compose', { userId: driver.id }),
   };
 }

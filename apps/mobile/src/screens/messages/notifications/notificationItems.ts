@@ -37,6 +37,7 @@ const NOTICE_APPEARANCES: Record<Notice['kind'], Pick<NotificationItem, 'icon' |
 
 const ATTENTION_ICONS: Record<AttentionType, IconName> = {
   conflict: 'sync-alert',
+  driver_needed: 'account-off-outline',
   dropoff_needed: 'map-marker-plus-outline',
   open_exception: 'alert-outline',
   follow_up_needed: 'flag-outline',

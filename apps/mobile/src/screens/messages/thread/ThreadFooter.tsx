@@ -1,4 +1,4 @@
-import { canDrive, findReplyRecipient, type Thread } from '@tiedown/domain';
+import { isActiveDriver, findReplyRecipient, type Thread } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -15,7 +15,7 @@ export function ThreadFooter({ thread }: { thread: Thread }) {
 
   const recipient = isReply
     ? findReplyRecipient(thread, members)
-    : members.find(({ id, role, active }) => id === thread.driverId && active && canDrive(role));
+    : members.find((member) => member.id === thread.driverId && isActiveDriver(member));
   if (recipient)
     return <Composer driverId={thread.driverId} recipient={recipient} isReply={isReply} />;
 
