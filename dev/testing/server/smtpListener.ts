@@ -8,7 +8,10 @@ const MAIL_TIMEOUT_MS = 20_000;
 
 export type SmtpListener = Awaited<ReturnType<typeof startSmtpListener>>;
 
-/** Starts an SMTP server on an ephemeral loopback port, which keeps the mail that it receives. */
+/**
+ * Starts an SMTP server on an ephemeral loopback port, which keeps the mail that it receives. It
+ * refuses recipients under the top-level domain `.invalid`.
+ */
 export async function startSmtpListener(onMail?: (mail: ParsedMail, recipient: string) => void) {
   const deliveries: { recipient: string; mail: ParsedMail }[] = [];
   const emitter = new EventEmitter();
@@ -20,6 +23,9 @@ export async function startSmtpListener(onMail?: (mail: ParsedMail, recipient: s
     onConnect(_session, callback) {
       const isStalled = emitter.emit('stall');
       if (!isStalled) callback(isAvailable ? null : new Error('Unavailable'));
+    },
+    onRcptTo({ address }, _session, callback) {
+      callback(address.endsWith('.invalid') ? new Error('No such mailbox') : null);
     },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then((mail) => {

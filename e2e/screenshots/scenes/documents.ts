@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import {
   buildCheckInItem,
@@ -10,15 +11,19 @@ import {
 import type { NetworkState } from '@tiedown/dev/fakes/createFakeNetwork';
 import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
 import type { Carrier } from '@tiedown/dev/testing/browser';
+import { pressButton } from '@tiedown/dev/testing/browser/interactions';
 import { driveSampleMove } from '@tiedown/dev/testing/documents/driveSampleMove';
 import { SAMPLE_MOVES } from '@tiedown/dev/testing/documents/sampleMoves';
-import type { StopDocuments } from '@tiedown/domain';
+import type { FailedEmail } from '@tiedown/domain';
 import type { Page } from 'playwright-core';
 
 import { defineScene } from '../scene';
 import { createDropoffLink } from '../support/createDropoffLink';
 import { defineReviewScene, scrollToText } from '../support/dispatchScene';
 import { LONG_PLAN } from '../support/driverMoves';
+
+const EMAIL_TIMEOUT_MS = 30_000;
+const POLL_INTERVAL_MS = 100;
 
 function driveOneCar(carrier: Carrier, departedStopCount: number) {
   return driveSampleMove(carrier, SAMPLE_MOVES.oneCar, { departedStopCount });
@@ -57,19 +62,18 @@ function defineSectionScene(name: string, buttonName?: string) {
   });
 }
 
-/** The scenes share one mail server, so its failure is written into the response. */
-function failEmails(page: Page) {
-  return page.route('**/documents', async (route) => {
-    const response = await route.fetch();
-    const json = (await response.json()) as StopDocuments[];
+async function createRefusedEmail(carrier: Carrier) {
+  const plan = { customerEmail: 'office@lakeside.invalid' };
+  const move = await createDrivenMove(carrier, { plan, stopId: DROPOFF_STOP_ID });
 
-    for (const version of json.flatMap(({ versions }) => versions)) {
-      version.recipient = 'gate@northdallas.example';
-      version.emailStatus = 'failed';
-      version.emailFailureReason = 'email_rejected';
-    }
-    await route.fulfill({ response, json });
-  });
+  const fetchFailedEmails = () =>
+    carrier.dispatcher.api.get<FailedEmail[]>('/documents/failed-emails');
+  const signal = AbortSignal.timeout(EMAIL_TIMEOUT_MS);
+  while ((await fetchFailedEmails()).data.length === 0) {
+    await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
+  }
+
+  return move;
 }
 
 function createDeliveredMove(carrier: Carrier) {
@@ -100,16 +104,17 @@ export default [
   defineSectionScene('move-review-email-address', 'Send by email'),
   defineSectionScene('move-review-new-link', 'Share a new link'),
   defineSectionScene('move-review-revoke-link', 'Revoke the link'),
-  defineScene({
-    name: 'move-review-error-email',
-    dependsOnWidth: true,
-    role: 'dispatcher',
-    createData: (carrier) => driveOneCar(carrier, 1),
-    async runSteps({ page, navigate }, move) {
-      await failEmails(page);
-      await navigate('MoveReview', { moveId: move.id });
-      await scrollToDocuments(page, /Not sent/);
-    },
+  defineReviewScene('move-review-error-email', createRefusedEmail, ({ page }) =>
+    page.getByText('A document wasn’t emailed').waitFor(),
+  ),
+  defineReviewScene('documents-failed-email', createRefusedEmail, async ({ page }) => {
+    await pressButton(page, 'A document wasn’t emailed');
+    await page.getByRole('button', { name: 'No email needed' }).waitFor();
+  }),
+  defineReviewScene('documents-dismissed-email', createRefusedEmail, async ({ page }) => {
+    await pressButton(page, 'A document wasn’t emailed');
+    await pressButton(page, 'No email needed');
+    await page.getByRole('button', { name: 'Send by email' }).waitFor();
   }),
   defineScene({
     name: 'move-review-offline-documents',

@@ -72,6 +72,19 @@ test('a dispatcher emails a document whose contact has no address', async () => 
   expect(await screen.findByText('Emailed to gate@auction.example')).toBeOnTheScreen();
 });
 
+test('a dispatcher dismisses an email that failed', async () => {
+  const carrier = await createCarrier();
+  const plan = { customerEmail: 'office@lakeside.invalid' };
+  await openReview(
+    carrier.dispatcher,
+    await createDrivenMove(carrier, { plan, stopId: DROPOFF_STOP_ID }),
+  );
+
+  await pressButton('No email needed');
+
+  expect(await screen.findByText('Not emailed: marked as not needed')).toBeOnTheScreen();
+});
+
 test('keeps a half-typed email address after leaving the move', async () => {
   const carrier = await createCarrier();
   const move = await createDrivenMove(carrier, { stopId: DROPOFF_STOP_ID });
