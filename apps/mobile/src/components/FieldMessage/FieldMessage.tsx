@@ -36,7 +36,11 @@ export function FieldMessage({ error, warning, hint }: FieldMessageProps) {
   }
 
   return hint ? (
-    <Text variant="caption" color="textSecondary" style={styles.hint}>
+    <Text
+      variant="caption"
+      color="textSecondary"
+      style={[styles.hint, !hasLargeText && styles.underFloatingLabel]}
+    >
       {hint}
     </Text>
   ) : null;
@@ -46,5 +50,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.xs },
   icon: { justifyContent: 'center' },
   text: { flex: 1, minWidth: 0 },
-  hint: { marginTop: SPACING.xs, marginHorizontal: SPACING.md },
+  hint: { marginTop: SPACING.xs },
+  underFloatingLabel: { marginHorizontal: SPACING.md },
 });

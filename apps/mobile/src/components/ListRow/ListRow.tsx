@@ -15,13 +15,9 @@ import {
   useStyles,
 } from '@/constants/theme';
 
-const SINGLE_LINE_PROPS = { numberOfLines: 1, ellipsizeMode: 'middle' } as const;
-
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
-  /** Shortens the subtitle in its middle, for one word such as an email address. */
-  isSubtitleSingleLine?: boolean;
   icon?: IconName;
   /** Colours the icon. The default is `neutral`. */
   tone?: Tone;
@@ -47,7 +43,6 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
-  isSubtitleSingleLine,
   icon,
   tone = 'neutral',
   hasIconTile,
@@ -77,11 +72,7 @@ export function ListRow({
       <View style={styles.texts}>
         <Text weight="medium">{title}</Text>
         {subtitle ? (
-          <Text
-            variant="detail"
-            color="textSecondary"
-            {...(isSubtitleSingleLine && SINGLE_LINE_PROPS)}
-          >
+          <Text variant="detail" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}

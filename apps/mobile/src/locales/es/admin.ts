@@ -53,7 +53,7 @@ export const admin: typeof english = {
     details: 'Datos',
     access: 'Acceso',
     deactivated: 'Desactivado',
-    lastSync: 'Última sincronización {{time}}',
+    lastSync: 'Sincronizó {{time}}',
     neverSynced: 'Nunca ha sincronizado',
     openMoveCount_zero: 'Sin traslados abiertos',
     openMoveCount_one: '{{count}} traslado abierto',

@@ -41,7 +41,7 @@ export const map: typeof english = {
       'Escribe una dirección, un negocio o un código postal, o pega un enlace de mapas.',
     emptyTitle: 'Sin resultados',
     emptyMessage: 'Agrega la ciudad o el código postal, o indica tú la posición.',
-    unreachableTitle: 'La búsqueda no está disponible',
+    unreachableTitle: 'Búsqueda no disponible',
     offlineMessage: 'No hay conexión. Aún puedes escribir coordenadas o usar el mapa.',
     errorMessage: 'El servidor tiene un problema. Escribe coordenadas o usa el mapa.',
     offlineLocalOnly: 'Sin conexión. Se muestran las paradas de este teléfono.',

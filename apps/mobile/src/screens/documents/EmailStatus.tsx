@@ -33,7 +33,7 @@ export function EmailStatus({ version }: { version: DocumentVersion }) {
     <View style={styles.row}>
       {!hasLargeText && <Icon name={icon} size={20} color={color} />}
       <Text variant="detail" color={color} style={styles.text}>
-        {t(`email.${state}`, { recipient: version.recipient ?? '' })}
+        {t(`email.${state}`, { recipient: formatEmailAddress(version.recipient ?? '') })}
       </Text>
     </View>
   );

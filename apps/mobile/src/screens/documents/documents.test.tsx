@@ -18,6 +18,8 @@ import {
 } from '@tiedown/dev/testing/app';
 import { createDrivenMove } from '@tiedown/dev/testing/backend/createDrivenMove';
 
+import { formatEmailAddress } from '@/formatting';
+
 async function openReview(dispatcher, move) {
   const phone = await renderApp(dispatcher);
   await phone.navigate('MoveReview', { moveId: move.id });
@@ -69,7 +71,9 @@ test('a dispatcher emails a document whose contact has no address', async () => 
   await fillField('Email address', 'gate@auction.example');
   await pressButton('Send');
 
-  expect(await screen.findByText('Emailed to gate@auction.example')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(`Emailed to ${formatEmailAddress('gate@auction.example')}`),
+  ).toBeOnTheScreen();
 });
 
 test('a dispatcher dismisses an email that failed', async () => {

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
+import { formatExpenseCategory } from '@/formatting';
 
 import { appendCategory, type SettingsFormValues } from './settingsForm';
 
@@ -53,7 +54,7 @@ export function ExpenseCategoriesField() {
           {categories.map((category) => (
             <CategoryChip
               key={category}
-              category={category}
+              category={formatExpenseCategory(category)}
               onRemove={() => setCategories(without(categories, category))}
             />
           ))}

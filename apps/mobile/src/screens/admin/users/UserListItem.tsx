@@ -11,7 +11,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { type DetailPane, getSelectedRowStyle } from '@/components/SplitView';
 import { type Palette, SPACING, useHasLargeText, useStyles } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { formatNumber } from '@/formatting';
+import { formatEmailAddress, formatNumber } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import type { UserListRow } from './userListRows';
@@ -27,8 +27,8 @@ function MemberRow({ member, pane }: { member: Member; pane: DetailPane }) {
     <View style={isSelected && styles.selected}>
       <ListRow
         title={member.displayName}
-        subtitle={member.email}
-        isSubtitleSingleLine
+        subtitle={member.email && formatEmailAddress(member.email)}
+
         leading={
           !hasLargeText && (
             <Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />
@@ -52,8 +52,8 @@ function InvitationRow({ invitation, onPress }: { invitation: Invitation; onPres
   return (
     <ListRow
       title={invitation.displayName}
-      subtitle={invitation.email}
-      isSubtitleSingleLine
+      subtitle={formatEmailAddress(invitation.email)}
+
       leading={
         !hasLargeText && <IconTile icon="email-outline" tone={isExpired ? 'warning' : 'primary'} />
       }

@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { ContactRow } from '@/components/ContactRow';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { formatRelativeDate, joinDetails } from '@/formatting';
+import { formatEmailAddress, formatRelativeDate, joinDetails } from '@/formatting';
 import { useMemberName } from '@/hooks/useMemberName';
 
 import { useMessageDriverAction } from '../shared/useMessageDriverAction';
@@ -45,7 +45,7 @@ export function MoveSummary({ move }: { move: Move }) {
         description={joinDetails([
           t('summary.customer'),
           orderNumber && t('summary.order', { orderNumber }),
-          move.customerEmail,
+          move.customerEmail && formatEmailAddress(move.customerEmail),
         ])}
         phone={move.customerPhone}
       />

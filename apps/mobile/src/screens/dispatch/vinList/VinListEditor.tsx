@@ -6,6 +6,7 @@ import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
+import { IDENTIFIER_INPUT_PROPS } from '@/constants/inputProps';
 
 import type { VinList } from './useVinList';
 import { VinCamera } from './VinCamera';
@@ -62,8 +63,7 @@ export function VinListEditor({ vinList, capacity, onAdd, onClose, children }: V
           autoFocus={count === 0}
           multiline
           numberOfLines={5}
-          autoCapitalize="characters"
-          autoCorrect={false}
+          {...IDENTIFIER_INPUT_PROPS}
         />
       )}
       {children}
