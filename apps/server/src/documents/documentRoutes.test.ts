@@ -1,5 +1,7 @@
 import {
   ACCORD,
+  buildCheckInItem,
+  buildDepartureItem,
   buildEditItem,
   buildExceptionItem,
   buildItem,
@@ -47,6 +49,21 @@ describe('issuing', () => {
     expect(subject).toBe('Bill of lading TD-1001 from Red River Auto Transport');
     expect(attachments[0].content.equals(await downloadDocument(dispatcher, document))).toBe(true);
     expect(document).toMatchObject({ version: 1, recipient: pickupEmail, emailStatus: 'sent' });
+  });
+
+  test('names the driver on a dry run that a dispatcher closed', async () => {
+    const { dispatcher, driver, move, getDocuments } = await createSplitLoad(server);
+    await driver.applyItems([buildCheckInItem({ moveId: move.id })]);
+
+    await dispatcher.applyItems([
+      buildEditItem(move, { vehicles: [] }),
+      buildDepartureItem({ moveId: move.id }),
+    ]);
+
+    const [document] = (await getDocuments(PICKUP_STOP_ID)).versions;
+    expect(await readPdfText(await downloadDocument(dispatcher, document))).toContain(
+      driver.displayName,
+    );
   });
 
   test('waits while a photo is missing', async () => {

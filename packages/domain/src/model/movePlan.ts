@@ -105,7 +105,7 @@ export type MovePlan = z.infer<typeof movePlanSchema>;
 /** The revision that an edit is based on. */
 const revisionSchema = z.int32().min(1);
 
-/** It can be empty, because a driver may have reported every vehicle unavailable. */
+/** Whether it may be empty depends on the move: see `canSaveWithoutVehicles`. */
 export const moveEditSchema = moveDetailsSchema
   .extend({ stops: stopPlansSchema, vehicles: vehiclePlansSchema, revision: revisionSchema })
   .superRefine(refineItinerary);

@@ -52,9 +52,14 @@ export function findNextStop(move: Pick<Move, 'stops'>): Stop | undefined {
   );
 }
 
-/** True if every vehicle was left behind. */
+/** True if every vehicle was left behind or removed. */
 export function isMoveEmpty(move: Pick<Move, 'vehicles'>): boolean {
   return listActiveVehicles(move).length === 0;
+}
+
+/** A move in progress cannot be cancelled, so removing its vehicles is how it is called off. */
+export function canSaveWithoutVehicles(move: Pick<Move, 'status' | 'vehicles'>): boolean {
+  return move.status === 'in_progress' || isMoveEmpty(move);
 }
 
 /** Returns the stop whose departure completes an empty move as a dry run. */

@@ -7,8 +7,9 @@ import type { Vehicle } from '../../model/vehicle';
 import { listEditViolations } from '../../moves/editLocks';
 import {
   canCancelMove,
+  canSaveWithoutVehicles,
+  findStop,
   findVehicle,
-  isMoveEmpty,
   isMoveOpen,
   renumberStops,
 } from '../../moves/itinerary';
@@ -62,6 +63,16 @@ function mergeVehicles(currentVehicles: Vehicle[], plan: MovePlan, now: string):
     }));
 
   return [...plannedVehicles, ...removedVehicles];
+}
+
+/** Without vehicles only the visited stops remain, so that the next departure completes the move. */
+function dropUnneededStops(move: Move, plan: MovePlan): MovePlan {
+  if (plan.vehicles.length > 0) return plan;
+
+  return {
+    ...plan,
+    stops: plan.stops.filter(({ id }) => (findStop(move, id)?.status ?? 'pending') !== 'pending'),
+  };
 }
 
 export function createMove(
@@ -122,8 +133,11 @@ export function editMove(move: Move, edit: MoveEdit, context: ReducerContext): M
 
   const [violation] = listEditViolations(move, edit);
   if (violation) throw new RejectionError(violation.code, violation.message);
-  if (edit.vehicles.length === 0 && !isMoveEmpty(move)) {
-    throw new RejectionError('invalid_payload', 'vehicles: an edit cannot remove every vehicle');
+  if (edit.vehicles.length === 0 && !canSaveWithoutVehicles(move)) {
+    throw new RejectionError(
+      'invalid_payload',
+      `vehicles is empty on a move that is ${move.status}`,
+    );
   }
 
   const plannedMove: Move = {
@@ -131,7 +145,7 @@ export function editMove(move: Move, edit: MoveEdit, context: ReducerContext): M
     ...edit,
     ...collectReplacements(move, edit),
     revision: move.revision + 1,
-    stops: mergeStops(move.stops, edit, context.now),
+    stops: mergeStops(move.stops, dropUnneededStops(move, edit), context.now),
     vehicles: mergeVehicles(move.vehicles, edit, context.now),
   };
 

@@ -120,8 +120,20 @@ describe('a move whose vehicles are all unavailable', () => {
   });
 });
 
-test('an edit cannot remove every vehicle', () => {
-  expect(() => applyEdit(buildMove(), { vehicles: [] })).toThrow('cannot remove every vehicle');
+describe('an edit that removes every vehicle', () => {
+  const emptiedMove = applyEdit(applyItems(buildMove(), [buildCheckInItem()]), { vehicles: [] });
+
+  test('is refused before the move starts', () => {
+    expect(() => applyEdit(buildMove(), { vehicles: [] })).toThrow('vehicles is empty');
+  });
+
+  test('makes a move in progress a dry run on departure', () => {
+    expect(isDryRun(applyItems(emptiedMove, [buildDepartureItem()]))).toBe(true);
+  });
+
+  test('gives way to the scan of an offline driver', () => {
+    expect(listActiveStops(applyItems(emptiedMove, [buildScanItem()]))).toHaveLength(2);
+  });
 });
 
 describe('a scanned vehicle that cannot be loaded', () => {

@@ -1,5 +1,5 @@
 import {
-  isMoveEmpty,
+  canSaveWithoutVehicles,
   type MoveEdit,
   moveEditSchema,
   nonEmptyMoveEditSchema,
@@ -46,7 +46,7 @@ export function useMoveForm(source: MoveFormSource) {
   const { form, draftStatus, saveForm } = useDraftForm({
     draftKey: `move:${JSON.stringify(params)}`,
     draftSchema: moveDraftSchema,
-    schema: move && isMoveEmpty(move) ? moveEditSchema : nonEmptyMoveEditSchema,
+    schema: move && canSaveWithoutVehicles(move) ? moveEditSchema : nonEmptyMoveEditSchema,
     initialValues,
     scrollToError(errors, values) {
       // A field that already has the focus would not scroll into view.

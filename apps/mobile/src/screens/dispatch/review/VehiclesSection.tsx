@@ -107,6 +107,7 @@ export function VehiclesSection({ move }: { move: Move }) {
   const { pagination, pageEntries } = usePagination(
     sortBy(vehicles, (vehicle) => listNewDamage(move, vehicle, vehicle.dropoffStopId).length === 0),
   );
+  if (vehicles.length === 0) return null;
 
   return (
     <>
