@@ -32,7 +32,10 @@ function formatFields(
 ): string {
   const options = { ...fields, timeZone: timeZone ?? getPhoneTimeZone() };
 
-  return getDateTimeFormat(locale, options).format(date);
+  // A no-break space keeps "PM" on the line of its time.
+  return getDateTimeFormat(locale, options)
+    .format(date)
+    .replace(/(:\d\d) /, '$1\u00A0');
 }
 
 /** An ISO date is the same day everywhere. It parses as midnight in UTC, so it is read in UTC. */

@@ -1,4 +1,4 @@
-const ZERO_WIDTH_SPACE = '\u200B';
+import { ZERO_WIDTH_SPACE } from '@/constants/characters';
 
 /** For display only: lets a line wrap before the "@" and each dot but the last, not mid-word. */
 export function formatEmailAddress(email: string): string {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useHasLargeText } from '@/constants/theme';
 import { formatExpenseCategory, formatMoney, formatRelativeDate, joinDetails } from '@/formatting';
 
 const STATUS_TONES = { submitted: 'neutral', approved: 'success', rejected: 'danger' } as const;
@@ -21,11 +21,12 @@ export function ExpenseRow({ expense, onPress }: ExpenseRowProps) {
   const { category, amountMinor, currency, date, receiptPhotoId, note, status, rejectionReason } =
     expense;
   const isRejected = status === 'rejected';
+  const leadStyle = useHasLargeText() ? styles.fullWidthLead : styles.lead;
 
   const content = (
     <View style={styles.content}>
       <View style={[styles.line, styles.titleLine]}>
-        <Text weight="medium" style={styles.lead}>
+        <Text weight="medium" style={leadStyle}>
           {formatExpenseCategory(category)}
         </Text>
         <Text
@@ -38,7 +39,7 @@ export function ExpenseRow({ expense, onPress }: ExpenseRowProps) {
         </Text>
       </View>
       <View style={styles.line}>
-        <Text variant="detail" color="textSecondary" style={styles.lead}>
+        <Text variant="detail" color="textSecondary" style={leadStyle}>
           {joinDetails([
             formatRelativeDate(date),
             t(receiptPhotoId ? 'expense.receipt' : 'expense.noReceipt'),
@@ -67,5 +68,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   titleLine: { alignItems: 'flex-start' },
   lead: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  fullWidthLead: { width: '100%' },
   rejectedAmount: { textDecorationLine: 'line-through' },
 });

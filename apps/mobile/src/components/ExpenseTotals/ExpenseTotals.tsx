@@ -16,7 +16,7 @@ export function ExpenseTotals({ expenses }: { expenses: Expense[] }) {
     <View accessible role="summary" style={styles.totals}>
       <View style={styles.line}>
         <Text variant="bodyStrong">{t('expense.total')}</Text>
-        <View>
+        <View style={styles.amounts}>
           {calculateExpenseTotals(expenses).map(({ amountMinor, currency }) => (
             <Text key={currency} variant="heading" color="primary" align="right" isTabular>
               {formatMoney(amountMinor, currency)}
@@ -36,10 +36,10 @@ export function ExpenseTotals({ expenses }: { expenses: Expense[] }) {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     totals: { gap: SPACING.xs, padding: SPACING.md, backgroundColor: palette.primaryContainer },
+    amounts: { flexGrow: 1 },
     line: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      justifyContent: 'space-between',
       columnGap: SPACING.md,
     },
   });

@@ -13,7 +13,14 @@ const MAX_UNBROKEN_DETAIL_LENGTH = 11;
 
 const TRAILING_SEPARATOR = `\u00A0${DETAIL_SEPARATOR} `;
 
-/** Draws `details` with separators between them, except where a line break already parts two. */
+/** Keeps a short detail on one line, and the count that starts a longer one beside its noun. */
+function limitLineBreaks(detail: string): string {
+  return detail.length <= MAX_UNBROKEN_DETAIL_LENGTH
+    ? preventLineBreaks(detail)
+    : detail.replace(/^\d{1,2} /, preventLineBreaks);
+}
+
+/** Draws `details` with separators between them, except where a line break already separates two. */
 export function DetailsText({ details, ...textProps }: TextProps & { details: string[] }) {
   const { NativeText } = useContext(NativeTextContext);
   const [hiddenIndexes, setHiddenIndexes] = useState<number[]>([]);
@@ -27,7 +34,7 @@ export function DetailsText({ details, ...textProps }: TextProps & { details: st
     <NativeText {...textProps} onTextLayout={hideDanglingSeparators}>
       {details.map((detail, index) => (
         <Fragment key={index}>
-          {detail.length <= MAX_UNBROKEN_DETAIL_LENGTH ? preventLineBreaks(detail) : detail}
+          {limitLineBreaks(detail)}
           {index < details.length - 1 && (
             <Text style={hiddenIndexes.includes(index) && styles.hidden}>{TRAILING_SEPARATOR}</Text>
           )}

@@ -93,9 +93,9 @@ export const auth: typeof english = {
   },
   biometrics: {
     method: {
-      face: 'Desbloquear con tu rostro',
-      fingerprint: 'Desbloquear con tu huella',
-      none: 'Desbloquear con rostro o huella',
+      face: 'Abrir con tu rostro',
+      fingerprint: 'Abrir con tu huella',
+      none: 'Abrir con rostro o huella',
     },
     description: 'Bloquea Tiedown al abrirse y tras {{minutes}} minutos fuera de la app.',
     notEnrolled: 'Primero agrega tu rostro o huella en los ajustes del teléfono.',

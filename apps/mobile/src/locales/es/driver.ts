@@ -34,7 +34,7 @@ export const driver: typeof english = {
     continueAt: 'Continuar en {{town}}',
     navigate: 'Navegar',
     distance: 'Distancia',
-    driving: 'Conducción',
+    driving: 'Al volante',
     stops: 'Paradas',
     vehicles: 'Vehículos',
     vehicleStat_one: 'Vehículo',

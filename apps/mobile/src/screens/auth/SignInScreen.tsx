@@ -61,7 +61,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         onPress={submitEmail}
       />
       <View style={styles.signUp}>
-        <Text variant="detail" color="textSecondary">
+        <Text variant="detail" color="textSecondary" align="center">
           {t('signIn.newUser')}
         </Text>
         <Button
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: 'auto',
   },
-  signUpButton: { paddingHorizontal: SPACING.xs },
+  signUpButton: { maxWidth: '100%', paddingHorizontal: SPACING.xs },
 });

@@ -1,23 +1,16 @@
 import { usePreventRemove } from '@react-navigation/native';
-import {
-  DAMAGE_TYPES,
-  type DamageMark,
-  locateZone,
-  MAX_TEXT_LENGTH,
-  type VehicleClass,
-} from '@tiedown/domain';
+import { type DamageMark, locateZone, MAX_TEXT_LENGTH, type VehicleClass } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Column, Columns } from '@/components/Columns';
-import { FilterChips } from '@/components/FilterChips';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { SectionHeader } from '@/components/SectionHeader';
 import { TextField } from '@/components/TextField';
 import { formatZone } from '@/formatting';
 
 import { ActionRow } from '../shared/ActionRow';
+import { DamageTypeField } from './DamageTypeField';
 import { DiagramPanel } from './DiagramPanel';
 import { SeverityField } from './SeverityField';
 
@@ -69,17 +62,7 @@ export function MarkEditor({
           />
         </Column>
         <Column>
-          <SectionHeader title={t('damage.type')} />
-          <FilterChips
-            isWrapping
-            label={t('damage.type')}
-            options={DAMAGE_TYPES.map((value) => ({
-              value,
-              label: t(`common:damageType.${value}`),
-            }))}
-            value={mark.type}
-            onChange={(type) => onChange({ type })}
-          />
+          <DamageTypeField value={mark.type} onChange={(type) => onChange({ type })} />
           <SeverityField value={mark.severity} onChange={(severity) => onChange({ severity })} />
           <TextField
             label={t('damage.note')}

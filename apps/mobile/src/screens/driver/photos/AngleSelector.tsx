@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { type Palette, RADIUS, SIZE, SPACING, useStyles } from '@/constants/theme';
+import { type Palette, RADIUS, SIZE, SPACING, useHasLargeText, useStyles } from '@/constants/theme';
 
 import { hasAngle, type PhotoList } from './photoList';
 
@@ -20,6 +20,7 @@ interface AngleSelectorProps {
 export function AngleSelector({ list, value, onChange }: AngleSelectorProps) {
   const { t } = useTranslation(['capture', 'common']);
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
 
   return (
     <View role="radiogroup" style={styles.row}>
@@ -36,7 +37,11 @@ export function AngleSelector({ list, value, onChange }: AngleSelectorProps) {
             aria-checked={isSelected}
             accessibilityHint={isTaken ? t('camera.taken') : undefined}
             onPress={() => onChange(isSelected ? null : angle)}
-            style={[styles.angle, isSelected && styles.selectedAngle]}
+            style={[
+              styles.angle,
+              hasLargeText && styles.wideAngle,
+              isSelected && styles.selectedAngle,
+            ]}
           >
             <Icon
               name={isTaken ? 'check-circle' : 'circle-outline'}
@@ -65,5 +70,6 @@ const createStyles = (palette: Palette) =>
       gap: 2,
       borderRadius: RADIUS.card,
     },
+    wideAngle: { minWidth: '33%' },
     selectedAngle: { backgroundColor: palette.primaryContainer },
   });

@@ -14,6 +14,7 @@ import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
 import { TextField } from '@/components/TextField';
 import { VehicleCard } from '@/components/VehicleCard';
+import { IDENTIFIER_INPUT_PROPS } from '@/constants/inputProps';
 import { useServices } from '@/context/ServicesContext';
 
 import type { MoveStop } from '../shared/useDriverMove';
@@ -74,8 +75,7 @@ export function ManualPane({ move, stop, onSubmit, ...switchProps }: ManualPaneP
         onChangeText={setTypedText}
         onSubmitEditing={submitText}
         autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
+        {...IDENTIFIER_INPUT_PROPS}
         keyboardAppearance="dark"
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="search"

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsNarrow } from '@/constants/theme';
 import {
   formatDayTime,
   formatMoveReference,
@@ -35,6 +35,7 @@ function Schedule({ move }: { move: Move }) {
 export function MoveCard({ move }: { move: Move }) {
   const { t } = useTranslation(['driver', 'common']);
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const isAssigned = move.status === 'assigned';
   const isNew = useNotices(move.id).notices.some(
     ({ kind, isSeen }) => kind === 'assigned' && !isSeen,
@@ -52,8 +53,8 @@ export function MoveCard({ move }: { move: Move }) {
       onPress={() => navigation.navigate('MoveDetail', { moveId: move.id })}
       style={styles.card}
     >
-      <View style={styles.titleRow}>
-        <Text variant="bodyStrong" style={styles.title}>
+      <View style={isNarrow ? styles.titleColumn : styles.titleRow}>
+        <Text variant="bodyStrong" style={!isNarrow && styles.title}>
           {formatStopSequence(move)}
         </Text>
         {isAssigned ? (
@@ -73,5 +74,6 @@ export function MoveCard({ move }: { move: Move }) {
 const styles = StyleSheet.create({
   card: { gap: 2, paddingHorizontal: SPACING.lg },
   titleRow: { flexDirection: 'row', gap: SPACING.sm },
+  titleColumn: { flexDirection: 'column-reverse', gap: SPACING.xs },
   title: { flex: 1 },
 });

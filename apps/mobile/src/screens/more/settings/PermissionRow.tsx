@@ -34,7 +34,9 @@ export function PermissionRow({ name, permission, blockedReason }: PermissionRow
   if (status === null) return <ListRow {...rowProps} />;
   if (blockedReason) return <ListRow {...rowProps} subtitle={blockedReason} />;
   if (status === 'granted') {
-    return <ListRow {...rowProps} trailing={<Icon name="check-circle" color="success" />} />;
+    const checkIcon = !hasLargeText && <Icon name="check-circle" color="success" />;
+
+    return <ListRow {...rowProps} trailing={checkIcon} />;
   }
 
   // A sync cycle reports the new tracking mode to dispatch.
