@@ -30,7 +30,7 @@ export const validation: typeof english = {
     duplicate: 'Esto ya está en la lista.',
     identifier_length: 'Usa de 3 a 30 caracteres.',
     password_weak: 'Cumple todos los requisitos de arriba.',
-    phone_format: 'Escribe un número como (214) 555-0142 o +52 55 1234 5678.',
+    phone_format: 'Usa el formato (214) 555-0142 o +52 55 1234 5678.',
     pickup_stop_required: 'Elige una parada de recogida.',
     reason_required: 'Elige el motivo.',
     stop_required: 'Elige la parada.',

@@ -28,7 +28,6 @@ function MemberRow({ member, pane }: { member: Member; pane: DetailPane }) {
       <ListRow
         title={member.displayName}
         subtitle={member.email && formatEmailAddress(member.email)}
-
         leading={
           !hasLargeText && (
             <Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />
@@ -53,7 +52,6 @@ function InvitationRow({ invitation, onPress }: { invitation: Invitation; onPres
     <ListRow
       title={invitation.displayName}
       subtitle={formatEmailAddress(invitation.email)}
-
       leading={
         !hasLargeText && <IconTile icon="email-outline" tone={isExpired ? 'warning' : 'primary'} />
       }

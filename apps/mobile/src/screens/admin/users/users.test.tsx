@@ -150,6 +150,18 @@ describe('a user', () => {
     expect(await screen.findByRole('heading', { name: 'Deactivated' })).toBeOnTheScreen();
   });
 
+  test('gets a phone number that was typed without its country code', async () => {
+    await openScreen('UserDetail', { userId: driver.id });
+    await screen.findByDisplayValue('(214) 555-0142');
+
+    await fillField('Mobile phone (optional)', '404 555 0100');
+    await pressButton('Save');
+    await screen.findByText('Changes saved');
+
+    const { data: user } = await admin.api.get(`/users/${driver.id}`);
+    expect(user.phone).toBe('+14045550100');
+  });
+
   test('can be reactivated', async () => {
     await admin.api.patch(`/users/${driver.id}`, { active: false });
     await openScreen('UserDetail', { userId: driver.id });
