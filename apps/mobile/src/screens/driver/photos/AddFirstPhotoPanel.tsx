@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { type Palette, RADIUS, SPACING, useStyles } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+
+import { EmptyPhotoFrame } from './EmptyPhotoFrame';
 
 interface AddFirstPhotoPanelProps {
   /** What to photograph. */
@@ -14,15 +15,9 @@ interface AddFirstPhotoPanelProps {
 
 export function AddFirstPhotoPanel({ hint, onPress }: AddFirstPhotoPanelProps) {
   const { t } = useTranslation('capture');
-  const styles = useStyles(createStyles);
 
   return (
-    <Touchable
-      aria-label={t('photos.add')}
-      accessibilityHint={hint}
-      onPress={onPress}
-      style={styles.panel}
-    >
+    <EmptyPhotoFrame aria-label={t('photos.add')} accessibilityHint={hint} onPress={onPress}>
       <IconTile icon="camera-plus-outline" tone="primary" size={80} />
       <Text variant="heading" color="primary" style={styles.title}>
         {t('photos.add')}
@@ -30,22 +25,11 @@ export function AddFirstPhotoPanel({ hint, onPress }: AddFirstPhotoPanelProps) {
       <Text variant="detail" color="textSecondary" align="center" style={styles.hint}>
         {hint}
       </Text>
-    </Touchable>
+    </EmptyPhotoFrame>
   );
 }
 
-const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    panel: {
-      aspectRatio: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: SPACING.xs,
-      borderWidth: 1,
-      borderStyle: 'dashed',
-      borderColor: palette.borderStrong,
-      borderRadius: RADIUS.card,
-    },
-    title: { marginTop: SPACING.md },
-    hint: { maxWidth: 240 },
-  });
+const styles = StyleSheet.create({
+  title: { marginTop: SPACING.md },
+  hint: { maxWidth: 240 },
+});

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { ACCORD, buildEditItem, DROPOFF_STOP_ID, ODYSSEY } from '@tiedown/dev/builders';
 import {
   createCarrier,
@@ -29,6 +29,18 @@ test("shows the next stop's ETA on a move in progress", async () => {
 
   expect(await screen.findByText(/^ETA .*[AP]M/)).toBeOnTheScreen();
   expectAccessibleControls();
+});
+
+test("hides the separator at which a move's details wrap", async () => {
+  await openToday();
+  const details = await screen.findByText(/2 stops · 1 vehicle$/);
+  const lines = [{ text: 'TD-1001 · 2 stops · ' }, { text: '1 vehicle' }];
+
+  await fireEventAsync(details, 'textLayout', { nativeEvent: { lines } });
+
+  const [innerSeparator, danglingSeparator] = within(details).getAllByText('·');
+  await waitFor(() => expect(danglingSeparator).not.toBeVisible());
+  expect(innerSeparator).toBeVisible();
 });
 
 test('labels an assignment "New" until the driver opens it', async () => {
