@@ -60,7 +60,7 @@ export function ExpandedRouteMap({
       }
     >
       <MapView ref={mapRef} accessibilityLabel={description} drivers={drivers} {...overlay} />
-      <RouteSourceChip source={move.routeSource} />
+      {overlay.stops.length > 1 && <RouteSourceChip source={move.routeSource} />}
     </Screen>
   );
 }

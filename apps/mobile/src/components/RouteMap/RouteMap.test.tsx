@@ -44,6 +44,14 @@ test('sends the stops again when the page has reloaded', async () => {
   expect(listCommands(phone, 'set_stops')).toMatchObject([{ stops }, { stops }]);
 });
 
+test('labels no route on a move with one stop left', async () => {
+  const move = buildMove();
+
+  await renderForDispatcher(<RouteMap move={{ ...move, stops: [move.stops[0]] }} />, OFFLINE);
+
+  expect(screen.queryByText('Estimated')).toBeNull();
+});
+
 test('is in a scroll view without the overscroll effect that crashes Android 12', async () => {
   await renderForDispatcher(
     <Screen>

@@ -58,7 +58,7 @@ export function RouteMap({ move, position, drivers, height = 220 }: RouteMapProp
           </View>
         </Touchable>
       </MapView>
-      <RouteSourceChip source={move.routeSource} />
+      {overlay.stops.length > 1 && <RouteSourceChip source={move.routeSource} />}
       <FullScreenModal isOpen={isExpanded} onClose={closeMap}>
         <ExpandedRouteMap
           move={move}

@@ -4,11 +4,14 @@ import {
   ATLANTA_DROPOFF,
   buildCheckInItem,
   buildEditItem,
+  buildId,
   buildLoad,
   buildScanItem,
   buildVisitItems,
+  DALLAS_PICKUP,
   ODYSSEY,
   PICKUP_STOP_ID,
+  TAMPA_DROPOFF,
 } from '@tiedown/dev/builders';
 import {
   createCarrier,
@@ -69,6 +72,25 @@ test('saves a VIN with a failed check digit, after a warning', async () => {
   expect((await phone.getCreatedMove()).vehicles).toMatchObject([
     { identifier: '1HGCM82633A004353' },
   ]);
+});
+
+test('saves the order that Optimize finds', async () => {
+  const stops = [
+    DALLAS_PICKUP,
+    { ...TAMPA_DROPOFF, seq: 2 },
+    { ...ATLANTA_DROPOFF, seq: 3 },
+    { ...TAMPA_DROPOFF, id: buildId(204), seq: 4 },
+  ];
+  // A boat needs no road route, so the server builds no routing graph for this test.
+  const vehicles = [{ ...ACCORD, class: 'boat' }];
+  await dispatcher.applyItems([buildEditItem(move, { stops, vehicles })]);
+  await openScreen('MoveForm');
+
+  await pressButton('Optimize');
+  await expectText('The first and last stops stay in place.');
+  await pressButton('Save move');
+
+  expect((await phone.getSyncedMove()).stops[1].id).toBe(ATLANTA_DROPOFF.id);
 });
 
 test('removing a vehicle leaves the fields of the next one', async () => {

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useDrivers } from '@/hooks/useDrivers';
 import { useMemberName } from '@/hooks/useMemberName';
 
 import { useDecision } from '../shared/useDecision';
-import { useDriverOptions } from '../shared/useDriverOptions';
 
 export function AcceptConflictButtons({ move, authorId }: { move: Move; authorId: string }) {
   const { t } = useTranslation('review');
   const getMemberName = useMemberName();
   const saveDecision = useDecision();
-  const isAssignable = useDriverOptions(move).some(({ value }) => value === authorId);
+  const isAssignable = useDrivers().some(({ id }) => id === authorId);
   const [isConfirming, setIsConfirming] = useState(false);
   const [returnToAuthor, setReturnToAuthor] = useState(false);
   const name = getMemberName(authorId);
