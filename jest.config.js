@@ -75,7 +75,10 @@ function createProject(platform) {
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     },
     setupFiles: ['<rootDir>/dev/testing/jest/mockNativeModules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest/configureTests.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/jest/reduceRenderCost.ts',
+      '<rootDir>/dev/testing/jest/configureTests.ts',
+    ],
   };
 }
 

@@ -23,12 +23,5 @@ afterEach(runTeardowns);
 
 failOnConsole();
 
-// React's development build captures a stack trace for every element, and Jest's limit is 100 frames.
-// It cannot go much lower, because jest-expo finds a native module's mock in the stack trace.
-Error.stackTraceLimit = 10;
-
-// React Native's mock records each call, and React reads the time for every component.
-performance.now = Date.now;
-
 // An idle keep-alive socket would outlive the test file that opened it.
 http.globalAgent = new http.Agent({ keepAlive: false });
