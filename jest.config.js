@@ -42,6 +42,8 @@ function createTransformer(platform, parser) {
     // Each test file loads its modules anew, so lazy imports spare it those that it never calls.
     module: { lazy: { patterns: ['.'] } },
     inputSourceMap: false,
+    // The default is inline maps, which a worker would keep in memory.
+    sourceMaps: true,
     swcrc: false,
   };
 

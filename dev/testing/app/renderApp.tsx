@@ -2,13 +2,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 
-import {
-  act,
-  isHiddenFromAccessibility,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { userSchema } from '@tiedown/domain';
 import mapValues from 'lodash/mapValues.js';
 import once from 'lodash/once.js';
@@ -48,12 +42,13 @@ function wrapInAct<Controls extends Record<string, (...args: never[]) => unknown
   }) as AsyncControls<Controls>;
 }
 
-/** Stops at the first visible text, because the visibility check is slow. */
-function assertVisibleText(): void {
-  const texts = screen.getAllByText(/./, { includeHiddenElements: true });
+/** Throws until the app has rendered a screen and knows whether it is locked. */
+function assertStarted(): void {
+  // The default query checks the visibility of each match, which is slow.
+  const options = { includeHiddenElements: true };
 
-  if (texts.every((text) => isHiddenFromAccessibility(text)))
-    throw new Error('Every text is hidden');
+  if (screen.queryByTestId('cover-checking', options)) throw new Error('The app is still covered');
+  screen.getAllByText(/./, options);
 }
 
 /** Starts the whole app on a new phone, signed in as `user` with a first pull done, or signed out. */
@@ -77,7 +72,7 @@ export async function renderApp(user: SignedInUser | null, options: RenderAppOpt
   async function mountApp() {
     view = render(<App services={services} session={getSession()} navigationRef={navigationRef} />);
     await act(() => getSession().restore());
-    await waitFor(assertVisibleText, { interval: 5 });
+    await waitFor(assertStarted, { interval: 5 });
   }
 
   async function stopApp() {

@@ -21,7 +21,7 @@ export function AppLock({ children }: PropsWithChildren) {
         <AppCoveredContext value={isCovered}>{children}</AppCoveredContext>
       </View>
       {isCovered && (
-        <View style={styles.cover}>
+        <View testID={`cover-${status}`} style={styles.cover}>
           {status === 'locked' && <LockScreen user={user} onUnlock={unlockApp} />}
         </View>
       )}
