@@ -1,6 +1,7 @@
 // Two drivers work one move, mostly offline, while a dispatcher edits and reassigns it.
 import {
   type Actor,
+  findDryRunStop,
   listConflictAuthorIds,
   listVehiclesNeedingDropoff,
   type Move,
@@ -15,9 +16,11 @@ import {
   acceptConflict,
   applyEdit,
   applyItems,
+  buildDepartureItem,
   buildLoad,
   buildMove,
   dismissConflicts,
+  DISPATCHER,
   DRIVER,
   NOW,
   OTHER_DRIVER,
@@ -40,10 +43,15 @@ interface Race {
   pickOption: PickOption;
 }
 
+function advanceTime(race: Race): string {
+  race.elapsedSec += 1;
+
+  return new Date(Date.parse(NOW) + race.elapsedSec * 1000).toISOString();
+}
+
 /** Returns false if the driver has nothing to capture. */
 function captureItem(race: Race, phone: Phone, buildItem = buildNextItem): boolean {
-  race.elapsedSec += 1;
-  const now = new Date(Date.parse(NOW) + race.elapsedSec * 1000).toISOString();
+  const now = advanceTime(race);
 
   const item = phone.move.driverId === phone.driver.id && buildItem(phone.move, now);
   if (!item) return false;
@@ -82,6 +90,17 @@ function assignMove(race: Race, phone: Phone): void {
   if (race.pickOption([true, false])) syncPhone(race, phone);
 }
 
+/** Removes every vehicle if the reducer allows it, and closes an empty move as a dry run. */
+function closeAsDryRun(race: Race): void {
+  tryEdit(race, { vehicles: [] });
+
+  const stop = findDryRunStop(race.serverMove);
+  if (!stop) return;
+
+  const departure = buildDepartureItem({ stopId: stop.id, at: advanceTime(race) });
+  race.serverMove = applyItems(race.serverMove, [departure], DISPATCHER);
+}
+
 function reviewConflict(race: Race, { driver }: Phone): void {
   const { serverMove, pickOption } = race;
   if (!serverMove.assigneeIds.includes(driver.id)) return;
@@ -99,6 +118,7 @@ const STEPS: ((race: Race, phone: Phone) => unknown)[] = [
   ...Array.from({ length: 5 }, () => editPlan),
   ...Array.from({ length: 2 }, () => [syncPhone, assignMove, reviewConflict]).flat(),
   reportVehicle,
+  closeAsDryRun,
 ];
 
 function finishStops(race: Race): void {

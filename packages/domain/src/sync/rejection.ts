@@ -11,6 +11,7 @@ export const REJECTION_CODES = [
   'recipient_unavailable',
   'revision_conflict',
   'move_closed',
+  'move_not_empty',
   'cancel_not_allowed',
   'stop_locked',
   'vehicle_locked',

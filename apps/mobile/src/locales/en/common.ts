@@ -183,6 +183,7 @@ export const common = {
     recipient_unavailable: 'That person can no longer receive messages.',
     revision_conflict: 'Someone else changed this move first.',
     move_closed: 'This move is already completed or cancelled.',
+    move_not_empty: 'This move has a vehicle to haul again, so it stays open.',
     cancel_not_allowed: 'A move that has started can’t be cancelled.',
     stop_locked: 'The driver has already worked this stop, so it can’t change.',
     vehicle_locked: 'This vehicle is already scanned, so it can’t change.',

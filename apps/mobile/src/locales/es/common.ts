@@ -195,6 +195,7 @@ export const common: typeof english = {
     recipient_unavailable: 'Esa persona ya no puede recibir mensajes.',
     revision_conflict: 'Otra persona cambió este traslado antes.',
     move_closed: 'Este traslado ya se completó o se canceló.',
+    move_not_empty: 'Este traslado vuelve a tener un vehículo, así que sigue abierto.',
     cancel_not_allowed: 'No se puede cancelar un traslado que ya comenzó.',
     stop_locked: 'El conductor ya atendió esta parada y no se puede cambiar.',
     vehicle_locked: 'Este vehículo ya se escaneó y no se puede cambiar.',

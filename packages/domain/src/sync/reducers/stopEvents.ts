@@ -5,6 +5,7 @@ import { canDispatch } from '../../model/user';
 import { measureStopEvent } from '../../moves/checkIn';
 import { isMoveEmpty } from '../../moves/itinerary';
 import { findStopEvent } from '../../moves/records';
+import { canCaptureOnMove } from '../../moves/visibility';
 import type { OutboxPayload } from '../outboxItem';
 import { RejectionError } from '../rejection';
 import { assertAuthor, authorizeCapture } from './authorship';
@@ -18,14 +19,18 @@ function authorizeStopEvent(
   payload: OutboxPayload<'stop_event', 'create'>,
   context: ReducerContext,
 ): Authorship {
-  const isDryRunDeparture =
+  const { actor } = context;
+  const isDispatchDeparture =
+    canDispatch(actor.role) &&
     payload.type === 'departure' &&
-    isMoveEmpty(move) &&
     findStopEvent(move, payload.stopId, 'check_in') !== undefined;
 
-  return isDryRunDeparture && canDispatch(context.actor.role)
-    ? { authorId: context.actor.id, isConflict: false }
-    : authorizeCapture(move, payload, context);
+  if (isDispatchDeparture && isMoveEmpty(move)) return { authorId: actor.id, isConflict: false };
+  if (isDispatchDeparture && !canCaptureOnMove(actor, move)) {
+    throw new RejectionError('move_not_empty', `move ${move.id} has an active vehicle`);
+  }
+
+  return authorizeCapture(move, payload, context);
 }
 
 export function addStopEvent(

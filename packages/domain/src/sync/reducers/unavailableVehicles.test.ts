@@ -105,7 +105,7 @@ describe('a move whose vehicles are all unavailable', () => {
   });
 
   test('cannot be closed by a dispatcher once a vehicle is found', () => {
-    expect(() => closeMove(applyItems(move, [buildScanItem()]))).toThrow('was never assigned');
+    expect(() => closeMove(applyItems(move, [buildScanItem()]))).toThrow('has an active vehicle');
   });
 
   test('reopens for the records of an offline driver who found a vehicle', () => {
