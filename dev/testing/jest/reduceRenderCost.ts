@@ -20,8 +20,10 @@ function disableOwnerStacks(): void {
 /** Each export of React Native is a getter that calls `require`, which is slow in Jest. */
 function cacheReactNativeExports(): void {
   const reactNative = jest.requireActual<object>('react-native');
+  const descriptors: Record<string, { get?: () => unknown }> =
+    Object.getOwnPropertyDescriptors(reactNative);
 
-  for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  for (const [name, { get }] of Object.entries(descriptors)) {
     if (get) Object.defineProperty(reactNative, name, { get: once(get) });
   }
 }
