@@ -1,8 +1,9 @@
-import { type ExportQuery, findStop, type Vehicle } from '@tiedown/domain';
+import { type ExportQuery, findStop, isDryRun, type Move, type Vehicle } from '@tiedown/domain';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 import { sql, type SqlBool } from 'kysely';
 import capitalize from 'lodash/capitalize.js';
 import chunk from 'lodash/chunk.js';
+import max from 'lodash/max.js';
 
 import { matchAnyId } from '../database/batchQueries';
 import { type Database, runInSnapshot } from '../database/database';
@@ -26,6 +27,16 @@ export function selectExportedMoves(
   )`);
 }
 
+/** Omits the vehicles that edits removed, except the last ones of a move that would have no row. */
+function listExportedVehicles({ vehicles }: Pick<Move, 'vehicles'>): Vehicle[] {
+  const plannedVehicles = vehicles.filter(({ removalReason }) => removalReason !== 'edited');
+  if (plannedVehicles.length > 0) return plannedVehicles;
+
+  const lastRemovedAt = max(vehicles.map(({ removedAt }) => removedAt));
+
+  return vehicles.filter(({ removedAt }) => removedAt === lastRemovedAt);
+}
+
 async function loadVehicleRows(snapshot: Database, moveIds: string[]) {
   const stops = await loadList(snapshot, 'stops', moveIds);
   const vehicles = await loadList(snapshot, 'vehicles', moveIds);
@@ -38,17 +49,15 @@ async function loadVehicleRows(snapshot: Database, moveIds: string[]) {
     .orderBy(sql`array_position(${moveIds}::uuid[], moves.id)`)
     .execute();
 
-  return moves.flatMap((move) => {
-    const itinerary = { stops: stops[move.id] ?? [] };
+  return moves.flatMap((row) => {
+    const move = { ...row, stops: stops[row.id] ?? [], vehicles: vehicles[row.id] ?? [] };
 
-    return (vehicles[move.id] ?? [])
-      .filter(({ removalReason }) => removalReason !== 'edited')
-      .map((vehicle) => ({
-        move,
-        vehicle,
-        pickup: findStop(itinerary, vehicle.pickupStopId),
-        dropoff: findStop(itinerary, vehicle.dropoffStopId),
-      }));
+    return listExportedVehicles(move).map((vehicle) => ({
+      move,
+      vehicle,
+      pickup: findStop(move, vehicle.pickupStopId),
+      dropoff: findStop(move, vehicle.dropoffStopId),
+    }));
   });
 }
 
@@ -66,6 +75,10 @@ async function* readVehicleRows(database: Database, orgId: string, query: Export
   }
 }
 
+function describeMoveStatus(move: Pick<Move, 'status' | 'vehicles'>): string {
+  return isDryRun(move) ? 'Dry run' : capitalize(move.status.replace('_', ' '));
+}
+
 function describeVehicleStatus({ removedAt, pickedUpAt, deliveredAt }: Vehicle): string {
   if (removedAt) return 'Not loaded';
   if (deliveredAt) return 'Delivered';
@@ -81,7 +94,7 @@ export function exportMoves(database: Database, orgId: string, query: ExportQuer
   return formatCsv(readVehicleRows(database, orgId, query), {
     Move: ({ move }) => move.reference,
     'Order number': ({ move }) => protectCode(move.externalReference),
-    Status: ({ move }) => capitalize(move.status.replace('_', ' ')),
+    Status: ({ move }) => describeMoveStatus(move),
     Customer: ({ move }) => move.customerName,
     Driver: ({ move }) => move.displayName,
     'Planned date': ({ move }) => move.plannedDate,

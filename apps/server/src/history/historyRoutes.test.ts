@@ -1,10 +1,14 @@
 import {
   ACCORD,
   buildCancelItem,
+  buildCheckInItem,
+  buildDepartureItem,
   buildDraftItem,
   buildEditItem,
+  buildExceptionItem,
   buildExpenseItem,
   ODYSSEY,
+  PICKUP_STOP_ID,
 } from '@tiedown/dev/builders';
 import { createTestMove, createTestOrganisation } from '@tiedown/dev/testing/server';
 import { getOutcome } from '@tiedown/dev/testing/server/outcomes';
@@ -171,6 +175,49 @@ describe('export', () => {
         'Drop-off address': move.stops[1].address,
       },
     ]);
+  });
+
+  describe('of a move with nothing to load', () => {
+    beforeEach(async () => {
+      await driver.applyItems([buildCheckInItem({ moveId: move.id })]);
+    });
+
+    test('writes the vehicles of the edit that emptied the move', async () => {
+      await dispatcher.applyItems([buildEditItem(move, { vehicles: [ODYSSEY] })]);
+      await dispatcher.applyItems([
+        buildEditItem({ ...move, revision: move.revision + 1 }, { vehicles: [] }),
+      ]);
+
+      expect(await exportRows('moves')).toMatchObject([
+        { Status: 'In progress', Identifier: ODYSSEY.identifier, 'Vehicle status': 'Not loaded' },
+      ]);
+    });
+
+    test('omits a vehicle that was removed before the other proved unavailable', async () => {
+      await dispatcher.applyItems([buildEditItem(move, { vehicles: [ODYSSEY] })]);
+      await driver.applyItems([
+        buildExceptionItem({
+          moveId: move.id,
+          stopId: PICKUP_STOP_ID,
+          vehicleId: ODYSSEY.id,
+          reasonCode: 'vehicle_unavailable',
+        }),
+      ]);
+
+      expect(await exportRows('moves')).toMatchObject([
+        { Identifier: ODYSSEY.identifier, 'Vehicle status': 'Not loaded' },
+      ]);
+    });
+
+    test('writes a dry run that a dispatcher closed under its driver', async () => {
+      await dispatcher.applyItems([
+        buildEditItem(move, { vehicles: [] }),
+        buildDepartureItem({ moveId: move.id }),
+      ]);
+
+      const expectedRow = { Status: 'Dry run', Driver: driver.displayName, 'Picked up': '' };
+      expect(await exportRows('moves')).toMatchObject([expectedRow, expectedRow]);
+    });
   });
 
   test('dates an unplanned move by its creation in the given time zone', async () => {
