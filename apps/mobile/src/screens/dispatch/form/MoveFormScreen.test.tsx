@@ -61,6 +61,12 @@ test("an earlier customer's name completes with their contact details", async ()
   await expectText(formatEmailAddress('fleet@lakeside.test'));
 });
 
+test('a duplicate names its original', async () => {
+  await openScreen('MoveForm', { duplicateOfMoveId: moveId });
+
+  await expectText(`Copy of ${move.reference}`);
+});
+
 test('saves a VIN with a failed check digit, after a warning', async () => {
   await openScreen('MoveForm', { duplicateOfMoveId: moveId });
   await pressButton('Add vehicle');

@@ -1,3 +1,4 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   ACCORD,
   buildCheckInItem,
@@ -50,6 +51,15 @@ describe('an undelivered vehicle', () => {
 
     expect(await phone.getCreatedMove()).toMatchObject({ status: 'draft', vehicles: [ACCORD] });
     await expectText(/· Follow-up: TD-/);
+  });
+
+  test("the follow-up's form names the original move", async () => {
+    await reportVehicleUnavailable();
+    await openMoveReview();
+
+    await pressButton('Create follow-up move');
+
+    await expectText(`Follow-up of ${move.reference}`);
   });
 
   test('closes a move with nothing left to load as a dry run', async () => {
@@ -178,6 +188,16 @@ describe('reassignment while the driver was offline', () => {
     await pressButton('Accept');
 
     expect((await phone.getSyncedMove()).status).toBe('in_progress');
+  });
+
+  test('offers no return to a deactivated driver', async () => {
+    await expectText('Accept and return to Luis Ortega');
+
+    await admin.api.patch(`/users/${driver.id}`, { active: false });
+    await phone.syncNow();
+
+    await waitFor(() => expect(screen.queryByText(/^Accept and return/)).toBeNull());
+    await expectText('Accept records');
   });
 
   test('accepting can return the move to the first driver', async () => {
