@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DROPOFF_STOP_ID } from '@tiedown/dev/builders';
 import { fillField, pressButton, pressControl } from '@tiedown/dev/testing/app';
 import { addMark, drawSignature, LEFT_REAR_DOOR } from '@tiedown/dev/testing/app/capture';
 import { startAtStop, WITH_TWO_MARKS } from '@tiedown/dev/testing/app/startAtStop';
 import { listDepartureBlockers } from '@tiedown/domain';
-import { Dimensions } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 test('offers the customer no pad while a vehicle lacks its report', async () => {
   const { openScreen } = await startAtStop(DROPOFF_STOP_ID);
@@ -81,6 +81,19 @@ describe('damage that leaves no room for the pad', () => {
 
     expect((await getSavedMove()).signatures).toHaveLength(1);
   });
+
+  if (Platform.OS === 'android') {
+    test('is shown again by the back button, which keeps the ink', async () => {
+      await pressButton('Continue to sign');
+      await drawSignature();
+
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      expect(screen.getByText('Review and sign')).toBeOnTheScreen();
+
+      await pressButton('Continue to sign');
+      expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+    });
+  }
 });
 
 describe('unsaved ink', () => {
