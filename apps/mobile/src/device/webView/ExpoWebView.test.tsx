@@ -1,4 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { useAssets } from 'expo-asset';
 import { createRef } from 'react';
 
@@ -17,10 +22,12 @@ jest.mock('react-native-webview', () => ({
   },
 }));
 
+const getWebView = () => screen.getByTestId('webView', { includeHiddenElements: true });
+
 test("loads the asset's local file, with both platforms' file access", () => {
   render(<ExpoWebView htmlAsset={1} />);
 
-  expect(screen.getByTestId('webView').props).toMatchObject({
+  expect(getWebView().props).toMatchObject({
     source: { uri: 'file:///assets/map.html' },
     allowingReadAccessToURL: 'file:///assets/map.html',
     allowFileAccess: true,
@@ -42,26 +49,43 @@ test("passes the page's messages on", () => {
   const onMessage = jest.fn();
   render(<ExpoWebView htmlAsset={1} onMessage={onMessage} />);
 
-  fireEvent(screen.getByTestId('webView'), 'message', { nativeEvent: { data: 'ready' } });
+  fireEvent(getWebView(), 'message', { nativeEvent: { data: 'ready' } });
 
   expect(onMessage).toHaveBeenCalledWith('ready');
+});
+
+test('hides the page from screen readers', () => {
+  render(<ExpoWebView htmlAsset={1} />);
+
+  expect(isHiddenFromAccessibility(getWebView())).toBe(true);
 });
 
 test('refuses navigation to a remote page', () => {
   render(<ExpoWebView htmlAsset={1} />);
 
-  const { onShouldStartLoadWithRequest } = screen.getByTestId('webView').props;
+  const { onShouldStartLoadWithRequest } = getWebView().props;
 
   expect(onShouldStartLoadWithRequest({ url: 'https://example.com' })).toBe(false);
 });
 
 test.each(['contentProcessDidTerminate', 'renderProcessGone'])('remounts on %s', (eventName) => {
   render(<ExpoWebView htmlAsset={1} />);
-  const terminatedView = screen.getByTestId('webView');
+  const terminatedView = getWebView();
 
-  fireEvent(terminatedView, eventName);
+  fireEvent(terminatedView, eventName, { nativeEvent: { didCrash: false } });
 
-  expect(screen.getByTestId('webView')).not.toBe(terminatedView);
+  expect(getWebView()).not.toBe(terminatedView);
+});
+
+test('reports a renderer crash without reloading the page', () => {
+  const onError = jest.fn();
+  render(<ExpoWebView htmlAsset={1} onError={onError} />);
+  const crashedView = getWebView();
+
+  fireEvent(crashedView, 'renderProcessGone', { nativeEvent: { didCrash: true } });
+
+  expect(onError).toHaveBeenCalledTimes(1);
+  expect(getWebView()).toBe(crashedView);
 });
 
 test('reports an asset that cannot be loaded', () => {

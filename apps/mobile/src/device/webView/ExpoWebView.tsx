@@ -30,7 +30,8 @@ export function ExpoWebView({ ref, htmlAsset, onMessage, onError, style }: WebVi
   }));
 
   return (
-    <View style={style}>
+    // On Android an accessible parent does not keep a screen reader out of the page.
+    <View aria-hidden style={style}>
       {uri ? (
         <WebView
           key={instanceKey}
@@ -50,7 +51,10 @@ export function ExpoWebView({ ref, htmlAsset, onMessage, onError, style }: WebVi
           onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
           onError={onError}
           onContentProcessDidTerminate={replaceInstance}
-          onRenderProcessGone={replaceInstance}
+          // Reloading a page that crashed its renderer could repeat the crash without end.
+          onRenderProcessGone={({ nativeEvent }) =>
+            nativeEvent.didCrash ? onError?.() : replaceInstance()
+          }
         />
       ) : null}
     </View>
