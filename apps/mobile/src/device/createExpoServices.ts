@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { expoAppSwitcher } from './appSwitcher/expoAppSwitcher';
@@ -12,6 +11,7 @@ import { expoDocumentPicker } from './documentPicker/expoDocumentPicker';
 import { expoLinks } from './links/expoLinks';
 import { expoLocation } from './location/expoLocation';
 import { createExpoNotifications } from './notifications/expoNotifications';
+import { asyncStoragePreferences } from './preferences/asyncStoragePreferences';
 import type { Services } from './services';
 import { expoSharing } from './sharing/expoSharing';
 import { expoViewCapture } from './viewCapture/expoViewCapture';
@@ -28,7 +28,7 @@ export function createExpoServices(apiUrl: string): Services {
     links: expoLinks,
     location: expoLocation,
     notifications: createExpoNotifications(),
-    preferences: AsyncStorage,
+    preferences: asyncStoragePreferences,
     sharing: expoSharing,
     viewCapture: expoViewCapture,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
