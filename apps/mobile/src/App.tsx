@@ -1,6 +1,7 @@
 import '@/locales';
 
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -22,6 +23,11 @@ interface AppProps extends RootNavigatorProps {
 
 export function App({ services, session, navigationRef }: AppProps) {
   const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
+
+  // Android first copies each font to the cache, which fails on a full disk.
+  useEffect(() => {
+    if (fontError) services.reportError(fontError);
+  }, [fontError, services]);
 
   return (
     <GestureHandlerRootView>
