@@ -10,11 +10,13 @@ import {
   nameSchema,
   vehiclePlanSchema,
 } from '@tiedown/domain';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { fromWallClock } from '@/components/DateField/wallClock';
 import { parseTypedNumber } from '@/components/NumberField/parseTypedNumber';
+import { PickerField } from '@/components/PickerField';
 
 import { FormNumberField, FormTextField, translateIssue, useZodForm } from '.';
 import { replaceEmptyText } from './replaceEmptyText';
@@ -76,7 +78,11 @@ test.each([
   ['This is required.', z.number(), undefined],
   ['Use at most 200 characters.', nameSchema, 'x'.repeat(201)],
   ['Enter an email like you@company.com.', emailSchema, 'dana@'],
-  ['Enter a number like (214) 555-0142 or +52 55 1234 5678.', mobilePhoneSchema, '555 0142'],
+  [
+    'Enter a number like (214)\u00A0555-0142 or +52\u00A055\u00A01234\u00A05678.',
+    mobilePhoneSchema,
+    '555 0142',
+  ],
   ['Enter a whole number.', z.int(), 1.5],
   ['Enter more than 0.', z.number().positive(), 0],
   ['Enter 300 or less.', z.number().max(300), 301],
@@ -106,3 +112,23 @@ test("interprets a picked time in the stop's time zone", () => {
     '2027-01-08T13:00:00.000Z',
   );
 });
+
+if (Platform.OS === 'android') {
+  describe('PickerField', () => {
+    const props = { label: 'Driver', options: [{ value: 'luis', label: 'Luis Ortega' }] };
+
+    test('gives a screen reader its value', async () => {
+      await renderAsync(<PickerField {...props} value="luis" />);
+
+      expect(screen.getByLabelText('Driver, Luis Ortega')).toBeOnTheScreen();
+    });
+
+    test("keeps an option's index after the first selection", async () => {
+      await renderAsync(<PickerField {...props} value={null} />);
+
+      await screen.rerenderAsync(<PickerField {...props} value="luis" />);
+
+      expect(screen.getByLabelText(/^Driver/)).toHaveProp('selected', 1);
+    });
+  });
+}

@@ -23,6 +23,9 @@ export function PickerField<Value extends string>({
   const [isWheelOpen, setIsWheelOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   const isWheel = Platform.OS === 'ios';
+  // The native pickers select by index, so removing the placeholder would shift the selection.
+  const [wasInitiallyEmpty] = useState(!selectedOption);
+  const hasPlaceholder = wasInitiallyEmpty || !selectedOption;
 
   function selectValue(pickedValue: string) {
     const option = options.find((candidate) => candidate.value === pickedValue);
@@ -31,14 +34,17 @@ export function PickerField<Value extends string>({
 
   const picker = (
     <Picker<string>
-      accessibilityLabel={label}
+      // On Android this label replaces the selected item's text for a screen reader.
+      accessibilityLabel={
+        isWheel ? label : `${label}, ${selectedOption?.label ?? t('notSelected')}`
+      }
       prompt={label}
       selectedValue={selectedOption?.value ?? ''}
       onValueChange={selectValue}
       itemStyle={{ color: palette.textPrimary }}
       style={!isWheel && styles.invisibleOverlay}
     >
-      {!selectedOption && <Picker.Item label={t('notSelected')} value="" />}
+      {hasPlaceholder && <Picker.Item label={t('notSelected')} value="" enabled={false} />}
       {options.map((option) => (
         <Picker.Item key={option.value} label={option.label} value={option.value} />
       ))}

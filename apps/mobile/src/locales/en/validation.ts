@@ -28,7 +28,7 @@ export const validation = {
     duplicate: 'This is already on the list.',
     identifier_length: 'Use 3 to 30 characters.',
     password_weak: 'Meet every requirement above.',
-    phone_format: 'Enter a number like (214) 555-0142 or +52 55 1234 5678.',
+    phone_format: 'Enter a number like (214)\u00A0555-0142 or +52\u00A055\u00A01234\u00A05678.',
     pickup_stop_required: 'Choose a pick-up stop.',
     reason_required: 'Choose the reason.',
     stop_required: 'Choose the stop.',

@@ -30,7 +30,7 @@ export const validation: typeof english = {
     duplicate: 'Esto ya está en la lista.',
     identifier_length: 'Usa de 3 a 30 caracteres.',
     password_weak: 'Cumple todos los requisitos de arriba.',
-    phone_format: 'Usa el formato (214) 555-0142 o +52 55 1234 5678.',
+    phone_format: 'Usa el formato (214)\u00A0555-0142 o +52\u00A055\u00A01234\u00A05678.',
     pickup_stop_required: 'Elige una parada de recogida.',
     reason_required: 'Elige el motivo.',
     stop_required: 'Elige la parada.',
