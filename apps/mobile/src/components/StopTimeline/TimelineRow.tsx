@@ -69,9 +69,9 @@ export function TimelineRow({
   const title =
     titleKind === 'town' ? (findDistinguishingName(move, stop) ?? town) : formatStopTitle(stop);
   const windowText = titleKind === 'name' && !isDeparted ? formatWindow(stop) : null;
-  const work = t(`stopWork.${isDeparted ? 'done' : 'due'}.${stop.kind}`, {
-    vehicleCount: listDueVehicles(move, stop.id).length,
-  });
+  const vehicleCount = listDueVehicles(move, stop.id).length;
+  const outcome = vehicleCount > 0 ? 'done' : 'none';
+  const work = t(`stopWork.${isDeparted ? outcome : 'due'}.${stop.kind}`, { vehicleCount });
 
   const content = (
     <>

@@ -91,6 +91,7 @@ export const common = {
   stopWork: {
     due: { pickup: 'Pick up {{vehicleCount}}', dropoff: 'Drop off {{vehicleCount}}' },
     done: { pickup: 'Picked up {{vehicleCount}}', dropoff: 'Dropped off {{vehicleCount}}' },
+    none: { pickup: 'Nothing loaded', dropoff: 'Nothing delivered' },
   },
   laterStopCount_one: '{{count}} more stop',
   laterStopCount_other: '{{count}} more stops',

@@ -16,6 +16,7 @@ export const messages = {
   empty: {
     title: 'No messages yet',
     dispatcher: 'Reach a driver by push, SMS or email. Their replies arrive here.',
+    thread: 'Write to this driver by push, SMS or email. Their replies arrive here.',
     driver: 'Everything dispatch sends you appears here. You can reply without signal.',
   },
   thread: {

@@ -93,6 +93,7 @@ export const common: typeof english = {
   stopWork: {
     due: { pickup: 'Recoger {{vehicleCount}}', dropoff: 'Entregar {{vehicleCount}}' },
     done: { pickup: 'Recogidos: {{vehicleCount}}', dropoff: 'Entregados: {{vehicleCount}}' },
+    none: { pickup: 'No se cargó nada', dropoff: 'No se entregó nada' },
   },
   laterStopCount_one: '{{count}} parada más',
   laterStopCount_other: '{{count}} paradas más',

@@ -18,6 +18,7 @@ export const messages: typeof english = {
   empty: {
     title: 'Aún no hay mensajes',
     dispatcher: 'Escribe a un conductor por push, SMS o correo. Sus respuestas llegan aquí.',
+    thread: 'Escribe a este conductor por push, SMS o correo. Sus respuestas llegan aquí.',
     driver: 'Todo lo que te envía despacho aparece aquí. Puedes responder sin señal.',
   },
   thread: {

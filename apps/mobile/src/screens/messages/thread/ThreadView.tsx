@@ -45,7 +45,7 @@ export function ThreadView({ driverId }: { driverId: string }) {
             <EmptyState
               illustration="messages"
               title={t('empty.title')}
-              message={t(isOwnThread ? 'empty.driver' : 'empty.dispatcher')}
+              message={t(isOwnThread ? 'empty.driver' : 'empty.thread')}
             />
           </FirstPullGate>
         </ScrollView>
