@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* A view capture draws each SVG as a separate image, which cannot use the page's fonts. */
+text[style*='Inter_700Bold'] {
+  font-family: Inter_700Bold, sans-serif !important;
+}

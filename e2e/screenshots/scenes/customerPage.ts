@@ -6,13 +6,22 @@ import {
   SAMPLE_MOVES,
   type SampleMove,
 } from '@tiedown/dev/testing/documents/sampleMoves';
+import type { StopDocuments } from '@tiedown/domain';
 
 import { defineScene } from '../scene';
 import { createDropoffLink } from '../support/createDropoffLink';
+import { waitUntil } from '../support/waitUntil';
+
+async function areDocumentsIssued({ dispatcher }: Carrier, moveId: string) {
+  const { data } = await dispatcher.api.get<StopDocuments[]>(`/moves/${moveId}/documents`);
+
+  return data.every(({ versions }) => versions.length > 0);
+}
 
 async function createSampleLink(carrier: Carrier, sample: SampleMove, departedStopCount: number) {
   const { id: moveId } = await driveSampleMove(carrier, sample, { departedStopCount });
   if (departedStopCount === 1) await carrier.driver.sendPings([buildPing({ moveId })]);
+  await waitUntil(() => areDocumentsIssued(carrier, moveId));
 
   return createDropoffLink(carrier, moveId);
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 
 import {
   buildCheckInItem,
@@ -21,9 +20,7 @@ import { defineScene } from '../scene';
 import { createDropoffLink } from '../support/createDropoffLink';
 import { defineReviewScene, scrollToText } from '../support/dispatchScene';
 import { LONG_PLAN } from '../support/driverMoves';
-
-const EMAIL_TIMEOUT_MS = 30_000;
-const POLL_INTERVAL_MS = 100;
+import { waitUntil } from '../support/waitUntil';
 
 function driveOneCar(carrier: Carrier, departedStopCount: number) {
   return driveSampleMove(carrier, SAMPLE_MOVES.oneCar, { departedStopCount });
@@ -68,10 +65,7 @@ async function createRefusedEmail(carrier: Carrier) {
 
   const fetchFailedEmails = () =>
     carrier.dispatcher.api.get<FailedEmail[]>('/documents/failed-emails');
-  const signal = AbortSignal.timeout(EMAIL_TIMEOUT_MS);
-  while ((await fetchFailedEmails()).data.length === 0) {
-    await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
-  }
+  await waitUntil(async () => (await fetchFailedEmails()).data.length > 0);
 
   return move;
 }

@@ -46,7 +46,7 @@ export async function locateStops(
     return outcome?.status === 'ambiguous'
       ? reportProblem('address_ambiguous', `${kind}Address`, {
           value,
-          detail: outcome.candidates.join(' · '),
+          detail: outcome.candidates.join('\n'),
         })
       : reportProblem('address_not_found', `${kind}Address`, { value });
   }

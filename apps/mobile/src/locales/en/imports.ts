@@ -74,7 +74,7 @@ export const imports = {
   line: 'Line {{line}}',
   needsFix: 'Needs a fix',
   willImport: 'Will be imported',
-  closestMatches: 'Closest matches: {{detail}}',
+  closestMatches: 'Closest matches:\n{{detail}}',
   duplicate: 'Already on {{reference}}',
   skipped: 'You skipped it',
   actions: {

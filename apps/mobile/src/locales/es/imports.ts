@@ -76,7 +76,7 @@ export const imports: typeof english = {
   line: 'Línea {{line}}',
   needsFix: 'Hay que corregirla',
   willImport: 'Se importará',
-  closestMatches: 'Las más parecidas: {{detail}}',
+  closestMatches: 'Las más parecidas:\n{{detail}}',
   duplicate: 'Ya está en {{reference}}',
   skipped: 'La omitiste',
   actions: {

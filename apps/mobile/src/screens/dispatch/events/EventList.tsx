@@ -57,12 +57,14 @@ export function EventList({ feed, selectedMoveId, emptyState }: EventListProps) 
       ListFooterComponent={feed.hasMore ? <SkeletonList rowCount={1} /> : null}
       // By default the list keeps its position even at the top, which hides each new event.
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    content: { flexGrow: 1 },
     day: {
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.sm,

@@ -30,7 +30,7 @@ interface CellEditorProps {
 export function CellEditor({ problem, field, isOpen, onApply, onClose }: CellEditorProps) {
   const { t } = useTranslation('imports');
   const { line, code } = problem;
-  const { control, handleSubmit } = useZodForm(cellFormSchema, {
+  const { control, formState, handleSubmit } = useZodForm(cellFormSchema, {
     defaultValues: { value: problem.value, isOtherIdKind: false },
   });
 
@@ -51,6 +51,7 @@ export function CellEditor({ problem, field, isOpen, onApply, onClose }: CellEdi
           control={control}
           name="value"
           label={t(`fields.${field}`)}
+          warning={formState.isDirty ? null : describeProblem(problem)}
           hint={describeProblem(problem)}
           multiline={code === 'text_too_long'}
           autoCapitalize="none"

@@ -1,10 +1,12 @@
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldMessage } from '@/components/FieldMessage';
 import { FilterChips } from '@/components/FilterChips';
 import { ValueField } from '@/components/Form';
 import type { Option } from '@/components/OptionSheet';
 import { SectionHeader } from '@/components/SectionHeader';
+import { SPACING } from '@/constants/theme';
 
 interface FormChipsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -24,7 +26,9 @@ export function FormChips<Values extends FieldValues, Output>({
     <ValueField control={control} name={name}>
       {({ error, ...binding }) => (
         <>
-          <SectionHeader title={label} />
+          <View style={styles.header}>
+            <SectionHeader title={label} />
+          </View>
           <FilterChips isWrapping label={label} options={options} {...binding} />
           <FieldMessage error={error} />
         </>
@@ -32,3 +36,7 @@ export function FormChips<Values extends FieldValues, Output>({
     </ValueField>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACING.xs },
+});

@@ -2,6 +2,7 @@ import { DAMAGE_TYPES, type DamageType } from '@tiedown/domain';
 import { useTranslation } from 'react-i18next';
 
 import { FilterChips } from '@/components/FilterChips';
+import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useIsNarrow } from '@/constants/theme';
 
@@ -21,9 +22,14 @@ export function DamageTypeField(binding: DamageTypeFieldProps) {
     options: DAMAGE_TYPES.map((value) => ({ value, label: t(`common:damageType.${value}`) })),
   };
 
-  return isNarrow ? (
-    <FilterChips isWrapping {...choiceProps} />
-  ) : (
-    <SegmentedControl {...choiceProps} />
+  return (
+    <>
+      <SectionHeader title={choiceProps.label} />
+      {isNarrow ? (
+        <FilterChips isWrapping {...choiceProps} />
+      ) : (
+        <SegmentedControl {...choiceProps} />
+      )}
+    </>
   );
 }
