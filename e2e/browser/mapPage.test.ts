@@ -135,6 +135,20 @@ test('redraws its tiles when the theme changes', async () => {
   await expectCenterColor(page, DARK_PALETTE.mapWater);
 });
 
+test('centres its stop when its container is resized and the window is not', async () => {
+  const { page } = await openMap({
+    stops: [{ ...DALLAS, number: 1, title: 'Auction', state: 'next' }],
+  });
+
+  await page.addStyleTag({ content: '#map { width: 200px }' });
+
+  async function getDiscCenterX() {
+    const { x, width } = await page.locator('.stop .disc').boundingBox();
+    return x + width / 2;
+  }
+  await expect.poll(getDiscCenterX, POLL_OPTIONS).toBe(100);
+});
+
 test('shows markup in the name of a stop or a driver as text', async () => {
   const { page } = await openMap({
     stops: [{ ...DALLAS, number: 1, title: MARKUP, state: 'next' }],

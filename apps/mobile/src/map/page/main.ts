@@ -20,7 +20,13 @@ const map = L.map('map', {
   zoomSnap: 0.25,
   zoomControl: false,
   maxBounds: WORLD_BOUNDS,
+  trackResize: false,
 });
+
+// A page that loads while its view is hidden measures 0 by 0, and its window gets no resize event
+// when the view is shown. So the container is observed, in place of the window.
+new ResizeObserver(() => map.invalidateSize({ debounceMoveend: true })).observe(map.getContainer());
+
 map.attributionControl.setPrefix('© OpenStreetMap contributors · GeoNames');
 map.on('click', ({ latlng }) =>
   postEvent({ type: 'map_press', coordinates: toCoordinates(latlng) }),
