@@ -1,4 +1,5 @@
 import { formatPhone, type StopPlan, type StopStatus } from '@tiedown/domain';
+import compact from 'lodash/compact';
 import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
@@ -29,6 +30,16 @@ interface StopEditorProps extends StopActionsProps {
   /** A stop that was just added starts with its address search open. */
   isNew: boolean;
   onChange: (stop: StopPlan) => void;
+}
+
+/** The email address starts a line, so that it wraps only if it is wider than one. */
+function formatSummary(stop: StopPlan): string {
+  const phone = preventLineBreaks(formatPhone(stop.contactPhone));
+
+  return compact([
+    joinDetails([stop.name, formatWindow(stop), stop.contactName, phone]),
+    joinDetails([stop.contactEmail && formatEmailAddress(stop.contactEmail), stop.instructions]),
+  ]).join('\n');
 }
 
 export function StopEditor(props: StopEditorProps) {
@@ -93,14 +104,7 @@ export function StopEditor(props: StopEditorProps) {
       {hasAddress(stop) && (
         <OptionalFields
           label={t('stops.details')}
-          summary={joinDetails([
-            stop.name,
-            formatWindow(stop),
-            stop.contactName,
-            preventLineBreaks(formatPhone(stop.contactPhone)),
-            stop.contactEmail && formatEmailAddress(stop.contactEmail),
-            stop.instructions,
-          ])}
+          summary={formatSummary(stop)}
           hasError={Object.keys(errors).some((field) => field !== 'address')}
         >
           <StopDetailFields key={index} stop={stop} index={index} />

@@ -1,4 +1,5 @@
 import { isAssignmentUnacknowledged, type Move } from '@tiedown/domain';
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,11 +43,10 @@ export function MoveSummary({ move }: { move: Move }) {
       )}
       <ContactRow
         name={move.customerName}
-        description={joinDetails([
-          t('summary.customer'),
-          orderNumber && t('summary.order', { orderNumber }),
+        description={compact([
+          joinDetails([t('summary.customer'), orderNumber && t('summary.order', { orderNumber })]),
           move.customerEmail && formatEmailAddress(move.customerEmail),
-        ])}
+        ]).join('\n')}
         phone={move.customerPhone}
       />
       {plannedDate ? (

@@ -48,21 +48,23 @@ export function StopCard({ move, stop, eta, position }: StopProgressProps & { po
           stop.address === formatStopTitle(stop) ? t(`common:stopKind.${stop.kind}`) : stop.address
         }
       />
-      <View style={styles.details}>
-        <View style={styles.texts}>
-          {planLines.map((line) => (
-            <Text key={line} variant="detail">
-              {line}
-            </Text>
-          ))}
-          {contactLines.length > 0 && (
-            <Text variant="detail" color="textSecondary" selectable>
-              {contactLines.join('\n')}
-            </Text>
-          )}
+      {(planLines.length > 0 || contactLines.length > 0) && (
+        <View style={styles.details}>
+          <View style={styles.texts}>
+            {planLines.map((line) => (
+              <Text key={line} variant="detail">
+                {line}
+              </Text>
+            ))}
+            {contactLines.length > 0 && (
+              <Text variant="detail" color="textSecondary" selectable>
+                {contactLines.join('\n')}
+              </Text>
+            )}
+          </View>
+          <CallButton name={stop.contactName ?? formatStopTitle(stop)} phone={stop.contactPhone} />
         </View>
-        <CallButton name={stop.contactName ?? formatStopTitle(stop)} phone={stop.contactPhone} />
-      </View>
+      )}
       <StopProgress move={move} stop={stop} eta={eta} />
       {unavailableException && (
         <Banner
