@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { findTimeZone, type MovePlan, movePlanSchema } from '@tiedown/domain';
 
-import type { Scenario } from './scenarios';
+import { type Scenario, SCENARIOS } from './scenarios';
 import { buildWindow, formatSiteDate, type ScheduledVisit, scheduleVisits } from './schedule';
 
 function buildStop(visit: ScheduledVisit, index: number) {
@@ -28,11 +28,14 @@ export function buildScenarioPlan(
   const visits = scheduleVisits(scenario, now);
   const stops = visits.map(buildStop);
   const [pickupStop, ...dropoffStops] = stops;
+  const customerIndex = SCENARIOS.findIndex(
+    ({ customerName }) => customerName === scenario.customerName,
+  );
 
   return movePlanSchema.parse({
     id: randomUUID(),
     customerName: scenario.customerName,
-    customerPhone: '+1 214 555 0142',
+    customerPhone: `+1 214 555 01${60 + customerIndex}`,
     plannedDate: formatSiteDate(visits[0].site, visits[0].arrivalTime),
     driverId,
     stops,
