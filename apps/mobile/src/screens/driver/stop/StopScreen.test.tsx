@@ -223,6 +223,16 @@ describe('Depart', () => {
     expect(await screen.findByRole('heading', { name: 'Dry run' })).toBeOnTheScreen();
   });
 
+  test('says that nothing was loaded at the stop of a dry run', async () => {
+    const phone = await openStop({ nextEntity: 'scan' });
+    await reportVehicle('Vehicle unavailable');
+    await swipeButton('Depart');
+
+    await phone.navigate('MoveDetail', { moveId: phone.move.id });
+
+    expect(await screen.findByText(/Nothing loaded/)).toBeOnTheScreen();
+  });
+
   test('leaves the move waiting for a new drop-off after a refused delivery', async () => {
     await openStop({ stopId: DROPOFF_STOP_ID, nextEntity: 'scan' });
     await reportVehicle('Delivery refused');
