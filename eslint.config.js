@@ -63,4 +63,18 @@ export default defineConfig(
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['**/*.test.tsx'],
+    ignores: ['apps/mobile/src/device/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'jest',
+          property: 'mock',
+          message: 'Only a test in src/device has its own sandbox.',
+        },
+      ],
+    },
+  },
 );
